@@ -1,0 +1,57 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+/* A desktop browser resolves env(safe-area-inset-*) to 0. These are an iPhone's insets. */
+[style*='safe-area-inset-top'] {
+  padding-top: 47px !important;
+  padding-bottom: 34px !important;
+}
+
+.desktop {
+  display: grid;
+  flex: 1;
+  place-items: center;
+  background: #dde2ec;
+}
+
+.phone-frame {
+  width: 390px;
+  height: min(844px, 100vh - 48px);
+  border: 10px solid #0b1220;
+  border-radius: 56px;
+  box-shadow: 0 24px 64px rgb(11 18 32 / 30%);
+}
+
+.camera-input {
+  position: absolute;
+  inset: 0;
+  cursor: pointer;
+  opacity: 0;
+}
+
+.date-input {
+  min-height: 44px;
+  padding: 0 16px;
+  border: 0;
+  background: none;
+  color-scheme: light dark;
+  font: 15px 'PlusJakartaSans-Regular';
+}
+
+.document-page {
+  width: 100%;
+  margin-bottom: 8px;
+}

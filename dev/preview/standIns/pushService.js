@@ -1,0 +1,3 @@
+import {createFakePushService} from '../../fakePushService';
+
+export const pushService = createFakePushService();

@@ -1,0 +1,7 @@
+import {deviceLog} from '../deviceLog';
+
+export const vibration = {
+  vibrate(pattern) {
+    deviceLog.vibrations.push(pattern);
+  },
+};

@@ -1,0 +1,15 @@
+export function createTestKeychain() {
+  let storedToken = null;
+
+  return {
+    getToken: async () => storedToken,
+
+    async setToken(token) {
+      storedToken = token;
+    },
+
+    async deleteToken() {
+      storedToken = null;
+    },
+  };
+}
