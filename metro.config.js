@@ -1,11 +1,10 @@
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const defaultConfig = getDefaultConfig(__dirname);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+// Metro would otherwise crawl and watch the server's virtual environment and uploads.
+const SERVER_DATA_PATTERN = /[/\\]server[/\\](\.venv|uploads)[/\\].*/;
+
+module.exports = mergeConfig(defaultConfig, {
+  resolver: {blockList: [SERVER_DATA_PATTERN].concat(defaultConfig.resolver.blockList)},
+});

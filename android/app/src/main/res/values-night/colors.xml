@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#F2C14E</color>
+</resources>

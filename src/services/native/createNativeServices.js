@@ -1,0 +1,43 @@
+import {camera} from './camera';
+import {clipboard} from './clipboard';
+import {compressor} from './compressor';
+import {contacts} from './contacts';
+import DatePicker from './DatePicker';
+import {documentPicker} from './documentPicker';
+import DocumentViewer, {canDisplayOfficeFiles} from './DocumentViewer';
+import {fileSystem} from './fileSystem';
+import {imagePicker} from './imagePicker';
+import {keychain} from './keychain';
+import {linking} from './linking';
+import {createNetwork} from './network';
+import {createNotifications} from './notifications';
+import {share} from './share';
+import {storage} from './storage';
+import {vibration} from './vibration';
+
+/** @returns {import('../types').Services} */
+export function createNativeServices({serverUrl, tokenizeCard, pushService}) {
+  return {
+    serverUrl,
+    keychain,
+    storage,
+    network: createNetwork(serverUrl),
+    WebSocket,
+    linking,
+    share,
+    clipboard,
+    vibration,
+    camera,
+    imagePicker,
+    documentPicker,
+    compressor,
+    datePicker: {DatePicker},
+    fileSystem,
+    DocumentViewer,
+    canDisplayOfficeFiles: canDisplayOfficeFiles(),
+    contacts,
+    notifications: createNotifications(),
+    tokenizeCard,
+    pushService,
+  };
+}

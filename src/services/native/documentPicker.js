@@ -1,0 +1,51 @@
+import {errorCodes, keepLocalCopy, pick, types} from '@react-native-documents/picker';
+
+import {sanitizeFileName} from './filePaths';
+
+const DEFAULT_MIME_TYPE = 'application/octet-stream';
+
+const SPREADSHEET_TYPES = [types.csv, types.plainText, types.xls, types.xlsx];
+
+const TYPES_BY_KIND = {
+  presentation: [
+    types.pdf,
+    types.images,
+    types.ppt,
+    types.pptx,
+    types.doc,
+    types.docx,
+    types.xls,
+    types.xlsx,
+  ],
+  spreadsheet: SPREADSHEET_TYPES,
+  agenda: [types.json, ...SPREADSHEET_TYPES],
+};
+
+// A picked URI is readable only temporarily, and on Android it is a `content://` URI.
+async function copyToCache(pickedDocument) {
+  const name = pickedDocument.name ?? 'document';
+  const [copy] = await keepLocalCopy({
+    files: [{uri: pickedDocument.uri, fileName: sanitizeFileName(name)}],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
+  }
+  return {
+    uri: copy.localUri,
+    name,
+    type: pickedDocument.type ?? DEFAULT_MIME_TYPE,
+    size: pickedDocument.size ?? 0,
+  };
+}
+
+export const documentPicker = {
+  async pickDocument(kind) {
+    try {
+      const [pickedDocument] = await pick({type: TYPES_BY_KIND[kind]});
+      return {status: 'picked', file: await copyToCache(pickedDocument)};
+    } catch (error) {
+      return {status: error.code === errorCodes.OPERATION_CANCELED ? 'cancelled' : 'unavailable'};
+    }
+  },
+};

@@ -1,0 +1,41 @@
+import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
+
+import {camera} from './camera';
+
+// With these options both platforms re-encode HEIC as JPEG, within the server's pixel limit.
+const PICKER_OPTIONS = {
+  mediaType: 'photo',
+  assetRepresentationMode: 'compatible',
+  maxWidth: 2560,
+  maxHeight: 2560,
+  quality: 0.9,
+};
+
+// iOS reports JPEG as `image/jpg`, and Android keeps a HEIC source's type after re-encoding it.
+const JPEG_TYPE_ALIASES = ['image/jpg', 'image/heic', 'image/heif'];
+
+function createLocalFile({uri, type: reportedType, fileSize, width, height}) {
+  const type =
+    !reportedType || JPEG_TYPE_ALIASES.includes(reportedType) ? 'image/jpeg' : reportedType;
+  return {uri, name: `photo.${type.split('/')[1]}`, type, size: fileSize, width, height};
+}
+
+export const imagePicker = {
+  async pickImage(source) {
+    // Without the permission, `launchCamera` fails on Android and shows a black view on iOS.
+    if (source === 'camera' && (await camera.requestPermission()) === 'denied') {
+      return {status: 'denied'};
+    }
+    const launchPicker = source === 'camera' ? launchCamera : launchImageLibrary;
+    const {didCancel, errorCode, assets} = await launchPicker(PICKER_OPTIONS);
+    if (didCancel) {
+      return {status: 'cancelled'};
+    }
+    if (errorCode === 'permission') {
+      return {status: 'denied'};
+    }
+    return assets?.[0]
+      ? {status: 'picked', file: createLocalFile(assets[0])}
+      : {status: 'unavailable'};
+  },
+};
