@@ -1,8 +1,10 @@
-import {ActivityIndicator, Pressable, StyleSheet} from 'react-native';
+import {ActivityIndicator, StyleSheet} from 'react-native';
 
 import {radii, sizes, spacing} from '../theme';
 import {useTheme} from '../ThemeContext';
+import Icon from './Icon';
 import Text from './Text';
+import Touchable from './Touchable';
 
 const VARIANT_COLORS = {
   primary: {background: 'primary', foreground: 'onPrimary'},
@@ -10,41 +12,48 @@ const VARIANT_COLORS = {
   surface: {background: 'surface', foreground: 'text'},
   accent: {background: 'accent', foreground: 'onAccent'},
   header: {background: 'headerControl', foreground: 'onHeader'},
+  inverse: {background: 'onHeader', foreground: 'onAccent'},
+  destructive: {background: 'dangerSolid', foreground: 'onHeader'},
   danger: {background: 'dangerSurface', foreground: 'danger'},
 };
 
+/** `size` is 'regular' (52 points high) or 'compact' (44, for use inside cards). */
 export default function Button({
   label,
-  icon: Icon,
+  icon,
   variant = 'primary',
+  size = 'regular',
   isBusy = false,
   disabled = false,
-  onPress,
   style,
+  ...pressableProps
 }) {
   const {colors} = useTheme();
   const {background, foreground} = VARIANT_COLORS[variant];
+  const isCompact = size === 'compact';
 
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
-      onPress={onPress}
-      style={({pressed}) => [
+      isDimmed={disabled}
+      style={[
         styles.button,
+        isCompact && styles.compactButton,
         {backgroundColor: colors[background]},
-        pressed && styles.pressed,
-        disabled && styles.disabled,
         style,
-      ]}>
+      ]}
+      {...pressableProps}>
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isBusy && Icon && <Icon size={20} color={colors[foreground]} strokeWidth={1.8} />}
-      <Text variant="label" color={foreground} style={styles.label}>
+      {!isBusy && icon && <Icon icon={icon} size={isCompact ? 18 : 20} color={foreground} />}
+      <Text
+        variant="label"
+        color={foreground}
+        style={[styles.label, isCompact ? styles.compactLabel : styles.regularLabel]}>
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -59,7 +68,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.button,
   },
+  compactButton: {minHeight: sizes.touchTarget, borderRadius: radii.field},
   label: {flexShrink: 1, textAlign: 'center'},
-  pressed: {opacity: 0.75},
-  disabled: {opacity: 0.45},
+  regularLabel: {fontSize: 16},
+  compactLabel: {fontSize: 14},
 });

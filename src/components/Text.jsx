@@ -1,9 +1,7 @@
 import {Text as NativeText} from 'react-native';
 
-import {typography} from '../theme';
+import {MAX_FONT_SCALE, typography} from '../theme';
 import {useTheme} from '../ThemeContext';
-
-const MAX_FONT_SCALE = 2;
 
 /** `variant` is a key of `typography`, and `color` is a key of the theme's `colors`. */
 export default function Text({variant = 'body', color = 'text', style, ...textProps}) {

@@ -1,0 +1,26 @@
+import {Children} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import {spacing} from '../theme';
+
+const MIN_BUTTON_WIDTH = 132;
+
+/** Gives its children equal widths, and stacks them when they do not fit side by side. */
+export default function ButtonRow({style, children}) {
+  const {fontScale} = useWindowDimensions();
+
+  return (
+    <View style={[styles.row, style]}>
+      {Children.toArray(children).map(button => (
+        <View key={button.key} style={[styles.cell, {flexBasis: MIN_BUTTON_WIDTH * fontScale}]}>
+          {button}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  cell: {flexGrow: 1, flexShrink: 1},
+});

@@ -1,0 +1,27 @@
+import {StyleSheet, View} from 'react-native';
+
+import {radii, shadows, spacing} from '../theme';
+import {useTheme} from '../ThemeContext';
+import Touchable from './Touchable';
+
+/** With `isPadded` false the children reach the edges and are clipped to the corners. */
+export default function Card({isPadded = true, onPress, style, ...viewProps}) {
+  const {colors} = useTheme();
+  const cardStyle = [
+    styles.card,
+    isPadded ? styles.padded : styles.clipped,
+    {backgroundColor: colors.surface},
+    style,
+  ];
+
+  if (onPress) {
+    return <Touchable onPress={onPress} style={cardStyle} {...viewProps} />;
+  }
+  return <View style={cardStyle} {...viewProps} />;
+}
+
+const styles = StyleSheet.create({
+  card: {borderRadius: radii.card, boxShadow: shadows.card},
+  padded: {gap: spacing.md, padding: spacing.lg},
+  clipped: {overflow: 'hidden'},
+});

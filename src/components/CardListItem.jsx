@@ -1,0 +1,30 @@
+import {StyleSheet, View} from 'react-native';
+
+import {radii} from '../theme';
+import {useTheme} from '../ThemeContext';
+import Divider from './Divider';
+
+/** Wraps a row of a virtualized list, so that consecutive rows look like one RowGroup. */
+export default function CardListItem({isFirst, isLast, style, children}) {
+  const {colors} = useTheme();
+
+  return (
+    <View
+      style={[
+        styles.item,
+        isFirst && styles.first,
+        isLast && styles.last,
+        {backgroundColor: colors.surface},
+        style,
+      ]}>
+      {!isFirst && <Divider />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: {overflow: 'hidden'},
+  first: {borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card},
+  last: {borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card},
+});

@@ -1,0 +1,43 @@
+import {StyleSheet, View} from 'react-native';
+
+import {fonts, radii} from '../theme';
+import {useTheme} from '../ThemeContext';
+import Text from './Text';
+
+const MAX_COUNT = 99;
+const MAX_LABEL_SCALE = 1.3;
+
+const TONE_COLORS = {
+  danger: {background: 'badge', foreground: 'onBadge'},
+  primary: {background: 'primary', foreground: 'onPrimary'},
+  neutral: {background: 'surfaceMuted', foreground: 'textSecondary'},
+};
+
+/** Renders nothing when `count` is 0. */
+export default function CountBadge({count, tone = 'danger', style}) {
+  const {colors} = useTheme();
+  const {background, foreground} = TONE_COLORS[tone];
+
+  if (!count) {
+    return null;
+  }
+  return (
+    <View style={[styles.badge, {backgroundColor: colors[background]}, style]}>
+      <Text color={foreground} maxFontSizeMultiplier={MAX_LABEL_SCALE} style={styles.label}>
+        {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: 20,
+    minHeight: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 5,
+    borderRadius: radii.pill,
+  },
+  label: {fontFamily: fonts.bold, fontSize: 11, lineHeight: 14},
+});

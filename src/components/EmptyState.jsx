@@ -1,0 +1,57 @@
+import {StyleSheet, View} from 'react-native';
+
+import {radii, spacing} from '../theme';
+import {useTheme} from '../ThemeContext';
+import Button from './Button';
+import IconCircle from './IconCircle';
+import Text from './Text';
+import TextButton from './TextButton';
+
+/** `action` and `secondaryAction` are `{label, onPress}`. It centers itself in any free height. */
+export default function EmptyState({
+  icon,
+  tone = 'warning',
+  title,
+  message,
+  action,
+  secondaryAction,
+  style,
+}) {
+  const {colors} = useTheme();
+
+  return (
+    <View style={[styles.container, style]}>
+      {icon && (
+        <View style={[styles.ring, {borderColor: colors.border}]}>
+          <IconCircle icon={icon} tone={tone} size={88} />
+        </View>
+      )}
+      {Boolean(title) && (
+        <Text role="heading" variant="heading" style={styles.text}>
+          {title}
+        </Text>
+      )}
+      {Boolean(message) && (
+        <Text color="textSecondary" style={styles.text}>
+          {message}
+        </Text>
+      )}
+      {action && <Button style={styles.action} {...action} />}
+      {secondaryAction && <TextButton {...secondaryAction} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 28,
+  },
+  ring: {padding: 14, borderWidth: 1, borderRadius: radii.pill},
+  text: {maxWidth: 320, textAlign: 'center'},
+  action: {marginTop: spacing.xs, paddingHorizontal: spacing.xl},
+});

@@ -1,0 +1,49 @@
+import {useState} from 'react';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import {MAX_FONT_SCALE, spacing, typography} from '../theme';
+import Text from './Text';
+import TextButton from './TextButton';
+
+/** Truncates the string `children` to `numberOfLines`, with "Read more" if that hides any of it. */
+export default function ExpandableText({
+  numberOfLines = 3,
+  color = 'textSecondary',
+  style,
+  children,
+}) {
+  const {fontScale} = useWindowDimensions();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [textHeight, setTextHeight] = useState(0);
+
+  const lineHeight = typography.body.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+  const collapsedHeight = lineHeight * numberOfLines;
+  const isOverflowing = textHeight > collapsedHeight + lineHeight / 2;
+
+  return (
+    <View style={style}>
+      {/* A ScrollView lays the text out at its full height, which a View with maxHeight does not. */}
+      <ScrollView
+        scrollEnabled={false}
+        showsVerticalScrollIndicator={false}
+        style={[styles.viewport, !isExpanded && {maxHeight: collapsedHeight}]}>
+        <Text color={color} onLayout={event => setTextHeight(event.nativeEvent.layout.height)}>
+          {children}
+        </Text>
+      </ScrollView>
+      {isOverflowing && (
+        <TextButton
+          label={isExpanded ? 'Show less' : 'Read more'}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.toggle}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: {flexGrow: 0},
+  toggle: {alignSelf: 'flex-start', marginVertical: -spacing.sm},
+});

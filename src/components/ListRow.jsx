@@ -1,0 +1,114 @@
+import {Pressable, StyleSheet, View} from 'react-native';
+import ChevronRightIcon from 'react-native-heroicons/outline/ChevronRightIcon';
+
+import {opacities, spacing} from '../theme';
+import {useTheme} from '../ThemeContext';
+import Icon from './Icon';
+import IconCircle from './IconCircle';
+import Text from './Text';
+
+/**
+ * `icon` is drawn in a circle when the row has a subtitle, unless `hasIconCircle` says otherwise.
+ * `trailing` is static content, such as a Chip. `accessory` is a separate control, such as an
+ * IconButton, and stays outside the row's own touch target. `tone` is a key of `tones`.
+ */
+export default function ListRow({
+  icon,
+  leading,
+  title,
+  subtitle,
+  value,
+  trailing,
+  accessory,
+  onPress,
+  tone = 'neutral',
+  chevron = Boolean(onPress) && !trailing && !accessory && tone !== 'danger',
+  hasIconCircle = Boolean(subtitle),
+  numberOfLines,
+  disabled = false,
+  style,
+  children,
+  ...pressableProps
+}) {
+  const {colors} = useTheme();
+  const titleColor = tone === 'danger' ? 'danger' : 'text';
+  const rowStyle = [
+    styles.row,
+    accessory && styles.rowWithAccessory,
+    disabled && styles.disabled,
+    style,
+  ];
+
+  const content = (
+    <>
+      {leading}
+      {icon &&
+        (hasIconCircle ? (
+          <IconCircle icon={icon} tone={tone} />
+        ) : (
+          <Icon icon={icon} size={22} color={titleColor} />
+        ))}
+      <View style={styles.texts}>
+        <Text variant="label" color={titleColor} numberOfLines={numberOfLines}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="caption" color="textSecondary" numberOfLines={numberOfLines}>
+            {subtitle}
+          </Text>
+        )}
+        {children && <View style={styles.details}>{children}</View>}
+      </View>
+      {(Boolean(value) || value === 0) && (
+        <Text variant="label" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      {chevron && <Icon icon={ChevronRightIcon} size={18} color="textSecondary" />}
+    </>
+  );
+
+  return (
+    <View style={styles.container}>
+      {onPress ? (
+        <Pressable
+          role="button"
+          disabled={disabled}
+          onPress={onPress}
+          style={({pressed}) => [rowStyle, pressed && {backgroundColor: colors.surfaceMuted}]}
+          {...pressableProps}>
+          {content}
+        </Pressable>
+      ) : (
+        <View style={rowStyle}>{content}</View>
+      )}
+      {accessory && <View style={styles.accessory}>{accessory}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {flexDirection: 'row'},
+  row: {
+    flex: 1,
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  rowWithAccessory: {paddingRight: spacing.sm},
+  disabled: {opacity: opacities.disabled},
+  texts: {flex: 1},
+  details: {gap: spacing.xs, paddingTop: spacing.xs},
+  value: {maxWidth: '50%', textAlign: 'right'},
+  trailing: {maxWidth: '45%', alignItems: 'flex-end', gap: spacing.xs},
+  accessory: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingRight: spacing.md,
+  },
+});

@@ -1,0 +1,18 @@
+import {Children, Fragment} from 'react';
+
+import Card from './Card';
+import Divider from './Divider';
+
+/** A card with a divider between each two children. */
+export default function RowGroup({style, children}) {
+  return (
+    <Card isPadded={false} style={style}>
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import {StyleSheet, View} from 'react-native';
+
+import {sizes, spacing} from '../theme';
+import BackButton from './BackButton';
+import HeaderBackground from './HeaderBackground';
+import Text from './Text';
+
+// The header does not scroll, so its text scales less than the content's.
+const MAX_TITLE_SCALE = 1.3;
+
+/** `left` replaces the back button of the 'standard' variant. `children` go below the title. */
+export default function ScreenHeader({
+  title,
+  overline,
+  variant = 'standard',
+  left = <BackButton />,
+  right,
+  extension,
+  children,
+}) {
+  const isLarge = variant === 'large';
+
+  return (
+    <HeaderBackground extension={extension}>
+      <View style={styles.row}>
+        {!isLarge && <View style={[styles.actions, styles.side]}>{left}</View>}
+        <View style={isLarge ? styles.largeTitles : styles.standardTitles}>
+          {Boolean(overline) && (
+            <Text
+              variant="caption"
+              color="onHeaderSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_TITLE_SCALE}
+              style={!isLarge && styles.centered}>
+              {overline}
+            </Text>
+          )}
+          {Boolean(title) && (
+            <Text
+              role="heading"
+              variant={isLarge ? 'display' : 'heading'}
+              color="onHeader"
+              numberOfLines={isLarge ? 1 : 2}
+              maxFontSizeMultiplier={MAX_TITLE_SCALE}
+              style={!isLarge && styles.centered}>
+              {title}
+            </Text>
+          )}
+        </View>
+        <View style={[styles.actions, styles.rightActions, !isLarge && styles.side]}>{right}</View>
+      </View>
+      {children}
+    </HeaderBackground>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  actions: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  rightActions: {justifyContent: 'flex-end'},
+  side: {minWidth: sizes.touchTarget},
+  largeTitles: {flex: 1},
+  standardTitles: {flex: 1, paddingHorizontal: spacing.xs},
+  centered: {textAlign: 'center'},
+});

@@ -1,0 +1,42 @@
+import {StyleSheet, View} from 'react-native';
+
+import {spacing} from '../theme';
+import {formatNumber} from '../utils/text';
+import Text from './Text';
+import TextButton from './TextButton';
+
+/** `action` is `{label, onPress}`. Without `children` this is a heading for a list. */
+export default function Section({title, action, count, style, children}) {
+  return (
+    <View style={[styles.section, style]}>
+      <View style={styles.header}>
+        <Text role="heading" variant="heading" style={styles.title}>
+          {title}
+        </Text>
+        {typeof count === 'number' && (
+          <Text variant="captionStrong" color="textSecondary">
+            {formatNumber(count)}
+          </Text>
+        )}
+        {action && (
+          <TextButton size="compact" color="textSecondary" style={styles.action} {...action} />
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: {gap: spacing.sm},
+  header: {
+    minHeight: 31,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xs,
+  },
+  title: {flex: 1},
+  // The negative margin keeps the 44-point touch target from increasing the header's height.
+  action: {marginVertical: -spacing.sm},
+});

@@ -1,0 +1,10 @@
+import {useFormikContext} from 'formik';
+
+import Banner from '../Banner';
+
+/** Shows `formik.status.errorMessage`, the submission error that belongs to no single field. */
+export default function FormError({style}) {
+  const errorMessage = useFormikContext().status?.errorMessage;
+
+  return errorMessage ? <Banner tone="danger" message={errorMessage} style={style} /> : null;
+}

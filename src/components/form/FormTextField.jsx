@@ -1,0 +1,67 @@
+import {useFormikContext} from 'formik';
+
+import TextField from '../TextField';
+import {useFormField} from './useFormField';
+
+// Maps each form to its inputs by field name. Formik's context object changes on every render, so
+// the key is its `registerField` function, which is stable for the life of the form.
+const inputsByForm = new WeakMap();
+
+function getFormInputs({registerField}) {
+  if (!inputsByForm.has(registerField)) {
+    inputsByForm.set(registerField, new Map());
+  }
+  return inputsByForm.get(registerField);
+}
+
+/**
+ * The return key focuses the field `nextName`, or submits the form if `submitsForm` is set.
+ * `formatText` transforms typed text before it is stored, as for a card number.
+ */
+export default function FormTextField({
+  name,
+  nextName,
+  submitsForm = false,
+  formatText = text => text,
+  ...fieldProps
+}) {
+  const formik = useFormikContext();
+  const {value, error, onChange, onBlur} = useFormField(name);
+  const inputs = getFormInputs(formik);
+
+  function registerInput(input) {
+    inputs.set(name, input);
+  }
+
+  function getReturnKeyProps() {
+    if (fieldProps.multiline) {
+      return {};
+    }
+    if (nextName) {
+      return {
+        returnKeyType: 'next',
+        submitBehavior: 'submit',
+        onSubmitEditing: () => inputs.get(nextName)?.focus(),
+      };
+    }
+    if (submitsForm) {
+      return {
+        returnKeyType: 'go',
+        onSubmitEditing: formik.isSubmitting ? undefined : () => formik.handleSubmit(),
+      };
+    }
+    return {returnKeyType: 'done'};
+  }
+
+  return (
+    <TextField
+      ref={registerInput}
+      value={String(value ?? '')}
+      error={error}
+      onChangeText={text => onChange(formatText(text))}
+      onBlur={onBlur}
+      {...getReturnKeyProps()}
+      {...fieldProps}
+    />
+  );
+}

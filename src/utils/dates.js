@@ -1,0 +1,167 @@
+import {formatCount, LOCALE} from './text';
+
+// An `instant` is an ISO string, a Date or epoch milliseconds. `timeZone` is an IANA name, and
+// defaults to the phone's time zone.
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+const FORMAT_OPTIONS = {
+  time: {hour: 'numeric', minute: '2-digit'},
+  timeWithZone: {hour: 'numeric', minute: '2-digit', timeZoneName: 'short'},
+  date: {month: 'short', day: 'numeric', year: 'numeric'},
+  numericDate: {month: '2-digit', day: '2-digit', year: 'numeric'},
+  monthDay: {month: 'short', day: 'numeric'},
+  dayLabel: {weekday: 'short', month: 'short', day: 'numeric'},
+  weekday: {weekday: 'short'},
+  month: {month: 'short'},
+  dayOfMonth: {day: 'numeric'},
+};
+
+// Constructing an Intl.DateTimeFormat costs far more than calling `format`.
+const formatterCache = new Map();
+
+function formatInstant(formatName, instant, timeZone) {
+  // The phone's UTC offset is part of the key because its time zone can change while the app runs.
+  const cacheKey = `${formatName}:${timeZone ?? new Date().getTimezoneOffset()}`;
+  if (!formatterCache.has(cacheKey)) {
+    const options = {...FORMAT_OPTIONS[formatName], ...(timeZone && {timeZone})};
+    formatterCache.set(cacheKey, new Intl.DateTimeFormat(LOCALE, options));
+  }
+  // ICU versions differ in the space character before AM and PM.
+  return formatterCache.get(cacheKey).format(new Date(instant)).replace(/\s/g, ' ');
+}
+
+export function getDeviceTimeZone() {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+/** "9:00 AM" */
+export function formatTime(instant, timeZone) {
+  return formatInstant('time', instant, timeZone);
+}
+
+/** "Mar 18, 2027" */
+export function formatDate(instant, timeZone) {
+  return formatInstant('date', instant, timeZone);
+}
+
+/** "Mar 18" */
+export function formatMonthDay(instant, timeZone) {
+  return formatInstant('monthDay', instant, timeZone);
+}
+
+/** "Mar" */
+export function formatMonth(instant, timeZone) {
+  return formatInstant('month', instant, timeZone);
+}
+
+/** "18" */
+export function formatDayOfMonth(instant, timeZone) {
+  return formatInstant('dayOfMonth', instant, timeZone);
+}
+
+/** "Thu, Mar 18" */
+export function formatDayLabel(instant, timeZone) {
+  return formatInstant('dayLabel', instant, timeZone);
+}
+
+/** "Mar 18, 9:00 AM" */
+export function formatDateTime(instant, timeZone) {
+  return `${formatMonthDay(instant, timeZone)}, ${formatTime(instant, timeZone)}`;
+}
+
+/** "Thu, Mar 18" within one day, otherwise "Thu, Mar 18 – Fri, Mar 19". */
+export function formatDateRange(startsAt, endsAt, timeZone) {
+  const startLabel = formatDayLabel(startsAt, timeZone);
+  const isSameDay = getDayKey(startsAt, timeZone) === getDayKey(endsAt, timeZone);
+  return isSameDay ? startLabel : `${startLabel} – ${formatDayLabel(endsAt, timeZone)}`;
+}
+
+/** "9:00 AM – 9:45 AM" */
+export function formatTimeRange(startsAt, endsAt, timeZone) {
+  return `${formatTime(startsAt, timeZone)} – ${formatTime(endsAt, timeZone)}`;
+}
+
+/** "2027-04-04" gives "Apr 4, 2027" in every time zone. */
+export function formatCalendarDate(calendarDate) {
+  return formatDate(`${calendarDate}T00:00:00Z`, 'UTC');
+}
+
+/** "2027-03-18", the calendar date of `instant` in `timeZone`. */
+export function getDayKey(instant, timeZone) {
+  const [month, day, year] = formatInstant('numericDate', instant, timeZone).split('/');
+  return `${year}-${month}-${day}`;
+}
+
+/** Both arguments are 'YYYY-MM-DD'. The result is negative if `endDate` is the earlier one. */
+export function countDaysBetween(startDate, endDate) {
+  return Math.round((Date.parse(endDate) - Date.parse(startDate)) / DAY_MS);
+}
+
+/** " EDT", with its leading space, or "" if the phone's clock agrees with `timeZone` at `instant`. */
+export function formatTimeZoneSuffix(instant, timeZone) {
+  if (formatDateTime(instant, timeZone) === formatDateTime(instant)) {
+    return '';
+  }
+  return ` ${formatInstant('timeWithZone', instant, timeZone).split(' ').pop()}`;
+}
+
+function countDaysSince(instant, now) {
+  return countDaysBetween(getDayKey(instant), getDayKey(now));
+}
+
+function formatPastDay(instant, now) {
+  if (countDaysSince(instant, now) === 1) {
+    return 'Yesterday';
+  }
+  const isSameYear = new Date(instant).getFullYear() === new Date(now).getFullYear();
+  return isSameYear ? formatMonthDay(instant) : formatDate(instant);
+}
+
+/** "Just now", "5 minutes ago", "2 hours ago", "Yesterday", "Mar 9" or "Mar 9, 2025". */
+export function formatRelativeTime(instant, now = Date.now()) {
+  const elapsedMs = new Date(now) - new Date(instant);
+  // A timestamp slightly in the future comes from clock skew between the phone and the server.
+  if (elapsedMs > -HOUR_MS && elapsedMs < HOUR_MS) {
+    const minuteCount = Math.floor(elapsedMs / MINUTE_MS);
+    return minuteCount < 1 ? 'Just now' : `${formatCount(minuteCount, 'minute')} ago`;
+  }
+  if (elapsedMs > 0 && countDaysSince(instant, now) === 0) {
+    return `${formatCount(Math.floor(elapsedMs / HOUR_MS), 'hour')} ago`;
+  }
+  return formatPastDay(instant, now);
+}
+
+/** "9:38 AM", "Yesterday", "Mon" or "Mar 8", for the corner of a list row. */
+export function formatShortTimestamp(instant, now = Date.now()) {
+  const dayCount = countDaysSince(instant, now);
+  if (dayCount === 0) {
+    return formatTime(instant);
+  }
+  return dayCount > 1 && dayCount < 7
+    ? formatInstant('weekday', instant)
+    : formatPastDay(instant, now);
+}
+
+/** "45 min" and "90 min", then "2 hr" and "2 hr 30 min". */
+export function formatDuration(startsAt, endsAt) {
+  const totalMinutes = Math.round((new Date(endsAt) - new Date(startsAt)) / MINUTE_MS);
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours < 2) {
+    return `${totalMinutes} min`;
+  }
+  return minutes === 0 ? `${hours} hr` : `${hours} hr ${minutes} min`;
+}
+
+/** "14:12" or "23:59:01". A negative `remainingMs` gives "0:00". */
+export function formatCountdown(remainingMs) {
+  const totalSeconds = Math.max(0, Math.ceil(remainingMs / SECOND_MS));
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = String(Math.floor(totalSeconds / 60) % 60);
+  const seconds = String(totalSeconds % 60).padStart(2, '0');
+  return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
+}

@@ -1,0 +1,68 @@
+import {LOCALE} from './text';
+
+const GROUPED_AMOUNT = /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/;
+const UNGROUPED_AMOUNT = /^(\d*)(?:[.,](\d*))?$/;
+
+const formatterCache = new Map();
+
+function getFormatter(currency, fractionDigits) {
+  const cacheKey = `${currency}:${fractionDigits}`;
+  if (!formatterCache.has(cacheKey)) {
+    const precision =
+      fractionDigits === undefined
+        ? {}
+        : {minimumFractionDigits: fractionDigits, maximumFractionDigits: fractionDigits};
+    formatterCache.set(
+      cacheKey,
+      new Intl.NumberFormat(LOCALE, {style: 'currency', currency, ...precision}),
+    );
+  }
+  return formatterCache.get(cacheKey);
+}
+
+/** 2 for USD, 0 for JPY, 3 for KWD. */
+export function getMinorUnitDigits(currency) {
+  return getFormatter(currency).resolvedOptions().maximumFractionDigits;
+}
+
+function convertToMajorUnits(amountCents, currency) {
+  return amountCents / 10 ** getMinorUnitDigits(currency);
+}
+
+/** "$498.00". `amountCents` is in the minor unit of `currency`. */
+export function formatMoney(amountCents, currency) {
+  return getFormatter(currency).format(convertToMajorUnits(amountCents, currency));
+}
+
+/** "Free", "$249" or "$12.50". */
+export function formatPrice(amountCents, currency) {
+  if (amountCents === 0) {
+    return 'Free';
+  }
+  const amount = convertToMajorUnits(amountCents, currency);
+  return getFormatter(currency, Number.isInteger(amount) ? 0 : undefined).format(amount);
+}
+
+/** "249.00", the initial text of an amount field. */
+export function formatAmountInput(amountCents, currency) {
+  return convertToMajorUnits(amountCents, currency).toFixed(getMinorUnitDigits(currency));
+}
+
+/**
+ * Converts typed text to minor units. Returns null unless `text` is a non-negative amount within
+ * the precision of `currency`. A decimal comma is accepted, because some keypads have no period.
+ */
+export function parseAmount(text, currency) {
+  const digitCount = getMinorUnitDigits(currency);
+  const compactText = text.replace(/\s/g, '');
+  if (!/\d/.test(compactText)) {
+    return null;
+  }
+  for (const pattern of [UNGROUPED_AMOUNT, GROUPED_AMOUNT]) {
+    const [match, integerPart, fractionPart = ''] = compactText.match(pattern) ?? [];
+    if (match && fractionPart.length <= digitCount) {
+      return Number(integerPart.replace(/,/g, '') + fractionPart.padEnd(digitCount, '0'));
+    }
+  }
+  return null;
+}
