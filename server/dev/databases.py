@@ -1,0 +1,36 @@
+"""Creates and drops databases on the PostgreSQL server that a database URL names."""
+
+import asyncio
+import secrets
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+import asyncpg
+from sqlalchemy import make_url
+
+from lapel.migrations.runner import apply_migrations
+
+
+def replace_database_name(database_url: str, database_name: str) -> str:
+    return make_url(database_url).set(database=database_name).render_as_string(hide_password=False)
+
+
+async def execute_on_server(database_url: str, statement: str) -> None:
+    connection = await asyncpg.connect(replace_database_name(database_url, "postgres"))
+    try:
+        await connection.execute(statement)
+    finally:
+        await connection.close()
+
+
+@contextmanager
+def create_temporary_database(server_url: str, name_prefix: str) -> Iterator[str]:
+    """Yield the URL of a new, migrated database, and drop the database afterwards."""
+    name = f"{name_prefix}_{secrets.token_hex(4)}"
+    asyncio.run(execute_on_server(server_url, f"CREATE DATABASE {name}"))
+    try:
+        database_url = replace_database_name(server_url, name)
+        apply_migrations(database_url)
+        yield database_url
+    finally:
+        asyncio.run(execute_on_server(server_url, f"DROP DATABASE {name} WITH (FORCE)"))

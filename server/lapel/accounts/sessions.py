@@ -1,0 +1,72 @@
+"""Bearer tokens. Each is a JWT that names a revocable `AuthSession`."""
+
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager
+
+from lapel.accounts.models import AuthSession, User
+from lapel.clock import get_current_time
+from lapel.errors import AuthenticationError
+from lapel.pubsub.service import Topic, publish_event
+
+JWT_ALGORITHM = "HS256"
+IDLE_TIMEOUT = timedelta(days=90)
+# Recording each use would turn every read into a write.
+LAST_USE_RESOLUTION = timedelta(hours=12)
+
+# Built once, because every authenticated request executes it.
+SELECT_AUTH_SESSION = (
+    select(AuthSession)
+    .join(AuthSession.user)
+    .options(contains_eager(AuthSession.user))
+    .where(AuthSession.id == bindparam("session_id"), User.is_active)
+)
+
+
+class SignInRequiredError(AuthenticationError):
+    def __init__(self) -> None:
+        super().__init__("sign_in_required", "Sign in to continue.")
+
+
+async def create_bearer_token(db: AsyncSession, secret_key: str, user_id: UUID) -> str:
+    auth_session = AuthSession(user_id=user_id)
+    db.add(auth_session)
+    await db.flush()
+    return encode_bearer_token(secret_key, auth_session.id)
+
+
+def encode_bearer_token(secret_key: str, session_id: UUID) -> str:
+    return jwt.encode({"sid": str(session_id)}, secret_key, JWT_ALGORITHM)
+
+
+async def authenticate_token(db: AsyncSession, secret_key: str, token: str) -> AuthSession:
+    """Return the session that `token` names, with its user loaded."""
+    try:
+        claims = jwt.decode(token, secret_key, [JWT_ALGORITHM], options={"require": ["sid"]})
+    except jwt.InvalidTokenError:
+        raise SignInRequiredError from None
+
+    auth_session = await db.scalar(SELECT_AUTH_SESSION, {"session_id": UUID(claims["sid"])})
+    now = get_current_time()
+    if auth_session is None or now - auth_session.last_used_at > IDLE_TIMEOUT:
+        raise SignInRequiredError
+    if now - auth_session.last_used_at > LAST_USE_RESOLUTION:
+        await db.execute(
+            update(AuthSession).where(AuthSession.id == auth_session.id).values(last_used_at=now)
+        )
+        await db.commit()
+    return auth_session
+
+
+async def revoke_sessions(
+    db: AsyncSession, user_id: UUID, *, kept_session_id: UUID | None = None
+) -> None:
+    """Revoke the sessions of `user_id` other than `kept_session_id`, and close their sockets."""
+    await db.execute(
+        delete(AuthSession).where(AuthSession.user_id == user_id, AuthSession.id != kept_session_id)
+    )
+    await publish_event(db, Topic.ACCESS_CHANGED, [user_id])

@@ -1,0 +1,55 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from pkgutil import resolve_name
+
+from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
+from pydantic.alias_generators import to_camel
+
+from lapel.context import AppContext
+from lapel.database import create_database_engine, create_session_factory
+from lapel.http.body_limit import BodyLimitMiddleware
+from lapel.http.error_handlers import ErrorResponse, install_error_handlers
+from lapel.notifications.push import PushSender
+from lapel.payments.gateway import PaymentGateway
+from lapel.routers import ROUTERS
+from lapel.scheduler import run_scheduler
+from lapel.settings import Settings, load_settings
+
+
+@asynccontextmanager
+async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    context: AppContext = app.state.context
+    async with run_scheduler(context):
+        yield
+    await context.engine.dispose()
+
+
+def create_app(
+    settings: Settings, payment_gateway: PaymentGateway | None, push_sender: PushSender | None
+) -> FastAPI:
+    app = FastAPI(
+        title="Lapel",
+        version="1.0.0",
+        lifespan=lifespan,
+        docs_url=None,
+        redoc_url=None,
+        responses={"4XX": {"model": ErrorResponse}},
+        generate_unique_id_function=lambda route: to_camel(route.name),
+    )
+    engine = create_database_engine(settings.database_url)
+    app.state.context = AppContext(
+        settings, engine, create_session_factory(engine), payment_gateway, push_sender
+    )
+    install_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    for router in ROUTERS:
+        app.include_router(router)
+    app.mount("/static", StaticFiles(packages=[("lapel", "static")]))
+    return app
+
+
+def create_production_app() -> FastAPI:
+    settings = load_settings()
+    payment_gateway = resolve_name(settings.payment_gateway)() if settings.payment_gateway else None
+    return create_app(settings, payment_gateway, push_sender=None)

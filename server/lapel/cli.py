@@ -1,0 +1,20 @@
+import typer
+
+from lapel.migrations.runner import apply_migrations
+from lapel.server import run_server
+from lapel.settings import load_settings
+
+cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+
+
+@cli.command("migrate")
+def migrate_database() -> None:
+    """Apply the database migrations."""
+    apply_migrations(load_settings().database_url)
+
+
+@cli.command("serve")
+def serve_app(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
+    """Run the production server."""
+    load_settings()
+    run_server("lapel.app:create_production_app", host=host, port=port, worker_count=workers)

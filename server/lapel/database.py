@@ -1,0 +1,78 @@
+"""Declarative base, shared column types and engine construction."""
+
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated, Any, ClassVar
+from uuid import UUID, uuid4
+
+from sqlalchemy import DateTime, Enum, MetaData, Text, text
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+from sqlalchemy.orm import DeclarativeBase, mapped_column
+
+from lapel.clock import get_current_time
+
+POOL_SIZE = 10
+POOL_TIMEOUT_SECONDS = 14
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+# The server defaults serve bulk statements such as INSERT ... SELECT and COPY.
+PrimaryKey = Annotated[
+    UUID, mapped_column(primary_key=True, default=uuid4, server_default=text("gen_random_uuid()"))
+]
+CreatedAt = Annotated[
+    datetime, mapped_column(default=get_current_time, server_default=text("now()"))
+]
+RandomToken = Annotated[
+    str,
+    mapped_column(unique=True, server_default=text("replace(gen_random_uuid()::text, '-', '')")),
+]
+FalseByDefault = Annotated[bool, mapped_column(default=False, server_default="false")]
+TrueByDefault = Annotated[bool, mapped_column(default=True, server_default="true")]
+EmptyText = Annotated[str, mapped_column(default="", server_default="")]
+TextArray = Annotated[list[str], mapped_column(ARRAY(Text), default=list, server_default="{}")]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        dict[str, Any]: JSONB,
+        StrEnum: Enum(
+            StrEnum,
+            native_enum=False,
+            length=32,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+
+def create_database_engine(database_url: str) -> AsyncEngine:
+    # asyncpg parses the URL itself, so that libpq parameters such as `sslmode` apply.
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        connect_args={"dsn": database_url, "server_settings": {"jit": "off"}},
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        hide_parameters=True,
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    return async_sessionmaker(engine, expire_on_commit=False)

@@ -1,0 +1,111 @@
+"""Converts every failure to the body `{code, message, fieldErrors?}`."""
+
+import logging
+from collections.abc import Mapping
+from http import HTTPStatus
+from typing import Any
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from starlette.exceptions import HTTPException
+
+from lapel import errors
+from lapel.schemas import ResponseSchema
+
+logger = logging.getLogger(__name__)
+
+STATUS_CODES = {
+    errors.AuthenticationError: 401,
+    errors.PaymentDeclinedError: 402,
+    errors.NotAllowedError: 403,
+    errors.NotFoundError: 404,
+    errors.SoldOutError: 409,
+    errors.TooLargeError: 413,
+    errors.InvalidInputError: 422,
+    errors.RateLimitError: 429,
+    errors.UnavailableError: 503,
+}
+FIELD_MESSAGES = {
+    "missing": "This is required.",
+    "string_too_short": "Use at least {min_length:,} characters.",
+    "string_too_long": "Use at most {max_length:,} characters.",
+    "too_short": "Choose at least {min_length:,}.",
+    "too_long": "Choose at most {max_length:,}.",
+    "greater_than_equal": "Enter {ge} or more.",
+    "less_than_equal": "Enter {le} or less.",
+}
+SQLSTATE_DATA_EXCEPTION_CLASS = "22"
+
+
+class ErrorResponse(ResponseSchema):
+    code: str
+    message: str
+    field_errors: dict[str, str] | None = None
+
+
+def build_error_response(
+    status_code: int, code: str, message: str, field_errors: dict[str, str] | None = None
+) -> JSONResponse:
+    body = ErrorResponse(code=code, message=message, field_errors=field_errors)
+    return JSONResponse(body.model_dump(exclude_none=True), status_code)
+
+
+def describe_field_error(detail: Mapping[str, Any]) -> str:
+    """Return the user's text for one entry of Pydantic's `ValidationError.errors()`."""
+    parameters = detail.get("ctx", {})
+    if detail["type"] == "value_error":
+        # Only Pydantic's email validator reports a value error without an exception.
+        return str(parameters.get("error", "Enter a valid email address."))
+    if detail["type"] == "string_too_short" and parameters["min_length"] == 1:
+        return FIELD_MESSAGES["missing"]
+    return FIELD_MESSAGES.get(detail["type"], "This isn’t valid.").format(**parameters)
+
+
+async def handle_refusal(request: Request, error: errors.LapelError) -> JSONResponse:
+    status_code = next(code for base, code in STATUS_CODES.items() if isinstance(error, base))
+    field_errors = {error.field: error.message} if error.field else None
+    return build_error_response(status_code, error.code, error.message, field_errors)
+
+
+async def handle_validation_error(request: Request, error: RequestValidationError) -> JSONResponse:
+    field_errors = {
+        ".".join(map(str, detail["loc"][1:])) or "body": describe_field_error(detail)
+        for detail in error.errors()
+    }
+    return build_error_response(422, "invalid_input", "Some details need a fix.", field_errors)
+
+
+async def handle_http_exception(request: Request, error: HTTPException) -> JSONResponse:
+    code = HTTPStatus(error.status_code).name.lower()
+    return build_error_response(error.status_code, code, error.detail)
+
+
+async def handle_outage(request: Request, error: Exception) -> JSONResponse:
+    logger.error("Dependency failure: %r", error)
+    return build_error_response(503, "unavailable", "The server is busy. Try again in a moment.")
+
+
+async def handle_database_error(request: Request, error: DBAPIError) -> JSONResponse:
+    if error.connection_invalidated:
+        return await handle_outage(request, error)
+    sqlstate = getattr(error.orig, "sqlstate", None) or ""
+    if sqlstate.startswith(SQLSTATE_DATA_EXCEPTION_CLASS):
+        return build_error_response(422, "invalid_input", "A value is out of range.")
+    raise error
+
+
+async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
+    return build_error_response(500, "internal_error", "Something went wrong. Try again.")
+
+
+def install_error_handlers(app: FastAPI) -> None:
+    app.exception_handler(errors.LapelError)(handle_refusal)
+    app.exception_handler(RequestValidationError)(handle_validation_error)
+    app.exception_handler(HTTPException)(handle_http_exception)
+    app.exception_handler(DBAPIError)(handle_database_error)
+    app.exception_handler(OSError)(handle_outage)
+    app.exception_handler(PoolTimeoutError)(handle_outage)
+    app.exception_handler(Exception)(handle_unexpected_error)

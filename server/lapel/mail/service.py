@@ -1,0 +1,74 @@
+from collections.abc import Mapping, Sequence
+from datetime import timedelta
+
+from pydantic_core import to_jsonable_python
+from sqlalchemy import delete, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from lapel.clock import get_current_time
+from lapel.mail.models import MailPriority, OutgoingMail
+
+DEFAULT_LIFETIME = timedelta(days=7)
+BATCH_SIZE = 20
+# A claimed mail is sent again after this time if its worker dies.
+CLAIM_DURATION = timedelta(minutes=5)
+MAX_RETRY_DELAY_SECONDS = 300
+
+
+def enqueue_mail(
+    db: AsyncSession,
+    *,
+    recipient: str,
+    subject: str,
+    template_name: str,
+    variables: Mapping[str, object],
+    priority: MailPriority = MailPriority.NORMAL,
+    unsubscribe_path: str | None = None,
+    lifetime: timedelta = DEFAULT_LIFETIME,
+) -> None:
+    """Send `templates/mail/<template_name>.html` after the transaction commits.
+
+    `variables` are stored as JSON, so dates must already be formatted. Delivery is retried until
+    `lifetime` has passed.
+    """
+    db.add(
+        OutgoingMail(
+            recipient=recipient,
+            subject=subject,
+            template_name=template_name,
+            variables=to_jsonable_python(variables),
+            priority=priority,
+            unsubscribe_path=unsubscribe_path,
+            expires_at=get_current_time() + lifetime,
+        )
+    )
+
+
+async def claim_due_mail(db: AsyncSession, lowest_priority: MailPriority) -> Sequence[OutgoingMail]:
+    now = get_current_time()
+    await db.execute(delete(OutgoingMail).where(OutgoingMail.expires_at <= now))
+    result = await db.scalars(
+        select(OutgoingMail)
+        .where(OutgoingMail.priority <= lowest_priority, OutgoingMail.next_attempt_at <= now)
+        .order_by(OutgoingMail.priority, OutgoingMail.next_attempt_at)
+        .limit(BATCH_SIZE)
+        .with_for_update(skip_locked=True)
+    )
+    mails = result.all()
+    for mail in mails:
+        mail.attempt_count += 1
+        mail.next_attempt_at = now + CLAIM_DURATION
+    return mails
+
+
+async def record_attempt(db: AsyncSession, mail: OutgoingMail, *, is_finished: bool) -> None:
+    """Delete `mail` if `is_finished`, and otherwise schedule its retry."""
+    if is_finished:
+        await db.execute(delete(OutgoingMail).where(OutgoingMail.id == mail.id))
+        return
+    delay = timedelta(seconds=min(2**mail.attempt_count, MAX_RETRY_DELAY_SECONDS))
+    await db.execute(
+        update(OutgoingMail)
+        .where(OutgoingMail.id == mail.id)
+        .values(next_attempt_at=get_current_time() + delay)
+    )

@@ -1,0 +1,48 @@
+"""The membership status rule, for one loaded row and as a SQL condition."""
+
+from datetime import date, timedelta
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from lapel.accounts.models import User
+from lapel.memberships.models import Membership
+from lapel.organization.service import CURRENT_DATE
+
+GRACE_PERIOD = timedelta(days=30)
+
+
+class MembershipStatus(StrEnum):
+    ACTIVE = "active"
+    GRACE = "grace"
+    EXPIRED = "expired"
+    PENDING = "pending"
+
+
+def compute_status(*, is_pending: bool, expiry_date: date | None, today: date) -> MembershipStatus:
+    if is_pending:
+        return MembershipStatus.PENDING
+    if expiry_date is None or today <= expiry_date:
+        return MembershipStatus.ACTIVE
+    if today <= expiry_date + GRACE_PERIOD:
+        return MembershipStatus.GRACE
+    return MembershipStatus.EXPIRED
+
+
+# Matches an active or grace membership in a statement that joins `Membership` and `User`.
+HAS_MEMBER_RIGHTS: ColumnElement[bool] = and_(
+    ~Membership.is_pending,
+    or_(
+        Membership.expiry_date.is_(None),
+        Membership.expiry_date >= CURRENT_DATE - GRACE_PERIOD.days,
+    ),
+    or_(~Membership.requires_verification, User.is_email_verified),
+)
+
+SELECT_MEMBER_IDS = select(User.id).join(Membership).where(HAS_MEMBER_RIGHTS)
+
+
+async def has_member_rights(db: AsyncSession, user_id: UUID) -> bool:
+    return await db.scalar(SELECT_MEMBER_IDS.where(User.id == user_id)) is not None

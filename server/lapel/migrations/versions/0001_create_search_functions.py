@@ -1,0 +1,64 @@
+"""Create the search functions."""
+
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+# Generated columns and indexes require IMMUTABLE. A RETURN body binds its names at creation, so
+# the functions also work under the empty search_path of pg_restore.
+FUNCTIONS = [
+    """
+    CREATE FUNCTION join_words(words text[]) RETURNS text
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN array_to_string(words, ' ')
+    """,
+    """
+    CREATE FUNCTION normalize_search_text(source text) RETURNS text
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN lower(unaccent('unaccent'::regdictionary, source))
+    """,
+    """
+    CREATE FUNCTION split_search_words(source text, punctuation_replacement text) RETURNS text[]
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN tsvector_to_array(to_tsvector('simple', regexp_replace(
+        normalize_search_text(source), '[^[:alnum:][:space:]]', punctuation_replacement, 'g'
+    )))
+    """,
+    # "O'Brien" is indexed and queried both as "o brien" and as "obrien".
+    """
+    CREATE FUNCTION to_search_vector(VARIADIC sources text[]) RETURNS tsvector
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN array_to_tsvector(
+        split_search_words(join_words(sources), ' ') || split_search_words(join_words(sources), '')
+    )
+    """,
+    """
+    CREATE FUNCTION to_prefix_query(words text[]) RETURNS tsquery
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN (nullif(array_to_string(words, ':* & '), '') || ':*')::tsquery
+    """,
+    """
+    CREATE FUNCTION to_search_query(query text) RETURNS tsquery
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN CASE
+        WHEN split_search_words(query, ' ') = split_search_words(query, '')
+        THEN to_prefix_query(split_search_words(query, ' '))
+        ELSE to_prefix_query(split_search_words(query, ' '))
+            || to_prefix_query(split_search_words(query, ''))
+    END
+    """,
+]
+
+
+def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS unaccent")
+    for function in FUNCTIONS:
+        op.get_bind().exec_driver_sql(function)
+
+
+def downgrade() -> None:
+    op.execute(
+        "DROP FUNCTION to_search_query, to_prefix_query, to_search_vector, split_search_words,"
+        " normalize_search_text, join_words"
+    )

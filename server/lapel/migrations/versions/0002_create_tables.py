@@ -1,0 +1,758 @@
+"""Create the tables."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "file_deletions",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("relative_path", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_file_deletions")),
+    )
+    op.create_table(
+        "images",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("is_public", sa.Boolean(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_images")),
+    )
+    op.create_index(op.f("ix_images_uploader_id"), "images", ["uploader_id"], unique=False)
+    op.create_table(
+        "membership_tiers",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=True),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_membership_tiers")),
+        sa.UniqueConstraint("name", name=op.f("uq_membership_tiers_name")),
+    )
+    op.create_table(
+        "outgoing_mail",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("template_name", sa.Text(), nullable=False),
+        sa.Column("variables", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("unsubscribe_path", sa.Text(), nullable=True),
+        sa.Column("priority", sa.Integer(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_mail")),
+    )
+    op.create_index(
+        op.f("ix_outgoing_mail_expires_at"), "outgoing_mail", ["expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_outgoing_mail_priority_next_attempt_at"),
+        "outgoing_mail",
+        ["priority", "next_attempt_at"],
+        unique=False,
+    )
+    op.create_table(
+        "posts",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("newsletter", "announcement", name="postkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "audience",
+            sa.Enum("everyone", "members", name="postaudience", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
+    )
+    op.create_index(op.f("ix_posts_published_at_id"), "posts", ["published_at", "id"], unique=False)
+    op.create_table(
+        "benefits",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("tier_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), server_default="", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["tier_id"],
+            ["membership_tiers.id"],
+            name=op.f("fk_benefits_tier_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_benefits")),
+    )
+    op.create_index(op.f("ix_benefits_tier_id"), "benefits", ["tier_id"], unique=False)
+    op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), server_default="", nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("venue_name", sa.Text(), nullable=False),
+        sa.Column("venue_address", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("tags", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
+        sa.Column("cover_image_id", sa.Uuid(), nullable=True),
+        sa.Column("published", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("allows_invoice", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("change_deadline", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("refund_deadline", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed(
+                "to_search_vector(title, description, venue_name, join_words(tags))", persisted=True
+            ),
+            nullable=False,
+        ),
+        sa.CheckConstraint("ends_at > starts_at", name=op.f("ck_events_ends_after_start")),
+        sa.ForeignKeyConstraint(
+            ["cover_image_id"],
+            ["images.id"],
+            name=op.f("fk_events_cover_image_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+    )
+    op.create_index(op.f("ix_events_ends_at"), "events", ["ends_at"], unique=False)
+    op.create_index(op.f("ix_events_starts_at_id"), "events", ["starts_at", "id"], unique=False)
+    op.create_table(
+        "organization",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("name", sa.Text(), server_default="Lapel", nullable=False),
+        sa.Column("logo_image_id", sa.Uuid(), nullable=True),
+        sa.Column("timezone", sa.Text(), server_default="UTC", nullable=False),
+        sa.Column("currency", sa.Text(), server_default="USD", nullable=False),
+        sa.Column("support_email", sa.Text(), nullable=True),
+        sa.Column("terms_url", sa.Text(), nullable=True),
+        sa.Column("privacy_url", sa.Text(), nullable=True),
+        sa.Column("payment_instructions", sa.Text(), nullable=True),
+        sa.Column(
+            "interest_tags", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False
+        ),
+        sa.CheckConstraint("id = 1", name=op.f("ck_organization_single_row")),
+        sa.ForeignKeyConstraint(
+            ["logo_image_id"],
+            ["images.id"],
+            name=op.f("fk_organization_logo_image_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_organization")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("is_email_verified", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("name", sa.Text(), server_default="", nullable=False),
+        sa.Column("photo_image_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=True),
+        sa.Column("company", sa.Text(), nullable=True),
+        sa.Column("bio", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("interests", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
+        sa.Column("directory_visible", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("shares_contact_details", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("has_staff_role", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("is_claimed", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column(
+            "muted_categories", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False
+        ),
+        sa.Column(
+            "card_token",
+            sa.Text(),
+            server_default=sa.text("replace(gen_random_uuid()::text, '-', '')"),
+            nullable=False,
+        ),
+        sa.Column(
+            "unsubscribe_token",
+            sa.Text(),
+            server_default=sa.text("replace(gen_random_uuid()::text, '-', '')"),
+            nullable=False,
+        ),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "sort_name",
+            sa.Text(collation="C"),
+            sa.Computed("normalize_search_text(name)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed("to_search_vector(name, company, join_words(interests))", persisted=True),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["photo_image_id"],
+            ["images.id"],
+            name=op.f("fk_users_photo_image_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("card_token", name=op.f("uq_users_card_token")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        sa.UniqueConstraint("unsubscribe_token", name=op.f("uq_users_unsubscribe_token")),
+    )
+    op.create_index(op.f("ix_users_photo_image_id"), "users", ["photo_image_id"], unique=False)
+    op.create_index(
+        op.f("ix_users_search_vector"),
+        "users",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(op.f("ix_users_sort_name_id"), "users", ["sort_name", "id"], unique=False)
+    op.create_table(
+        "agenda_sessions",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), server_default="", nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("room", sa.Text(), server_default="", nullable=False),
+        sa.Column("import_key", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["event_id"],
+            ["events.id"],
+            name=op.f("fk_agenda_sessions_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_agenda_sessions")),
+        sa.UniqueConstraint(
+            "event_id", "import_key", name=op.f("uq_agenda_sessions_event_id_import_key")
+        ),
+    )
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "money",
+                "membership",
+                "role",
+                "moderation",
+                name="auditcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("summary", sa.Text(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("subject_user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_audit_entries_actor_id")),
+        sa.ForeignKeyConstraint(
+            ["subject_user_id"], ["users.id"], name=op.f("fk_audit_entries_subject_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_created_at_id"), "audit_entries", ["created_at", "id"], unique=False
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "last_used_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id")),
+        sa.ForeignKeyConstraint(["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id")),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "connections",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("contact_user_id", sa.Uuid(), nullable=False),
+        sa.Column("has_card", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("notes", sa.Text(), server_default="", nullable=False),
+        sa.Column("tags", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
+        sa.Column("met_at_event_id", sa.Uuid(), nullable=True),
+        sa.Column("follow_up_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "owner_id <> contact_user_id", name=op.f("ck_connections_distinct_users")
+        ),
+        sa.ForeignKeyConstraint(
+            ["contact_user_id"], ["users.id"], name=op.f("fk_connections_contact_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["met_at_event_id"],
+            ["events.id"],
+            name=op.f("fk_connections_met_at_event_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_connections_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_connections")),
+        sa.UniqueConstraint(
+            "owner_id", "contact_user_id", name=op.f("uq_connections_owner_id_contact_user_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_connections_contact_user_id"), "connections", ["contact_user_id"], unique=False
+    )
+    op.create_table(
+        "membership_terms",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("tier_id", sa.Uuid(), nullable=False),
+        sa.Column("previous_expiry_date", sa.Date(), nullable=True),
+        sa.Column("expiry_date", sa.Date(), nullable=True),
+        sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["tier_id"], ["membership_tiers.id"], name=op.f("fk_membership_terms_tier_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_membership_terms_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_membership_terms")),
+    )
+    op.create_index(
+        op.f("ix_membership_terms_user_id"), "membership_terms", ["user_id"], unique=False
+    )
+    op.create_table(
+        "memberships",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("tier_id", sa.Uuid(), nullable=False),
+        sa.Column("member_number", sa.Text(), nullable=False),
+        sa.Column("is_pending", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("requires_verification", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=True),
+        sa.Column("expiry_date", sa.Date(), nullable=True),
+        sa.Column(
+            "verification_token",
+            sa.Text(),
+            server_default=sa.text("replace(gen_random_uuid()::text, '-', '')"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["tier_id"], ["membership_tiers.id"], name=op.f("fk_memberships_tier_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_memberships_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_memberships")),
+        sa.UniqueConstraint("member_number", name=op.f("uq_memberships_member_number")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_memberships_user_id")),
+        sa.UniqueConstraint("verification_token", name=op.f("uq_memberships_verification_token")),
+    )
+    op.create_index(
+        op.f("ix_memberships_expiry_date"), "memberships", ["expiry_date"], unique=False
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "messages",
+                "events",
+                "news",
+                "membership",
+                name="notificationcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("path", sa.Text(), nullable=False),
+        sa.Column("is_read", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"),
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purchase_type",
+            sa.Enum(
+                "registration", "membership_term", name="purchasetype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("purchase_id", sa.Uuid(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("card", "manual", name="paymentmethod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "succeeded", "failed", name="paymentstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_payments_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+    )
+    op.create_index(
+        op.f("ix_payments_created_at_id"), "payments", ["created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_payments_purchase_id"),
+        "payments",
+        ["purchase_id"],
+        unique=True,
+        postgresql_where=sa.text("status <> 'failed'"),
+    )
+    op.create_index(op.f("ix_payments_user_id"), "payments", ["user_id"], unique=False)
+    op.create_table(
+        "speakers",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=True),
+        sa.Column("company", sa.Text(), nullable=True),
+        sa.Column("bio", sa.Text(), server_default="", nullable=False),
+        sa.Column("photo_image_id", sa.Uuid(), nullable=True),
+        sa.Column("import_key", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_speakers_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["photo_image_id"],
+            ["images.id"],
+            name=op.f("fk_speakers_photo_image_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_speakers")),
+        sa.UniqueConstraint("event_id", "import_key", name=op.f("uq_speakers_event_id_import_key")),
+    )
+    op.create_table(
+        "ticket_types",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("sold", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("member_only", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("sales_start_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sales_end_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "sold BETWEEN 0 AND capacity", name=op.f("ck_ticket_types_sold_within_capacity")
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_ticket_types_event_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ticket_types")),
+    )
+    op.create_index(op.f("ix_ticket_types_event_id"), "ticket_types", ["event_id"], unique=False)
+    op.create_table(
+        "refunds",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "succeeded", "failed", name="paymentstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_refunds_payment_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_refunds")),
+    )
+    op.create_index(op.f("ix_refunds_payment_id"), "refunds", ["payment_id"], unique=False)
+    op.create_table(
+        "registrations",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("ticket_type_id", sa.Uuid(), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("total_cents", sa.Integer(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending_payment",
+                "invoiced",
+                "confirmed",
+                "checked_in",
+                "cancelled",
+                name="registrationstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("hold_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("checked_in_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_registrations_event_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["ticket_type_id"], ["ticket_types.id"], name=op.f("fk_registrations_ticket_type_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_registrations_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_registrations")),
+    )
+    op.create_index(op.f("ix_registrations_event_id"), "registrations", ["event_id"], unique=False)
+    op.create_index(
+        op.f("ix_registrations_user_id_event_id"),
+        "registrations",
+        ["user_id", "event_id"],
+        unique=False,
+    )
+    op.create_table(
+        "session_speakers",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("speaker_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["agenda_sessions.id"],
+            name=op.f("fk_session_speakers_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["speaker_id"],
+            ["speakers.id"],
+            name=op.f("fk_session_speakers_speaker_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("session_id", "speaker_id", name=op.f("pk_session_speakers")),
+    )
+    op.create_index(
+        op.f("ix_session_speakers_speaker_id"), "session_speakers", ["speaker_id"], unique=False
+    )
+    op.create_table(
+        "tickets",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("registration_id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("seat_number", sa.Integer(), nullable=False),
+        sa.Column("ticket_code", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "held",
+                "confirmed",
+                "checked_in",
+                "cancelled",
+                name="ticketstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("holder_user_id", sa.Uuid(), nullable=True),
+        sa.Column("holder_name", sa.Text(), nullable=False),
+        sa.Column("holder_email", sa.Text(), nullable=True),
+        sa.Column("is_transferred", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("is_listed", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("checked_in_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "updated_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["event_id"], ["events.id"], name=op.f("fk_tickets_event_id")),
+        sa.ForeignKeyConstraint(
+            ["holder_user_id"], ["users.id"], name=op.f("fk_tickets_holder_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["registration_id"], ["registrations.id"], name=op.f("fk_tickets_registration_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tickets")),
+        sa.UniqueConstraint(
+            "registration_id", "seat_number", name=op.f("uq_tickets_registration_id_seat_number")
+        ),
+        sa.UniqueConstraint("ticket_code", name=op.f("uq_tickets_ticket_code")),
+    )
+    op.create_index(op.f("ix_tickets_event_id"), "tickets", ["event_id"], unique=False)
+    op.create_index(op.f("ix_tickets_holder_email"), "tickets", ["holder_email"], unique=False)
+    op.create_index(
+        op.f("ix_tickets_holder_user_id_event_id"),
+        "tickets",
+        ["holder_user_id", "event_id"],
+        unique=False,
+    )
+    op.execute("INSERT INTO organization (id) VALUES (1)")
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_tickets_holder_user_id_event_id"), table_name="tickets")
+    op.drop_index(op.f("ix_tickets_holder_email"), table_name="tickets")
+    op.drop_index(op.f("ix_tickets_event_id"), table_name="tickets")
+    op.drop_table("tickets")
+    op.drop_index(op.f("ix_session_speakers_speaker_id"), table_name="session_speakers")
+    op.drop_table("session_speakers")
+    op.drop_index(op.f("ix_registrations_user_id_event_id"), table_name="registrations")
+    op.drop_index(op.f("ix_registrations_event_id"), table_name="registrations")
+    op.drop_table("registrations")
+    op.drop_index(op.f("ix_refunds_payment_id"), table_name="refunds")
+    op.drop_table("refunds")
+    op.drop_index(op.f("ix_ticket_types_event_id"), table_name="ticket_types")
+    op.drop_table("ticket_types")
+    op.drop_table("speakers")
+    op.drop_index(op.f("ix_payments_user_id"), table_name="payments")
+    op.drop_index(
+        op.f("ix_payments_purchase_id"),
+        table_name="payments",
+        postgresql_where=sa.text("status <> 'failed'"),
+    )
+    op.drop_index(op.f("ix_payments_created_at_id"), table_name="payments")
+    op.drop_table("payments")
+    op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_index(op.f("ix_memberships_expiry_date"), table_name="memberships")
+    op.drop_table("memberships")
+    op.drop_index(op.f("ix_membership_terms_user_id"), table_name="membership_terms")
+    op.drop_table("membership_terms")
+    op.drop_index(op.f("ix_connections_contact_user_id"), table_name="connections")
+    op.drop_table("connections")
+    op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
+    op.drop_table("blocks")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_audit_entries_created_at_id"), table_name="audit_entries")
+    op.drop_table("audit_entries")
+    op.drop_table("agenda_sessions")
+    op.drop_index(op.f("ix_users_sort_name_id"), table_name="users")
+    op.drop_index(op.f("ix_users_search_vector"), table_name="users", postgresql_using="gin")
+    op.drop_index(op.f("ix_users_photo_image_id"), table_name="users")
+    op.drop_table("users")
+    op.drop_table("organization")
+    op.drop_index(op.f("ix_events_starts_at_id"), table_name="events")
+    op.drop_index(op.f("ix_events_ends_at"), table_name="events")
+    op.drop_table("events")
+    op.drop_index(op.f("ix_benefits_tier_id"), table_name="benefits")
+    op.drop_table("benefits")
+    op.drop_index(op.f("ix_posts_published_at_id"), table_name="posts")
+    op.drop_table("posts")
+    op.drop_index(op.f("ix_outgoing_mail_priority_next_attempt_at"), table_name="outgoing_mail")
+    op.drop_index(op.f("ix_outgoing_mail_expires_at"), table_name="outgoing_mail")
+    op.drop_table("outgoing_mail")
+    op.drop_table("membership_tiers")
+    op.drop_index(op.f("ix_images_uploader_id"), table_name="images")
+    op.drop_table("images")
+    op.drop_table("file_deletions")

@@ -1,0 +1,51 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from lapel.database import Base, CreatedAt, PrimaryKey
+from lapel.payments.gateway import PaymentStatus
+
+
+class PurchaseType(StrEnum):
+    REGISTRATION = "registration"
+    MEMBERSHIP_TERM = "membership_term"
+
+
+class PaymentMethod(StrEnum):
+    CARD = "card"
+    # Money that staff received outside the gateway, against an invoice or at the door.
+    MANUAL = "manual"
+
+
+class Payment(Base):
+    __tablename__ = "payments"
+    __table_args__ = (
+        Index(None, "purchase_id", unique=True, postgresql_where=text("status <> 'failed'")),
+        Index(None, "created_at", "id"),
+    )
+
+    id: Mapped[PrimaryKey]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    purchase_type: Mapped[PurchaseType]
+    # The id of a `Registration` or a `MembershipTerm`.
+    purchase_id: Mapped[UUID]
+    description: Mapped[str]
+    amount_cents: Mapped[int]
+    currency: Mapped[str]
+    method: Mapped[PaymentMethod]
+    status: Mapped[PaymentStatus]
+    created_at: Mapped[CreatedAt]
+    paid_at: Mapped[datetime | None]
+
+
+class Refund(Base):
+    __tablename__ = "refunds"
+
+    id: Mapped[PrimaryKey]
+    payment_id: Mapped[UUID] = mapped_column(ForeignKey("payments.id"), index=True)
+    amount_cents: Mapped[int]
+    status: Mapped[PaymentStatus]
+    created_at: Mapped[CreatedAt]

@@ -1,0 +1,34 @@
+"""Who holds a valid ticket. Event rooms, attendee lists and announcements all use this rule."""
+
+from uuid import UUID
+
+from sqlalchemy import Select, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from lapel.accounts.models import User
+from lapel.pubsub.service import Topic, publish_event
+from lapel.registrations.models import Ticket, TicketStatus
+
+IS_VALID_TICKET = Ticket.status.in_([TicketStatus.CONFIRMED, TicketStatus.CHECKED_IN])
+
+
+def select_holder_ids(event_id: UUID) -> Select[UUID]:
+    return (
+        select(User.id)
+        .join(Ticket, Ticket.holder_user_id == User.id)
+        .where(Ticket.event_id == event_id, IS_VALID_TICKET)
+    )
+
+
+async def has_valid_ticket(db: AsyncSession, user_id: UUID, event_id: UUID) -> bool:
+    return await db.scalar(select_holder_ids(event_id).where(User.id == user_id)) is not None
+
+
+async def claim_assigned_tickets(db: AsyncSession, user: User) -> None:
+    """Give `user`, who has just verified `user.email`, the seats assigned to that address."""
+    await db.execute(
+        update(Ticket)
+        .where(Ticket.holder_email == user.email, Ticket.holder_user_id.is_(None))
+        .values(holder_user_id=user.id)
+    )
+    await publish_event(db, Topic.ACCESS_CHANGED, [user.id])

@@ -1,0 +1,17 @@
+"""Every router of the service, in matching order."""
+
+from lapel.accounts.auth_router import router as auth_router
+from lapel.accounts.router import router as accounts_router
+from lapel.files.router import router as files_router
+from lapel.http.health_router import router as health_router
+from lapel.news.router import router as news_router
+from lapel.organization.router import router as organization_router
+
+ROUTERS = [
+    health_router,
+    auth_router,
+    accounts_router,
+    files_router,
+    news_router,
+    organization_router,
+]

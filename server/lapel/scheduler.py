@@ -1,0 +1,40 @@
+"""Periodic jobs. Every worker runs every job, so each job is idempotent and locks its rows."""
+
+import logging
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
+from datetime import UTC, timedelta
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from lapel.clock import get_current_time
+from lapel.context import AppContext
+from lapel.files.jobs import delete_scheduled_files
+from lapel.mail.jobs import send_due_mail
+
+Job = Callable[[AppContext], Awaitable[None]]
+
+JOB_INTERVALS: dict[Job, timedelta] = {
+    send_due_mail: timedelta(seconds=1),
+    delete_scheduled_files: timedelta(seconds=1),
+}
+
+
+@asynccontextmanager
+async def run_scheduler(context: AppContext) -> AsyncIterator[None]:
+    # A job that outlasts its interval is expected, and APScheduler warns of each skipped run.
+    logging.getLogger("apscheduler").setLevel(logging.ERROR)
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    for job, interval in JOB_INTERVALS.items():
+        scheduler.add_job(
+            job,
+            "interval",
+            args=[context],
+            seconds=interval.total_seconds(),
+            next_run_time=get_current_time(),
+        )
+    scheduler.start()
+    try:
+        yield
+    finally:
+        scheduler.shutdown()

@@ -1,0 +1,4 @@
+{% extends "mail/base.html" %}
+{% block content %}
+<p style="white-space: pre-line;">{{ body }}</p>
+{% endblock %}

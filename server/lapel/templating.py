@@ -1,0 +1,16 @@
+"""The Jinja environment of mails and pages."""
+
+from jinja2 import Environment, PackageLoader, StrictUndefined
+
+from lapel.formatting import format_date, format_instant, format_money
+
+template_environment = Environment(
+    loader=PackageLoader("lapel"),
+    autoescape=True,
+    undefined=StrictUndefined,
+    trim_blocks=True,
+    lstrip_blocks=True,
+)
+template_environment.globals.update(
+    format_date=format_date, format_instant=format_instant, format_money=format_money
+)

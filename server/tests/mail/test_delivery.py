@@ -1,0 +1,85 @@
+from dataclasses import replace
+from datetime import timedelta
+
+import time_machine
+
+from lapel.clock import get_current_time
+from lapel.mail.jobs import send_due_mail
+from lapel.mail.models import MailPriority
+from lapel.mail.service import enqueue_mail
+from tests.support.smtp import get_html, get_text, run_smtp_server
+
+RECIPIENT = "amara@example.org"
+
+
+async def enqueue_notice(db, subject="Doors open", body="See you at nine.", **options):
+    enqueue_mail(
+        db,
+        recipient=RECIPIENT,
+        subject=subject,
+        template_name="notice",
+        variables={"body": body},
+        **options,
+    )
+    await db.commit()
+
+
+async def test_mail_is_sent_once(db, context, inbox):
+    await enqueue_notice(db)
+
+    await send_due_mail(context)
+
+    assert len(await inbox.fetch_messages(RECIPIENT)) == 1
+
+
+async def test_urgent_mail_precedes_bulk_mail(db, inbox):
+    await enqueue_notice(db, "Newsletter", priority=MailPriority.BULK)
+    await enqueue_notice(db, "Sign in", priority=MailPriority.URGENT)
+
+    messages = await inbox.fetch_messages(RECIPIENT)
+
+    assert [message["Subject"] for message in messages] == ["Sign in", "Newsletter"]
+
+
+async def test_mail_is_retried_after_smtp_outage(db, context, inbox):
+    with run_smtp_server() as stopped_server:
+        settings = context.settings.model_copy(update={"smtp_url": stopped_server.url})
+    await enqueue_notice(db)
+
+    await send_due_mail(replace(context, settings=settings))
+
+    with time_machine.travel(get_current_time() + timedelta(seconds=5)):
+        assert len(await inbox.fetch_messages(RECIPIENT)) == 1
+
+
+async def test_expired_mail_is_not_sent(db, inbox):
+    await enqueue_notice(db, lifetime=timedelta(minutes=15))
+
+    with time_machine.travel(get_current_time() + timedelta(minutes=16)):
+        assert await inbox.fetch_messages(RECIPIENT) == []
+
+
+async def test_markup_in_variable_stays_text(db, inbox):
+    await enqueue_notice(db, body="<b>R&D</b>")
+
+    [message] = await inbox.fetch_messages(RECIPIENT)
+
+    assert "&lt;b&gt;R&amp;D&lt;/b&gt;" in get_html(message)
+    assert "<b>R&D</b>" in get_text(message)
+
+
+async def test_line_break_in_subject_adds_no_header(db, inbox):
+    await enqueue_notice(db, "Hello\r\nCc: a@example.org =?utf-8?q?=0D=0ACc:_b@example.org?=")
+
+    [message] = await inbox.fetch_messages(RECIPIENT)
+
+    assert message["Cc"] is None
+
+
+async def test_long_unsubscribe_header_is_not_encoded(db, inbox, settings):
+    path = f"/unsubscribe/membership/{'a' * 32}"
+    await enqueue_notice(db, unsubscribe_path=path)
+
+    [message] = await inbox.fetch_messages(RECIPIENT)
+
+    assert dict(message.raw_items())["List-Unsubscribe"] == f"<{settings.public_url}{path}>"

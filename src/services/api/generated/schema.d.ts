@@ -1,0 +1,669 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+export interface paths {
+  '/health': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Health */
+    get: operations['getHealth'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/signup': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Sign Up */
+    post: operations['signUp'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/login': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Sign In */
+    post: operations['signIn'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/me': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Account */
+    get: operations['getAccount'];
+    /** Update Profile */
+    put: operations['updateProfile'];
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/staff/images': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Upload Public Image */
+    post: operations['uploadPublicImage'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/posts': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List Posts */
+    get: operations['listPosts'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/posts/{post_id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Post */
+    get: operations['getPost'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/organization': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Organization */
+    get: operations['getOrganization'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+  schemas: {
+    /**
+     * Account
+     * @description The signed-in user.
+     */
+    Account: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Name */
+      name: string;
+      /** Title */
+      title: string | null;
+      /** Company */
+      company: string | null;
+      /** Email */
+      email: string;
+      /** Isemailverified */
+      isEmailVerified: boolean;
+      /** Bio */
+      bio: string | null;
+      /** Phone */
+      phone: string | null;
+      /** Interests */
+      interests: string[];
+      /** Directoryvisible */
+      directoryVisible: boolean;
+      /** Sharescontactdetails */
+      sharesContactDetails: boolean;
+      /** Mutedcategories */
+      mutedCategories: components['schemas']['NotificationCategory'][];
+      role: components['schemas']['Role'];
+      /** Ismember */
+      isMember: boolean;
+      /**
+       * Createdat
+       * Format: date-time
+       */
+      createdAt: string;
+      /** Photourl */
+      readonly photoUrl: string | null;
+      /** Thumbnailurl */
+      readonly thumbnailUrl: string | null;
+    };
+    /** Body_uploadPublicImage */
+    Body_uploadPublicImage: {
+      /** File */
+      file: string;
+    };
+    /** ErrorResponse */
+    ErrorResponse: {
+      /** Code */
+      code: string;
+      /** Message */
+      message: string;
+      /** Fielderrors */
+      fieldErrors: {
+        [key: string]: string;
+      } | null;
+    };
+    /** Health */
+    Health: {
+      /** Status */
+      status: string;
+    };
+    /**
+     * NotificationCategory
+     * @enum {string}
+     */
+    NotificationCategory: 'messages' | 'events' | 'news' | 'membership';
+    /** OrganizationDetail */
+    OrganizationDetail: {
+      /** Name */
+      name: string;
+      /** Logourl */
+      logoUrl: string | null;
+      /** Timezone */
+      timezone: string;
+      /** Currency */
+      currency: string;
+      /** Supportemail */
+      supportEmail: string | null;
+      /** Termsurl */
+      termsUrl: string | null;
+      /** Privacyurl */
+      privacyUrl: string | null;
+      /** Interesttags */
+      interestTags: string[];
+      /** Publicurl */
+      publicUrl: string;
+      /** Acceptscards */
+      acceptsCards: boolean;
+      /** Acceptsinvoices */
+      acceptsInvoices: boolean;
+    };
+    /** Page[PostSummary] */
+    Page_PostSummary_: {
+      /** Items */
+      items: components['schemas']['PostSummary'][];
+      /** Nextcursor */
+      nextCursor: string | null;
+    };
+    /**
+     * PostAudience
+     * @enum {string}
+     */
+    PostAudience: 'everyone' | 'members';
+    /** PostDetail */
+    PostDetail: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      kind: components['schemas']['PostKind'];
+      audience: components['schemas']['PostAudience'];
+      /** Title */
+      title: string;
+      /** Publishedat */
+      publishedAt: string | null;
+      /** Body */
+      body: string;
+    };
+    /**
+     * PostKind
+     * @enum {string}
+     */
+    PostKind: 'newsletter' | 'announcement';
+    /** PostSummary */
+    PostSummary: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      kind: components['schemas']['PostKind'];
+      audience: components['schemas']['PostAudience'];
+      /** Title */
+      title: string;
+      /** Publishedat */
+      publishedAt: string | null;
+    };
+    /**
+     * ProfileUpdate
+     * @description An omitted field keeps its value.
+     */
+    ProfileUpdate: {
+      /** Name */
+      name: string;
+      /** Title */
+      title?: string | null;
+      /** Company */
+      company?: string | null;
+      /** Bio */
+      bio?: string | null;
+      /** Phone */
+      phone?: string | null;
+      /** Interests */
+      interests?: string[];
+      /**
+       * Directoryvisible
+       * @default false
+       */
+      directoryVisible: boolean;
+      /**
+       * Sharescontactdetails
+       * @default false
+       */
+      sharesContactDetails: boolean;
+    };
+    /** PublicImage */
+    PublicImage: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Width */
+      width: number;
+      /** Height */
+      height: number;
+      /** Url */
+      readonly url: string | null;
+    };
+    /**
+     * Role
+     * @enum {string}
+     */
+    Role: 'attendee' | 'member' | 'staff';
+    /** SignInRequest */
+    SignInRequest: {
+      /**
+       * Email
+       * Format: email
+       */
+      email: string;
+      /** Password */
+      password: string;
+    };
+    /** SignInResponse */
+    SignInResponse: {
+      /** Token */
+      token: string;
+      user: components['schemas']['Account'];
+    };
+    /** SignUpRequest */
+    SignUpRequest: {
+      /**
+       * Email
+       * Format: email
+       */
+      email: string;
+      /** Password */
+      password: string;
+    };
+  };
+  responses: never;
+  parameters: never;
+  requestBodies: never;
+  headers: never;
+  pathItems: never;
+}
+export type Account = components['schemas']['Account'];
+export type BodyUploadPublicImage = components['schemas']['Body_uploadPublicImage'];
+export type ErrorResponse = components['schemas']['ErrorResponse'];
+export type Health = components['schemas']['Health'];
+export type NotificationCategory = components['schemas']['NotificationCategory'];
+export type OrganizationDetail = components['schemas']['OrganizationDetail'];
+export type PagePostSummary = components['schemas']['Page_PostSummary_'];
+export type PostAudience = components['schemas']['PostAudience'];
+export type PostDetail = components['schemas']['PostDetail'];
+export type PostKind = components['schemas']['PostKind'];
+export type PostSummary = components['schemas']['PostSummary'];
+export type ProfileUpdate = components['schemas']['ProfileUpdate'];
+export type PublicImage = components['schemas']['PublicImage'];
+export type Role = components['schemas']['Role'];
+export type SignInRequest = components['schemas']['SignInRequest'];
+export type SignInResponse = components['schemas']['SignInResponse'];
+export type SignUpRequest = components['schemas']['SignUpRequest'];
+export type $defs = Record<string, never>;
+export interface operations {
+  getHealth: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Health'];
+        };
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  signUp: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['SignUpRequest'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['SignInResponse'];
+        };
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  signIn: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['SignInRequest'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['SignInResponse'];
+        };
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  getAccount: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Account'];
+        };
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  updateProfile: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ProfileUpdate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Account'];
+        };
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  uploadPublicImage: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'multipart/form-data': components['schemas']['Body_uploadPublicImage'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['PublicImage'];
+        };
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  listPosts: {
+    parameters: {
+      query?: {
+        kind?: components['schemas']['PostKind'] | null;
+        cursor?: string | null;
+        limit?: number;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Page_PostSummary_'];
+        };
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  getPost: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        post_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['PostDetail'];
+        };
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  getOrganization: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['OrganizationDetail'];
+        };
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+}
