@@ -10,12 +10,31 @@ const UNTRANSPILED_PACKAGES = [
   'react-redux',
 ];
 
-module.exports = {
+const sharedConfig = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/test'],
-  testMatch: ['**/*.test.js?(x)'],
-  testTimeout: 30000,
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
   transform: {'\\.(js|jsx|mjs|ts|tsx)$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+};
+
+const PLATFORMS = ['android', 'ios', 'native'];
+
+// The native adapters' tests run on both platforms, unless the file name ends in `.<platform>.test`.
+module.exports = {
+  testTimeout: 30000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'ios',
+      haste: {defaultPlatform: 'ios', platforms: PLATFORMS},
+      testMatch: ['**/*.test.js?(x)', '!**/*.android.test.*'],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      haste: {defaultPlatform: 'android', platforms: PLATFORMS},
+      testMatch: ['**/test/services/native/*.test.js?(x)', '!**/*.ios.test.*'],
+    },
+  ],
 };

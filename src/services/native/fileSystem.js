@@ -5,7 +5,7 @@ import {convertPathToUri, convertUriToPath, ROOT_DIRECTORY, SHARE_DIRECTORY} fro
 const CONNECTION_TIMEOUT_MS = 15000;
 const PROGRESS_INTERVAL_MS = 200;
 
-let temporaryFileCount = 0;
+const pendingWritesByPath = new Map();
 
 function resolvePath(path) {
   return `${ROOT_DIRECTORY}/${path}`;
@@ -17,11 +17,12 @@ async function deleteIfExists(absolutePath) {
   }
 }
 
-/** Calls `write` with a temporary path, then moves that file to `absolutePath` and returns its URI. */
-export async function writeAtomically(absolutePath, write) {
+async function replaceFile(absolutePath, write) {
   const directory = absolutePath.slice(0, absolutePath.lastIndexOf('/'));
-  const temporaryPath = `${directory}/${Date.now()}-${++temporaryFileCount}.tmp`;
+  const temporaryPath = `${absolutePath}.partial`;
   await FS.mkdir(directory, {NSURLIsExcludedFromBackupKey: true});
+  // A process that was killed during a write leaves its temporary file behind.
+  await deleteIfExists(temporaryPath);
   try {
     await write(temporaryPath);
     // On iOS, moveFile rejects if the destination exists.
@@ -31,6 +32,24 @@ export async function writeAtomically(absolutePath, write) {
     await deleteIfExists(temporaryPath);
   }
   return convertPathToUri(absolutePath);
+}
+
+/**
+ * Calls `write` with a temporary path, moves that file to `absolutePath` and resolves with its URI.
+ * Writes to the same path run in call order.
+ */
+export async function writeAtomically(absolutePath, write) {
+  const startWrite = () => replaceFile(absolutePath, write);
+  const previousWrite = pendingWritesByPath.get(absolutePath) ?? Promise.resolve();
+  const currentWrite = previousWrite.then(startWrite, startWrite);
+  pendingWritesByPath.set(absolutePath, currentWrite);
+  try {
+    return await currentWrite;
+  } finally {
+    if (pendingWritesByPath.get(absolutePath) === currentWrite) {
+      pendingWritesByPath.delete(absolutePath);
+    }
+  }
 }
 
 function runDownload({url, headers, toFile, onProgress}) {

@@ -1,0 +1,41 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {useState} from 'react';
+
+import ImageSourceSheet from '../../src/components/ImageSourceSheet';
+import {createTestServices, PICKED_IMAGE} from '../standIns/createTestServices';
+import {renderWithServices} from './renderWithServices';
+
+function OpenSheet({onPick}) {
+  const [isVisible, setIsVisible] = useState(true);
+  return (
+    <ImageSourceSheet isVisible={isVisible} onPick={onPick} onClose={() => setIsVisible(false)} />
+  );
+}
+
+test('passes the picked file to onPick', async () => {
+  const onPick = jest.fn();
+  await renderWithServices(<OpenSheet onPick={onPick} />);
+
+  fireEvent.press(screen.getByText('Choose from library'));
+
+  await waitFor(() => expect(onPick).toHaveBeenCalledWith(PICKED_IMAGE), {timeout: 5000});
+});
+
+test('hides the camera when its permission is already denied', async () => {
+  const services = createTestServices();
+  services.camera.setPermission('denied');
+
+  await renderWithServices(<OpenSheet />, services);
+
+  expect(screen.queryByText('Take a photo')).toBeNull();
+});
+
+test('replaces a source with an explanation after it is denied', async () => {
+  const {imagePicker} = await renderWithServices(<OpenSheet />);
+  imagePicker.pickImage.mockResolvedValue({status: 'denied'});
+
+  fireEvent.press(screen.getByText('Choose from library'));
+
+  await screen.findByText('Photo access is off.', {}, {timeout: 5000});
+  expect(screen.queryByText('Choose from library')).toBeNull();
+});
