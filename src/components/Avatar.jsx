@@ -1,9 +1,10 @@
-import {Image, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import UserIcon from 'react-native-heroicons/outline/UserIcon';
 
 import {avatarTints, radii, sizes} from '../theme';
 import {selectById} from '../utils/selectById';
 import {getInitials} from '../utils/text';
+import RemoteImage from './RemoteImage';
 import Text from './Text';
 
 const MAX_THUMBNAIL_SIZE = 64;
@@ -13,7 +14,7 @@ export default function Avatar({person, size = sizes.touchTarget, style}) {
   const {id, name, photoUrl, thumbnailUrl} = person ?? {};
   const tint = selectById(avatarTints, id ?? name);
   const initials = getInitials(name);
-  const uri = size <= MAX_THUMBNAIL_SIZE ? (thumbnailUrl ?? photoUrl) : (photoUrl ?? thumbnailUrl);
+  const url = size <= MAX_THUMBNAIL_SIZE ? (thumbnailUrl ?? photoUrl) : (photoUrl ?? thumbnailUrl);
 
   return (
     <View
@@ -29,7 +30,7 @@ export default function Avatar({person, size = sizes.touchTarget, style}) {
       ) : (
         <UserIcon size={size / 2} color={tint.foreground} />
       )}
-      {Boolean(uri) && <Image key={uri} source={{uri}} style={StyleSheet.absoluteFill} />}
+      {Boolean(url) && <RemoteImage url={url} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {memo, useCallback, useEffect, useRef, useState} from 'react';
 import {
   Animated,
   Easing,
@@ -15,6 +15,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useReduceMotion} from '../hooks/useReduceMotion';
 import {radii, sizes, spacing} from '../theme';
 import {useTheme} from '../ThemeContext';
+import {SurfaceContext} from './SurfaceContext';
 import Text from './Text';
 
 // Modal calls `onDismiss` on iOS only. The timeout covers Android, and a dismissal that iOS omits
@@ -22,6 +23,12 @@ import Text from './Text';
 const DISMISS_TIMEOUT_MS = Platform.OS === 'android' ? 0 : 600;
 const SLIDE_DISTANCE = 160;
 const SLIDE_DURATION_MS = 240;
+
+// Parents often clear a sheet's data as they close it, so the content is frozen while it fades out.
+const SheetContent = memo(
+  ({children}) => <SurfaceContext value="surface">{children}</SurfaceContext>,
+  (previousProps, nextProps) => !nextProps.isVisible,
+);
 
 /**
  * `onClose` asks the parent to clear `isVisible`. `onDismiss` runs once the sheet has left the
@@ -56,7 +63,11 @@ export default function BottomSheet({
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={[styles.container, {backgroundColor: colors.backdrop}]}>
+        style={[
+          styles.container,
+          !isVisible && styles.closing,
+          {backgroundColor: colors.backdrop},
+        ]}>
         <Pressable
           role="button"
           aria-label="Close"
@@ -73,25 +84,27 @@ export default function BottomSheet({
               transform: [{translateY}],
             },
           ]}>
-          {Boolean(title) && (
-            <View style={styles.header}>
-              <Text role="heading" variant="title" style={styles.title}>
-                {title}
-              </Text>
-              {headerRight}
-            </View>
-          )}
-          {isScrollable ? (
-            <ScrollView
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
-          {footer && <View style={styles.content}>{footer}</View>}
+          <SheetContent isVisible={isVisible}>
+            {Boolean(title) && (
+              <View style={styles.header}>
+                <Text role="heading" variant="title" style={styles.title}>
+                  {title}
+                </Text>
+                {headerRight}
+              </View>
+            )}
+            {isScrollable ? (
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+            {footer && <View style={styles.content}>{footer}</View>}
+          </SheetContent>
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
@@ -149,6 +162,7 @@ function useDismissHandler(isVisible, onDismiss) {
 
 const styles = StyleSheet.create({
   container: {flex: 1, overflow: 'hidden'},
+  closing: {pointerEvents: 'none'},
   backdrop: {flexGrow: 1, outlineStyle: 'solid', outlineWidth: 0},
   sheet: {
     flexShrink: 1,

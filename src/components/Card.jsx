@@ -2,22 +2,28 @@ import {StyleSheet, View} from 'react-native';
 
 import {radii, shadows, spacing} from '../theme';
 import {useTheme} from '../ThemeContext';
+import {SurfaceContext} from './SurfaceContext';
 import Touchable from './Touchable';
 
 /** With `isPadded` false the children reach the edges and are clipped to the corners. */
 export default function Card({isPadded = true, onPress, style, ...viewProps}) {
   const {colors} = useTheme();
-  const cardStyle = [
-    styles.card,
-    isPadded ? styles.padded : styles.clipped,
-    {backgroundColor: colors.surface},
-    style,
-  ];
+  const Container = onPress ? Touchable : View;
 
-  if (onPress) {
-    return <Touchable onPress={onPress} style={cardStyle} {...viewProps} />;
-  }
-  return <View style={cardStyle} {...viewProps} />;
+  return (
+    <SurfaceContext value="surface">
+      <Container
+        onPress={onPress}
+        style={[
+          styles.card,
+          isPadded ? styles.padded : styles.clipped,
+          {backgroundColor: colors.surface},
+          style,
+        ]}
+        {...viewProps}
+      />
+    </SurfaceContext>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,11 @@
-import {Image, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, G} from 'react-native-svg';
 
 import {coverGradients} from '../theme';
 import {useTheme} from '../ThemeContext';
 import {selectById} from '../utils/selectById';
 import Gradient from './Gradient';
+import RemoteImage from './RemoteImage';
 
 /**
  * The event's photo, over a gradient chosen by its id. `style` sets the size and corners. Set
@@ -19,7 +20,7 @@ export default function EventCover({
 }) {
   const {colors} = useTheme();
   const [startColor, endColor] = selectById(coverGradients, event.id);
-  const uri = isThumbnail
+  const url = isThumbnail
     ? (event.coverThumbnailUrl ?? event.coverUrl)
     : (event.coverUrl ?? event.coverThumbnailUrl);
 
@@ -39,13 +40,13 @@ export default function EventCover({
             <Circle cx="298" cy="133" r="75" fillOpacity={0.14} />
           </G>
         </Svg>
-        {Boolean(uri) && <Image key={uri} source={{uri}} style={StyleSheet.absoluteFill} />}
+        {Boolean(url) && <RemoteImage url={url} style={StyleSheet.absoluteFill} />}
         {hasScrim && (
           <Gradient
             direction="vertical"
             startColor={colors.scrim}
-            startOpacity={uri ? 0.5 : 0.1}
-            endOpacity={uri ? 0.75 : 0.4}
+            startOpacity={url ? 0.55 : 0.25}
+            endOpacity={url ? 0.75 : 0.5}
           />
         )}
       </View>

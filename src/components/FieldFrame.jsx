@@ -1,18 +1,22 @@
+import {useContext} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {radii, sizes} from '../theme';
 import {useTheme} from '../ThemeContext';
+import {SurfaceContext} from './SurfaceContext';
 
 /** The bordered box of a text, select or date field. */
 export default function FieldFrame({hasError = false, isFocused = false, style, children}) {
   const {colors} = useTheme();
+  const backgroundColor =
+    useContext(SurfaceContext) === 'surface' ? colors.background : colors.surface;
   const validBorderColor = isFocused ? colors.primary : colors.fieldBorder;
 
   return (
     <View
       style={[
         styles.frame,
-        {backgroundColor: colors.field, borderColor: hasError ? colors.danger : validBorderColor},
+        {backgroundColor, borderColor: hasError ? colors.danger : validBorderColor},
         style,
       ]}>
       {children}

@@ -110,5 +110,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingRight: spacing.md,
+    paddingVertical: 6,
   },
 });

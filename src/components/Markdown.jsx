@@ -1,4 +1,5 @@
 import {useCallback, useMemo} from 'react';
+import {Text} from 'react-native';
 import MarkdownDisplay, {MarkdownIt} from 'react-native-markdown-display';
 
 import {useServices} from '../services/ServicesContext';
@@ -8,18 +9,30 @@ import MarkdownImage from './MarkdownImage';
 import {showToast} from './toast';
 
 const ALLOWED_LINK = /^(https?:\/\/|mailto:)/i;
-const ALLOWED_IMAGE = /^https?:\/\//i;
+const ALLOWED_IMAGE = /^(https?:\/\/|\/)/i;
 
 const parser = MarkdownIt({typographer: true, linkify: true});
 
 // The library's image rule spreads `key` into props, which React 19 rejects.
 function renderImage({key, attributes, content}) {
   return ALLOWED_IMAGE.test(attributes.src) ? (
-    <MarkdownImage key={key} uri={attributes.src} description={attributes.alt || content} />
+    <MarkdownImage key={key} url={attributes.src} description={attributes.alt || content} />
   ) : null;
 }
 
-const RULES = {image: renderImage};
+function renderLink({key, attributes}, children, parents, markdownStyles, onLinkPress) {
+  return (
+    <Text
+      key={key}
+      role="link"
+      onPress={() => onLinkPress(attributes.href)}
+      style={markdownStyles.link}>
+      {children}
+    </Text>
+  );
+}
+
+const RULES = {image: renderImage, link: renderLink};
 
 /** Renders the Markdown string `children`. Only http, https and mailto links open. */
 export default function Markdown({children}) {

@@ -3,7 +3,7 @@ import QRCode from 'react-native-qrcode-svg';
 
 import {useTheme} from '../ThemeContext';
 
-const QUIET_ZONE_RATIO = 0.09;
+const QUIET_ZONE_RATIO = 0.11;
 
 /** `size` includes the white quiet zone. `label` is the accessible name. */
 export default function QrCode({value, size = 232, label, style}) {

@@ -1,16 +1,18 @@
-import {useContext, useMemo, useState} from 'react';
+import {useContext, useEffect, useMemo, useState} from 'react';
 import {Animated, RefreshControl, StyleSheet} from 'react-native';
 
 import {useContentBottomInset} from '../hooks/useContentBottomInset';
 import {spacing} from '../theme';
 import {useTheme} from '../ThemeContext';
 import {ScreenContext} from './ScreenContext';
+import {SurfaceContext} from './SurfaceContext';
 
 /** The scrolling body of a Screen. The refresh spinner shows until `onRefresh()` settles. */
 export default function ScrollContent({
   onRefresh,
   gap = spacing.md,
   contentContainerStyle,
+  children,
   ...scrollViewProps
 }) {
   const {colors} = useTheme();
@@ -28,6 +30,9 @@ export default function ScrollContent({
     [isContentOnHeader, scrollOffset],
   );
 
+  // The header extends again when a skeleton or an error state replaces scrolled content.
+  useEffect(() => () => scrollOffset?.setValue(0), [scrollOffset]);
+
   async function handleRefresh() {
     setIsRefreshing(true);
     try {
@@ -40,6 +45,7 @@ export default function ScrollContent({
   return (
     <Animated.ScrollView
       keyboardShouldPersistTaps="handled"
+      tabIndex={0}
       scrollEventThrottle={16}
       onScroll={handleScroll}
       refreshControl={
@@ -59,8 +65,9 @@ export default function ScrollContent({
         {gap, paddingBottom},
         contentContainerStyle,
       ]}
-      {...scrollViewProps}
-    />
+      {...scrollViewProps}>
+      <SurfaceContext value="background">{children}</SurfaceContext>
+    </Animated.ScrollView>
   );
 }
 

@@ -1,13 +1,13 @@
 import {StyleSheet, View} from 'react-native';
 
-import {radii} from '../theme';
+import {radii, spacing} from '../theme';
 import {useTheme} from '../ThemeContext';
 import Text from './Text';
 import Touchable from './Touchable';
 
 const MAX_LABEL_SCALE = 1.3;
 
-/** Two to four tabs of equal width. `options` are `{value, label}`. */
+/** Two to four tabs. `options` are `{value, label}`. */
 export default function SegmentedControl({options, value, onChange, style}) {
   const {colors} = useTheme();
 
@@ -45,9 +45,10 @@ export default function SegmentedControl({options, value, onChange, style}) {
 
 const styles = StyleSheet.create({
   track: {flexDirection: 'row', paddingHorizontal: 3, borderRadius: radii.pill},
-  touchTarget: {flex: 1, paddingVertical: 3},
+  touchTarget: {flexGrow: 1, flexShrink: 1, paddingVertical: 3},
   segment: {
     minHeight: 38,
+    paddingHorizontal: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

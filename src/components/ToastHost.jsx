@@ -2,14 +2,14 @@ import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import {shadows, sizes, spacing} from '../theme';
+import {shadows, sizes, spacing, tones} from '../theme';
+import {useTheme} from '../ThemeContext';
 import Banner from './Banner';
 
-function renderBanner({isVisible, text1, props}) {
-  return isVisible ? <Banner tone={props.tone} message={text1} style={styles.toast} /> : null;
-}
-
-const TOAST_CONFIG = {banner: renderBanner};
+const TOAST_CONFIG = {
+  banner: ({isVisible, text1, props}) =>
+    isVisible ? <ToastBanner tone={props.tone} message={text1} /> : null,
+};
 
 /** Displays the messages of `showToast`. Render it once, after the navigator. */
 export default function ToastHost() {
@@ -20,7 +20,20 @@ export default function ToastHost() {
     <Toast
       type="banner"
       config={TOAST_CONFIG}
+      swipeable={false}
       topOffset={insets.top + sizes.touchTarget + spacing.xxl}
+    />
+  );
+}
+
+function ToastBanner({tone, message}) {
+  const {colors} = useTheme();
+
+  return (
+    <Banner
+      tone={tone}
+      message={message}
+      style={[styles.toast, {borderColor: colors[tones[tone].foreground]}]}
     />
   );
 }
@@ -28,8 +41,10 @@ export default function ToastHost() {
 const styles = StyleSheet.create({
   toast: {
     alignSelf: 'stretch',
-    marginHorizontal: spacing.lg,
-    paddingVertical: 14,
+    marginHorizontal: spacing.xxxl,
+    paddingVertical: spacing.md,
+    borderWidth: 1,
     boxShadow: shadows.floating,
+    pointerEvents: 'none',
   },
 });

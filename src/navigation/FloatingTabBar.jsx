@@ -99,7 +99,16 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     boxShadow: shadows.floating,
   },
-  tab: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: radii.pill},
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '17%',
+    paddingHorizontal: 6,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: radii.pill,
+  },
   label: {fontSize: 11, lineHeight: 14},
   badge: {position: 'absolute', top: 1, left: '50%', marginLeft: 6},
 });
