@@ -1,0 +1,13 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import Button from '../../src/components/Button';
+import {renderComponent} from './renderComponent';
+
+test('a busy button ignores presses', () => {
+  const onPress = jest.fn();
+  renderComponent(<Button label="Pay" isBusy onPress={onPress} />);
+
+  fireEvent.press(screen.getByRole('button', {name: 'Pay'}));
+
+  expect(onPress).not.toHaveBeenCalled();
+});

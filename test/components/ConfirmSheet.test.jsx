@@ -1,0 +1,36 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import ConfirmSheet from '../../src/components/ConfirmSheet';
+import {renderComponent} from './renderComponent';
+
+jest.useFakeTimers();
+
+function renderSheet({isBusy}) {
+  const onClose = jest.fn();
+  renderComponent(
+    <ConfirmSheet
+      isVisible
+      title="Delete contact?"
+      confirmLabel="Delete"
+      isBusy={isBusy}
+      onClose={onClose}
+    />,
+  );
+  return {onClose};
+}
+
+test("Android's Back closes the sheet", () => {
+  const {onClose} = renderSheet({isBusy: false});
+
+  fireEvent(screen.getByText('Delete contact?'), 'requestClose');
+
+  expect(onClose).toHaveBeenCalled();
+});
+
+test('a busy sheet ignores a press on the backdrop', () => {
+  const {onClose} = renderSheet({isBusy: true});
+
+  fireEvent.press(screen.getByRole('button', {name: 'Close'}));
+
+  expect(onClose).not.toHaveBeenCalled();
+});

@@ -1,0 +1,13 @@
+import {screen} from '@testing-library/react-native';
+
+import Stepper from '../../src/components/Stepper';
+import {renderComponent} from './renderComponent';
+
+test.each([
+  ['Decrease quantity', 1],
+  ['Increase quantity', 5],
+])('"%s" is disabled at %d', (name, value) => {
+  renderComponent(<Stepper value={value} min={1} max={5} />);
+
+  expect(screen.getByRole('button', {name})).toBeDisabled();
+});

@@ -1,0 +1,13 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import SwitchRow from '../../src/components/SwitchRow';
+import {renderComponent} from './renderComponent';
+
+test('pressing the title toggles the switch', () => {
+  const onChange = jest.fn();
+  renderComponent(<SwitchRow title="Event reminders" value={false} onChange={onChange} />);
+
+  fireEvent.press(screen.getByText('Event reminders'));
+
+  expect(onChange).toHaveBeenCalledWith(true);
+});

@@ -1,0 +1,56 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import TagPicker from '../../src/components/TagPicker';
+import {renderComponent} from './renderComponent';
+
+function renderPicker(pickerProps) {
+  const onChange = jest.fn();
+  renderComponent(
+    <TagPicker
+      value={['risk']}
+      suggestions={['finance', 'risk']}
+      canAddTags
+      onChange={onChange}
+      {...pickerProps}
+    />,
+  );
+  return {onChange};
+}
+
+function submitTag(text) {
+  fireEvent.changeText(screen.getByLabelText('Add a tag'), text);
+  fireEvent(screen.getByLabelText('Add a tag'), 'submitEditing');
+}
+
+test.each([
+  ['Finance', ['risk', 'finance']],
+  ['Risk', []],
+])('pressing %s changes the value to %j', (name, expected) => {
+  const {onChange} = renderPicker();
+
+  fireEvent.press(screen.getByRole('checkbox', {name}));
+
+  expect(onChange).toHaveBeenCalledWith(expected);
+});
+
+test('adds a typed tag without its surrounding spaces', () => {
+  const {onChange} = renderPicker();
+
+  submitTag(' Hiring ');
+
+  expect(onChange).toHaveBeenCalledWith(['risk', 'Hiring']);
+});
+
+test('ignores a typed duplicate in another letter case', () => {
+  const {onChange} = renderPicker();
+
+  submitTag('RISK');
+
+  expect(onChange).not.toHaveBeenCalled();
+});
+
+test('disables unselected tags at maxCount', () => {
+  renderPicker({maxCount: 1});
+
+  expect(screen.getByRole('checkbox', {name: 'Finance'})).toBeDisabled();
+});
