@@ -1,5 +1,7 @@
 import {useSelector} from 'react-redux';
 
+import {selectIsOnline} from '../store/connectivitySlice';
+
 export function useIsOnline() {
-  return useSelector(state => state.connectivity.isOnline);
+  return useSelector(selectIsOnline);
 }

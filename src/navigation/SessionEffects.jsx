@@ -1,0 +1,8 @@
+import {useGetAccountQuery, useGetOrganizationQuery} from '../services/api';
+
+/** Runs while a user is signed in, whichever screen is open. */
+export default function SessionEffects() {
+  useGetAccountQuery();
+  useGetOrganizationQuery();
+  return null;
+}

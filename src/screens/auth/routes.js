@@ -1,0 +1,5 @@
+import SignInScreen from './SignInScreen';
+
+export const signedOutRoutes = {SignIn: {component: SignInScreen}};
+
+export const authLinkRoutes = {};

@@ -1,0 +1,5 @@
+import ProfileSetupScreen from './ProfileSetupScreen';
+
+export const profileSetupRoutes = {ProfileSetup: {component: ProfileSetupScreen}};
+
+export const profileRoutes = {};

@@ -1,0 +1,8 @@
+/**
+ * A query provides its router's OpenAPI tag, and a mutation invalidates its own router's tag. This
+ * maps a mutation's tag to the other tags whose data it also changes.
+ */
+export const DEPENDENT_TAGS = {
+  accounts: ['home', 'events', 'connections', 'directory', 'memberships'],
+  news: ['home'],
+};

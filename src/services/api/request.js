@@ -1,0 +1,60 @@
+import axios from 'axios';
+
+import {serverReachabilityChanged} from '../../store/connectivitySlice';
+import {selectToken, sessionExpired} from '../../store/sessionSlice';
+import {SECOND_MS} from '../../utils/dates';
+import {createResponseError, OFFLINE_ERROR, TIMEOUT_ERROR} from '../../utils/errors';
+
+const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+
+const httpClient = axios.create({
+  timeout: REQUEST_TIMEOUT_MS,
+  validateStatus: () => true,
+  paramsSerializer: {indexes: null},
+  transitional: {clarifyTimeoutError: true},
+});
+
+export function getAuthorizationHeaders(token) {
+  return token ? {Authorization: `Bearer ${token}`} : {};
+}
+
+/**
+ * Sends one request as the signed-in user, bypassing every cache. `axiosOptions` holds `url`,
+ * `method`, `params`, `timeout` and so on. Resolves with the body, or rejects with an ApiError.
+ */
+export function sendRequest({body, ...axiosOptions}) {
+  return async (dispatch, getState, {serverUrl}) => {
+    const token = selectToken(getState());
+
+    function reportReachability(isReachable) {
+      if (getState().connectivity.isServerReachable !== isReachable) {
+        dispatch(serverReachabilityChanged(isReachable));
+      }
+    }
+
+    let response;
+    try {
+      response = await httpClient.request({
+        ...axiosOptions,
+        baseURL: serverUrl,
+        headers: {...axiosOptions.headers, ...getAuthorizationHeaders(token)},
+        data: body,
+      });
+    } catch (error) {
+      if (error.code === 'ETIMEDOUT') {
+        throw TIMEOUT_ERROR;
+      }
+      reportReachability(false);
+      throw OFFLINE_ERROR;
+    }
+
+    reportReachability(true);
+    if (response.status === 401 && token && token === selectToken(getState())) {
+      dispatch(sessionExpired());
+    }
+    if (response.status >= 400) {
+      throw createResponseError(response.status, response.data);
+    }
+    return response.data;
+  };
+}

@@ -1,0 +1,29 @@
+import {baseApi} from '../services/api/baseApi';
+import {sendRequest} from '../services/api/request';
+import {SECOND_MS} from '../utils/dates';
+import {hasReconnected, serverReachabilityChanged} from './connectivitySlice';
+
+const PROBE_INTERVAL_MS = 3 * SECOND_MS;
+
+function needsProbe({connectivity}) {
+  return connectivity.isDeviceOnline && !connectivity.isServerReachable;
+}
+
+export function addConnectivityListeners(startListening) {
+  startListening({
+    actionCreator: serverReachabilityChanged,
+    async effect(action, {cancelActiveListeners, delay, dispatch, getState}) {
+      cancelActiveListeners();
+      while (needsProbe(getState())) {
+        await delay(PROBE_INTERVAL_MS);
+        // `sendRequest` records the outcome in the connectivity state.
+        await Promise.allSettled([dispatch(sendRequest({url: '/health'}))]);
+      }
+    },
+  });
+
+  startListening({
+    predicate: hasReconnected,
+    effect: (action, {dispatch}) => dispatch(baseApi.internalActions.onOnline()),
+  });
+}

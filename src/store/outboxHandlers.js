@@ -1,0 +1,15 @@
+/**
+ * @typedef {object} OutboxHandler
+ * @property {(entries: import('./outboxSlice').OutboxEntry[]) => Function} sendEntries Returns a
+ *   thunk that resolves once the server has accepted `entries`, or rejects with an ApiError.
+ * @property {number} [batchSize] The maximum length of `entries`; 1 by default.
+ * @property {number} [maxAttempts] With it, an entry is marked failed after that many attempts or a
+ *   refusal. Without it, an entry is retried until the server accepts or refuses it.
+ * @property {(entries: object[], error: object) => Function} [reportRefusal] Returns a thunk that
+ *   tells the user of refused entries. Required without `maxAttempts`.
+ */
+
+/** @type {Record<string, OutboxHandler>} */
+export const OUTBOX_HANDLERS = {
+  // One line for each entry type.
+};

@@ -1,0 +1,77 @@
+import {baseApi} from '../services/api/baseApi';
+import {getAuthorizationHeaders, sendRequest} from '../services/api/request';
+import {
+  accountUpdated,
+  selectCacheDirectory,
+  selectCurrentUser,
+  selectOutboxDirectory,
+  sessionEnded,
+  sessionStarted,
+} from './sessionSlice';
+
+const ACCOUNT_STORAGE_KEY = 'session/account';
+
+/** Takes the `{token, user}` that a sign-in endpoint returned. */
+export function startSession({token, user}) {
+  return async (dispatch, getState, {keychain, storage}) => {
+    const previousUser = selectCurrentUser(getState());
+    if (previousUser && previousUser.id !== user.id) {
+      await dispatch(endSession({keepsOutbox: true}));
+    }
+    await storage.setItem(ACCOUNT_STORAGE_KEY, JSON.stringify(user));
+    await keychain.setToken(token);
+    dispatch(sessionStarted({token, user}));
+  };
+}
+
+export function storeAccount(user) {
+  return async (dispatch, getState, {storage}) => {
+    if (selectCurrentUser(getState())?.id === user.id) {
+      dispatch(accountUpdated(user));
+      await storage.setItem(ACCOUNT_STORAGE_KEY, JSON.stringify(user));
+    }
+  };
+}
+
+export function restoreSession() {
+  return async (dispatch, getState, {keychain, storage}) => {
+    try {
+      const token = await keychain.getToken();
+      if (!token) {
+        dispatch(sessionEnded());
+        return;
+      }
+      // The iOS keychain outlives a reinstallation, and the storage does not.
+      const user =
+        JSON.parse(await storage.getItem(ACCOUNT_STORAGE_KEY)) ??
+        (await dispatch(sendRequest({url: '/me', headers: getAuthorizationHeaders(token)})));
+      dispatch(sessionStarted({token, user}));
+    } catch {
+      // Signing in again replaces a token that is unreadable or refused.
+      dispatch(sessionEnded());
+    }
+  };
+}
+
+/** Returns to Sign in and deletes the user's data from the device. */
+export function endSession({keepsOutbox}) {
+  return async (dispatch, getState, {fileSystem, keychain, notifications, storage}) => {
+    const directories = [selectCacheDirectory(getState())];
+    if (!keepsOutbox) {
+      directories.push(selectOutboxDirectory(getState()));
+    }
+    dispatch(sessionEnded());
+    dispatch(baseApi.util.resetApiState());
+
+    await keychain.deleteToken();
+    const userKeys = (await storage.getAllKeys()).filter(key =>
+      directories.some(directory => key.startsWith(`${directory}/`)),
+    );
+    await Promise.all([
+      storage.removeMany([ACCOUNT_STORAGE_KEY, ...userKeys]),
+      ...directories.map(directory => fileSystem.deletePath(directory)),
+      notifications.cancelAllNotifications(),
+      notifications.setBadgeCount(0),
+    ]);
+  };
+}

@@ -1,0 +1,36 @@
+import {AppState} from 'react-native';
+
+import {api} from '../services/api';
+import {getLinkPath} from '../utils/links';
+import {deviceConnectivityChanged} from './connectivitySlice';
+import {linkOpened} from './linkSlice';
+import {restoreSession} from './sessionThunks';
+
+/** Restores the session and connects the store to device events. Returns the cleanup function. */
+export function startApp() {
+  return (dispatch, getState, {linking, network, notifications}) => {
+    const openUrl = url => url && dispatch(linkOpened(getLinkPath(url)));
+    const openNotification = data => data?.path && dispatch(linkOpened(data.path));
+
+    dispatch(restoreSession());
+    linking.getInitialUrl().then(openUrl);
+    notifications.getInitialData().then(openNotification);
+
+    const appStateSubscription = AppState.addEventListener('change', appState => {
+      const {onFocus, onFocusLost} = api.internalActions;
+      dispatch(appState === 'active' ? onFocus() : onFocusLost());
+    });
+    const unsubscribeFunctions = [
+      network.subscribe(isOnline => dispatch(deviceConnectivityChanged(isOnline))),
+      linking.subscribe(openUrl),
+      notifications.subscribeToPress(openNotification),
+    ];
+
+    return () => {
+      appStateSubscription.remove();
+      unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
+      // Ends the reachability probe and the outbox retries.
+      dispatch(deviceConnectivityChanged(false));
+    };
+  };
+}
