@@ -17,7 +17,11 @@ function describeError(error) {
     const message = 'This will load as soon as you’re back online.';
     return {icon: SignalSlashIcon, title: 'No connection', message};
   }
-  return {icon: ExclamationTriangleIcon, title: 'This didn’t load', message: getErrorMessage(error)};
+  return {
+    icon: ExclamationTriangleIcon,
+    title: 'This didn’t load',
+    message: getErrorMessage(error),
+  };
 }
 
 /** @param {{error: import('../utils/errors').ApiError, onRetry: () => void}} props */

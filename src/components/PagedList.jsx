@@ -62,14 +62,22 @@ export default function PagedList({
 
   function renderPlaceholder() {
     if (hasBlockingError(query)) {
-      return <ErrorState error={query.error} isRetrying={query.isFetching} onRetry={query.refetch} />;
+      return (
+        <ErrorState error={query.error} isRetrying={query.isFetching} onRetry={query.refetch} />
+      );
     }
     return query.currentData ? emptyState : skeleton;
   }
 
   function renderFooter() {
     if (query.isFetchingNextPage) {
-      return <ActivityIndicator aria-label="Loading more" color={colors.textSecondary} style={styles.footer} />;
+      return (
+        <ActivityIndicator
+          aria-label="Loading more"
+          color={colors.textSecondary}
+          style={styles.footer}
+        />
+      );
     }
     return query.hasNextPage && items.length > 0 ? (
       <TextButton label="Show more" onPress={loadNextPage} style={styles.footer} />

@@ -15,7 +15,9 @@ export default function PostArticle({post}) {
     <Card>
       <ChipRow>
         <Chip {...POST_KINDS[post.kind]} />
-        {post.audience === 'members' && <Chip label="Members only" icon={LockClosedIcon} tone="warning" />}
+        {post.audience === 'members' && (
+          <Chip label="Members only" icon={LockClosedIcon} tone="warning" />
+        )}
       </ChipRow>
       <Text variant="title" role="heading">
         {post.title}

@@ -7,7 +7,9 @@ import IconButton from './IconButton';
 /** A header button that shares the server's public page at `path`. */
 export default function ShareButton({title, path}) {
   const {serverUrl, share} = useServices();
-  const [sharePage] = useAsyncAction(() => share.shareLink({title, message: title, url: serverUrl + path}));
+  const [sharePage] = useAsyncAction(() =>
+    share.shareLink({title, message: title, url: serverUrl + path}),
+  );
 
   return <IconButton icon={ArrowUpOnSquareIcon} label="Share" onPress={sharePage} />;
 }

@@ -11,7 +11,9 @@ import {addSessionListeners} from './sessionListeners';
 
 /** Thunks receive `services` as their third argument, and listeners as `extra`. */
 export function createStore(services, outboxHandlers = OUTBOX_HANDLERS) {
-  const {middleware: listenerMiddleware, startListening} = createListenerMiddleware({extra: services});
+  const {middleware: listenerMiddleware, startListening} = createListenerMiddleware({
+    extra: services,
+  });
   addSessionListeners(startListening);
   addConnectivityListeners(startListening);
   addCacheListeners(startListening);

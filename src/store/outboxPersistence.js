@@ -1,4 +1,10 @@
-import {entriesRemoved, entriesRestored, entriesUpdated, entryQueued, selectOutboxEntry} from './outboxSlice';
+import {
+  entriesRemoved,
+  entriesRestored,
+  entriesUpdated,
+  entryQueued,
+  selectOutboxEntry,
+} from './outboxSlice';
 import {selectOutboxDirectory, sessionStarted} from './sessionSlice';
 
 function getStorageKey(state, entryId) {

@@ -3,7 +3,13 @@ import {isAnyOf} from '@reduxjs/toolkit';
 import {getErrorMessage, isRefusal, OFFLINE_ERROR} from '../utils/errors';
 import {SECOND_MS} from '../utils/dates';
 import {hasReconnected, selectIsOnline} from './connectivitySlice';
-import {entriesRemoved, entriesRestored, entriesUpdated, entryQueued, selectOutboxEntries} from './outboxSlice';
+import {
+  entriesRemoved,
+  entriesRestored,
+  entriesUpdated,
+  entryQueued,
+  selectOutboxEntries,
+} from './outboxSlice';
 
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
 

@@ -13,7 +13,9 @@ import {createEntityAdapter, createSlice, nanoid} from '@reduxjs/toolkit';
  * @property {string} [errorMessage] Why a failed entry failed.
  */
 
-const adapter = createEntityAdapter({sortComparer: (left, right) => left.position - right.position});
+const adapter = createEntityAdapter({
+  sortComparer: (left, right) => left.position - right.position,
+});
 
 const outboxSlice = createSlice({
   name: 'outbox',

@@ -24,14 +24,20 @@ export default function NewsListScreen({navigation}) {
         query={postsQuery}
         header={<FilterChips label="Kind" options={KIND_OPTIONS} value={kind} onChange={setKind} />}
         renderItem={post => (
-          <PostRow post={post} onPress={() => navigation.navigate('PostDetail', {postId: post.id})} />
+          <PostRow
+            post={post}
+            onPress={() => navigation.navigate('PostDetail', {postId: post.id})}
+          />
         )}
         emptyState={
           <EmptyState
             icon={NewspaperIcon}
             title="No news yet"
             message="Announcements and newsletters appear here when they’re published."
-            action={{label: 'Browse events', onPress: () => navigation.popTo('Tabs', {screen: 'Events'})}}
+            action={{
+              label: 'Browse events',
+              onPress: () => navigation.popTo('Tabs', {screen: 'Events'}),
+            }}
           />
         }
       />

@@ -12,7 +12,9 @@ export default function PostDetailScreen({route}) {
   const title = postQuery.currentData?.title;
 
   return (
-    <Screen title="News" headerRight={title && <ShareButton title={title} path={`/posts/${postId}/view`} />}>
+    <Screen
+      title="News"
+      headerRight={title && <ShareButton title={title} path={`/posts/${postId}/view`} />}>
       <QueryBoundary query={postQuery} skeleton={<DetailSkeleton />}>
         {post => (
           <ScrollContent onRefresh={postQuery.refetch}>

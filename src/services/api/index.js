@@ -14,7 +14,9 @@ function includeDependentTags(tag) {
 
 export const api = baseApi.enhanceEndpoints({
   addTagTypes: Object.values(DEPENDENT_TAGS).flat(),
-  endpoints: Object.fromEntries(Object.keys(baseApi.endpoints).map(name => [name, addDependentTags])),
+  endpoints: Object.fromEntries(
+    Object.keys(baseApi.endpoints).map(name => [name, addDependentTags]),
+  ),
 });
 
 /** Refetches what a mutation with `tag` would, after an upload, an outbox entry or a socket frame. */

@@ -1,0 +1,103 @@
+import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
+
+import {createPost} from '../../support/factories';
+import {renderApp} from '../../support/renderApp';
+import {setUpTestEnvironment} from '../../support/setUpTestEnvironment';
+
+const environment = setUpTestEnvironment();
+const post = createPost();
+const POST_ROUTE = `GET /posts/${post.id}`;
+
+function openPost() {
+  return renderApp(environment, {path: `/posts/${post.id}/view`});
+}
+
+async function cachePostAndQuit() {
+  environment.server.setResponse(POST_ROUTE, post);
+  await openPost();
+  await screen.findByText(post.body);
+  await screen.unmountAsync();
+}
+
+afterEach(() => jest.useRealTimers());
+
+test('a request times out after 15 seconds', async () => {
+  jest.useFakeTimers({
+    advanceTimers: true,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+  const requestReceived = new Promise(resolve => {
+    environment.server.setHandler(POST_ROUTE, () => new Promise(() => resolve()));
+  });
+  await openPost();
+  await screen.findByLabelText('Loading');
+  await requestReceived;
+
+  await act(() => jest.advanceTimersByTimeAsync(15_000));
+
+  expect(await screen.findByText('This is taking too long. Try again.')).toBeOnTheScreen();
+});
+
+test('Retry loads the content after a server error', async () => {
+  environment.server.setError(POST_ROUTE, 503);
+  await openPost();
+  const retryButton = await screen.findByRole('button', {name: 'Retry'});
+  environment.server.setResponse(POST_ROUTE, post);
+
+  await userEvent.press(retryButton);
+
+  expect(await screen.findByText(post.body)).toBeOnTheScreen();
+});
+
+test('a 403 shows "Not allowed"', async () => {
+  environment.server.setError(POST_ROUTE, 403);
+
+  await openPost();
+
+  expect(await screen.findByText('Not allowed')).toBeOnTheScreen();
+});
+
+test('a 401 deletes the token', async () => {
+  environment.server.setError(POST_ROUTE, 401);
+
+  await openPost();
+
+  await waitFor(() => expect(environment.services.keychain.deleteToken).toHaveBeenCalled());
+});
+
+test('an unreachable server shows cached content under the Offline banner', async () => {
+  await cachePostAndQuit();
+  environment.server.stopServer();
+
+  await openPost();
+
+  expect(await screen.findByText(post.body)).toBeOnTheScreen();
+  expect(await screen.findByText('Offline')).toBeOnTheScreen();
+});
+
+test('a hanging request does not delay cached content', async () => {
+  await cachePostAndQuit();
+  environment.server.setUnresponsive(POST_ROUTE);
+
+  await openPost();
+
+  expect(await screen.findByText(post.body)).toBeOnTheScreen();
+});
+
+test('cached content is revalidated', async () => {
+  await cachePostAndQuit();
+  environment.server.setResponse(POST_ROUTE, {...post, body: 'Voting was extended.'});
+
+  await openPost();
+
+  expect(await screen.findByText('Voting was extended.')).toBeOnTheScreen();
+});
+
+test('cached content is withdrawn after a 404', async () => {
+  await cachePostAndQuit();
+  environment.server.setError(POST_ROUTE, 404);
+
+  await openPost();
+
+  expect(await screen.findByText('Not found')).toBeOnTheScreen();
+});
