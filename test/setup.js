@@ -1,1 +1,12 @@
+import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
+
+import {configure} from '@testing-library/react-native';
+
+configure({asyncUtilTimeout: 10_000});
+
+// The real provider renders nothing until the platform reports the insets.
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);

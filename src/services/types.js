@@ -162,7 +162,7 @@
  *   Requests the permission if needed.
  */
 
-/** @typedef {{path: string}} NotificationData `path` is an app link path, such as `/events/<id>`. */
+/** @typedef {{path: string}} NotificationData `path` is an app link path, such as `/events/<id>/view`. */
 
 /** @typedef {{id: string, title: string, body: string, data: NotificationData}} Notification */
 

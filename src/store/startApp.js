@@ -29,8 +29,9 @@ export function startApp() {
     return () => {
       appStateSubscription.remove();
       unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
-      // Ends the reachability probe and the outbox retries.
+      // These end the timers of the reachability probe, the outbox and cache eviction.
       dispatch(deviceConnectivityChanged(false));
+      dispatch(api.util.resetApiState());
     };
   };
 }

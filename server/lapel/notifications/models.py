@@ -16,7 +16,7 @@ class Notification(Base):
     category: Mapped[NotificationCategory]
     title: Mapped[str]
     body: Mapped[str]
-    # The app link that a tap opens, such as `/events/<id>`.
+    # The app link that a tap opens, such as `/events/<id>/view`.
     path: Mapped[str]
     is_read: Mapped[FalseByDefault]
     created_at: Mapped[CreatedAt]

@@ -31,7 +31,7 @@ test('a request times out after 15 seconds', async () => {
   });
   await openPost();
   await screen.findByLabelText('Loading');
-  await requestReceived;
+  await act(() => requestReceived);
 
   await act(() => jest.advanceTimersByTimeAsync(15_000));
 
