@@ -1,15 +1,22 @@
 import {errorCodes, keepLocalCopy, pick, types} from '@react-native-documents/picker';
+import {Platform} from 'react-native';
 
 import {sanitizeFileName} from './filePaths';
 
 const DEFAULT_MIME_TYPE = 'application/octet-stream';
+
+// `types.images` would also admit HEIC, which the server cannot decode.
+const IMAGE_TYPES = Platform.select({
+  ios: ['public.jpeg', 'public.png'],
+  android: ['image/jpeg', 'image/png'],
+});
 
 const SPREADSHEET_TYPES = [types.csv, types.plainText, types.xls, types.xlsx];
 
 const TYPES_BY_KIND = {
   presentation: [
     types.pdf,
-    types.images,
+    ...IMAGE_TYPES,
     types.ppt,
     types.pptx,
     types.doc,
