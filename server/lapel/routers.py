@@ -2,8 +2,11 @@
 
 from lapel.accounts.auth_router import router as auth_router
 from lapel.accounts.router import router as accounts_router
+from lapel.events.agenda_router import router as agenda_router
+from lapel.events.sharing_router import router as event_sharing_router
 from lapel.files.router import router as files_router
 from lapel.http.health_router import router as health_router
+from lapel.news.page_router import router as post_page_router
 from lapel.news.router import router as news_router
 from lapel.organization.router import router as organization_router
 
@@ -11,7 +14,10 @@ ROUTERS = [
     health_router,
     auth_router,
     accounts_router,
+    agenda_router,
+    event_sharing_router,
     files_router,
     news_router,
+    post_page_router,
     organization_router,
 ]

@@ -105,3 +105,31 @@ class SessionSpeaker(Base):
         ForeignKey("speakers.id", ondelete="CASCADE"), primary_key=True, index=True
     )
     position: Mapped[int]
+
+
+class Presentation(Base):
+    """A session's file. Its content never changes, so clients cache it by id."""
+
+    __tablename__ = "presentations"
+
+    id: Mapped[PrimaryKey]
+    session_id: Mapped[UUID] = mapped_column(
+        ForeignKey("agenda_sessions.id", ondelete="CASCADE"), index=True
+    )
+    title: Mapped[str]
+    mime_type: Mapped[str]
+    file_extension: Mapped[str]
+    # Zero for an Office file, which has no page images.
+    page_count: Mapped[int]
+    # What the viewer downloads: the page images, or the file itself if it has none.
+    download_size_bytes: Mapped[int]
+    created_at: Mapped[CreatedAt]
+
+
+class SessionStar(Base):
+    __tablename__ = "session_stars"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    session_id: Mapped[UUID] = mapped_column(
+        ForeignKey("agenda_sessions.id", ondelete="CASCADE"), primary_key=True, index=True
+    )

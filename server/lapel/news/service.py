@@ -47,3 +47,13 @@ async def get_post(db: AsyncSession, reader: User, post_id: UUID) -> Post:
     if post is None:
         raise NotFoundError("post")
     return post
+
+
+async def find_public_post(db: AsyncSession, post_id: UUID) -> Post | None:
+    return await db.scalar(
+        select(Post).where(
+            Post.id == post_id,
+            Post.audience == PostAudience.EVERYONE,
+            Post.published_at <= get_current_time(),
+        )
+    )

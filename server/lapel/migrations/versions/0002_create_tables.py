@@ -551,6 +551,32 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_ticket_types_event_id"), "ticket_types", ["event_id"], unique=False)
     op.create_table(
+        "presentations",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("mime_type", sa.Text(), nullable=False),
+        sa.Column("file_extension", sa.Text(), nullable=False),
+        sa.Column("page_count", sa.Integer(), nullable=False),
+        sa.Column("download_size_bytes", sa.Integer(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["agenda_sessions.id"],
+            name=op.f("fk_presentations_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_presentations")),
+    )
+    op.create_index(
+        op.f("ix_presentations_session_id"), "presentations", ["session_id"], unique=False
+    )
+    op.create_table(
         "refunds",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("payment_id", sa.Uuid(), nullable=False),
@@ -644,6 +670,22 @@ def upgrade() -> None:
         op.f("ix_session_speakers_speaker_id"), "session_speakers", ["speaker_id"], unique=False
     )
     op.create_table(
+        "session_stars",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["agenda_sessions.id"],
+            name=op.f("fk_session_stars_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_session_stars_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "session_id", name=op.f("pk_session_stars")),
+    )
+    op.create_index(
+        op.f("ix_session_stars_session_id"), "session_stars", ["session_id"], unique=False
+    )
+    op.create_table(
         "tickets",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("registration_id", sa.Uuid(), nullable=False),
@@ -704,6 +746,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tickets_holder_email"), table_name="tickets")
     op.drop_index(op.f("ix_tickets_event_id"), table_name="tickets")
     op.drop_table("tickets")
+    op.drop_index(op.f("ix_session_stars_session_id"), table_name="session_stars")
+    op.drop_table("session_stars")
     op.drop_index(op.f("ix_session_speakers_speaker_id"), table_name="session_speakers")
     op.drop_table("session_speakers")
     op.drop_index(op.f("ix_registrations_user_id_event_id"), table_name="registrations")
@@ -711,6 +755,8 @@ def downgrade() -> None:
     op.drop_table("registrations")
     op.drop_index(op.f("ix_refunds_payment_id"), table_name="refunds")
     op.drop_table("refunds")
+    op.drop_index(op.f("ix_presentations_session_id"), table_name="presentations")
+    op.drop_table("presentations")
     op.drop_index(op.f("ix_ticket_types_event_id"), table_name="ticket_types")
     op.drop_table("ticket_types")
     op.drop_table("speakers")
