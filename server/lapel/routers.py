@@ -6,6 +6,8 @@ from lapel.events.agenda_router import router as agenda_router
 from lapel.events.sharing_router import router as event_sharing_router
 from lapel.files.router import router as files_router
 from lapel.http.health_router import router as health_router
+from lapel.memberships.router import router as memberships_router
+from lapel.memberships.tier_router import router as tier_router
 from lapel.news.page_router import router as post_page_router
 from lapel.news.router import router as news_router
 from lapel.organization.router import router as organization_router
@@ -17,6 +19,8 @@ ROUTERS = [
     agenda_router,
     event_sharing_router,
     files_router,
+    memberships_router,
+    tier_router,
     news_router,
     post_page_router,
     organization_router,

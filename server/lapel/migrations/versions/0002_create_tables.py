@@ -32,6 +32,12 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_images_uploader_id"), "images", ["uploader_id"], unique=False)
     op.create_table(
+        "member_number_counter",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("last_number", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_member_number_counter")),
+    )
+    op.create_table(
         "membership_tiers",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -95,6 +101,23 @@ def upgrade() -> None:
         sa.Column("position", sa.Integer(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("description", sa.Text(), server_default="", nullable=False),
+        sa.Column(
+            "icon",
+            sa.Enum(
+                "star",
+                "ticket",
+                "discount",
+                "building",
+                "people",
+                "education",
+                "publication",
+                "career",
+                name="benefiticon",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(
             ["tier_id"],
             ["membership_tiers.id"],
@@ -369,6 +392,11 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("tier_id", sa.Uuid(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("invoice_reference", sa.Text(), nullable=True),
+        sa.Column("invoiced_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("previous_expiry_date", sa.Date(), nullable=True),
         sa.Column("expiry_date", sa.Date(), nullable=True),
         sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=True),
@@ -385,9 +413,19 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_membership_terms_user_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_membership_terms")),
+        sa.UniqueConstraint(
+            "invoice_reference", name=op.f("uq_membership_terms_invoice_reference")
+        ),
     )
     op.create_index(
         op.f("ix_membership_terms_user_id"), "membership_terms", ["user_id"], unique=False
+    )
+    op.create_index(
+        "uq_membership_terms_unpaid_user_id",
+        "membership_terms",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("confirmed_at IS NULL"),
     )
     op.create_table(
         "memberships",
@@ -395,6 +433,15 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("tier_id", sa.Uuid(), nullable=False),
         sa.Column("member_number", sa.Text(), nullable=False),
+        sa.Column(
+            "numeric_member_number",
+            sa.BigInteger(),
+            sa.Computed(
+                "CASE WHEN member_number ~ '^[0-9]{1,18}$' THEN member_number::bigint END",
+                persisted=True,
+            ),
+            nullable=True,
+        ),
         sa.Column("is_pending", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("requires_verification", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("start_date", sa.Date(), nullable=True),
@@ -403,6 +450,12 @@ def upgrade() -> None:
             "verification_token",
             sa.Text(),
             server_default=sa.text("replace(gen_random_uuid()::text, '-', '')"),
+            nullable=False,
+        ),
+        sa.Column(
+            "reminder_checkpoint_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
             nullable=False,
         ),
         sa.ForeignKeyConstraint(
@@ -416,6 +469,12 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_memberships_expiry_date"), "memberships", ["expiry_date"], unique=False
+    )
+    op.create_index(
+        op.f("ix_memberships_numeric_member_number"),
+        "memberships",
+        ["numeric_member_number"],
+        unique=False,
     )
     op.create_table(
         "notifications",
@@ -770,8 +829,14 @@ def downgrade() -> None:
     op.drop_table("payments")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(op.f("ix_memberships_numeric_member_number"), table_name="memberships")
     op.drop_index(op.f("ix_memberships_expiry_date"), table_name="memberships")
     op.drop_table("memberships")
+    op.drop_index(
+        "uq_membership_terms_unpaid_user_id",
+        table_name="membership_terms",
+        postgresql_where=sa.text("confirmed_at IS NULL"),
+    )
     op.drop_index(op.f("ix_membership_terms_user_id"), table_name="membership_terms")
     op.drop_table("membership_terms")
     op.drop_index(op.f("ix_connections_contact_user_id"), table_name="connections")
@@ -799,6 +864,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_outgoing_mail_expires_at"), table_name="outgoing_mail")
     op.drop_table("outgoing_mail")
     op.drop_table("membership_tiers")
+    op.drop_table("member_number_counter")
     op.drop_index(op.f("ix_images_uploader_id"), table_name="images")
     op.drop_table("images")
     op.drop_table("file_deletions")
