@@ -1,8 +1,10 @@
+import {useMembership} from '../hooks/useMembership';
 import {useGetAccountQuery, useGetOrganizationQuery} from '../services/api';
 
 /** Runs while a user is signed in, whichever screen is open. */
 export default function SessionEffects() {
   useGetAccountQuery();
   useGetOrganizationQuery();
+  useMembership();
   return null;
 }

@@ -4,5 +4,6 @@
  */
 export const DEPENDENT_TAGS = {
   accounts: ['home', 'events', 'connections', 'directory', 'memberships'],
+  memberships: ['accounts', 'audit', 'dashboard', 'directory', 'home', 'news', 'payments'],
   news: ['home'],
 };

@@ -1,0 +1,104 @@
+import {StyleSheet, View} from 'react-native';
+
+import {radii, shadows, spacing} from '../theme';
+import {useTheme} from '../ThemeContext';
+import {formatValidity, hasMemberRights} from '../utils/membership';
+import Gradient from './Gradient';
+import MembershipStatusChip from './MembershipStatusChip';
+import QrCode from './QrCode';
+import RingPattern from './RingPattern';
+import Text from './Text';
+import Touchable from './Touchable';
+
+const QR_CODE_SIZE = 110;
+// Keys of the theme's colors. Only a card that gives member rights is gold.
+const VALID_PALETTE = {start: 'membershipCardStart', end: 'membershipCardEnd', text: 'onAccent'};
+const INVALID_PALETTE = {start: 'surfaceMuted', end: 'fieldBorder', text: 'text'};
+
+/**
+ * The 'compact' `variant` omits the organization, the name and the QR code.
+ *
+ * @param {{membership: import('../utils/membership').Membership}} props
+ */
+export default function MembershipCard({membership, variant = 'full', onPress, ...touchableProps}) {
+  const {colors} = useTheme();
+  const palette = hasMemberRights(membership) ? VALID_PALETTE : INVALID_PALETTE;
+  const isCompact = variant === 'compact';
+  const Content = isCompact ? CompactContent : FullContent;
+
+  return (
+    <Touchable
+      onPress={onPress}
+      style={[styles.card, {boxShadow: isCompact ? shadows.card : shadows.floating}]}
+      {...touchableProps}>
+      <View style={styles.face}>
+        <Gradient startColor={colors[palette.start]} endColor={colors[palette.end]} />
+        <RingPattern centerX="88%" centerY="100%" color={palette.text} />
+        <Content membership={membership} color={palette.text} />
+      </View>
+    </Touchable>
+  );
+}
+
+function FullContent({membership, color}) {
+  return (
+    <>
+      <View style={styles.topRow}>
+        <Text variant="label" color={color} numberOfLines={3} style={styles.texts}>
+          {membership.organizationName}
+        </Text>
+        <CardStatusChip membership={membership} />
+      </View>
+      <View style={styles.bottomRow}>
+        <View style={[styles.texts, styles.holder]}>
+          <Text variant="overline" color={color}>
+            {membership.tier}
+          </Text>
+          <Text variant="title" color={color}>
+            {membership.name}
+          </Text>
+          <Text variant="captionStrong" color={color}>
+            No. {membership.memberNumber}
+          </Text>
+          <Text variant="captionStrong" color={color}>
+            {formatValidity(membership)}
+          </Text>
+        </View>
+        <QrCode value={membership.verificationUrl} size={QR_CODE_SIZE} label="Membership QR code" />
+      </View>
+    </>
+  );
+}
+
+function CompactContent({membership, color}) {
+  return (
+    <View style={styles.topRow}>
+      <View style={styles.texts}>
+        <Text variant="overline" color={color}>
+          {membership.tier}
+        </Text>
+        <Text variant="title" color={color}>
+          No. {membership.memberNumber}
+        </Text>
+        <Text variant="captionStrong" color={color}>
+          {formatValidity(membership)}
+        </Text>
+      </View>
+      <CardStatusChip membership={membership} />
+    </View>
+  );
+}
+
+function CardStatusChip({membership}) {
+  const toneProps = hasMemberRights(membership) ? {tone: 'inverse'} : {};
+  return <MembershipStatusChip status={membership.status} {...toneProps} />;
+}
+
+const styles = StyleSheet.create({
+  card: {borderRadius: radii.card},
+  face: {gap: spacing.xxl, padding: spacing.xl, borderRadius: radii.card, overflow: 'hidden'},
+  topRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.md},
+  bottomRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.md},
+  texts: {flex: 1, minWidth: 120, gap: 2},
+  holder: {paddingTop: spacing.xxl},
+});
