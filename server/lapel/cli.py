@@ -1,10 +1,12 @@
 import typer
 
+from lapel.accounts.commands import create_staff
 from lapel.migrations.runner import apply_migrations
 from lapel.server import run_server
 from lapel.settings import load_settings
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+cli.command("create-staff")(create_staff)
 
 
 @cli.command("migrate")

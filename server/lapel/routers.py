@@ -1,6 +1,8 @@
 """Every router of the service, in matching order."""
 
 from lapel.accounts.auth_router import router as auth_router
+from lapel.accounts.credentials_router import router as credentials_router
+from lapel.accounts.pages_router import router as account_pages_router
 from lapel.accounts.router import router as accounts_router
 from lapel.events.agenda_router import router as agenda_router
 from lapel.events.sharing_router import router as event_sharing_router
@@ -16,6 +18,8 @@ ROUTERS = [
     health_router,
     auth_router,
     accounts_router,
+    credentials_router,
+    account_pages_router,
     agenda_router,
     event_sharing_router,
     files_router,

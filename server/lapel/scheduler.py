@@ -7,6 +7,7 @@ from datetime import UTC, timedelta
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
+from lapel.accounts.jobs import delete_expired_auth_rows
 from lapel.clock import get_current_time
 from lapel.context import AppContext
 from lapel.files.jobs import delete_scheduled_files
@@ -15,6 +16,7 @@ from lapel.mail.jobs import send_due_mail
 Job = Callable[[AppContext], Awaitable[None]]
 
 JOB_INTERVALS: dict[Job, timedelta] = {
+    delete_expired_auth_rows: timedelta(hours=1),
     send_due_mail: timedelta(seconds=1),
     delete_scheduled_files: timedelta(seconds=1),
 }

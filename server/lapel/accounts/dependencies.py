@@ -24,7 +24,17 @@ async def get_current_session(
     return await authenticate_token(db, context.settings.secret_key, credentials.credentials)
 
 
+async def find_current_session(
+    request: Request, db: Database, credentials: BearerCredentials
+) -> AuthSession | None:
+    try:
+        return await get_current_session(request, db, credentials)
+    except SignInRequiredError:
+        return None
+
+
 CurrentSession = Annotated[AuthSession, Depends(get_current_session)]
+OptionalSession = Annotated[AuthSession | None, Depends(find_current_session)]
 
 
 async def get_current_user(auth_session: CurrentSession) -> User:

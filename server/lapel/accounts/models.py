@@ -25,6 +25,15 @@ class NotificationCategory(StrEnum):
     MEMBERSHIP = "membership"
 
 
+class ChallengePurpose(StrEnum):
+    SIGN_IN = "sign_in"
+    PASSWORD_RESET = "password_reset"
+    VERIFICATION = "verification"
+    INVITATION = "invitation"
+    EMAIL_CHANGE = "email_change"
+    IDENTITY_CONFIRMATION = "identity_confirmation"
+
+
 class User(Base):
     """A person. Deletion clears the profile and keeps the row for messages and payments."""
 
@@ -37,6 +46,8 @@ class User(Base):
     id: Mapped[PrimaryKey]
     email: Mapped[str | None] = mapped_column(unique=True)
     is_email_verified: Mapped[FalseByDefault]
+    # Replaces `email` once it is verified.
+    pending_email: Mapped[str | None]
     password_hash: Mapped[str | None]
     name: Mapped[EmptyText]
     photo_image_id: Mapped[UUID | None] = mapped_column(
@@ -53,6 +64,8 @@ class User(Base):
     has_staff_role: Mapped[FalseByDefault]
     # False for an imported or invited account until its owner first signs in.
     is_claimed: Mapped[FalseByDefault]
+    needs_profile_setup: Mapped[FalseByDefault]
+    terms_accepted_at: Mapped[datetime | None]
     # Values of `NotificationCategory`.
     muted_categories: Mapped[TextArray]
     card_token: Mapped[RandomToken]
@@ -90,8 +103,34 @@ class AuthSession(Base):
     id: Mapped[PrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     last_used_at: Mapped[CreatedAt]
+    # When this session last consumed a sign-in link or its code.
+    link_verified_at: Mapped[datetime | None]
 
     user: Mapped[User] = relationship(lazy="raise")
+
+
+class EmailChallenge(Base):
+    """A mailed link and code, either of which proves control of `email`. Use deletes the row."""
+
+    __tablename__ = "email_challenges"
+
+    id: Mapped[PrimaryKey]
+    email: Mapped[str] = mapped_column(index=True)
+    purpose: Mapped[ChallengePurpose]
+    token_hash: Mapped[str] = mapped_column(unique=True)
+    code_hash: Mapped[str | None]
+    failed_attempt_count: Mapped[int] = mapped_column(default=0)
+    expires_at: Mapped[datetime]
+
+
+class AttemptCounter(Base):
+    """The attempts of one email or IP address against one limit, in the current window."""
+
+    __tablename__ = "attempt_counters"
+
+    key: Mapped[str] = mapped_column(primary_key=True)
+    attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]
 
 
 class Block(Base):

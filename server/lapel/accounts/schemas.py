@@ -5,12 +5,14 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints, computed_field
 
-from lapel.accounts.models import NotificationCategory
+from lapel.accounts.models import ChallengePurpose, NotificationCategory
 from lapel.files.urls import build_image_url, build_thumbnail_url
 from lapel.schemas import EmailAddress, Name, RequestSchema, ResponseSchema, ShortText, TagList
 
 Password = Annotated[str, StringConstraints(strip_whitespace=False, max_length=256)]
 NewPassword = Annotated[Password, StringConstraints(min_length=8)]
+LinkToken = Annotated[str, Field(max_length=200)]
+VerificationCode = Annotated[str, Field(max_length=20)]
 
 
 class Role(StrEnum):
@@ -42,6 +44,10 @@ class Account(PersonSummary):
 
     email: str
     is_email_verified: bool
+    pending_email: str | None
+    has_password: bool
+    has_accepted_terms: bool
+    needs_profile_setup: bool
     bio: str | None
     phone: str | None
     interests: list[str]
@@ -51,6 +57,8 @@ class Account(PersonSummary):
     role: Role
     is_member: bool
     created_at: datetime
+    session_id: UUID
+    is_identity_confirmed: bool = Field(description="An `IdentityProof` may currently be empty.")
 
 
 class SignInResponse(ResponseSchema):
@@ -61,11 +69,63 @@ class SignInResponse(ResponseSchema):
 class SignUpRequest(RequestSchema):
     email: EmailAddress
     password: NewPassword
+    accepts_terms: bool = False
+
+
+class StaffAccountRequest(RequestSchema):
+    email: EmailAddress
+    name: Name
+    password: NewPassword
 
 
 class SignInRequest(RequestSchema):
     email: EmailAddress
     password: Password
+
+
+class SignOutRequest(RequestSchema):
+    session_id: UUID | None = None
+
+
+class LinkRequest(RequestSchema):
+    email: EmailAddress
+    resets_password: bool = False
+
+
+class LinkPreviewRequest(RequestSchema):
+    token: LinkToken
+
+
+class LinkPreview(ResponseSchema):
+    email: str
+    purpose: ChallengePurpose
+
+
+class ChallengeAnswer(RequestSchema):
+    """Either the `token` of a mailed link, or `email` with the mail's `verificationCode`."""
+
+    token: LinkToken | None = None
+    email: EmailAddress | None = None
+    verification_code: VerificationCode | None = None
+
+
+class IdentityProof(RequestSchema):
+    """Either the password, or a code from `POST /me/confirmation-code`."""
+
+    current_password: Password | None = None
+    verification_code: VerificationCode | None = None
+
+
+class PasswordChange(IdentityProof):
+    new_password: NewPassword
+
+
+class EmailChange(IdentityProof):
+    email: EmailAddress
+
+
+class NotificationPreference(RequestSchema):
+    is_enabled: bool
 
 
 class ProfileUpdate(RequestSchema):
@@ -79,3 +139,4 @@ class ProfileUpdate(RequestSchema):
     interests: TagList = Field(default_factory=list)
     directory_visible: bool = False
     shares_contact_details: bool = False
+    accepts_terms: bool = False

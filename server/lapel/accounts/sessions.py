@@ -32,6 +32,13 @@ class SignInRequiredError(AuthenticationError):
         super().__init__("sign_in_required", "Sign in to continue.")
 
 
+async def create_session(db: AsyncSession, user: User) -> AuthSession:
+    auth_session = AuthSession(user=user, link_verified_at=None)
+    db.add(auth_session)
+    await db.flush()
+    return auth_session
+
+
 async def create_bearer_token(db: AsyncSession, secret_key: str, user_id: UUID) -> str:
     auth_session = AuthSession(user_id=user_id)
     db.add(auth_session)
@@ -60,6 +67,22 @@ async def authenticate_token(db: AsyncSession, secret_key: str, token: str) -> A
         )
         await db.commit()
     return auth_session
+
+
+async def lock_session_user(db: AsyncSession, auth_session: AuthSession) -> User:
+    """Lock and reload the user, and raise if `auth_session` was revoked since authentication."""
+    user = auth_session.user
+    await db.refresh(user, with_for_update={"key_share": True})
+    if await db.scalar(SELECT_AUTH_SESSION, {"session_id": auth_session.id}) is None:
+        raise SignInRequiredError
+    return user
+
+
+async def revoke_session(db: AsyncSession, session_id: UUID) -> None:
+    user_ids = await db.scalars(
+        delete(AuthSession).where(AuthSession.id == session_id).returning(AuthSession.user_id)
+    )
+    await publish_event(db, Topic.ACCESS_CHANGED, user_ids.all())
 
 
 async def revoke_sessions(

@@ -10,6 +10,40 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "attempt_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_attempt_counters")),
+    )
+    op.create_table(
+        "email_challenges",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "sign_in",
+                "password_reset",
+                "verification",
+                "invitation",
+                "email_change",
+                "identity_confirmation",
+                name="challengepurpose",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_challenges")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_email_challenges_token_hash")),
+    )
+    op.create_index(op.f("ix_email_challenges_email"), "email_challenges", ["email"], unique=False)
+    op.create_table(
         "file_deletions",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("relative_path", sa.Text(), nullable=False),
@@ -199,6 +233,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
         sa.Column("is_email_verified", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("pending_email", sa.Text(), nullable=True),
         sa.Column("password_hash", sa.Text(), nullable=True),
         sa.Column("name", sa.Text(), server_default="", nullable=False),
         sa.Column("photo_image_id", sa.Uuid(), nullable=True),
@@ -211,6 +246,8 @@ def upgrade() -> None:
         sa.Column("shares_contact_details", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("has_staff_role", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("is_claimed", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("needs_profile_setup", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("terms_accepted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column(
             "muted_categories", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False
         ),
@@ -331,6 +368,7 @@ def upgrade() -> None:
             server_default=sa.text("now()"),
             nullable=False,
         ),
+        sa.Column("link_verified_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
     )
@@ -868,3 +906,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_images_uploader_id"), table_name="images")
     op.drop_table("images")
     op.drop_table("file_deletions")
+    op.drop_index(op.f("ix_email_challenges_email"), table_name="email_challenges")
+    op.drop_table("email_challenges")
+    op.drop_table("attempt_counters")

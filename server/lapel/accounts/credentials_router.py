@@ -1,0 +1,77 @@
+from fastapi import APIRouter
+from sqlalchemy import exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from lapel.accounts import credentials, identity
+from lapel.accounts.dependencies import CurrentSession, CurrentUser
+from lapel.accounts.models import User
+from lapel.accounts.responses import build_account
+from lapel.accounts.schemas import Account, ChallengeAnswer, EmailChange, PasswordChange
+from lapel.accounts.service import get_email
+from lapel.accounts.sessions import lock_session_user
+from lapel.errors import NotAllowedError
+from lapel.http.dependencies import Context, Database
+from lapel.mail.dependencies import SEND_URGENT_MAIL
+from lapel.memberships.models import Membership
+from lapel.registrations.holders import claim_assigned_tickets
+
+router = APIRouter(prefix="/me", tags=["accounts"])
+
+
+async def ensure_email_can_change(db: AsyncSession, user: User) -> None:
+    """Verifying another address must not activate what was assigned to the unverified one."""
+    if user.is_email_verified:
+        return
+    has_assigned_membership = await db.scalar(
+        select(exists().where(Membership.user_id == user.id, Membership.requires_verification))
+    )
+    if user.has_staff_role or has_assigned_membership:
+        raise NotAllowedError("verification_required", "Verify your current address first.")
+
+
+@router.post("/confirmation-code", status_code=202, dependencies=[SEND_URGENT_MAIL])
+async def send_confirmation_code(db: Database, context: Context, user: CurrentUser) -> None:
+    await identity.send_confirmation_code(db, context.settings.secret_key, get_email(user))
+
+
+@router.put("/password")
+async def change_password(
+    db: Database, context: Context, auth_session: CurrentSession, body: PasswordChange
+) -> Account:
+    await identity.confirm_identity(db, context.settings.secret_key, auth_session, body)
+    await credentials.change_password(db, auth_session, body.new_password)
+    return await build_account(db, auth_session)
+
+
+@router.post("/verification-mail", status_code=202, dependencies=[SEND_URGENT_MAIL])
+async def send_verification_mail(db: Database, context: Context, user: CurrentUser) -> None:
+    await credentials.send_verification(db, context.settings.secret_key, user)
+
+
+@router.put("/pending-email", dependencies=[SEND_URGENT_MAIL])
+async def request_email_change(
+    db: Database, context: Context, auth_session: CurrentSession, body: EmailChange
+) -> Account:
+    await identity.confirm_identity(db, context.settings.secret_key, auth_session, body)
+    user = await lock_session_user(db, auth_session)
+    await ensure_email_can_change(db, user)
+    await credentials.request_email_change(db, context.settings.secret_key, user, body.email)
+    return await build_account(db, auth_session)
+
+
+@router.delete("/pending-email")
+async def cancel_email_change(db: Database, auth_session: CurrentSession) -> Account:
+    auth_session.user.pending_email = None
+    return await build_account(db, auth_session)
+
+
+@router.post("/pending-email/verify")
+async def complete_email_change(
+    db: Database, context: Context, auth_session: CurrentSession, body: ChallengeAnswer
+) -> Account:
+    """This needs the bearer token, so a mistyped address gives its recipient no access."""
+    user = await lock_session_user(db, auth_session)
+    await ensure_email_can_change(db, user)
+    await credentials.complete_email_change(db, context.settings.secret_key, user, body)
+    await claim_assigned_tickets(db, user)
+    return await build_account(db, auth_session)
