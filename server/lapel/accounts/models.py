@@ -41,6 +41,7 @@ class User(Base):
     __table_args__ = (
         Index(None, "sort_name", "id"),
         Index(None, "search_vector", postgresql_using="gin"),
+        Index(None, "staff_search_vector", postgresql_using="gin"),
     )
 
     id: Mapped[PrimaryKey]
@@ -79,6 +80,8 @@ class User(Base):
         deferred_raiseload=True,
     )
     search_vector: Mapped[str] = create_search_column("name", "company", "join_words(interests)")
+    # Only staff may search by email address.
+    staff_search_vector: Mapped[str] = create_search_column("name", "company", "email")
 
     @hybrid_property
     def is_staff(self) -> bool:

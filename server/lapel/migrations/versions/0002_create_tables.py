@@ -283,6 +283,12 @@ def upgrade() -> None:
             sa.Computed("to_search_vector(name, company, join_words(interests))", persisted=True),
             nullable=False,
         ),
+        sa.Column(
+            "staff_search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed("to_search_vector(name, company, email)", persisted=True),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(
             ["photo_image_id"],
             ["images.id"],
@@ -303,6 +309,13 @@ def upgrade() -> None:
         postgresql_using="gin",
     )
     op.create_index(op.f("ix_users_sort_name_id"), "users", ["sort_name", "id"], unique=False)
+    op.create_index(
+        op.f("ix_users_staff_search_vector"),
+        "users",
+        ["staff_search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
     op.create_table(
         "agenda_sessions",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -886,6 +899,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_audit_entries_created_at_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
     op.drop_table("agenda_sessions")
+    op.drop_index(op.f("ix_users_staff_search_vector"), table_name="users", postgresql_using="gin")
     op.drop_index(op.f("ix_users_sort_name_id"), table_name="users")
     op.drop_index(op.f("ix_users_search_vector"), table_name="users", postgresql_using="gin")
     op.drop_index(op.f("ix_users_photo_image_id"), table_name="users")
