@@ -18,7 +18,7 @@ test('passes the picked file to onPick', async () => {
 
   fireEvent.press(screen.getByText('Choose from library'));
 
-  await waitFor(() => expect(onPick).toHaveBeenCalledWith(PICKED_IMAGE), {timeout: 5000});
+  await waitFor(() => expect(onPick).toHaveBeenCalledWith(PICKED_IMAGE));
 });
 
 test('hides the camera when its permission is already denied', async () => {
@@ -36,6 +36,6 @@ test('replaces a source with an explanation after it is denied', async () => {
 
   fireEvent.press(screen.getByText('Choose from library'));
 
-  await screen.findByText('Photo access is off.', {}, {timeout: 5000});
+  await screen.findByText('Photo access is off.');
   expect(screen.queryByText('Choose from library')).toBeNull();
 });
