@@ -9,7 +9,7 @@ from typing import Any, Generic, TypeVar
 
 from pydantic import TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Select, tuple_
+from sqlalchemy import ColumnElement, Row, Select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
@@ -50,18 +50,17 @@ def decode_cursor(cursor: str, value_types: tuple[type, ...]) -> tuple[Any, ...]
         raise InvalidInputError("invalid_cursor", "Reload the list.", field="cursor") from None
 
 
-async def fetch_page(
+async def fetch_page_rows(
     db: AsyncSession,
     statement: Select[*tuple[Any, ...]],
     page_request: PageRequest,
     *,
-    item_schema: type[ItemT],
     sort_key: SortKey,
     is_descending: bool = False,
-) -> Page[ItemT]:
-    """Return one page of `statement`, ordered by `sort_key`, which must be unique and not null.
+) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
+    """Return one page of rows of `statement`, and the cursor of the next page.
 
-    `statement` selects either one entity or columns named like the fields of `item_schema`.
+    `sort_key` must be unique and not null. Its columns are appended to each row.
     """
     if page_request.cursor:
         value_types = tuple(column.type.python_type for column in sort_key)
@@ -79,8 +78,26 @@ async def fetch_page(
     rows = result.all()
     page_rows = rows[: page_request.limit]
     has_next_page = len(rows) > len(page_rows)
-    selects_entity = len(result.keys()) == len(sort_key) + 1
+    return page_rows, encode_cursor(page_rows[-1][-len(sort_key) :]) if has_next_page else None
+
+
+async def fetch_page(
+    db: AsyncSession,
+    statement: Select[*tuple[Any, ...]],
+    page_request: PageRequest,
+    *,
+    item_schema: type[ItemT],
+    sort_key: SortKey,
+    is_descending: bool = False,
+) -> Page[ItemT]:
+    """Return the rows of `fetch_page_rows` as items of `item_schema`.
+
+    `statement` selects either one entity or columns named like the fields of `item_schema`.
+    """
+    rows, next_cursor = await fetch_page_rows(
+        db, statement, page_request, sort_key=sort_key, is_descending=is_descending
+    )
+    sources = [row[0] if len(row) == len(sort_key) + 1 else row for row in rows]
     return Page(
-        items=[item_schema.model_validate(row[0] if selects_entity else row) for row in page_rows],
-        next_cursor=encode_cursor(page_rows[-1][-len(sort_key) :]) if has_next_page else None,
+        items=[item_schema.model_validate(source) for source in sources], next_cursor=next_cursor
     )

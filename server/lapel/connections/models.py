@@ -1,10 +1,13 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, func
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from lapel.accounts.models import User
 from lapel.database import Base, CreatedAt, EmptyText, FalseByDefault, PrimaryKey, TextArray
+from lapel.events.models import Event
+from lapel.search import create_search_column
 
 
 class Connection(Base):
@@ -28,3 +31,20 @@ class Connection(Base):
     )
     follow_up_at: Mapped[datetime | None]
     created_at: Mapped[CreatedAt]
+    search_vector: Mapped[str] = create_search_column("notes", "join_words(tags)")
+
+    contact: Mapped[User] = relationship(lazy="raise", foreign_keys=contact_user_id)
+    met_at_event: Mapped[Event | None] = relationship(lazy="raise")
+
+
+# Both are partial, so that imported members, who start hidden, cost no index writes or reads.
+Index("ix_users_directory_order", User.sort_name, User.id, postgresql_where="directory_visible")
+Index(
+    "ix_users_directory_search",
+    func.expand_prefixes(User.search_vector),
+    User.interests,
+    postgresql_using="gin",
+    postgresql_where="directory_visible",
+    # Every search would otherwise read the whole list of pending entries.
+    postgresql_with={"fastupdate": "off"},
+)

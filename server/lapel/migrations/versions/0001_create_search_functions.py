@@ -38,15 +38,36 @@ FUNCTIONS = [
     LANGUAGE sql IMMUTABLE PARALLEL SAFE
     RETURN (nullif(array_to_string(words, ':* & '), '') || ':*')::tsquery
     """,
+    # A custom plan evaluates this once, and a generic plan once per row. The high COST, which
+    # inlining a SQL function would discard, stops a prepared statement from choosing the latter.
     """
     CREATE FUNCTION to_search_query(query text) RETURNS tsquery
+    LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE COST 100000 AS $$
+    DECLARE
+        split_words text[] := split_search_words(query, ' ');
+        joined_words text[] := split_search_words(query, '');
+    BEGIN
+        IF split_words = joined_words THEN
+            RETURN to_prefix_query(split_words);
+        END IF;
+        RETURN to_prefix_query(split_words) || to_prefix_query(joined_words);
+    END $$
+    """,
+    # `expand_prefixes(vector) @@ to_exact_query(query)` equals `vector @@ query`. A GIN index
+    # intersects exact entries by skipping, but reads every row id of a prefix entry.
+    """
+    CREATE FUNCTION expand_prefixes(vector tsvector) RETURNS tsvector
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE COST 1000
+    RETURN array_to_tsvector(ARRAY(
+        SELECT left(word, prefix_length)
+        FROM unnest(tsvector_to_array(vector)) AS word,
+            generate_series(1, length(word)) AS prefix_length
+    ))
+    """,
+    """
+    CREATE FUNCTION to_exact_query(prefix_query tsquery) RETURNS tsquery
     LANGUAGE sql IMMUTABLE PARALLEL SAFE
-    RETURN CASE
-        WHEN split_search_words(query, ' ') = split_search_words(query, '')
-        THEN to_prefix_query(split_search_words(query, ' '))
-        ELSE to_prefix_query(split_search_words(query, ' '))
-            || to_prefix_query(split_search_words(query, ''))
-    END
+    RETURN replace(prefix_query::text, ':*', '')::tsquery
     """,
 ]
 
@@ -59,6 +80,6 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.execute(
-        "DROP FUNCTION to_search_query, to_prefix_query, to_search_vector, split_search_words,"
-        " normalize_search_text, join_words"
+        "DROP FUNCTION to_exact_query, expand_prefixes, to_search_query, to_prefix_query,"
+        " to_search_vector, split_search_words, normalize_search_text, join_words"
     )

@@ -300,6 +300,22 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
         sa.UniqueConstraint("unsubscribe_token", name=op.f("uq_users_unsubscribe_token")),
     )
+    op.create_index(
+        "ix_users_directory_order",
+        "users",
+        ["sort_name", "id"],
+        unique=False,
+        postgresql_where="directory_visible",
+    )
+    op.create_index(
+        "ix_users_directory_search",
+        "users",
+        [sa.literal_column("expand_prefixes(search_vector)"), "interests"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_where="directory_visible",
+        postgresql_with={"fastupdate": "off"},
+    )
     op.create_index(op.f("ix_users_photo_image_id"), "users", ["photo_image_id"], unique=False)
     op.create_index(
         op.f("ix_users_search_vector"),
@@ -415,6 +431,12 @@ def upgrade() -> None:
             "created_at",
             sa.DateTime(timezone=True),
             server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed("to_search_vector(notes, join_words(tags))", persisted=True),
             nullable=False,
         ),
         sa.CheckConstraint(
@@ -903,6 +925,16 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_users_sort_name_id"), table_name="users")
     op.drop_index(op.f("ix_users_search_vector"), table_name="users", postgresql_using="gin")
     op.drop_index(op.f("ix_users_photo_image_id"), table_name="users")
+    op.drop_index(
+        "ix_users_directory_search",
+        table_name="users",
+        postgresql_using="gin",
+        postgresql_where="directory_visible",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.drop_index(
+        "ix_users_directory_order", table_name="users", postgresql_where="directory_visible"
+    )
     op.drop_table("users")
     op.drop_table("organization")
     op.drop_index(op.f("ix_events_starts_at_id"), table_name="events")

@@ -1,0 +1,48 @@
+"""What a viewer may read of another user."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from lapel.accounts.models import User
+from lapel.connections.models import Connection
+from lapel.connections.schemas import Contact, UserProfile
+from lapel.errors import NotFoundError
+
+DELETED_USER_NAME = "Deleted user"
+
+
+def can_see_contact_details(viewer: User, user: User, connection: Connection | None) -> bool:
+    """`connection` is the entry for `user` in the contact list of `viewer`."""
+    if viewer.is_staff or viewer.id == user.id:
+        return True
+    return connection is not None and (connection.has_card or user.shares_contact_details)
+
+
+def build_contact(viewer: User, user: User, connection: Connection | None) -> Contact:
+    is_deleted = user.deleted_at is not None
+    has_details = can_see_contact_details(viewer, user, connection)
+    return Contact.build_from(
+        user,
+        name=DELETED_USER_NAME if is_deleted else user.name,
+        email=user.email if has_details else None,
+        phone=user.phone if has_details else None,
+        is_deleted=is_deleted,
+    )
+
+
+async def get_active_user(db: AsyncSession, user_id: UUID) -> User:
+    user = await db.get(User, user_id)
+    if user is None or not user.is_active:
+        raise NotFoundError("profile")
+    return user
+
+
+async def build_profile(db: AsyncSession, viewer: User, user: User) -> UserProfile:
+    connection = await db.scalar(
+        select(Connection).filter_by(owner_id=viewer.id, contact_user_id=user.id)
+    )
+    return UserProfile.build_from(
+        build_contact(viewer, user, connection), connection_id=connection and connection.id
+    )
