@@ -43,6 +43,11 @@ module.exports = defineConfig({
   },
   projects: [
     {name: 'e2e', testDir: 'e2e', testIgnore: '**/e2e/screenshots/**'},
-    {name: 'screenshots', testDir: 'e2e/screenshots', use: {isSeeded: true, deviceScaleFactor: 2}},
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      timeout: 300_000,
+      use: {isSeeded: true, deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1)},
+    },
   ],
 });

@@ -1,0 +1,21 @@
+"""The seed's steps, in execution order."""
+
+from collections.abc import Awaitable, Callable
+
+from dev.seed.accounts import seed_users
+from dev.seed.context import SeedContext
+from dev.seed.events import seed_events
+from dev.seed.memberships import seed_memberships, seed_tiers
+from dev.seed.news import seed_posts
+from dev.seed.organization import seed_organization
+from dev.seed.registrations import seed_registrations
+
+STEPS: list[Callable[[SeedContext], Awaitable[None]]] = [
+    seed_organization,
+    seed_users,
+    seed_tiers,
+    seed_memberships,
+    seed_events,
+    seed_registrations,
+    seed_posts,
+]
