@@ -10,6 +10,8 @@ from lapel.context import AppContext
 from lapel.database import create_database_engine, create_session_factory
 from lapel.http.body_limit import BodyLimitMiddleware
 from lapel.http.error_handlers import ErrorResponse, install_error_handlers
+from lapel.messaging.sockets.dispatcher import run_dispatcher
+from lapel.messaging.sockets.registry import SocketRegistry
 from lapel.notifications.push import PushSender
 from lapel.payments.gateway import PaymentGateway
 from lapel.routers import ROUTERS
@@ -20,7 +22,7 @@ from lapel.settings import Settings, load_settings
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
-    async with run_scheduler(context):
+    async with run_scheduler(context), run_dispatcher(context, app.state.socket_registry):
         yield
     await context.engine.dispose()
 
@@ -41,6 +43,7 @@ def create_app(
     app.state.context = AppContext(
         settings, engine, create_session_factory(engine), payment_gateway, push_sender
     )
+    app.state.socket_registry = SocketRegistry()
     install_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     for router in ROUTERS:

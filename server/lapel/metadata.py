@@ -9,6 +9,7 @@ import lapel.events.models
 import lapel.files.models
 import lapel.mail.models
 import lapel.memberships.models
+import lapel.messaging.models
 import lapel.news.models
 import lapel.notifications.models
 import lapel.organization.models

@@ -15,6 +15,8 @@ from lapel.http.app_link_router import router as app_link_router
 from lapel.http.health_router import router as health_router
 from lapel.memberships.router import router as memberships_router
 from lapel.memberships.tier_router import router as tier_router
+from lapel.messaging.router import router as messaging_router
+from lapel.messaging.sockets.router import router as socket_router
 from lapel.news.page_router import router as post_page_router
 from lapel.news.router import router as news_router
 from lapel.organization.router import router as organization_router
@@ -35,6 +37,8 @@ ROUTERS = [
     files_router,
     memberships_router,
     tier_router,
+    messaging_router,
+    socket_router,
     news_router,
     post_page_router,
     organization_router,

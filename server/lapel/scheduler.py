@@ -12,12 +12,14 @@ from lapel.clock import get_current_time
 from lapel.context import AppContext
 from lapel.files.jobs import delete_scheduled_files
 from lapel.mail.jobs import send_due_mail
+from lapel.messaging.jobs import delete_expired_attachments
 
 Job = Callable[[AppContext], Awaitable[None]]
 
 JOB_INTERVALS: dict[Job, timedelta] = {
     delete_expired_auth_rows: timedelta(hours=1),
     send_due_mail: timedelta(seconds=1),
+    delete_expired_attachments: timedelta(hours=1),
     delete_scheduled_files: timedelta(seconds=1),
 }
 

@@ -18,6 +18,15 @@ class Topic(StrEnum):
     ACCESS_CHANGED = "access_changed"
     # Notification ids.
     NOTIFICATION_CREATED = "notification_created"
+    # Message ids.
+    MESSAGE_CREATED = "message_created"
+    MESSAGE_DELETED = "message_deleted"
+    # Ids of the users whose conversations changed in name, members or settings.
+    CONVERSATIONS_CHANGED = "conversations_changed"
+    # The conversation's id, the reader's id and, in a direct conversation, the peer's id.
+    CONVERSATION_READ = "conversation_read"
+    # The conversation's id and the typing user's id.
+    USER_TYPING = "user_typing"
 
 
 class PublishedEvent(BaseModel):

@@ -229,6 +229,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_organization")),
     )
     op.create_table(
+        "pending_attachments",
+        sa.Column("image_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["image_id"],
+            ["images.id"],
+            name=op.f("fk_pending_attachments_image_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("image_id", name=op.f("pk_pending_attachments")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
@@ -461,6 +472,52 @@ def upgrade() -> None:
         op.f("ix_connections_contact_user_id"), "connections", ["contact_user_id"], unique=False
     )
     op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "direct",
+                "group",
+                "event_room",
+                name="conversationtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("event_id", sa.Uuid(), nullable=True),
+        sa.Column("direct_key", sa.Text(), nullable=True),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("last_sequence_number", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("updated_sequence_number", sa.Integer(), server_default="0", nullable=False),
+        sa.Column(
+            "last_message_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "(type = 'direct') = (direct_key IS NOT NULL)",
+            name=op.f("ck_conversations_direct_has_key"),
+        ),
+        sa.CheckConstraint(
+            "(type = 'event_room') = (event_id IS NOT NULL)",
+            name=op.f("ck_conversations_room_has_event"),
+        ),
+        sa.CheckConstraint(
+            "(type = 'group') = (name IS NOT NULL)", name=op.f("ck_conversations_group_has_name")
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_conversations_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_conversations_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint("direct_key", name=op.f("uq_conversations_direct_key")),
+        sa.UniqueConstraint("event_id", name=op.f("uq_conversations_event_id")),
+    )
+    op.create_table(
         "membership_terms",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -683,6 +740,86 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_ticket_types_event_id"), "ticket_types", ["event_id"], unique=False)
     op.create_table(
+        "conversation_members",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("peer_id", sa.Uuid(), nullable=True),
+        sa.Column("is_muted", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("last_read_sequence_number", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("last_read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "joined_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_conversation_members_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["peer_id"], ["users.id"], name=op.f("fk_conversation_members_peer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_conversation_members_user_id")
+        ),
+        sa.PrimaryKeyConstraint("conversation_id", "user_id", name=op.f("pk_conversation_members")),
+    )
+    op.create_index(
+        op.f("ix_conversation_members_user_id"), "conversation_members", ["user_id"], unique=False
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("client_message_id", sa.Text(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column("updated_sequence_number", sa.Integer(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("image_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "sent_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False
+        ),
+        sa.Column("deleted", sa.Boolean(), server_default="false", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_messages_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["image_id"], ["images.id"], name=op.f("fk_messages_image_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "conversation_id",
+            "sequence_number",
+            name=op.f("uq_messages_conversation_id_sequence_number"),
+        ),
+        sa.UniqueConstraint(
+            "conversation_id",
+            "updated_sequence_number",
+            name=op.f("uq_messages_conversation_id_updated_sequence_number"),
+        ),
+        sa.UniqueConstraint(
+            "sender_id",
+            "conversation_id",
+            "client_message_id",
+            name=op.f("uq_messages_sender_id_conversation_id_client_message_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_messages_image_id"),
+        "messages",
+        ["image_id"],
+        unique=False,
+        postgresql_where=sa.text("image_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_messages_sender_id_sent_at"), "messages", ["sender_id", "sent_at"], unique=False
+    )
+    op.create_table(
         "presentations",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("session_id", sa.Uuid(), nullable=False),
@@ -889,6 +1026,15 @@ def downgrade() -> None:
     op.drop_table("refunds")
     op.drop_index(op.f("ix_presentations_session_id"), table_name="presentations")
     op.drop_table("presentations")
+    op.drop_index(op.f("ix_messages_sender_id_sent_at"), table_name="messages")
+    op.drop_index(
+        op.f("ix_messages_image_id"),
+        table_name="messages",
+        postgresql_where=sa.text("image_id IS NOT NULL"),
+    )
+    op.drop_table("messages")
+    op.drop_index(op.f("ix_conversation_members_user_id"), table_name="conversation_members")
+    op.drop_table("conversation_members")
     op.drop_index(op.f("ix_ticket_types_event_id"), table_name="ticket_types")
     op.drop_table("ticket_types")
     op.drop_table("speakers")
@@ -912,6 +1058,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_membership_terms_user_id"), table_name="membership_terms")
     op.drop_table("membership_terms")
+    op.drop_table("conversations")
     op.drop_index(op.f("ix_connections_contact_user_id"), table_name="connections")
     op.drop_table("connections")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
@@ -936,6 +1083,7 @@ def downgrade() -> None:
         "ix_users_directory_order", table_name="users", postgresql_where="directory_visible"
     )
     op.drop_table("users")
+    op.drop_table("pending_attachments")
     op.drop_table("organization")
     op.drop_index(op.f("ix_events_starts_at_id"), table_name="events")
     op.drop_index(op.f("ix_events_ends_at"), table_name="events")
