@@ -1,4 +1,5 @@
 import {useMembership} from '../hooks/useMembership';
+import {useNetworkEffects} from '../screens/network/useNetworkEffects';
 import {useGetAccountQuery, useGetOrganizationQuery} from '../services/api';
 
 /** Runs while a user is signed in, whichever screen is open. */
@@ -6,5 +7,6 @@ export default function SessionEffects() {
   useGetAccountQuery();
   useGetOrganizationQuery();
   useMembership();
+  useNetworkEffects();
   return null;
 }

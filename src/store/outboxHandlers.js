@@ -1,3 +1,5 @@
+import {cardScanHandler, connectionEditHandler} from './connectionOutbox';
+
 /**
  * @typedef {object} OutboxHandler
  * @property {(entries: import('./outboxSlice').OutboxEntry[]) => Function} sendEntries Returns a
@@ -11,5 +13,7 @@
 
 /** @type {Record<string, OutboxHandler>} */
 export const OUTBOX_HANDLERS = {
+  cardScan: cardScanHandler,
+  connectionEdit: connectionEditHandler,
   // One line for each entry type.
 };

@@ -22,6 +22,7 @@ from lapel.errors import InvalidInputError, NotFoundError
 from lapel.events.schemas import EventSummary
 from lapel.http.dependencies import Database, Paging, SearchQuery
 from lapel.http.downloads import build_download_response
+from lapel.messaging.access import shares_conversation
 from lapel.organization.service import get_organization
 from lapel.pagination import Page
 
@@ -29,7 +30,7 @@ router = APIRouter(tags=["connections"])
 
 
 async def get_visible_user(db: AsyncSession, viewer: User, user_id: UUID) -> User:
-    if await can_see_user(db, viewer, user_id):
+    if await can_see_user(db, viewer, user_id) or await shares_conversation(db, viewer.id, user_id):
         return await profiles.get_active_user(db, user_id)
     raise NotFoundError("profile")
 

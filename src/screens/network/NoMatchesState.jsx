@@ -1,0 +1,14 @@
+import MagnifyingGlassIcon from 'react-native-heroicons/outline/MagnifyingGlassIcon';
+
+import EmptyState from '../../components/EmptyState';
+
+export default function NoMatchesState({onReset}) {
+  return (
+    <EmptyState
+      icon={MagnifyingGlassIcon}
+      title="No one matches"
+      message="Check the spelling, or try fewer words and filters."
+      action={{label: 'Show everyone', onPress: onReset}}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import Avatar from '../../components/Avatar';
+import ScreenHeader from '../../components/ScreenHeader';
+import Text from '../../components/Text';
+import {spacing} from '../../theme';
+import {joinWithDot} from '../../utils/text';
+import {useIsKeyboardVisible} from './useIsKeyboardVisible';
+
+// The header does not scroll, so it shrinks on short screens and limits its text scale.
+const MIN_TALL_WINDOW_HEIGHT = 700;
+const MAX_TEXT_SCALE = 1.3;
+
+/** The header of a profile or contact. `children` are its buttons, hidden while typing. */
+export default function PersonHeader({person, right, children}) {
+  const isCollapsed = useIsKeyboardVisible();
+  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const position = joinWithDot(person.title, person.company);
+  const textProps = {numberOfLines: 2, maxFontSizeMultiplier: MAX_TEXT_SCALE, style: styles.text};
+
+  return (
+    <ScreenHeader title={isCollapsed && person.name} right={right}>
+      {!isCollapsed && (
+        <>
+          <View style={[styles.identity, !isTall && styles.compactIdentity]}>
+            <Avatar
+              person={person.isDeleted ? {id: person.id} : person}
+              size={isTall ? 84 : 52}
+              style={styles.avatar}
+            />
+            <Text role="heading" variant="title" color="onHeader" {...textProps}>
+              {person.name}
+            </Text>
+            {Boolean(position) && (
+              <Text color="onHeaderSecondary" {...textProps}>
+                {position}
+              </Text>
+            )}
+          </View>
+          {children}
+        </>
+      )}
+    </ScreenHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin puts the avatar between the header's two buttons.
+  identity: {alignItems: 'center', marginTop: -42, pointerEvents: 'none'},
+  compactIdentity: {marginTop: -60},
+  avatar: {marginBottom: spacing.sm},
+  text: {textAlign: 'center'},
+});

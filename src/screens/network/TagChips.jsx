@@ -1,0 +1,14 @@
+import Chip from '../../components/Chip';
+import ChipRow from '../../components/ChipRow';
+import {formatTag} from '../../utils/text';
+
+export default function TagChips({tags, isCentered, children}) {
+  return (
+    <ChipRow isCentered={isCentered}>
+      {tags.map(tag => (
+        <Chip key={tag} label={formatTag(tag)} />
+      ))}
+      {children}
+    </ChipRow>
+  );
+}

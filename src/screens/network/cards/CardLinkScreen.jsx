@@ -1,0 +1,33 @@
+import {useEffect, useState} from 'react';
+
+import EmptyState from '../../../components/EmptyState';
+import ProfileSkeleton from '../../../components/ProfileSkeleton';
+import Screen from '../../../components/Screen';
+import {SCAN_NOTICES} from './scanNotices';
+import {useOpenCard} from './useOpenCard';
+
+export default function CardLinkScreen({navigation, route}) {
+  // Android's intent filter cannot exclude the vCard link of the same card.
+  const cardToken = route.params.cardToken.replace(/\.vcf$/, '');
+  const [noticeKey, setNoticeKey] = useState(null);
+  const openCard = useOpenCard(setNoticeKey);
+
+  useEffect(() => {
+    openCard(cardToken);
+  }, [cardToken, openCard]);
+
+  const action =
+    noticeKey === 'ownCard'
+      ? {label: 'Show my card', onPress: () => navigation.popTo('MyCard')}
+      : {label: 'Go to contacts', onPress: () => navigation.popTo('Tabs', {screen: 'Network'})};
+
+  return (
+    <Screen title="Business card">
+      {noticeKey ? (
+        <EmptyState {...SCAN_NOTICES[noticeKey]} action={action} />
+      ) : (
+        <ProfileSkeleton />
+      )}
+    </Screen>
+  );
+}

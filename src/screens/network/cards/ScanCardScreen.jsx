@@ -1,0 +1,59 @@
+import {StyleSheet, View} from 'react-native';
+import QrCodeIcon from 'react-native-heroicons/outline/QrCodeIcon';
+import ViewfinderCircleIcon from 'react-native-heroicons/outline/ViewfinderCircleIcon';
+
+import Button from '../../../components/Button';
+import CameraGate from '../../../components/CameraGate';
+import Card from '../../../components/Card';
+import ListRow from '../../../components/ListRow';
+import Screen from '../../../components/Screen';
+import {useContentBottomInset} from '../../../hooks/useContentBottomInset';
+import {radii, spacing} from '../../../theme';
+import {useCardScanner} from './useCardScanner';
+
+const INSTRUCTION = {
+  icon: ViewfinderCircleIcon,
+  tone: 'neutral',
+  title: 'Point at their QR code',
+  message: 'It’s on My card, in the Network tab.',
+};
+
+export default function ScanCardScreen({navigation}) {
+  const {notice = INSTRUCTION, handleCodeScanned} = useCardScanner();
+  const bottom = useContentBottomInset();
+  const openMyCard = () => navigation.popTo('MyCard');
+
+  return (
+    <Screen title="Scan a card" offlineMessage="Scans are saved for later">
+      <CameraGate
+        purpose="scan cards"
+        onCodeScanned={handleCodeScanned}
+        secondaryAction={{label: 'Share my card by link instead', onPress: openMyCard}}
+        style={[styles.camera, {marginBottom: bottom}]}>
+        <View style={styles.overlay}>
+          <Card isPadded={false}>
+            <View role="alert" aria-live="polite">
+              <ListRow
+                icon={notice.icon}
+                tone={notice.tone}
+                title={notice.title}
+                subtitle={notice.message}
+              />
+            </View>
+          </Card>
+          <Button label="Show my card" icon={QrCodeIcon} variant="accent" onPress={openMyCard} />
+        </View>
+      </CameraGate>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  camera: {margin: spacing.lg, overflow: 'hidden', borderRadius: radii.sheet},
+  overlay: {
+    flex: 1,
+    justifyContent: 'space-between',
+    padding: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,58 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import EllipsisHorizontalIcon from 'react-native-heroicons/outline/EllipsisHorizontalIcon';
+import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
+
+import ActionSheet from '../../../components/ActionSheet';
+import ConfirmSheet from '../../../components/ConfirmSheet';
+import IconButton from '../../../components/IconButton';
+import {showToast} from '../../../components/toast';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useDeleteConnectionMutation} from '../../../services/api';
+
+export default function ContactMenu({connection}) {
+  const {id: connectionId, contact} = connection;
+  const navigation = useNavigation();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const [deleteConnection] = useDeleteConnectionMutation();
+
+  const [deleteContact, isDeleting] = useAsyncAction(async () => {
+    await deleteConnection({connectionId}).unwrap();
+    showToast({message: 'Contact deleted'});
+    navigation.goBack();
+  });
+
+  return (
+    <>
+      <IconButton
+        icon={EllipsisHorizontalIcon}
+        label="More options"
+        onPress={() => setIsMenuOpen(true)}
+      />
+      <ActionSheet
+        isVisible={isMenuOpen}
+        title={contact.name}
+        actions={[
+          {
+            label: 'Delete contact',
+            icon: TrashIcon,
+            isDestructive: true,
+            onPress: () => setIsConfirmingDeletion(true),
+          },
+        ]}
+        onClose={() => setIsMenuOpen(false)}
+      />
+      <ConfirmSheet
+        isVisible={isConfirmingDeletion}
+        title={`Delete ${contact.name}?`}
+        message="Your notes, tags and follow-up are deleted too. They won’t be told."
+        confirmLabel="Delete"
+        isDestructive
+        isBusy={isDeleting}
+        onConfirm={deleteContact}
+        onClose={() => setIsConfirmingDeletion(false)}
+      />
+    </>
+  );
+}

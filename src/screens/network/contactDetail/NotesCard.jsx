@@ -1,0 +1,60 @@
+import {StyleSheet, View} from 'react-native';
+import LockClosedIcon from 'react-native-heroicons/outline/LockClosedIcon';
+
+import Card from '../../../components/Card';
+import Icon from '../../../components/Icon';
+import Input from '../../../components/Input';
+import Text from '../../../components/Text';
+import {spacing, typography} from '../../../theme';
+import {formatNumber} from '../../../utils/text';
+import {useAutosavedText} from './useAutosavedText';
+
+const MAX_NOTES_LENGTH = 2000;
+const COUNTER_THRESHOLD = 1800;
+
+export default function NotesCard({notes, onSave, children}) {
+  const [text, changeText] = useAutosavedText(notes, onSave);
+
+  return (
+    <Card>
+      <View style={styles.header}>
+        <Text role="heading" variant="heading" style={styles.title}>
+          Notes
+        </Text>
+        <Icon icon={LockClosedIcon} size={14} color="textSecondary" />
+        <Text variant="caption" color="textSecondary">
+          Only you see these
+        </Text>
+      </View>
+      <Input
+        aria-label="Notes"
+        placeholder="What did you talk about?"
+        multiline
+        scrollEnabled={false}
+        maxLength={MAX_NOTES_LENGTH}
+        value={text}
+        onChangeText={changeText}
+        style={styles.input}
+      />
+      {text.length >= COUNTER_THRESHOLD && (
+        <Text variant="caption" color="textSecondary" style={styles.counter}>
+          {formatNumber(text.length)} / {formatNumber(MAX_NOTES_LENGTH)}
+        </Text>
+      )}
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs},
+  title: {flexGrow: 1},
+  input: {
+    flex: undefined,
+    minHeight: 64,
+    padding: 0,
+    lineHeight: typography.body.lineHeight,
+    textAlignVertical: 'top',
+  },
+  counter: {textAlign: 'right'},
+});

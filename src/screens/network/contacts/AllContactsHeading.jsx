@@ -1,0 +1,63 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import ArrowUpOnSquareIcon from 'react-native-heroicons/outline/ArrowUpOnSquareIcon';
+import IdentificationIcon from 'react-native-heroicons/outline/IdentificationIcon';
+import TableCellsIcon from 'react-native-heroicons/outline/TableCellsIcon';
+import {useDispatch} from 'react-redux';
+
+import ActionSheet from '../../../components/ActionSheet';
+import Section from '../../../components/Section';
+import Text from '../../../components/Text';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {shareServerFile} from '../../../services/api/transfers';
+
+const EXPORT_FORMATS = [
+  {
+    label: 'vCard, for an address book',
+    icon: IdentificationIcon,
+    extension: 'vcf',
+    mimeType: 'text/vcard',
+  },
+  {label: 'CSV, for a spreadsheet', icon: TableCellsIcon, extension: 'csv', mimeType: 'text/csv'},
+];
+
+/** The heading of the whole contact list, with its count and the Export action. */
+export default function AllContactsHeading({count}) {
+  const dispatch = useDispatch();
+  const [isChoosingFormat, setIsChoosingFormat] = useState(false);
+  const [exportContacts, isExporting] = useAsyncAction(({extension, mimeType}) =>
+    dispatch(
+      shareServerFile({
+        url: `/connections.${extension}`,
+        fileName: `contacts.${extension}`,
+        mimeType,
+      }),
+    ),
+  );
+
+  return (
+    <View>
+      <Section
+        title="All contacts"
+        count={count}
+        action={{
+          label: 'Export',
+          icon: ArrowUpOnSquareIcon,
+          isBusy: isExporting,
+          onPress: () => setIsChoosingFormat(true),
+        }}
+      />
+      <ActionSheet
+        isVisible={isChoosingFormat}
+        title="Export all contacts"
+        actions={EXPORT_FORMATS.map(({label, icon, ...format}) => ({
+          label,
+          icon,
+          onPress: () => exportContacts(format),
+        }))}
+        onClose={() => setIsChoosingFormat(false)}>
+        <Text color="textSecondary">The file includes your private notes and tags.</Text>
+      </ActionSheet>
+    </View>
+  );
+}

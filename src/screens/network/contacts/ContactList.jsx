@@ -1,0 +1,89 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import UserGroupIcon from 'react-native-heroicons/outline/UserGroupIcon';
+
+import EmptyState from '../../../components/EmptyState';
+import FilterChips from '../../../components/FilterChips';
+import PagedList from '../../../components/PagedList';
+import {useRefetchOnFocus} from '../../../hooks/useRefetchOnFocus';
+import {useGetContactOverviewQuery, useListConnectionsInfiniteQuery} from '../../../services/api';
+import {formatTag} from '../../../utils/text';
+import NoMatchesState from '../NoMatchesState';
+import AllContactsHeading from './AllContactsHeading';
+import ContactRow from './ContactRow';
+import FollowUpSection from './FollowUpSection';
+import QueuedScansBanner from './QueuedScansBanner';
+
+// The offline cache holds the first page, so it has the largest size that the server allows.
+const PAGE_SIZE = 100;
+const NO_FILTER = {value: null, label: 'All', params: {}};
+const EMPTY_OVERVIEW = {contactCount: 0, tags: [], events: [], followUps: []};
+
+function buildFilters({events, tags}) {
+  return [
+    NO_FILTER,
+    ...tags.map(tag => ({value: `tag:${tag}`, label: formatTag(tag), params: {tag}})),
+    ...events.map(({id, title}) => ({value: id, label: `Met at ${title}`, params: {eventId: id}})),
+  ];
+}
+
+export default function ContactList({query, onClearSearch, onBrowseDirectory}) {
+  const navigation = useNavigation();
+  const [filterValue, setFilterValue] = useState(null);
+  const overviewQuery = useGetContactOverviewQuery();
+  useRefetchOnFocus(overviewQuery);
+
+  const overview = overviewQuery.data ?? EMPTY_OVERVIEW;
+  const filters = buildFilters(overview);
+  // The selected tag disappears when its last contact loses it.
+  const filter = filters.find(({value}) => value === filterValue) ?? NO_FILTER;
+  const connectionsQuery = useListConnectionsInfiniteQuery({
+    query,
+    limit: PAGE_SIZE,
+    ...filter.params,
+  });
+
+  function resetFilters() {
+    setFilterValue(null);
+    onClearSearch();
+  }
+
+  return (
+    <PagedList
+      query={connectionsQuery}
+      header={
+        <>
+          <QueuedScansBanner />
+          {!query && overview.followUps.length > 0 && (
+            <FollowUpSection connections={overview.followUps} />
+          )}
+          {!query && overview.contactCount > 0 && (
+            <AllContactsHeading count={overview.contactCount} />
+          )}
+          {filters.length > 1 && (
+            <FilterChips
+              label="Tag or event"
+              options={filters}
+              value={filter.value}
+              onChange={setFilterValue}
+            />
+          )}
+        </>
+      }
+      renderItem={connection => <ContactRow connection={connection} />}
+      emptyState={
+        query || filter !== NO_FILTER ? (
+          <NoMatchesState onReset={resetFilters} />
+        ) : (
+          <EmptyState
+            icon={UserGroupIcon}
+            title="No contacts yet"
+            message="Scan the card of someone you meet, and keep your notes about them here."
+            action={{label: 'Scan your first card', onPress: () => navigation.navigate('ScanCard')}}
+            secondaryAction={{label: 'Browse the directory', onPress: onBrowseDirectory}}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import ProfileSkeleton from '../../../components/ProfileSkeleton';
+import QueryBoundary from '../../../components/QueryBoundary';
+import Screen from '../../../components/Screen';
+import ScrollContent from '../../../components/ScrollContent';
+import {useGetProfileQuery} from '../../../services/api';
+import {hasBlockingError} from '../../../utils/errors';
+import AboutCard from '../AboutCard';
+import ContactDetails from '../ContactDetails';
+import PersonHeader from '../PersonHeader';
+import ProfileActions from './ProfileActions';
+
+export default function ProfileScreen({route}) {
+  const profileQuery = useGetProfileQuery({userId: route.params.userId});
+  const loadedProfile = hasBlockingError(profileQuery) ? undefined : profileQuery.currentData;
+
+  return (
+    <Screen
+      title="Profile"
+      header={
+        loadedProfile && (
+          <PersonHeader person={loadedProfile}>
+            <ProfileActions profile={loadedProfile} />
+          </PersonHeader>
+        )
+      }>
+      <QueryBoundary query={profileQuery} skeleton={<ProfileSkeleton />}>
+        {profile => (
+          <ScrollContent onRefresh={profileQuery.refetch}>
+            <AboutCard person={profile} />
+            <ContactDetails person={profile} />
+          </ScrollContent>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import {createSelector} from '@reduxjs/toolkit';
+
+import {showToast} from '../components/toast';
+import {api, invalidateTag} from '../services/api';
+import {sendRequest} from '../services/api/request';
+import {SECOND_MS} from '../utils/dates';
+import {isRefusal} from '../utils/errors';
+import {selectIsOnline} from './connectivitySlice';
+import {entriesRemoved, entryQueued, selectOutboxEntries} from './outboxSlice';
+import {selectCurrentUser} from './sessionSlice';
+
+// Two people are waiting on a scan, so a slow network queues it instead.
+const CARD_SCAN_TIMEOUT_MS = 4 * SECOND_MS;
+
+export const selectConnectionEdits = createSelector(selectOutboxEntries, entries =>
+  entries.filter(entry => entry.type === 'connectionEdit'),
+);
+
+export function selectQueuedScanCount(state) {
+  return selectOutboxEntries(state).filter(entry => entry.type === 'cardScan').length;
+}
+
+function saveConnection(request) {
+  return async dispatch => {
+    const connection = await dispatch(sendRequest(request));
+    // This also replaces the offline copy, so that a later offline edit starts from these notes.
+    await dispatch(
+      api.util.upsertQueryData('getConnection', {connectionId: connection.id}, connection),
+    );
+    dispatch(invalidateTag('connections'));
+    return connection;
+  };
+}
+
+function sendCardScan(body, options) {
+  return saveConnection({url: '/connections', method: 'POST', body, ...options});
+}
+
+/** Resolves with the connection, or with null if the scan was queued. Rejects with a refusal. */
+export function submitCardScan(cardToken) {
+  return async (dispatch, getState) => {
+    if (selectIsOnline(getState())) {
+      try {
+        return await dispatch(sendCardScan({cardToken}, {timeout: CARD_SCAN_TIMEOUT_MS}));
+      } catch (error) {
+        if (isRefusal(error)) {
+          throw error;
+        }
+      }
+    }
+    dispatch(entryQueued({id: `card-scan-${cardToken}`, type: 'cardScan', payload: {cardToken}}));
+    return null;
+  };
+}
+
+/** Queues `value` for `field`, which is 'notes', 'tags', 'metAtEvent' or 'followUpAt'. */
+export function editConnection({id: connectionId, contact}, field, value) {
+  return (dispatch, getState) => {
+    // Ending the session unmounts the notes, whose last save must not reach the next user's outbox.
+    if (!selectCurrentUser(getState())) {
+      return;
+    }
+    const supersededIds = selectConnectionEdits(getState())
+      .filter(({payload}) => payload.connectionId === connectionId && payload.field === field)
+      .map(entry => entry.id);
+    const payload = {connectionId, contactName: contact.name, field, value};
+
+    dispatch(entryQueued({type: 'connectionEdit', payload}));
+    dispatch(entriesRemoved(supersededIds));
+  };
+}
+
+/** @type {import('./outboxHandlers').OutboxHandler} */
+export const cardScanHandler = {
+  sendEntries: ([{payload, createdAt}]) => sendCardScan({...payload, scannedAt: createdAt}),
+  reportRefusal: (entries, error) => () =>
+    showToast({message: `A card you scanned wasn’t added. ${error.message}`, tone: 'danger'}),
+};
+
+/** @type {import('./outboxHandlers').OutboxHandler} */
+export const connectionEditHandler = {
+  sendEntries([{payload}]) {
+    const {connectionId, field, value} = payload;
+    const body = field === 'metAtEvent' ? {metAtEventId: value?.id ?? null} : {[field]: value};
+    return saveConnection({url: `/connections/${connectionId}`, method: 'PATCH', body});
+  },
+  reportRefusal([{payload}], error) {
+    const message = `Your change to ${payload.contactName} wasn’t saved. ${error.message}`;
+    return () => showToast({message, tone: 'danger'});
+  },
+};
