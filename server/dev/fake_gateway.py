@@ -6,6 +6,8 @@ from lapel.payments.gateway import PaymentStatus
 
 APPROVED_TOKEN = "test_4242424242424242"
 DECLINED_TOKEN = "test_4000000000000002"
+# The card is charged, and the response is lost.
+TIMEOUT_TOKEN = "test_4000000000000119"
 
 
 class FakePaymentGateway:
@@ -18,8 +20,10 @@ class FakePaymentGateway:
     async def create_payment(
         self, amount_cents: int, currency: str, payment_reference: str, payment_token: str
     ) -> PaymentStatus:
-        if payment_token == APPROVED_TOKEN:
+        if payment_token in (APPROVED_TOKEN, TIMEOUT_TOKEN):
             (self.record_directory / f"{payment_reference}.charge").write_text(str(amount_cents))
+        if payment_token == TIMEOUT_TOKEN:
+            raise TimeoutError(f"No response for payment_reference={payment_reference}")
         return await self.get_payment_status(payment_reference)
 
     async def get_payment_status(self, payment_reference: str) -> PaymentStatus:

@@ -8,6 +8,7 @@ from lapel.connections.attendee_router import router as attendee_list_router
 from lapel.connections.card_router import router as card_router
 from lapel.connections.directory_router import router as directory_router
 from lapel.connections.router import router as connections_router
+from lapel.checkout.router import router as checkout_router
 from lapel.events.agenda_router import router as agenda_router
 from lapel.events.sharing_router import router as event_sharing_router
 from lapel.files.router import router as files_router
@@ -20,6 +21,9 @@ from lapel.messaging.sockets.router import router as socket_router
 from lapel.news.page_router import router as post_page_router
 from lapel.news.router import router as news_router
 from lapel.organization.router import router as organization_router
+from lapel.payments.router import router as receipt_router
+from lapel.registrations.router import router as registrations_router
+from lapel.registrations.ticket_router import router as ticket_router
 
 ROUTERS = [
     health_router,
@@ -42,4 +46,8 @@ ROUTERS = [
     news_router,
     post_page_router,
     organization_router,
+    registrations_router,
+    ticket_router,
+    checkout_router,
+    receipt_router,
 ]

@@ -8,11 +8,13 @@ from datetime import UTC, timedelta
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from lapel.accounts.jobs import delete_expired_auth_rows
+from lapel.checkout.jobs import reconcile_payments, send_refunds
 from lapel.clock import get_current_time
 from lapel.context import AppContext
 from lapel.files.jobs import delete_scheduled_files
 from lapel.mail.jobs import send_due_mail
 from lapel.messaging.jobs import delete_expired_attachments
+from lapel.registrations.jobs import release_expired_holds
 
 Job = Callable[[AppContext], Awaitable[None]]
 
@@ -20,6 +22,9 @@ JOB_INTERVALS: dict[Job, timedelta] = {
     delete_expired_auth_rows: timedelta(hours=1),
     send_due_mail: timedelta(seconds=1),
     delete_expired_attachments: timedelta(hours=1),
+    release_expired_holds: timedelta(seconds=5),
+    reconcile_payments: timedelta(seconds=10),
+    send_refunds: timedelta(seconds=5),
     delete_scheduled_files: timedelta(seconds=1),
 }
 

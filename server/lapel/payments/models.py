@@ -8,6 +8,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 from lapel.database import Base, CreatedAt, PrimaryKey
 from lapel.payments.gateway import PaymentStatus
 
+# Literal SQL, because a generic plan cannot use a partial index for a bound parameter.
+IS_NOT_FAILED = text("status <> 'failed'")
+
 
 class PurchaseType(StrEnum):
     REGISTRATION = "registration"
@@ -23,8 +26,9 @@ class PaymentMethod(StrEnum):
 class Payment(Base):
     __tablename__ = "payments"
     __table_args__ = (
-        Index(None, "purchase_id", unique=True, postgresql_where=text("status <> 'failed'")),
+        Index(None, "purchase_id", unique=True, postgresql_where=IS_NOT_FAILED),
         Index(None, "created_at", "id"),
+        Index(None, "status", "created_at"),
     )
 
     id: Mapped[PrimaryKey]
@@ -42,10 +46,14 @@ class Payment(Base):
 
 
 class Refund(Base):
+    """Money owed back. A job sends a card refund, and staff return a manual payment."""
+
     __tablename__ = "refunds"
+    __table_args__ = (Index(None, "status", "next_attempt_at"),)
 
     id: Mapped[PrimaryKey]
     payment_id: Mapped[UUID] = mapped_column(ForeignKey("payments.id"), index=True)
     amount_cents: Mapped[int]
     status: Mapped[PaymentStatus]
     created_at: Mapped[CreatedAt]
+    next_attempt_at: Mapped[CreatedAt]

@@ -1,5 +1,6 @@
 """Who holds a valid ticket. Event rooms, attendee lists and announcements all use this rule."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import Select, select, update
@@ -32,3 +33,8 @@ async def claim_assigned_tickets(db: AsyncSession, user: User) -> None:
         .values(holder_user_id=user.id)
     )
     await publish_event(db, Topic.ACCESS_CHANGED, [user.id])
+
+
+async def publish_access_change(db: AsyncSession, tickets: Sequence[Ticket]) -> None:
+    holder_ids = {ticket.holder_user_id for ticket in tickets if ticket.holder_user_id}
+    await publish_event(db, Topic.ACCESS_CHANGED, list(holder_ids))

@@ -1,14 +1,17 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from lapel.clock import get_current_time
 from lapel.database import Base, CreatedAt, FalseByDefault, PrimaryKey
 from lapel.events.models import Event, TicketType
 from lapel.registrations.ticket_codes import generate_ticket_code
+
+ONE_HOLD_INDEX = "uq_registrations_one_hold"
+ONE_FREE_REGISTRATION_INDEX = "uq_registrations_one_free"
 
 
 class RegistrationStatus(StrEnum):
@@ -28,7 +31,24 @@ class TicketStatus(StrEnum):
 
 class Registration(Base):
     __tablename__ = "registrations"
-    __table_args__ = (Index(None, "user_id", "event_id"),)
+    __table_args__ = (
+        Index(None, "user_id", "event_id"),
+        Index(None, "hold_expires_at", postgresql_where=text("hold_expires_at IS NOT NULL")),
+        Index(
+            ONE_HOLD_INDEX,
+            "user_id",
+            "event_id",
+            unique=True,
+            postgresql_where=text("hold_expires_at IS NOT NULL AND NOT is_staff_issued"),
+        ),
+        Index(
+            ONE_FREE_REGISTRATION_INDEX,
+            "user_id",
+            "event_id",
+            unique=True,
+            postgresql_where=text("counts_toward_free_limit AND status <> 'cancelled'"),
+        ),
+    )
 
     id: Mapped[PrimaryKey]
     event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id"), index=True)
@@ -38,13 +58,31 @@ class Registration(Base):
     total_cents: Mapped[int]
     currency: Mapped[str]
     status: Mapped[RegistrationStatus]
+    counts_toward_free_limit: Mapped[FalseByDefault]
+    # Staff assign such a registration by email address, so only its holder has access to it.
+    is_staff_issued: Mapped[FalseByDefault]
+    # When the seats are released. Null once the registration is paid or cancelled.
     hold_expires_at: Mapped[datetime | None]
+    invoice_reference: Mapped[str | None]
+    invoice_due_date: Mapped[date | None]
     checked_in_at: Mapped[datetime | None]
     created_at: Mapped[CreatedAt]
 
     event: Mapped[Event] = relationship(lazy="raise")
     ticket_type: Mapped[TicketType] = relationship(lazy="raise")
     tickets: Mapped[list["Ticket"]] = relationship(lazy="raise", order_by="Ticket.seat_number")
+
+    @property
+    def is_unpaid(self) -> bool:
+        return self.status in (RegistrationStatus.PENDING_PAYMENT, RegistrationStatus.INVOICED)
+
+    @property
+    def seat_price_cents(self) -> int:
+        return self.total_cents // self.quantity
+
+    @property
+    def active_tickets(self) -> list["Ticket"]:
+        return [ticket for ticket in self.tickets if ticket.status != TicketStatus.CANCELLED]
 
 
 class Ticket(Base):
@@ -71,3 +109,19 @@ class Ticket(Base):
     is_listed: Mapped[FalseByDefault]
     checked_in_at: Mapped[datetime | None]
     updated_at: Mapped[CreatedAt] = mapped_column(onupdate=get_current_time)
+
+
+class WaitlistEntry(Base):
+    """A request for one seat of a sold-out ticket type."""
+
+    __tablename__ = "waitlist_entries"
+    __table_args__ = (
+        UniqueConstraint("user_id", "ticket_type_id"),
+        Index(None, "ticket_type_id", "sequence_number"),
+    )
+
+    sequence_number: Mapped[int] = mapped_column(primary_key=True)
+    ticket_type_id: Mapped[UUID] = mapped_column(ForeignKey("ticket_types.id", ondelete="CASCADE"))
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # Null while the user waits. An offered seat counts toward `TicketType.sold`.
+    offer_expires_at: Mapped[datetime | None] = mapped_column(index=True)

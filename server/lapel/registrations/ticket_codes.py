@@ -15,3 +15,7 @@ def generate_ticket_code() -> str:
 def normalize_ticket_code(typed_code: str) -> str:
     """Return the stored form of `typed_code`, which may have any letter case and grouping."""
     return re.sub(r"[\W_]", "", typed_code).upper().translate(CONFUSABLE_LETTERS)
+
+
+def format_ticket_code(ticket_code: str) -> str:
+    return "-".join(re.findall(".{4}", ticket_code))

@@ -6,4 +6,5 @@ export const DEPENDENT_TAGS = {
   accounts: ['home', 'events', 'connections', 'directory', 'memberships'],
   memberships: ['accounts', 'audit', 'dashboard', 'directory', 'home', 'news', 'payments'],
   news: ['home'],
+  registrations: ['audit', 'checkin', 'dashboard', 'events', 'home', 'messaging', 'payments'],
 };

@@ -1,0 +1,78 @@
+"""Cancellation with a refund. The `Refund` row is committed here, and `send_refunds` sends it."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from lapel.accounts.models import User
+from lapel.formatting import format_money
+from lapel.mail.service import enqueue_mail
+from lapel.payments.gateway import PaymentStatus
+from lapel.payments.models import Payment, PaymentMethod, Refund
+from lapel.payments.service import find_payments
+from lapel.registrations.cancellation import TicketsByRegistration, cancel_tickets
+from lapel.registrations.models import Registration, Ticket, TicketStatus
+from lapel.registrations.notices import send_event_mail, send_notice
+from lapel.registrations.ticket_access import TicketAccess, lock_ticket, require_self_service
+
+REFUND_EXPLANATIONS = {
+    PaymentMethod.CARD: "It goes back to the card that you paid with, and can take a few days.",
+    PaymentMethod.MANUAL: "Our staff will return the money to you.",
+}
+
+
+async def refund_payment(db: AsyncSession, payment: Payment, amount_cents: int) -> None:
+    payer = await db.get_one(User, payment.user_id)
+    db.add(Refund(payment_id=payment.id, amount_cents=amount_cents, status=PaymentStatus.PENDING))
+    if payer.email:
+        amount = format_money(amount_cents, payment.currency)
+        summary = f"We’re refunding {amount} of your order ({payment.description})."
+        enqueue_mail(
+            db,
+            recipient=payer.email,
+            subject=f"Your refund of {amount}",
+            template_name="notice",
+            variables={"body": f"{summary} {REFUND_EXPLANATIONS[payment.method]}"},
+        )
+
+
+async def refund_tickets(db: AsyncSession, tickets_by_registration: TicketsByRegistration) -> None:
+    """Refund the purchase price of each paid ticket to its buyer."""
+    payments = await find_payments(
+        db, [registration.id for registration in tickets_by_registration]
+    )
+    for registration, tickets in tickets_by_registration.items():
+        payment = payments.get(registration.id)
+        if tickets and payment and payment.status == PaymentStatus.SUCCEEDED:
+            await refund_payment(db, payment, registration.seat_price_cents * len(tickets))
+
+
+async def send_cancellation_notices(
+    db: AsyncSession, registration: Registration, tickets: Sequence[Ticket], actor: User
+) -> None:
+    """Tell the holders of `tickets`, or the buyer of an unpaid order, what `actor` cancelled."""
+    event = registration.event
+    title = f"Your registration for {event.title} was cancelled"
+    body = "Your seat was released. If you didn’t expect this, please contact us."
+    if registration.is_unpaid:
+        user_ids = {registration.user_id}
+    else:
+        user_ids = {ticket.holder_user_id for ticket in tickets if ticket.holder_user_id}
+        for ticket in tickets:
+            if ticket.holder_user_id is None:
+                send_event_mail(db, ticket.holder_email, event, subject=title, body=body)
+    for user_id in user_ids - {actor.id}:
+        user = await db.get_one(User, user_id)
+        await send_notice(db, user, event, title=title, body=body, path=f"/events/{event.id}/view")
+
+
+async def cancel_own_ticket(db: AsyncSession, user: User, ticket_id: UUID) -> TicketAccess:
+    access = await lock_ticket(db, user, ticket_id)
+    if access.ticket.status == TicketStatus.CANCELLED:
+        return access
+    require_self_service(access, access.cancellation_deadline)
+    await send_cancellation_notices(db, access.registration, [access.ticket], user)
+    await refund_tickets(db, {access.registration: [access.ticket]})
+    await cancel_tickets(db, {access.registration: [access.ticket]})
+    return access

@@ -1,0 +1,81 @@
+"""Card payment, for tickets and dues."""
+
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from lapel.accounts.models import User
+from lapel.checkout.confirmation import record_outcome
+from lapel.checkout.gateway_calls import call_gateway
+from lapel.checkout.purchases import describe_registration, describe_term
+from lapel.checkout.refunds import refund_payment
+from lapel.errors import InvalidInputError, PaymentDeclinedError, UnavailableError
+from lapel.memberships.terms import confirm_term, prepare_term
+from lapel.payments.gateway import PaymentGateway, PaymentStatus
+from lapel.payments.models import PaymentMethod
+from lapel.payments.service import Purchase, create_pending_payment, require_no_pending_payment
+from lapel.registrations.locking import lock_own_registration
+from lapel.registrations.models import Registration, RegistrationStatus
+from lapel.registrations.service import require_active_hold
+
+
+async def charge_card(
+    db: AsyncSession, gateway: PaymentGateway | None, purchase: Purchase, payment_token: str
+) -> None:
+    """Pay the locked `purchase`. Commits before the gateway call, and again after it."""
+    if gateway is None:
+        raise InvalidInputError("cards_unavailable", "Card payment isn’t available.")
+    payment = await create_pending_payment(db, purchase, PaymentMethod.CARD)
+    await db.commit()
+
+    status = await call_gateway(
+        gateway.create_payment(
+            payment.amount_cents, payment.currency, str(payment.id), payment_token
+        ),
+        reference=payment.id,
+    )
+    if status == PaymentStatus.PENDING:
+        message = "We’re still confirming your payment. You won’t be charged twice."
+        raise UnavailableError("payment_pending", message)
+
+    await record_outcome(db, payment, status)
+    if status == PaymentStatus.SUCCEEDED and payment.status == PaymentStatus.FAILED:
+        # This worker stalled for so long that reconciliation gave the payment up.
+        await refund_payment(db, payment, payment.amount_cents)
+    await db.commit()
+    if payment.status == PaymentStatus.FAILED:
+        raise PaymentDeclinedError
+
+
+async def pay_registration(
+    db: AsyncSession,
+    gateway: PaymentGateway | None,
+    buyer: User,
+    registration_id: UUID,
+    payment_token: str,
+) -> Registration:
+    registration = await lock_own_registration(db, buyer, registration_id)
+    if registration.status in (RegistrationStatus.CONFIRMED, RegistrationStatus.CHECKED_IN):
+        return registration
+    # A hold outlives its expiry time while a payment is pending, so this refusal comes first.
+    await require_no_pending_payment(db, registration.id)
+    require_active_hold(registration)
+    await charge_card(db, gateway, describe_registration(registration), payment_token)
+    if registration.status == RegistrationStatus.CANCELLED:
+        message = "This event was just cancelled. Your payment will be refunded."
+        raise InvalidInputError("event_cancelled", message)
+    return registration
+
+
+async def pay_dues(
+    db: AsyncSession,
+    gateway: PaymentGateway | None,
+    user: User,
+    tier_id: UUID | None,
+    payment_token: str,
+) -> None:
+    term = await prepare_term(db, user, tier_id)
+    if term.amount_cents == 0:
+        await confirm_term(db, term.id)
+    else:
+        await charge_card(db, gateway, describe_term(term), payment_token)

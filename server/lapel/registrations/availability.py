@@ -1,0 +1,87 @@
+"""SQL expressions for how many seats remain and for what a user has at an event."""
+
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import BindParameter, ColumnElement, and_, case, exists, func, select
+from sqlalchemy.orm import aliased
+
+from lapel.events.models import Event, TicketType
+from lapel.organization.service import CURRENT_TIME
+from lapel.payments.gateway import PaymentStatus
+from lapel.payments.models import Payment
+from lapel.registrations.holders import IS_VALID_TICKET
+from lapel.registrations.models import Registration, RegistrationStatus, Ticket, WaitlistEntry
+
+
+class ViewerState(StrEnum):
+    REGISTERED = "registered"
+    HELD = "held"
+    INVOICED = "invoiced"
+    OFFERED = "offered"
+    WAITLISTED = "waitlisted"
+
+
+HAS_PENDING_PAYMENT = exists().where(
+    Payment.purchase_id == Registration.id, Payment.status == PaymentStatus.PENDING
+)
+IS_EXPIRED_HOLD = and_(Registration.hold_expires_at <= CURRENT_TIME, ~HAS_PENDING_PAYMENT)
+IS_ACTIVE_HOLD = and_(Registration.hold_expires_at.is_not(None), ~IS_EXPIRED_HOLD)
+
+IS_WAITING = WaitlistEntry.offer_expires_at.is_(None)
+IS_ACTIVE_OFFER = WaitlistEntry.offer_expires_at > CURRENT_TIME
+IS_EXPIRED_OFFER = WaitlistEntry.offer_expires_at <= CURRENT_TIME
+
+
+def build_remaining_count() -> ColumnElement[int]:
+    """Count the seats of `TicketType` that a newcomer gets once expired ones are released."""
+    expired_seat_count = (
+        select(func.coalesce(func.sum(Registration.quantity), 0))
+        .where(Registration.ticket_type_id == TicketType.id, IS_EXPIRED_HOLD)
+        .correlate(TicketType)
+    )
+    entry_count = (
+        select(func.count())
+        .where(WaitlistEntry.ticket_type_id == TicketType.id)
+        .correlate(TicketType)
+    )
+    event = aliased(Event)
+    is_waitlist_open = (
+        exists()
+        .where(event.id == TicketType.event_id, event.starts_at > CURRENT_TIME)
+        .correlate(TicketType)
+    )
+    return func.greatest(
+        0,
+        TicketType.capacity
+        - TicketType.sold
+        + expired_seat_count.scalar_subquery()
+        + entry_count.where(IS_EXPIRED_OFFER).scalar_subquery()
+        - entry_count.where(IS_WAITING, is_waitlist_open).scalar_subquery(),
+    )
+
+
+REMAINING_COUNT = build_remaining_count()
+
+
+def build_viewer_state(user_id: UUID | BindParameter[UUID]) -> ColumnElement[str | None]:
+    """Return the `ViewerState` of `user_id` at `Event`, or null."""
+    has_ticket = exists().where(Ticket.holder_user_id == user_id, Ticket.event_id == Event.id)
+    has_hold = exists().where(
+        Registration.user_id == user_id, Registration.event_id == Event.id, IS_ACTIVE_HOLD
+    )
+    has_entry = exists().where(
+        WaitlistEntry.user_id == user_id,
+        WaitlistEntry.ticket_type_id == TicketType.id,
+        TicketType.event_id == Event.id,
+    )
+    conditions = {
+        ViewerState.REGISTERED: has_ticket.where(IS_VALID_TICKET),
+        ViewerState.INVOICED: has_hold.where(Registration.status == RegistrationStatus.INVOICED),
+        ViewerState.HELD: has_hold,
+        ViewerState.OFFERED: has_entry.where(IS_ACTIVE_OFFER),
+        ViewerState.WAITLISTED: has_entry.where(IS_WAITING, Event.starts_at > CURRENT_TIME),
+    }
+    return case(
+        *((condition.correlate(Event), state.value) for state, condition in conditions.items())
+    )

@@ -1,0 +1,55 @@
+"""Turns held seats into valid tickets, and delivers them."""
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from lapel.accounts.models import NotificationCategory, User
+from lapel.notifications.service import notify_users
+from lapel.registrations.holders import publish_access_change
+from lapel.registrations.models import Registration, RegistrationStatus, Ticket, TicketStatus
+from lapel.registrations.notices import DetailRows, send_tickets_mail
+
+
+async def deliver_ticket(
+    db: AsyncSession, registration: Registration, ticket: Ticket, *, body: str
+) -> None:
+    """Mail `ticket` to its `holder_email`, and give it to the account that verified the address."""
+    send_tickets_mail(db, ticket.holder_email, registration, [ticket], body=body)
+    holder_id = await db.scalar(
+        select(User.id).where(User.email == ticket.holder_email, User.is_email_verified)
+    )
+    ticket.holder_user_id = holder_id
+    if holder_id:
+        await notify_users(
+            db,
+            [holder_id],
+            NotificationCategory.EVENTS,
+            title=f"Your ticket for {registration.event.title}",
+            body=body,
+            path=f"/events/{registration.event_id}/ticket",
+        )
+
+
+async def confirm_registration(
+    db: AsyncSession, registration: Registration, receipt_rows: DetailRows = ()
+) -> None:
+    """Confirm the locked `registration`. The buyer gets every ticket, and each guest their own."""
+    registration.status = RegistrationStatus.CONFIRMED
+    registration.hold_expires_at = None
+    for ticket in registration.tickets:
+        ticket.status = TicketStatus.CONFIRMED
+
+    buyer = await db.get_one(User, registration.user_id)
+    send_tickets_mail(
+        db,
+        buyer.email,
+        registration,
+        registration.tickets,
+        body="You’re registered.",
+        receipt_rows=receipt_rows,
+    )
+    for ticket in registration.tickets:
+        if ticket.holder_user_id is None and ticket.holder_email not in (None, buyer.email):
+            body = f"{buyer.name or buyer.email} registered you for this event."
+            await deliver_ticket(db, registration, ticket, body=body)
+    await publish_access_change(db, registration.tickets)
