@@ -4,11 +4,11 @@ from lapel.accounts.auth_router import router as auth_router
 from lapel.accounts.credentials_router import router as credentials_router
 from lapel.accounts.pages_router import router as account_pages_router
 from lapel.accounts.router import router as accounts_router
+from lapel.checkout.router import router as checkout_router
 from lapel.connections.attendee_router import router as attendee_list_router
 from lapel.connections.card_router import router as card_router
 from lapel.connections.directory_router import router as directory_router
 from lapel.connections.router import router as connections_router
-from lapel.checkout.router import router as checkout_router
 from lapel.events.agenda_router import router as agenda_router
 from lapel.events.sharing_router import router as event_sharing_router
 from lapel.files.router import router as files_router

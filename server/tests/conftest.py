@@ -1,5 +1,6 @@
 from contextlib import contextmanager
 from dataclasses import replace
+from datetime import timedelta
 
 import httpx2
 import pytest
@@ -11,6 +12,7 @@ from dev.settings import load_development_settings
 from lapel.accounts import passwords
 from lapel.accounts.sessions import create_bearer_token
 from lapel.app import create_app
+from lapel.clock import get_current_time
 from lapel.metadata import metadata
 from lapel.settings import Settings
 from tests.support.factories import create_membership, create_user
@@ -155,3 +157,9 @@ def record_statements(context):
             event.remove(context.engine.sync_engine, "before_cursor_execute", append_statement)
 
     return record_statements
+
+
+@pytest.fixture
+def advance_clock(time_machine):
+    """Returns a function that moves the clock forward by the keyword arguments of `timedelta`."""
+    return lambda **duration: time_machine.move_to(get_current_time() + timedelta(**duration))

@@ -61,10 +61,10 @@ HAS_FREE_REGISTRATION = exists().where(
 SELECT_SALES = select(
     TicketType,
     Event,
-    SELECT_MEMBER_IDS.where(User.id == bindparam("user_id")).exists(),
-    IS_ON_WAITLIST,
-    IS_ON_WAITLIST.where(IS_ACTIVE_OFFER),
-    HAS_FREE_REGISTRATION,
+    SELECT_MEMBER_IDS.where(User.id == bindparam("user_id")).exists().label("is_member"),
+    IS_ON_WAITLIST.label("is_on_waitlist"),
+    IS_ON_WAITLIST.where(IS_ACTIVE_OFFER).label("has_offer"),
+    HAS_FREE_REGISTRATION.label("has_free_registration"),
 ).join_from(TicketType, Event)
 LOCK_SALE = (
     SELECT_SALES.add_columns(Event.id.in_(SELECT_EVENT_IDS_WITH_EXPIRED_SEATS))

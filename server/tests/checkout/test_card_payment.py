@@ -1,5 +1,4 @@
 import asyncio
-from datetime import timedelta
 
 import pytest
 
@@ -84,8 +83,8 @@ async def test_four_simultaneous_payments_charge_once(attendee_client, gateway, 
     assert read_charges(gateway) == [49800]
 
 
-async def test_expired_hold_is_never_charged(attendee_client, gateway, hold, time_machine):
-    time_machine.shift(timedelta(minutes=15))
+async def test_expired_hold_is_never_charged(attendee_client, gateway, hold, advance_clock):
+    advance_clock(minutes=15)
 
     response = await post_payment(attendee_client, hold)
 
@@ -94,10 +93,10 @@ async def test_expired_hold_is_never_charged(attendee_client, gateway, hold, tim
 
 
 async def test_hold_is_not_released_during_its_payment(
-    context, attendee_client, member_client, gateway, ticket_type, hold, time_machine
+    context, attendee_client, member_client, gateway, ticket_type, hold, advance_clock
 ):
     async with suspend_payment(gateway, post_payment(attendee_client, hold)):
-        time_machine.shift(timedelta(minutes=15))
+        advance_clock(minutes=15)
         await release_expired_holds(context)
         competing_response = await post_registration(member_client, ticket_type)
 
@@ -124,7 +123,7 @@ async def test_expiry_at_any_step_of_a_payment_leaves_no_charge_without_seats(
     attendee_client,
     ticket_type,
     hold,
-    time_machine,
+    advance_clock,
     record_statements,
     statement_count,
 ):
@@ -133,7 +132,7 @@ async def test_expiry_at_any_step_of_a_payment_leaves_no_charge_without_seats(
         while len(statements) < statement_count:  # noqa: ASYNC110
             await asyncio.sleep(0)
 
-    time_machine.shift(timedelta(minutes=15))
+    advance_clock(minutes=15)
     await asyncio.gather(payment_task, release_expired_holds(context))
 
     outcome = (read_charges(context.payment_gateway), await fetch_sold_count(db, ticket_type))

@@ -1,5 +1,3 @@
-from datetime import timedelta
-
 import pytest
 
 from lapel.errors import InvalidInputError
@@ -30,9 +28,9 @@ async def hold(attendee_client, ticket_type):
     ("minutes", "status", "sold_count"), [(14, "pending_payment", 1), (15, "cancelled", 0)]
 )
 async def test_job_releases_a_hold_after_15_minutes(
-    db, context, attendee_client, ticket_type, hold, time_machine, minutes, status, sold_count
+    db, context, attendee_client, ticket_type, hold, advance_clock, minutes, status, sold_count
 ):
-    time_machine.shift(timedelta(minutes=minutes))
+    advance_clock(minutes=minutes)
 
     await release_expired_holds(context)
 
@@ -40,24 +38,28 @@ async def test_job_releases_a_hold_after_15_minutes(
     assert await fetch_sold_count(db, ticket_type) == sold_count
 
 
-async def test_expired_hold_does_not_cause_sold_out(member_client, ticket_type, hold, time_machine):
-    time_machine.shift(timedelta(minutes=15))
+async def test_expired_hold_does_not_cause_sold_out(
+    member_client, ticket_type, hold, advance_clock
+):
+    advance_clock(minutes=15)
 
     response = await post_registration(member_client, ticket_type)
 
     assert response.status_code == 201
 
 
-async def test_expired_hold_counts_as_remaining(member_client, ticket_type, hold, time_machine):
-    time_machine.shift(timedelta(minutes=15))
+async def test_expired_hold_counts_as_remaining(member_client, ticket_type, hold, advance_clock):
+    advance_clock(minutes=15)
 
     option = await fetch_ticket_option(member_client, ticket_type)
 
     assert option["remainingCount"] == 1
 
 
-async def test_buyer_registers_again_after_expiry(attendee_client, ticket_type, hold, time_machine):
-    time_machine.shift(timedelta(minutes=15))
+async def test_buyer_registers_again_after_expiry(
+    attendee_client, ticket_type, hold, advance_clock
+):
+    advance_clock(minutes=15)
 
     response = await post_registration(attendee_client, ticket_type)
 

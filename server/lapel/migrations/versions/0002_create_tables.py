@@ -689,6 +689,9 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("status <> 'failed'"),
     )
+    op.create_index(
+        op.f("ix_payments_status_created_at"), "payments", ["status", "created_at"], unique=False
+    )
     op.create_index(op.f("ix_payments_user_id"), "payments", ["user_id"], unique=False)
     op.create_table(
         "speakers",
@@ -863,12 +866,24 @@ def upgrade() -> None:
             server_default=sa.text("now()"),
             nullable=False,
         ),
+        sa.Column(
+            "next_attempt_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(
             ["payment_id"], ["payments.id"], name=op.f("fk_refunds_payment_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_refunds")),
     )
     op.create_index(op.f("ix_refunds_payment_id"), "refunds", ["payment_id"], unique=False)
+    op.create_index(
+        op.f("ix_refunds_status_next_attempt_at"),
+        "refunds",
+        ["status", "next_attempt_at"],
+        unique=False,
+    )
     op.create_table(
         "registrations",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -892,7 +907,11 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("counts_toward_free_limit", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("is_staff_issued", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("hold_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("invoice_reference", sa.Text(), nullable=True),
+        sa.Column("invoice_due_date", sa.Date(), nullable=True),
         sa.Column("checked_in_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column(
             "created_at",
@@ -911,10 +930,31 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_registrations_event_id"), "registrations", ["event_id"], unique=False)
     op.create_index(
+        op.f("ix_registrations_hold_expires_at"),
+        "registrations",
+        ["hold_expires_at"],
+        unique=False,
+        postgresql_where=sa.text("hold_expires_at IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_registrations_user_id_event_id"),
         "registrations",
         ["user_id", "event_id"],
         unique=False,
+    )
+    op.create_index(
+        "uq_registrations_one_free",
+        "registrations",
+        ["user_id", "event_id"],
+        unique=True,
+        postgresql_where=sa.text("counts_toward_free_limit AND status <> 'cancelled'"),
+    )
+    op.create_index(
+        "uq_registrations_one_hold",
+        "registrations",
+        ["user_id", "event_id"],
+        unique=True,
+        postgresql_where=sa.text("hold_expires_at IS NOT NULL AND NOT is_staff_issued"),
     )
     op.create_table(
         "session_speakers",
@@ -953,6 +993,38 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_session_stars_session_id"), "session_stars", ["session_id"], unique=False
+    )
+    op.create_table(
+        "waitlist_entries",
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column("ticket_type_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("offer_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["ticket_type_id"],
+            ["ticket_types.id"],
+            name=op.f("fk_waitlist_entries_ticket_type_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_waitlist_entries_user_id")
+        ),
+        sa.PrimaryKeyConstraint("sequence_number", name=op.f("pk_waitlist_entries")),
+        sa.UniqueConstraint(
+            "user_id", "ticket_type_id", name=op.f("uq_waitlist_entries_user_id_ticket_type_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_waitlist_entries_offer_expires_at"),
+        "waitlist_entries",
+        ["offer_expires_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_waitlist_entries_ticket_type_id_sequence_number"),
+        "waitlist_entries",
+        ["ticket_type_id", "sequence_number"],
+        unique=False,
     )
     op.create_table(
         "tickets",
@@ -1015,13 +1087,34 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tickets_holder_email"), table_name="tickets")
     op.drop_index(op.f("ix_tickets_event_id"), table_name="tickets")
     op.drop_table("tickets")
+    op.drop_index(
+        op.f("ix_waitlist_entries_ticket_type_id_sequence_number"), table_name="waitlist_entries"
+    )
+    op.drop_index(op.f("ix_waitlist_entries_offer_expires_at"), table_name="waitlist_entries")
+    op.drop_table("waitlist_entries")
     op.drop_index(op.f("ix_session_stars_session_id"), table_name="session_stars")
     op.drop_table("session_stars")
     op.drop_index(op.f("ix_session_speakers_speaker_id"), table_name="session_speakers")
     op.drop_table("session_speakers")
+    op.drop_index(
+        "uq_registrations_one_hold",
+        table_name="registrations",
+        postgresql_where=sa.text("hold_expires_at IS NOT NULL AND NOT is_staff_issued"),
+    )
+    op.drop_index(
+        "uq_registrations_one_free",
+        table_name="registrations",
+        postgresql_where=sa.text("counts_toward_free_limit AND status <> 'cancelled'"),
+    )
     op.drop_index(op.f("ix_registrations_user_id_event_id"), table_name="registrations")
+    op.drop_index(
+        op.f("ix_registrations_hold_expires_at"),
+        table_name="registrations",
+        postgresql_where=sa.text("hold_expires_at IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_registrations_event_id"), table_name="registrations")
     op.drop_table("registrations")
+    op.drop_index(op.f("ix_refunds_status_next_attempt_at"), table_name="refunds")
     op.drop_index(op.f("ix_refunds_payment_id"), table_name="refunds")
     op.drop_table("refunds")
     op.drop_index(op.f("ix_presentations_session_id"), table_name="presentations")
@@ -1039,6 +1132,7 @@ def downgrade() -> None:
     op.drop_table("ticket_types")
     op.drop_table("speakers")
     op.drop_index(op.f("ix_payments_user_id"), table_name="payments")
+    op.drop_index(op.f("ix_payments_status_created_at"), table_name="payments")
     op.drop_index(
         op.f("ix_payments_purchase_id"),
         table_name="payments",

@@ -1,0 +1,115 @@
+import {FormikProvider, useFormik} from 'formik';
+import {useState} from 'react';
+import DocumentTextIcon from 'react-native-heroicons/outline/DocumentTextIcon';
+import LockClosedIcon from 'react-native-heroicons/outline/LockClosedIcon';
+
+import {useAcceptsCards} from '../../hooks/useAcceptsCards';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useServices} from '../../services/ServicesContext';
+import {formatMoney} from '../../utils/money';
+import {CARD_SCHEMA, EMPTY_CARD_VALUES, parseCardValues} from '../../utils/paymentCards';
+import Banner from '../Banner';
+import BottomSheet from '../BottomSheet';
+import Button from '../Button';
+import OfflineBanner from '../OfflineBanner';
+import Text from '../Text';
+import CardFields from './CardFields';
+import DetailTable from './DetailTable';
+import PaymentError from './PaymentError';
+
+/**
+ * Takes payment for tickets or dues. `onPay(paymentToken)` and `onRequestInvoice()` return
+ * promises, and a rejection shows in the sheet. Omit `onRequestInvoice` where invoices are off.
+ */
+export default function PaymentSheet({
+  description,
+  amountCents,
+  currency,
+  note,
+  onPay,
+  onRequestInvoice,
+  onClose,
+  onDismiss,
+  ...sheetProps
+}) {
+  const {tokenizeCard} = useServices();
+  const acceptsCards = useAcceptsCards();
+  const isOnline = useIsOnline();
+  const [busyMethod, setBusyMethod] = useState(null);
+  const [error, setError] = useState(null);
+  const amount = formatMoney(amountCents, currency);
+
+  async function submitPayment(method, sendRequest) {
+    setBusyMethod(method);
+    setError(null);
+    await sendRequest().catch(setError);
+    setBusyMethod(null);
+  }
+
+  const formik = useFormik({
+    initialValues: EMPTY_CARD_VALUES,
+    validationSchema: CARD_SCHEMA,
+    onSubmit: values =>
+      submitPayment('card', async () => onPay(await tokenizeCard(parseCardValues(values)))),
+  });
+
+  function handleClose() {
+    if (!busyMethod) {
+      onClose();
+    }
+  }
+
+  function handleDismiss() {
+    formik.resetForm();
+    setError(null);
+    onDismiss?.();
+  }
+
+  return (
+    <BottomSheet title="Payment" onClose={handleClose} onDismiss={handleDismiss} {...sheetProps}>
+      <DetailTable
+        rows={[
+          {label: description, value: amount},
+          {label: 'Total', value: amount, isEmphasized: true},
+        ]}
+      />
+      {Boolean(note) && (
+        <Text variant="caption" color="textSecondary">
+          {note}
+        </Text>
+      )}
+      {!isOnline && <OfflineBanner message="Reconnect to pay" />}
+      {error && isOnline && <PaymentError error={error} />}
+      {acceptsCards ? (
+        <FormikProvider value={formik}>
+          <CardFields />
+          <Button
+            label={`Pay ${amount}`}
+            icon={LockClosedIcon}
+            isBusy={busyMethod === 'card'}
+            disabled={!isOnline || busyMethod === 'invoice'}
+            onPress={formik.submitForm}
+          />
+        </FormikProvider>
+      ) : (
+        <Banner
+          message={
+            onRequestInvoice
+              ? 'You’ll get payment instructions and a reference, here and by email.'
+              : 'Payment in the app isn’t available yet. Please contact us to pay.'
+          }
+        />
+      )}
+      {onRequestInvoice && (
+        <Button
+          label="Pay by invoice"
+          icon={DocumentTextIcon}
+          variant={acceptsCards ? 'secondary' : 'primary'}
+          isBusy={busyMethod === 'invoice'}
+          disabled={!isOnline || busyMethod === 'card'}
+          onPress={() => submitPayment('invoice', onRequestInvoice)}
+        />
+      )}
+    </BottomSheet>
+  );
+}
