@@ -10,9 +10,11 @@ from lapel.connections.card_router import router as card_router
 from lapel.connections.directory_router import router as directory_router
 from lapel.connections.router import router as connections_router
 from lapel.events.agenda_router import router as agenda_router
+from lapel.events.router import router as events_router
 from lapel.events.sharing_router import router as event_sharing_router
 from lapel.files.router import router as files_router
 from lapel.http.app_link_router import router as app_link_router
+from lapel.home.router import router as home_router
 from lapel.http.health_router import router as health_router
 from lapel.memberships.router import router as memberships_router
 from lapel.memberships.tier_router import router as tier_router
@@ -31,6 +33,8 @@ ROUTERS = [
     accounts_router,
     credentials_router,
     account_pages_router,
+    home_router,
+    events_router,
     agenda_router,
     event_sharing_router,
     connections_router,

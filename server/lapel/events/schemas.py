@@ -1,4 +1,5 @@
 from datetime import datetime
+from enum import StrEnum
 from uuid import UUID
 
 from pydantic import Field, computed_field
@@ -27,3 +28,35 @@ class EventSummary(ResponseSchema):
     @computed_field
     def cover_thumbnail_url(self) -> str | None:
         return build_thumbnail_url(self.cover_image_id)
+
+
+class EventPeriod(StrEnum):
+    # Includes the events in progress.
+    UPCOMING = "upcoming"
+    PAST = "past"
+
+
+class EventTags(ResponseSchema):
+    tags: list[str]
+
+
+class TicketOffer(ResponseSchema):
+    """What an event's card shows of a ticket type."""
+
+    price_cents: int
+    currency: str
+    remaining_count: int
+
+
+class TicketTypeAvailability(TicketOffer):
+    id: UUID
+    event_id: UUID
+    name: str
+    capacity: int
+    member_only: bool
+    sales_start_at: datetime | None
+    sales_end_at: datetime | None
+
+    @computed_field
+    def sold(self) -> int:
+        return self.capacity - self.remaining_count
