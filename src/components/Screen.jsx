@@ -16,7 +16,8 @@ const DEFAULT_OVERLAP = 64;
  *
  * `variant` is 'standard' (back button, centered title) or 'large' (tab root), and `header` replaces
  * either. `overlap` is true, or the number of points by which the header extends behind the first
- * card of a ScrollContent. `background` is a key of the theme's `colors`.
+ * card of a ScrollContent. `background` is a key of the theme's `colors`. A screen that positions
+ * the Offline banner itself passes null as `offlineMessage`.
  */
 export default function Screen({
   title,
@@ -67,7 +68,7 @@ export default function Screen({
         ) : (
           header
         )}
-        {!isOnline && (
+        {!isOnline && offlineMessage !== null && (
           <OfflineBanner
             message={offlineMessage}
             style={isContentOnHeader ? styles.bannerOnHeader : styles.banner}

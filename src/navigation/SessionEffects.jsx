@@ -1,5 +1,6 @@
 import {useMembership} from '../hooks/useMembership';
 import {useNetworkEffects} from '../screens/network/useNetworkEffects';
+import {useSessionReminders} from '../screens/events/agenda/useSessionReminders';
 import {useGetAccountQuery, useGetOrganizationQuery} from '../services/api';
 
 /** Runs while a user is signed in, whichever screen is open. */
@@ -8,5 +9,6 @@ export default function SessionEffects() {
   useGetOrganizationQuery();
   useMembership();
   useNetworkEffects();
+  useSessionReminders();
   return null;
 }

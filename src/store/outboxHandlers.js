@@ -1,4 +1,5 @@
 import {cardScanHandler, connectionEditHandler} from './connectionOutbox';
+import {starOutboxHandler} from './starredSessions';
 
 /**
  * @typedef {object} OutboxHandler
@@ -16,4 +17,5 @@ export const OUTBOX_HANDLERS = {
   cardScan: cardScanHandler,
   connectionEdit: connectionEditHandler,
   // One line for each entry type.
+  star: starOutboxHandler,
 };

@@ -2,6 +2,7 @@ import {combineReducers} from '@reduxjs/toolkit';
 
 import {api} from '../services/api';
 import connectivitySlice from './connectivitySlice';
+import eventDownloadSlice from './eventDownloadSlice';
 import linkSlice from './linkSlice';
 import outboxSlice from './outboxSlice';
 import sessionSlice, {sessionEnded} from './sessionSlice';
@@ -9,6 +10,7 @@ import sessionSlice, {sessionEnded} from './sessionSlice';
 const reduceSlices = combineReducers({
   api: api.reducer,
   connectivity: connectivitySlice.reducer,
+  eventDownloads: eventDownloadSlice.reducer,
   outbox: outboxSlice.reducer,
   pendingLinkPaths: linkSlice.reducer,
   session: sessionSlice.reducer,

@@ -1,5 +1,38 @@
-import Screen from '../../components/Screen';
+import ArchiveBoxIcon from 'react-native-heroicons/outline/ArchiveBoxIcon';
+import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
+import TicketIcon from 'react-native-heroicons/outline/TicketIcon';
 
-export default function EventListScreen() {
-  return <Screen variant="large" title="Events" />;
+import EmptyState from '../../components/EmptyState';
+import IconButton from '../../components/IconButton';
+import EventBrowser from './list/EventBrowser';
+
+export default function EventListScreen({navigation}) {
+  const openPastEvents = () => navigation.navigate('PastEvents');
+
+  return (
+    <EventBrowser
+      period="upcoming"
+      title="Events"
+      variant="large"
+      searchPlaceholder="Search events"
+      headerRight={
+        <>
+          <IconButton icon={ArchiveBoxIcon} label="Past events" onPress={openPastEvents} />
+          <IconButton
+            icon={TicketIcon}
+            label="My tickets"
+            onPress={() => navigation.navigate('MyTickets')}
+          />
+        </>
+      }
+      emptyState={
+        <EmptyState
+          icon={CalendarDaysIcon}
+          title="No upcoming events"
+          message="New events appear here as soon as they’re announced."
+          action={{label: 'See past events', onPress: openPastEvents}}
+        />
+      }
+    />
+  );
 }

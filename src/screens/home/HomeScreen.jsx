@@ -1,5 +1,70 @@
-import Screen from '../../components/Screen';
+import BellIcon from 'react-native-heroicons/outline/BellIcon';
+import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
+import QrCodeIcon from 'react-native-heroicons/outline/QrCodeIcon';
 
-export default function HomeScreen() {
-  return <Screen variant="large" title="Home" />;
+import Card from '../../components/Card';
+import DetailSkeleton from '../../components/DetailSkeleton';
+import EmptyState from '../../components/EmptyState';
+import IconButton from '../../components/IconButton';
+import MembershipPrompt from '../../components/MembershipPrompt';
+import QueryBoundary from '../../components/QueryBoundary';
+import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useGetHomeQuery, useGetOrganizationQuery} from '../../services/api';
+import Announcements from './Announcements';
+import NextEventCard from './NextEventCard';
+import RecentEventCard from './RecentEventCard';
+import RecommendedEvents from './RecommendedEvents';
+
+export default function HomeScreen({navigation}) {
+  const user = useCurrentUser();
+  const {data: organization} = useGetOrganizationQuery();
+  const homeQuery = useGetHomeQuery();
+  const openEvents = () => navigation.navigate('Events');
+
+  return (
+    <Screen
+      variant="large"
+      overline={organization?.name}
+      title={`Hello, ${user.name.split(' ')[0]}`}
+      overlap
+      headerRight={
+        <>
+          <IconButton
+            icon={QrCodeIcon}
+            label="My card"
+            onPress={() => navigation.navigate('MyCard')}
+          />
+          <IconButton
+            icon={BellIcon}
+            label="Notifications"
+            onPress={() => navigation.navigate('NotificationList')}
+          />
+        </>
+      }>
+      <QueryBoundary query={homeQuery} skeleton={<DetailSkeleton />}>
+        {({nextEvent, recentEvent, announcements, recommendedEvents}) => (
+          <ScrollContent onRefresh={homeQuery.refetch}>
+            {nextEvent && <NextEventCard event={nextEvent} />}
+            {recentEvent && <RecentEventCard event={recentEvent} />}
+            {!nextEvent && !recentEvent && (
+              <Card isPadded={false}>
+                <EmptyState
+                  icon={CalendarDaysIcon}
+                  title="No events yet — browse upcoming events."
+                  action={{label: 'Browse events', onPress: openEvents}}
+                />
+              </Card>
+            )}
+            <MembershipPrompt />
+            {announcements.length > 0 && <Announcements posts={announcements} />}
+            {recommendedEvents.length > 0 && (
+              <RecommendedEvents events={recommendedEvents} onSeeAll={openEvents} />
+            )}
+          </ScrollContent>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
 }

@@ -1,0 +1,75 @@
+import {useMemo} from 'react';
+import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
+import StarIcon from 'react-native-heroicons/outline/StarIcon';
+import {useSelector} from 'react-redux';
+
+import EmptyState from '../../components/EmptyState';
+import IconButton from '../../components/IconButton';
+import ListSkeleton from '../../components/ListSkeleton';
+import QueryBoundary from '../../components/QueryBoundary';
+import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import TextButton from '../../components/TextButton';
+import {useGetStarredSessionsQuery} from '../../services/api';
+import {selectStarredSessionIds} from '../../store/starredSessions';
+import PersonalSchedule from './agenda/PersonalSchedule';
+import {useAgendaQuery} from './agenda/useAgendaQuery';
+import {REMINDER_LEAD_MINUTES} from './agenda/useSessionReminders';
+import {useCalendarExport} from './files/useCalendarExport';
+
+export default function MyAgendaScreen({navigation, route}) {
+  const {eventId} = route.params;
+  const agendaQuery = useAgendaQuery(eventId);
+  const starsQuery = useGetStarredSessionsQuery();
+  const starredIds = useSelector(selectStarredSessionIds);
+  const [exportCalendar, isExporting] = useCalendarExport(eventId, 'my-agenda.ics');
+
+  const agenda = agendaQuery.currentData;
+  const sessions = useMemo(
+    () => agenda?.sessions.filter(session => starredIds.has(session.id)) ?? [],
+    [agenda, starredIds],
+  );
+  const browseAction = {
+    label: 'Browse the full agenda',
+    onPress: () => navigation.navigate('EventDetail', {eventId}, {pop: true}),
+  };
+
+  function renderContent() {
+    return (
+      <ScrollContent onRefresh={() => Promise.all([agendaQuery.refetch(), starsQuery.refetch()])}>
+        {sessions.length > 0 ? (
+          <>
+            <PersonalSchedule sessions={sessions} timeZone={agenda.event.timezone} />
+            <TextButton {...browseAction} />
+          </>
+        ) : (
+          <EmptyState
+            icon={StarIcon}
+            title="No starred sessions"
+            message={`Star the sessions you plan to attend. You’ll get a reminder ${REMINDER_LEAD_MINUTES} minutes before each one.`}
+            action={browseAction}
+          />
+        )}
+      </ScrollContent>
+    );
+  }
+
+  return (
+    <Screen
+      title="My agenda"
+      headerRight={
+        sessions.length > 0 && (
+          <IconButton
+            icon={CalendarDaysIcon}
+            label="Add to calendar"
+            isBusy={isExporting}
+            onPress={exportCalendar}
+          />
+        )
+      }>
+      <QueryBoundary query={agenda ? starsQuery : agendaQuery} skeleton={<ListSkeleton />}>
+        {renderContent}
+      </QueryBoundary>
+    </Screen>
+  );
+}

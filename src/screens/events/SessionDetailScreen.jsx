@@ -1,0 +1,102 @@
+import ClockIcon from 'react-native-heroicons/outline/ClockIcon';
+import MapPinIcon from 'react-native-heroicons/outline/MapPinIcon';
+import OutlineStarIcon from 'react-native-heroicons/outline/StarIcon';
+import SolidStarIcon from 'react-native-heroicons/solid/StarIcon';
+
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import DetailSkeleton from '../../components/DetailSkeleton';
+import ExpandableText from '../../components/ExpandableText';
+import ListRow from '../../components/ListRow';
+import RowGroup from '../../components/RowGroup';
+import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import Section from '../../components/Section';
+import Text from '../../components/Text';
+import {
+  formatDayLabel,
+  formatDuration,
+  formatTimeRange,
+  formatTimeZoneSuffix,
+} from '../../utils/dates';
+import {joinWithDot} from '../../utils/text';
+import AgendaItemBoundary from './agenda/AgendaItemBoundary';
+import SpeakerRow from './agenda/SpeakerRow';
+import {useAgendaQuery} from './agenda/useAgendaQuery';
+import {useSessionStar} from './agenda/useSessionStar';
+import PresentationRow from './files/PresentationRow';
+
+function AgendaButton({session}) {
+  const {isStarred, toggleStar} = useSessionStar(session);
+  const buttonProps = isStarred
+    ? {label: 'Remove from my agenda', icon: SolidStarIcon, variant: 'secondary'}
+    : {label: 'Add to my agenda', icon: OutlineStarIcon};
+
+  return <Button onPress={toggleStar} {...buttonProps} />;
+}
+
+function TimeAndRoom({event: {timezone, venueName}, session: {startsAt, endsAt, room}}) {
+  return (
+    <RowGroup>
+      <ListRow
+        icon={ClockIcon}
+        title={
+          formatTimeRange(startsAt, endsAt, timezone) + formatTimeZoneSuffix(startsAt, timezone)
+        }
+        subtitle={joinWithDot(formatDayLabel(startsAt, timezone), formatDuration(startsAt, endsAt))}
+      />
+      {Boolean(room) && <ListRow icon={MapPinIcon} title={room} subtitle={venueName} />}
+    </RowGroup>
+  );
+}
+
+export default function SessionDetailScreen({route}) {
+  const {eventId, sessionId} = route.params;
+  const agendaQuery = useAgendaQuery(eventId);
+  const session = agendaQuery.currentData?.sessions.find(({id}) => id === sessionId);
+
+  return (
+    <Screen title="Session" footer={session && <AgendaButton session={session} />}>
+      <AgendaItemBoundary query={agendaQuery} item={session} skeleton={<DetailSkeleton />}>
+        {({event}) => (
+          <ScrollContent onRefresh={agendaQuery.refetch}>
+            <Card>
+              <Text variant="overline" color="textSecondary">
+                {event.title}
+              </Text>
+              <Text role="heading" variant="title">
+                {session.title}
+              </Text>
+              {Boolean(session.description) && (
+                <ExpandableText numberOfLines={6}>{session.description}</ExpandableText>
+              )}
+            </Card>
+            <TimeAndRoom event={event} session={session} />
+            {session.speakers.length > 0 && (
+              <Section title="Speakers">
+                <RowGroup>
+                  {session.speakers.map(speaker => (
+                    <SpeakerRow key={speaker.id} eventId={eventId} speaker={speaker} />
+                  ))}
+                </RowGroup>
+              </Section>
+            )}
+            {session.presentations.length > 0 && (
+              <Section title="Presentations">
+                <RowGroup>
+                  {session.presentations.map(presentation => (
+                    <PresentationRow
+                      key={presentation.id}
+                      eventId={eventId}
+                      presentation={presentation}
+                    />
+                  ))}
+                </RowGroup>
+              </Section>
+            )}
+          </ScrollContent>
+        )}
+      </AgendaItemBoundary>
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
+import MapPinIcon from 'react-native-heroicons/outline/MapPinIcon';
+
+import ListRow from '../../../components/ListRow';
+import RowGroup from '../../../components/RowGroup';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useServices} from '../../../services/ServicesContext';
+import {formatDateRange} from '../../../utils/dates';
+import {formatZonedTime, getPhase} from '../../../utils/events';
+import {joinWithDot} from '../../../utils/text';
+import {useCalendarExport} from '../files/useCalendarExport';
+
+export default function DateAndVenue({event}) {
+  const {startsAt, endsAt, timezone, venueName, venueAddress, lat, lng} = event;
+  const {linking} = useServices();
+  const [exportCalendar, isExporting] = useCalendarExport(event.id, 'calendar.ics');
+  const [openMap] = useAsyncAction(() =>
+    linking.openMap({name: venueName, address: venueAddress, lat, lng}),
+  );
+  const canAddToCalendar =
+    event.published && !event.cancelledAt && getPhase(event, Date.now()) !== 'ended';
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon={CalendarDaysIcon}
+        title={formatDateRange(startsAt, endsAt, timezone)}
+        subtitle={joinWithDot(
+          formatZonedTime(startsAt, timezone),
+          canAddToCalendar && 'Add to calendar',
+        )}
+        disabled={isExporting}
+        onPress={canAddToCalendar ? exportCalendar : undefined}
+      />
+      <ListRow
+        icon={MapPinIcon}
+        title={venueName}
+        subtitle={joinWithDot(venueAddress, 'Open in Maps')}
+        onPress={openMap}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,44 @@
+import {StyleSheet} from 'react-native';
+import SparklesIcon from 'react-native-heroicons/outline/SparklesIcon';
+
+import Chip from '../../../components/Chip';
+import ChipRow from '../../../components/ChipRow';
+import EventCover from '../../../components/EventCover';
+import Text from '../../../components/Text';
+import {radii, spacing} from '../../../theme';
+import {formatTag} from '../../../utils/text';
+import {useToolbarHeight} from './EventToolbar';
+
+const MAX_TAG_COUNT = 3;
+
+export default function EventHero({event}) {
+  const paddingTop = useToolbarHeight() + spacing.sm;
+
+  return (
+    <EventCover event={event} hasScrim style={[styles.cover, {paddingTop}]}>
+      <ChipRow>
+        {event.isRecommended && <Chip icon={SparklesIcon} label="Recommended" tone="accent" />}
+        {event.tags.slice(0, MAX_TAG_COUNT).map(tag => (
+          <Chip key={tag} label={formatTag(tag)} tone="inverse" />
+        ))}
+      </ChipRow>
+      <Text role="heading" variant="display" color="onHeader" maxFontSizeMultiplier={1.5}>
+        {event.title}
+      </Text>
+    </EventCover>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: {
+    minHeight: 214,
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    marginHorizontal: -spacing.lg,
+    marginBottom: spacing.xs,
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.xl,
+    borderBottomLeftRadius: radii.sheet,
+    borderBottomRightRadius: radii.sheet,
+  },
+});

@@ -1,0 +1,44 @@
+import {StyleSheet, View} from 'react-native';
+
+import ExpandableText from '../../../components/ExpandableText';
+import OfflineBanner from '../../../components/OfflineBanner';
+import RowGroup from '../../../components/RowGroup';
+import {useIsOnline} from '../../../hooks/useIsOnline';
+import {spacing} from '../../../theme';
+import AttendeeActions from './AttendeeActions';
+import DateAndVenue from './DateAndVenue';
+import EventHero from './EventHero';
+import TicketTypeRow from './TicketTypeRow';
+
+/**
+ * Everything above the tabs. `agenda` is undefined while it loads.
+ *
+ * @param {{event: import('../../../services/api/generated/schema').EventDetail}} props
+ */
+export default function EventOverview({event, agenda, onLayout}) {
+  const isOnline = useIsOnline();
+
+  return (
+    <View style={styles.overview} onLayout={onLayout}>
+      <EventHero event={event} />
+      {!isOnline && <OfflineBanner />}
+      <DateAndVenue event={event} />
+      {Boolean(event.description) && (
+        <ExpandableText style={styles.description}>{event.description}</ExpandableText>
+      )}
+      <AttendeeActions event={event} agenda={agenda} />
+      {event.ticketTypes.length > 0 && (
+        <RowGroup>
+          {event.ticketTypes.map(ticketType => (
+            <TicketTypeRow key={ticketType.id} event={event} ticketType={ticketType} />
+          ))}
+        </RowGroup>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: {gap: spacing.md},
+  description: {paddingHorizontal: spacing.xs},
+});

@@ -1,0 +1,94 @@
+import {AnimatedFlashList} from '@shopify/flash-list';
+import {useContext, useMemo, useRef, useState} from 'react';
+import {Animated, StyleSheet, View} from 'react-native';
+
+import CardListItem from '../../../components/CardListItem';
+import EmptyState from '../../../components/EmptyState';
+import ListSkeleton from '../../../components/ListSkeleton';
+import QueryBoundary from '../../../components/QueryBoundary';
+import {ScreenContext} from '../../../components/ScreenContext';
+import SegmentedControl from '../../../components/SegmentedControl';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {spacing} from '../../../theme';
+import AgendaFilters from '../agenda/AgendaFilters';
+import {useAgendaFilters} from '../agenda/useAgendaFilters';
+import EventOverview from './EventOverview';
+import {useToolbarHeight} from './EventToolbar';
+import {PROGRAM_TABS, TAB_OPTIONS} from './programTabs';
+
+const getItemId = item => item.id;
+
+/** One virtualized list: the overview is its header, and the selected tab supplies its rows. */
+export default function EventProgram({event, agendaQuery, onRefresh}) {
+  const {scrollOffset} = useContext(ScreenContext);
+  const toolbarHeight = useToolbarHeight();
+  const listRef = useRef(null);
+  const overviewHeightRef = useRef(0);
+  const [refreshEvent, isRefreshing] = useAsyncAction(onRefresh);
+  const [tabName, setTabName] = useState('agenda');
+
+  const agenda = agendaQuery.currentData;
+  const filters = useAgendaFilters(agenda?.sessions, event.timezone);
+  const tab = PROGRAM_TABS[tabName];
+  const items = agenda ? tab.getItems(agenda, filters) : [];
+  const hasFilters = tabName === 'agenda' && agenda?.sessions.length > 0;
+  const emptyState = hasFilters
+    ? {title: 'No matching sessions', action: {label: 'Clear filters', onPress: filters.clearAll}}
+    : tab.emptyState;
+
+  const handleScroll = useMemo(
+    () =>
+      Animated.event([{nativeEvent: {contentOffset: {y: scrollOffset}}}], {useNativeDriver: true}),
+    [scrollOffset],
+  );
+
+  function measureOverview({nativeEvent}) {
+    overviewHeightRef.current = nativeEvent.layout.height;
+  }
+
+  // Keeps the search field and its results above the keyboard.
+  function scrollToTabs() {
+    listRef.current.scrollToOffset({offset: overviewHeightRef.current - toolbarHeight});
+  }
+
+  return (
+    <AnimatedFlashList
+      ref={listRef}
+      data={items}
+      keyExtractor={getItemId}
+      getItemType={() => tabName}
+      renderItem={({item, index}) => (
+        <CardListItem isFirst={index === 0} isLast={index === items.length - 1}>
+          {tab.renderRow(item, event, filters)}
+        </CardListItem>
+      )}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <EventOverview event={event} agenda={agenda} onLayout={measureOverview} />
+          <SegmentedControl options={TAB_OPTIONS} value={tabName} onChange={setTabName} />
+          {hasFilters && (
+            <AgendaFilters event={event} filters={filters} onSearchFocus={scrollToTabs} />
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        <QueryBoundary query={agendaQuery} skeleton={<ListSkeleton isInline rowCount={3} />}>
+          {() => <EmptyState {...emptyState} />}
+        </QueryBoundary>
+      }
+      refreshing={isRefreshing}
+      onRefresh={refreshEvent}
+      progressViewOffset={toolbarHeight}
+      onScroll={handleScroll}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{disabled: true}}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
+  header: {gap: spacing.md, paddingBottom: spacing.md},
+});

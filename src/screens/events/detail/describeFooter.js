@@ -1,0 +1,60 @@
+import {formatMonthDay} from '../../../utils/dates';
+import {formatZonedTime, getPhase, summarizeOffers} from '../../../utils/events';
+import {VIEWER_STATES} from '../viewerStates';
+import {getSaleStatus} from './getSaleStatus';
+
+const REGISTER_ACTION = {label: 'Register', routeName: 'Registration', requiresNetwork: true};
+const WAITLIST_ACTION = {...REGISTER_ACTION, label: 'Join waitlist'};
+const CONTACTS_ACTION = {label: 'People you met', routeName: 'EventContacts'};
+
+function filterTicketTypes(event, saleStatus, now) {
+  return event.ticketTypes.filter(
+    ticketType => getSaleStatus(event, ticketType, now) === saleStatus,
+  );
+}
+
+function describeClosedSales(event, now) {
+  const startTimes = filterTicketTypes(event, 'scheduled', now).map(ticketType =>
+    Date.parse(ticketType.salesStartAt),
+  );
+  if (startTimes.length === 0) {
+    return event.ticketTypes.length > 0 ? 'Registration has closed.' : 'Registration isn’t open.';
+  }
+  const opensAt = Math.min(...startTimes);
+  const day = formatMonthDay(opensAt, event.timezone);
+  return `Registration opens ${day} at ${formatZonedTime(opensAt, event.timezone)}.`;
+}
+
+function describeSales(event, now) {
+  const offers = filterTicketTypes(event, 'open', now);
+  if (offers.length === 0) {
+    return {banner: {title: describeClosedSales(event, now)}};
+  }
+  const summary = summarizeOffers(offers);
+  if (!summary) {
+    return {caption: 'Tickets', value: 'Sold out', action: WAITLIST_ACTION};
+  }
+  const caption = summary.isStartingPrice ? 'From' : 'Price';
+  return {caption, value: summary.lowestPrice, action: REGISTER_ACTION};
+}
+
+/** Returns `{caption, value, action}`, or `{banner}` when the viewer has nothing to do. */
+export function describeFooter(event, now) {
+  if (event.cancelledAt) {
+    return {banner: {tone: 'danger', title: 'This event was cancelled.'}};
+  }
+  if (!event.published) {
+    const message = 'Only staff can see this event until it’s published.';
+    return {banner: {tone: 'warning', title: 'Draft preview.', message}};
+  }
+  if (getPhase(event, now) === 'ended') {
+    return event.viewerState === 'registered'
+      ? {caption: 'Status', value: 'Ended', action: CONTACTS_ACTION}
+      : {banner: {title: 'This event has ended.'}};
+  }
+  if (event.viewerState) {
+    const {chip, action} = VIEWER_STATES[event.viewerState];
+    return {caption: 'Status', value: chip.label, action};
+  }
+  return describeSales(event, now);
+}

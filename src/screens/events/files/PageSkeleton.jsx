@@ -1,0 +1,15 @@
+import Skeleton from '../../../components/Skeleton';
+import SkeletonGroup from '../../../components/SkeletonGroup';
+import {radii} from '../../../theme';
+
+const PAGE_COUNT = 3;
+
+export default function PageSkeleton() {
+  return (
+    <SkeletonGroup>
+      {Array.from({length: PAGE_COUNT}, (_, index) => (
+        <Skeleton key={index} height={200} radius={radii.field} color="border" />
+      ))}
+    </SkeletonGroup>
+  );
+}

@@ -1,0 +1,26 @@
+import {useNavigation} from '@react-navigation/native';
+
+import PostRow from '../../components/PostRow';
+import RowGroup from '../../components/RowGroup';
+import Section from '../../components/Section';
+
+/** @param {{posts: import('../../services/api/generated/schema').PostSummary[]}} props */
+export default function Announcements({posts}) {
+  const navigation = useNavigation();
+
+  return (
+    <Section
+      title="Announcements"
+      action={{label: 'All news', onPress: () => navigation.navigate('NewsList')}}>
+      <RowGroup>
+        {posts.map(post => (
+          <PostRow
+            key={post.id}
+            post={post}
+            onPress={() => navigation.navigate('PostDetail', {postId: post.id})}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

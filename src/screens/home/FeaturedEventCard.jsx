@@ -1,0 +1,51 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+
+import Card from '../../components/Card';
+import Chip from '../../components/Chip';
+import DateBadge from '../../components/DateBadge';
+import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+import {spacing} from '../../theme';
+
+/** The frame of Home's event cards. `chip` holds Chip's props, and `children` are the actions. */
+export default function FeaturedEventCard({event, overline, chip, subtitle, children}) {
+  const navigation = useNavigation();
+
+  return (
+    <Card>
+      <View style={styles.header}>
+        <Text role="heading" variant="overline" color="textSecondary">
+          {overline}
+        </Text>
+        {chip && <Chip {...chip} />}
+      </View>
+      <Touchable
+        onPress={() => navigation.navigate('EventDetail', {eventId: event.id})}
+        style={styles.event}>
+        <DateBadge instant={event.startsAt} timeZone={event.timezone} />
+        <View style={styles.texts}>
+          <Text variant="heading" numberOfLines={3}>
+            {event.title}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        </View>
+      </Touchable>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  event: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  texts: {flex: 1},
+});

@@ -1,0 +1,66 @@
+import {useNavigation} from '@react-navigation/native';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import SparklesIcon from 'react-native-heroicons/outline/SparklesIcon';
+
+import Card from '../../components/Card';
+import Chip from '../../components/Chip';
+import EventCover from '../../components/EventCover';
+import Section from '../../components/Section';
+import Text from '../../components/Text';
+import {spacing} from '../../theme';
+import {formatMonthDay} from '../../utils/dates';
+import {formatOffers} from '../../utils/events';
+import {joinWithDot} from '../../utils/text';
+
+/** @param {{event: import('../../services/api/generated/schema').EventListItem}} props */
+function RecommendedEventCard({event}) {
+  const navigation = useNavigation();
+
+  return (
+    <Card
+      isPadded={false}
+      onPress={() => navigation.navigate('EventDetail', {eventId: event.id})}
+      style={styles.card}>
+      <EventCover event={event} isThumbnail style={styles.cover}>
+        <Chip
+          icon={SparklesIcon}
+          label={`Matches ${event.matchingTags.join(', ')}`}
+          tone="accent"
+        />
+      </EventCover>
+      <View style={styles.body}>
+        <Text variant="label" numberOfLines={2}>
+          {event.title}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {joinWithDot(formatMonthDay(event.startsAt, event.timezone), formatOffers(event.offers))}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+export default function RecommendedEvents({events, onSeeAll}) {
+  return (
+    <Section title="Recommended for you" action={{label: 'See all', onPress: onSeeAll}}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.carousel}
+        contentContainerStyle={styles.carouselContent}>
+        {events.map(event => (
+          <RecommendedEventCard key={event.id} event={event} />
+        ))}
+      </ScrollView>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The vertical padding keeps the scroll view from clipping the cards' shadows.
+  carousel: {marginHorizontal: -spacing.lg, marginVertical: -spacing.sm},
+  carouselContent: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
+  card: {width: 236},
+  cover: {height: 92, padding: 10},
+  body: {paddingHorizontal: 14, paddingVertical: spacing.md},
+});
