@@ -3,6 +3,7 @@
 from collections.abc import Awaitable, Callable
 
 from dev.seed.accounts import seed_users
+from dev.seed.agendas import seed_agendas
 from dev.seed.context import SeedContext
 from dev.seed.events import seed_events
 from dev.seed.memberships import seed_memberships, seed_tiers
@@ -16,6 +17,7 @@ STEPS: list[Callable[[SeedContext], Awaitable[None]]] = [
     seed_tiers,
     seed_memberships,
     seed_events,
+    seed_agendas,
     seed_registrations,
     seed_posts,
 ]
