@@ -13,8 +13,8 @@ from lapel.events.agenda_router import router as agenda_router
 from lapel.events.router import router as events_router
 from lapel.events.sharing_router import router as event_sharing_router
 from lapel.files.router import router as files_router
-from lapel.http.app_link_router import router as app_link_router
 from lapel.home.router import router as home_router
+from lapel.http.app_link_router import router as app_link_router
 from lapel.http.health_router import router as health_router
 from lapel.memberships.router import router as memberships_router
 from lapel.memberships.tier_router import router as tier_router

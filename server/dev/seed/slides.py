@@ -51,7 +51,9 @@ def draw_chart_slide(chart: dict[str, Any], footer: str) -> Image.Image:
         top = CHART_BASELINE - CHART_HEIGHT * value / max(values.values())
         color = GOLD if index == len(values) - 1 else NAVY
         canvas.rounded_rectangle((center - 90, top, center + 90, CHART_BASELINE), 14, color)
-        canvas.text((center, top - 18), f"{value}{chart['unit']}", NAVY, load_font(46, "Bold"), "ms")
+        canvas.text(
+            (center, top - 18), f"{value}{chart['unit']}", NAVY, load_font(46, "Bold"), "ms"
+        )
         canvas.text((center, CHART_BASELINE + 56), label, GRAY, load_font(36), "ms")
     return slide
 
