@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from lapel.accounts.dependencies import CurrentUser, StaffUser
 from lapel.checkout import event_cancellation, refunds, service
-from lapel.checkout.schemas import DuesPayment, EventCancellation
+from lapel.checkout.schemas import DuesCardPayment, EventCancellation
 from lapel.http.dependencies import Context, Database
 from lapel.memberships.responses import build_membership
 from lapel.memberships.schemas import MembershipState
@@ -33,7 +33,7 @@ async def pay_registration(
 
 @router.post("/me/membership/payments", tags=["memberships"])
 async def pay_membership(
-    db: Database, context: Context, user: CurrentUser, dues_payment: DuesPayment
+    db: Database, context: Context, user: CurrentUser, dues_payment: DuesCardPayment
 ) -> MembershipState:
     await service.pay_dues(
         db, context.payment_gateway, user, dues_payment.tier_id, dues_payment.payment_token

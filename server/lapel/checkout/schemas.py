@@ -7,7 +7,7 @@ from lapel.payments.schemas import CardPayment
 from lapel.schemas import RequestSchema
 
 
-class DuesPayment(CardPayment):
+class DuesCardPayment(CardPayment):
     tier_id: UUID | None = None
 
 
