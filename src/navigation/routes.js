@@ -7,7 +7,7 @@ import {networkRoutes} from '../screens/network/routes';
 import {newsRoutes} from '../screens/news/routes';
 import {notificationsRoutes} from '../screens/notifications/routes';
 import {profileRoutes, profileSetupRoutes} from '../screens/profile/routes';
-import {settingsRoutes} from '../screens/settings/routes';
+import {credentialRoutes, settingsRoutes} from '../screens/settings/routes';
 import {staffRoutes} from '../screens/staff/routes';
 import {ticketsRoutes} from '../screens/tickets/routes';
 import BottomTabs from './BottomTabs';
@@ -29,7 +29,7 @@ const signedInRoutes = {
 };
 
 export const LINK_PATHS_BY_ROUTE_NAME = Object.fromEntries(
-  Object.entries({...signedInRoutes, ...authLinkRoutes})
+  Object.entries({...signedInRoutes, ...credentialRoutes, ...authLinkRoutes})
     .filter(([, route]) => route.path)
     .map(([name, route]) => [name, route.path]),
 );
@@ -39,5 +39,6 @@ export function getAvailableRoutes(user) {
   if (!user) {
     return {...signedOutRoutes, ...authLinkRoutes};
   }
-  return {...(user.name ? signedInRoutes : profileSetupRoutes), ...authLinkRoutes};
+  const mainRoutes = user.needsProfileSetup ? profileSetupRoutes : signedInRoutes;
+  return {...mainRoutes, ...credentialRoutes, ...authLinkRoutes};
 }

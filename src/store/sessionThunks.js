@@ -1,10 +1,12 @@
 import {baseApi} from '../services/api/baseApi';
 import {getAuthorizationHeaders, sendRequest} from '../services/api/request';
+import {scheduleRevocation} from './sessionRevocations';
 import {
   accountUpdated,
   selectCacheDirectory,
   selectCurrentUser,
   selectOutboxDirectory,
+  selectToken,
   sessionEnded,
   sessionStarted,
 } from './sessionSlice';
@@ -14,9 +16,13 @@ const ACCOUNT_STORAGE_KEY = 'session/account';
 /** Takes the `{token, user}` that a sign-in endpoint returned. */
 export function startSession({token, user}) {
   return async (dispatch, getState, {keychain, storage}) => {
-    const previousUser = selectCurrentUser(getState());
-    if (previousUser && previousUser.id !== user.id) {
-      await dispatch(endSession({keepsOutbox: true}));
+    const previousToken = selectToken(getState());
+    if (previousToken === token) {
+      await dispatch(storeAccount(user));
+      return;
+    }
+    if (previousToken) {
+      await dispatch(signOut({keepsOutbox: true}));
     }
     await storage.setItem(ACCOUNT_STORAGE_KEY, JSON.stringify(user));
     await keychain.setToken(token);
@@ -49,6 +55,18 @@ export function restoreSession() {
     } catch {
       // Signing in again replaces a token that is unreadable or refused.
       dispatch(sessionEnded());
+    }
+  };
+}
+
+/** Ends the session on the device at once, and on the server as soon as it is reachable. */
+export function signOut({keepsOutbox = false} = {}) {
+  return async (dispatch, getState) => {
+    const user = selectCurrentUser(getState());
+    // A 401 may already have ended the session.
+    if (user) {
+      await dispatch(scheduleRevocation(user.sessionId));
+      await dispatch(endSession({keepsOutbox}));
     }
   };
 }

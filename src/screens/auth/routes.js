@@ -1,5 +1,12 @@
+import AuthLinkScreen from './AuthLinkScreen';
+import CodeEntryScreen from './CodeEntryScreen';
 import SignInScreen from './SignInScreen';
+import SignUpScreen from './SignUpScreen';
 
-export const signedOutRoutes = {SignIn: {component: SignInScreen}};
+export const signedOutRoutes = {
+  SignIn: {component: SignInScreen},
+  SignUp: {component: SignUpScreen},
+  CodeEntry: {component: CodeEntryScreen},
+};
 
-export const authLinkRoutes = {};
+export const authLinkRoutes = {AuthLink: {component: AuthLinkScreen, path: 'auth/link/:token'}};

@@ -1,5 +1,70 @@
-import Screen from '../../components/Screen';
+import Cog6ToothIcon from 'react-native-heroicons/outline/Cog6ToothIcon';
+import NewspaperIcon from 'react-native-heroicons/outline/NewspaperIcon';
+import PencilSquareIcon from 'react-native-heroicons/outline/PencilSquareIcon';
+import QrCodeIcon from 'react-native-heroicons/outline/QrCodeIcon';
+import TicketIcon from 'react-native-heroicons/outline/TicketIcon';
+import WrenchScrewdriverIcon from 'react-native-heroicons/outline/WrenchScrewdriverIcon';
 
-export default function MeScreen() {
-  return <Screen variant="large" title="Me" />;
+import Button from '../../components/Button';
+import ListRow from '../../components/ListRow';
+import MembershipCard from '../../components/MembershipCard';
+import MembershipPrompt from '../../components/MembershipPrompt';
+import RowGroup from '../../components/RowGroup';
+import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useMembership} from '../../hooks/useMembership';
+import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
+import {useGetAccountQuery} from '../../services/api';
+import ProfileSummary from './ProfileSummary';
+import VerificationPrompt from './VerificationPrompt';
+
+export default function MeScreen({navigation}) {
+  const user = useCurrentUser();
+  const accountQuery = useGetAccountQuery();
+  const {membership, query: membershipQuery} = useMembership();
+  useRefetchOnFocus(accountQuery);
+  useRefetchOnFocus(membershipQuery);
+
+  const editButton = (
+    <Button
+      label="Edit"
+      aria-label="Edit profile"
+      icon={PencilSquareIcon}
+      variant="header"
+      size="compact"
+      onPress={() => navigation.navigate('EditProfile')}
+    />
+  );
+
+  function renderLinkRow(icon, title, routeName) {
+    return <ListRow icon={icon} title={title} onPress={() => navigation.navigate(routeName)} />;
+  }
+
+  return (
+    <Screen variant="large" title="Me" headerRight={editButton} overlap>
+      <ScrollContent
+        onRefresh={() => Promise.all([accountQuery.refetch(), membershipQuery.refetch()])}>
+        <ProfileSummary user={user} />
+        <VerificationPrompt user={user} />
+        {membership ? (
+          <MembershipCard
+            membership={membership}
+            variant="compact"
+            onPress={() => navigation.navigate('Membership')}
+          />
+        ) : (
+          <MembershipPrompt />
+        )}
+        <RowGroup>
+          {renderLinkRow(QrCodeIcon, 'My card', 'MyCard')}
+          {renderLinkRow(TicketIcon, 'My tickets', 'MyTickets')}
+          {renderLinkRow(NewspaperIcon, 'News', 'NewsList')}
+          {renderLinkRow(Cog6ToothIcon, 'Settings', 'Settings')}
+          {user.role === 'staff' &&
+            renderLinkRow(WrenchScrewdriverIcon, 'Staff tools', 'StaffTools')}
+        </RowGroup>
+      </ScrollContent>
+    </Screen>
+  );
 }

@@ -1,0 +1,92 @@
+import {useState} from 'react';
+import {KeyboardAvoidingView, ScrollView, StatusBar, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import BackButton from '../../components/BackButton';
+import Logo from '../../components/Logo';
+import OfflineBanner from '../../components/OfflineBanner';
+import RingPattern from '../../components/RingPattern';
+import Text from '../../components/Text';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useGetOrganizationQuery} from '../../services/api';
+import {radii, spacing} from '../../theme';
+import {useTheme} from '../../ThemeContext';
+
+const APP_NAME = 'Lapel';
+const LOGO_SIZE = 72;
+
+/** The brand on navy, above a sheet with the form. Both scroll when the keyboard opens. */
+export default function AuthLayout({title, subtitle, hasBackButton = false, children}) {
+  const {colors} = useTheme();
+  const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+  const [brandTop, setBrandTop] = useState(0);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, {backgroundColor: colors.header}]}>
+      <StatusBar barStyle="light-content" />
+      <RingPattern centerX="50%" centerY={insets.top + brandTop + LOGO_SIZE / 2} />
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        style={{marginTop: insets.top}}
+        contentContainerStyle={styles.content}>
+        <View style={styles.header}>
+          <Brand onLayout={event => setBrandTop(event.nativeEvent.layout.y)} />
+          {hasBackButton && <BackButton style={styles.backButton} />}
+        </View>
+        <View
+          style={[
+            styles.sheet,
+            {backgroundColor: colors.surface, paddingBottom: Math.max(insets.bottom, spacing.xl)},
+          ]}>
+          <View style={styles.titles}>
+            <Text role="heading" variant="display">
+              {title}
+            </Text>
+            <Text color="textSecondary">{subtitle}</Text>
+          </View>
+          {!isOnline && <OfflineBanner message="Connect to continue" />}
+          {children}
+        </View>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+function Brand({onLayout}) {
+  const organizationName = useGetOrganizationQuery().data?.name;
+
+  return (
+    <View style={styles.brand} onLayout={onLayout}>
+      <Logo size={LOGO_SIZE} />
+      <Text variant="display" color="onHeader" style={styles.appName}>
+        {APP_NAME}
+      </Text>
+      <Text color="onHeaderSecondary" style={styles.organizationName}>
+        {organizationName !== APP_NAME && organizationName}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+  content: {flexGrow: 1},
+  header: {flexGrow: 1, justifyContent: 'center', padding: spacing.xl},
+  backButton: {position: 'absolute', top: spacing.md, left: spacing.xl},
+  brand: {alignItems: 'center', gap: spacing.xs},
+  appName: {marginTop: spacing.sm},
+  // Reserving the line keeps the logo still while the name loads.
+  organizationName: {minHeight: 21, textAlign: 'center'},
+  sheet: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.xxl,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  titles: {gap: 2, marginBottom: spacing.xs},
+});

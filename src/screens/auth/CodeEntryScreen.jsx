@@ -1,0 +1,59 @@
+import {Formik} from 'formik';
+import {useDispatch} from 'react-redux';
+import {object} from 'yup';
+
+import Button from '../../components/Button';
+import FormCodeField from '../../components/form/FormCodeField';
+import FormError from '../../components/form/FormError';
+import SendCodeButton from '../../components/SendCodeButton';
+import Text from '../../components/Text';
+import {useRequestLinkMutation, useVerifyLinkMutation} from '../../services/api';
+import {startSession} from '../../store/sessionThunks';
+import {verificationCodeSchema} from '../../utils/accountSchemas';
+import {createSubmitHandler} from '../../utils/forms';
+import AuthLayout from './AuthLayout';
+import {openPasswordForm} from './openPasswordForm';
+
+const codeSchema = object({verificationCode: verificationCodeSchema});
+
+export default function CodeEntryScreen({route}) {
+  const {email, resetsPassword} = route.params;
+  const dispatch = useDispatch();
+  const [requestLink] = useRequestLinkMutation();
+  const [verifyLink] = useVerifyLinkMutation();
+
+  const submitCode = createSubmitHandler(async ({verificationCode}) => {
+    const session = await verifyLink({challengeAnswer: {email, verificationCode}}).unwrap();
+    await dispatch(startSession(session));
+    if (resetsPassword) {
+      dispatch(openPasswordForm());
+    }
+  });
+
+  const subtitle = (
+    <>
+      We sent a link and a code to <Text variant="label">{email}</Text>. Use either one to{' '}
+      {resetsPassword ? 'choose a new password' : 'sign in'}.
+    </>
+  );
+
+  return (
+    <Formik
+      initialValues={{verificationCode: ''}}
+      validationSchema={codeSchema}
+      validateOnBlur={false}
+      onSubmit={submitCode}>
+      {({isSubmitting, submitForm}) => (
+        <AuthLayout title="Check your email" subtitle={subtitle} hasBackButton>
+          <FormCodeField submitsWhenComplete hint="Not there yet? Check your spam folder." />
+          <FormError />
+          <Button label="Continue" isBusy={isSubmitting} onPress={submitForm} />
+          <SendCodeButton
+            wasJustSent
+            onSend={() => requestLink({linkRequest: {email, resetsPassword}}).unwrap()}
+          />
+        </AuthLayout>
+      )}
+    </Formik>
+  );
+}

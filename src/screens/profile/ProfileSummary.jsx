@@ -1,0 +1,77 @@
+import {StyleSheet, View} from 'react-native';
+import EnvelopeIcon from 'react-native-heroicons/outline/EnvelopeIcon';
+import EyeIcon from 'react-native-heroicons/outline/EyeIcon';
+import EyeSlashIcon from 'react-native-heroicons/outline/EyeSlashIcon';
+import PhoneIcon from 'react-native-heroicons/outline/PhoneIcon';
+
+import Avatar from '../../components/Avatar';
+import Card from '../../components/Card';
+import Chip from '../../components/Chip';
+import ChipRow from '../../components/ChipRow';
+import Divider from '../../components/Divider';
+import ExpandableText from '../../components/ExpandableText';
+import Icon from '../../components/Icon';
+import Text from '../../components/Text';
+import {spacing} from '../../theme';
+import {formatTag, joinWithDot} from '../../utils/text';
+
+/** @param {{user: import('../../services/api/generated/schema').Account}} props */
+export default function ProfileSummary({user}) {
+  const position = joinWithDot(user.title, user.company);
+
+  return (
+    <Card>
+      <View style={styles.identity}>
+        <Avatar person={user} size={64} />
+        <View style={styles.texts}>
+          <Text role="heading" variant="title">
+            {user.name}
+          </Text>
+          {Boolean(position) && (
+            <Text variant="caption" color="textSecondary">
+              {position}
+            </Text>
+          )}
+        </View>
+      </View>
+      {Boolean(user.bio) && <ExpandableText numberOfLines={2}>{user.bio}</ExpandableText>}
+      {user.interests.length > 0 && (
+        <ChipRow>
+          {user.interests.map(interest => (
+            <Chip key={interest} label={formatTag(interest)} />
+          ))}
+        </ChipRow>
+      )}
+      <Divider />
+      <View style={styles.details}>
+        <Detail icon={EnvelopeIcon} text={user.email} />
+        {Boolean(user.phone) && <Detail icon={PhoneIcon} text={user.phone} />}
+        {user.isMember && (
+          <Detail
+            icon={user.directoryVisible ? EyeIcon : EyeSlashIcon}
+            text={user.directoryVisible ? 'Shown in the directory' : 'Hidden from the directory'}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+function Detail({icon, text}) {
+  return (
+    <View style={styles.detail}>
+      <Icon icon={icon} size={16} color="textSecondary" />
+      <Text variant="caption" color="textSecondary" style={styles.detailText}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  texts: {flex: 1, gap: 2},
+  details: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: 6},
+  detail: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6},
+  detailText: {flexShrink: 1},
+});

@@ -1,0 +1,39 @@
+import {useNavigation} from '@react-navigation/native';
+import EnvelopeIcon from 'react-native-heroicons/outline/EnvelopeIcon';
+import KeyIcon from 'react-native-heroicons/outline/KeyIcon';
+import NoSymbolIcon from 'react-native-heroicons/outline/NoSymbolIcon';
+
+import ListRow from '../../components/ListRow';
+import RowGroup from '../../components/RowGroup';
+import Section from '../../components/Section';
+import {useCurrentUser} from '../../hooks/useCurrentUser';
+
+export default function AccountSection() {
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const needsVerification = Boolean(user.pendingEmail) || !user.isEmailVerified;
+
+  return (
+    <Section title="Account">
+      <RowGroup>
+        <ListRow
+          icon={EnvelopeIcon}
+          hasIconCircle={false}
+          title={needsVerification ? 'Verify email' : 'Change email'}
+          subtitle={user.pendingEmail ?? user.email}
+          onPress={() => navigation.navigate(needsVerification ? 'VerifyEmail' : 'ChangeEmail')}
+        />
+        <ListRow
+          icon={KeyIcon}
+          title={user.hasPassword ? 'Change password' : 'Set a password'}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+        <ListRow
+          icon={NoSymbolIcon}
+          title="Blocked users"
+          onPress={() => navigation.navigate('BlockList')}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,62 @@
+import ArrowTopRightOnSquareIcon from 'react-native-heroicons/outline/ArrowTopRightOnSquareIcon';
+import DocumentTextIcon from 'react-native-heroicons/outline/DocumentTextIcon';
+import LifebuoyIcon from 'react-native-heroicons/outline/LifebuoyIcon';
+import ShieldCheckIcon from 'react-native-heroicons/outline/ShieldCheckIcon';
+
+import Icon from '../../components/Icon';
+import ListRow from '../../components/ListRow';
+import RowGroup from '../../components/RowGroup';
+import Section from '../../components/Section';
+import {showToast} from '../../components/toast';
+import {useGetOrganizationQuery} from '../../services/api';
+import {useServices} from '../../services/ServicesContext';
+
+export default function HelpSection() {
+  const {supportEmail, termsUrl, privacyUrl} = useGetOrganizationQuery().data ?? {};
+
+  if (!supportEmail && !termsUrl && !privacyUrl) {
+    return null;
+  }
+  return (
+    <Section title="Help and policies">
+      <RowGroup>
+        {Boolean(supportEmail) && (
+          <ExternalLinkRow
+            icon={LifebuoyIcon}
+            title="Contact support"
+            subtitle={supportEmail}
+            url={`mailto:${supportEmail}`}
+          />
+        )}
+        {Boolean(termsUrl) && (
+          <ExternalLinkRow icon={DocumentTextIcon} title="Terms of use" url={termsUrl} />
+        )}
+        {Boolean(privacyUrl) && (
+          <ExternalLinkRow icon={ShieldCheckIcon} title="Privacy policy" url={privacyUrl} />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
+
+function ExternalLinkRow({url, ...rowProps}) {
+  const {linking} = useServices();
+
+  async function openLink() {
+    try {
+      await linking.openUrl(url);
+    } catch {
+      showToast({message: 'No app on this phone can open that.', tone: 'warning'});
+    }
+  }
+
+  return (
+    <ListRow
+      role="link"
+      hasIconCircle={false}
+      trailing={<Icon icon={ArrowTopRightOnSquareIcon} size={18} color="textSecondary" />}
+      onPress={openLink}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import {useFormikContext} from 'formik';
+
+import Card from '../../components/Card';
+import FormCodeField from '../../components/form/FormCodeField';
+import FormTextField from '../../components/form/FormTextField';
+import Section from '../../components/Section';
+import SendCodeButton from '../../components/SendCodeButton';
+import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useSendConfirmationCodeMutation} from '../../services/api';
+
+/** Asks for the password or a mailed code, unless the user has just used a sign-in link. */
+export default function IdentityFields() {
+  const user = useCurrentUser();
+  const {values, setFieldValue} = useFormikContext();
+  const [sendConfirmationCode] = useSendConfirmationCodeMutation();
+
+  async function sendCode() {
+    await sendConfirmationCode().unwrap();
+    await setFieldValue('usesCode', true);
+  }
+
+  if (user.isIdentityConfirmed) {
+    return null;
+  }
+  return (
+    <Section title="Confirm it’s you">
+      <Card>
+        {values.usesCode ? (
+          <FormCodeField hint={`We send it to ${user.email}.`} submitsForm />
+        ) : (
+          <FormTextField
+            name="currentPassword"
+            label="Current password"
+            secureTextEntry
+            autoComplete="current-password"
+            submitsForm
+          />
+        )}
+        <SendCodeButton
+          label={values.usesCode ? 'Email me a code' : 'Email me a code instead'}
+          onSend={sendCode}
+        />
+      </Card>
+    </Section>
+  );
+}

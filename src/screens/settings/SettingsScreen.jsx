@@ -1,0 +1,19 @@
+import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import AccountSection from './AccountSection';
+import HelpSection from './HelpSection';
+import NotificationSection from './NotificationSection';
+import SignOutSection from './SignOutSection';
+
+export default function SettingsScreen() {
+  return (
+    <Screen title="Settings">
+      <ScrollContent>
+        <NotificationSection />
+        <AccountSection />
+        <HelpSection />
+        <SignOutSection />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import {useState} from 'react';
+import ArrowRightStartOnRectangleIcon from 'react-native-heroicons/outline/ArrowRightStartOnRectangleIcon';
+import DevicePhoneMobileIcon from 'react-native-heroicons/outline/DevicePhoneMobileIcon';
+
+import ListRow from '../../components/ListRow';
+import RowGroup from '../../components/RowGroup';
+import Section from '../../components/Section';
+import SignOutSheet from '../../components/SignOutSheet';
+import {useSignOutEverywhereMutation} from '../../services/api';
+
+export default function SignOutSection() {
+  const [requestedScope, setRequestedScope] = useState(null);
+  const [signOutEverywhere, {isLoading}] = useSignOutEverywhereMutation();
+  const closeSheet = () => setRequestedScope(null);
+
+  return (
+    <Section title="Devices">
+      <RowGroup>
+        <ListRow
+          icon={ArrowRightStartOnRectangleIcon}
+          title="Sign out"
+          tone="danger"
+          onPress={() => setRequestedScope('device')}
+        />
+        <ListRow
+          icon={DevicePhoneMobileIcon}
+          title={isLoading ? 'Signing out…' : 'Sign out everywhere'}
+          tone="danger"
+          disabled={isLoading}
+          onPress={() => setRequestedScope('everywhere')}
+        />
+      </RowGroup>
+      <SignOutSheet
+        isVisible={requestedScope === 'device'}
+        message="Your tickets, cards and messages leave this phone until you sign in again."
+        onClose={closeSheet}
+      />
+      <SignOutSheet
+        isVisible={requestedScope === 'everywhere'}
+        label="Sign out everywhere"
+        message="You’ll need to sign in again on every device, including this one."
+        onBeforeSignOut={() => signOutEverywhere().unwrap()}
+        onClose={closeSheet}
+      />
+    </Section>
+  );
+}
