@@ -17,6 +17,8 @@ from lapel.home.router import router as home_router
 from lapel.http.app_link_router import router as app_link_router
 from lapel.http.health_router import router as health_router
 from lapel.memberships.router import router as memberships_router
+from lapel.audit.router import router as audit_router
+from lapel.memberships.staff_router import router as staff_members_router
 from lapel.memberships.tier_router import router as tier_router
 from lapel.messaging.router import router as messaging_router
 from lapel.messaging.sockets.router import router as socket_router
@@ -47,6 +49,8 @@ ROUTERS = [
     tier_router,
     messaging_router,
     socket_router,
+    staff_members_router,
+    audit_router,
     news_router,
     post_page_router,
     organization_router,

@@ -15,6 +15,7 @@ from lapel.files.jobs import delete_scheduled_files
 from lapel.mail.jobs import send_due_mail
 from lapel.messaging.jobs import delete_expired_attachments
 from lapel.registrations.jobs import release_expired_holds
+from lapel.memberships.jobs import send_renewal_reminders
 
 Job = Callable[[AppContext], Awaitable[None]]
 
@@ -25,6 +26,7 @@ JOB_INTERVALS: dict[Job, timedelta] = {
     release_expired_holds: timedelta(seconds=5),
     reconcile_payments: timedelta(seconds=10),
     send_refunds: timedelta(seconds=5),
+    send_renewal_reminders: timedelta(minutes=5),
     delete_scheduled_files: timedelta(seconds=1),
 }
 

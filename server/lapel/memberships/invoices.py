@@ -7,6 +7,7 @@ from sqlalchemy import and_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.models import User
+from lapel.accounts.service import get_email
 from lapel.clock import get_current_time
 from lapel.errors import InvalidInputError
 from lapel.formatting import format_money
@@ -32,7 +33,7 @@ def generate_invoice_reference() -> str:
 async def issue_invoice(db: AsyncSession, user: User, tier_id: UUID | None) -> None:
     """Invoice the next term of `user` and mail the instructions, unless it is already invoiced."""
     instructions = (await get_organization(db)).payment_instructions
-    if not instructions or not user.email:
+    if not instructions:
         raise InvalidInputError("invoice_unavailable", "Payment by invoice isn’t available.")
     term = await prepare_term(db, user, tier_id)
     if term.amount_cents == 0:
@@ -44,7 +45,7 @@ async def issue_invoice(db: AsyncSession, user: User, tier_id: UUID | None) -> N
     term.invoiced_at = get_current_time()
     enqueue_mail(
         db,
-        recipient=user.email,
+        recipient=get_email(user),
         subject=f"Your membership invoice {term.invoice_reference}",
         template_name="dues_invoice",
         variables={
@@ -56,10 +57,13 @@ async def issue_invoice(db: AsyncSession, user: User, tier_id: UUID | None) -> N
     )
 
 
-async def cancel_invoice(db: AsyncSession, user_id: UUID) -> None:
-    """Delete the unpaid term of `user_id`, and their membership if it is still pending."""
+async def cancel_invoice(db: AsyncSession, user_id: UUID) -> MembershipTerm | None:
+    """Delete and return the invoiced term of `user_id`. A pending membership is deleted with it."""
     membership = await lock_membership(db, user_id)
-    if term := await find_editable_term(db, user_id):
-        await db.delete(term)
-        if membership and membership.is_pending and not membership.requires_verification:
-            await db.delete(membership)
+    term = await find_editable_term(db, user_id)
+    if term is None or term.invoice_reference is None:
+        return None
+    await db.delete(term)
+    if membership and membership.is_pending:
+        await db.delete(membership)
+    return term

@@ -40,3 +40,8 @@ async def allocate_member_numbers(
     )
     first_number = result.scalar_one() - count + 1
     return [str(first_number + offset).zfill(MIN_DIGIT_COUNT) for offset in range(count)]
+
+
+async def retire_member_number(db: AsyncSession, member_number: str) -> None:
+    """Advance the counter past `member_number`, so that it is never allocated to another person."""
+    await allocate_member_numbers(db, 0, [member_number])

@@ -5,16 +5,17 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.models import User
-from lapel.memberships.models import Membership
+from lapel.memberships.models import Membership, MembershipTier
 from lapel.memberships.renewal_dates import compute_next_expiry_date, compute_renewal_start_date
 from lapel.memberships.schemas import (
     DuesInvoice,
-    DuesPayment,
+    PastDuesPayment,
     MembershipDetail,
     MembershipState,
     NoMembership,
 )
 from lapel.memberships.service import find_membership, list_dues_payments
+from lapel.memberships.staff_schemas import MemberDetail
 from lapel.memberships.status import (
     GRACE_PERIOD,
     compute_status,
@@ -26,8 +27,8 @@ from lapel.organization.service import get_current_date, get_organization
 from lapel.settings import Settings
 
 
-async def build_dues_payments(db: AsyncSession, user_id: UUID) -> list[DuesPayment]:
-    return list(map(DuesPayment.model_validate, await list_dues_payments(db, user_id)))
+async def build_dues_payments(db: AsyncSession, user_id: UUID) -> list[PastDuesPayment]:
+    return list(map(PastDuesPayment.model_validate, await list_dues_payments(db, user_id)))
 
 
 async def build_dues_invoice(
@@ -36,7 +37,8 @@ async def build_dues_invoice(
     term = await find_unpaid_term(db, user_id)
     if term is None or term.invoice_reference is None:
         return None
-    return DuesInvoice.build_from(term, reference=term.invoice_reference, instructions=instructions)
+    tier = await db.get_one(MembershipTier, term.tier_id)
+    return DuesInvoice.build_from(term, tier=tier.name, reference=term.invoice_reference, instructions=instructions)
 
 
 async def build_membership_detail(
@@ -79,3 +81,15 @@ async def build_membership(db: AsyncSession, settings: Settings, user: User) -> 
     if is_awaiting_verification(membership, user):
         return NoMembership(needs_verification=True, payments=[])
     return await build_membership_detail(db, settings, user, membership)
+
+
+async def build_member_detail(db: AsyncSession, settings: Settings, user: User) -> MemberDetail:
+    """Return `user` as staff see them, which includes a membership that awaits verification."""
+    membership = await find_membership(db, user.id)
+    expiry_date = membership.expiry_date if membership else None
+    return MemberDetail.build_from(
+        user,
+        membership=membership and await build_membership_detail(db, settings, user, membership),
+        next_expiry_date=compute_next_expiry_date(expiry_date, await get_current_date(db)),
+        payments=await build_dues_payments(db, user.id),
+    )

@@ -82,3 +82,9 @@ async def render_verification_page(
         ),
         today=today,
     )
+
+
+@router.get("/membership", include_in_schema=False)
+async def render_renewal_page(db: Database, context: Context) -> HTMLResponse:
+    """The target of a reminder's button, because mail clients remove custom-scheme links."""
+    return await render_page(db, context.settings, "membership_renewal")

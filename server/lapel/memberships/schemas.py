@@ -48,7 +48,7 @@ class TierOffer(TierDetail):
     next_expiry_date: date = Field(description="The caller's expiry date after paying today.")
 
 
-class DuesPayment(ResponseSchema):
+class PastDuesPayment(ResponseSchema):
     id: UUID
     description: str
     amount_cents: int
@@ -60,6 +60,7 @@ class DuesPayment(ResponseSchema):
 
 class DuesInvoice(ResponseSchema):
     tier_id: UUID
+    tier: str
     reference: str
     amount_cents: int
     currency: str
@@ -90,13 +91,13 @@ class MembershipDetail(ResponseSchema):
     timezone: str
     verification_url: str
     invoice: DuesInvoice | None
-    payments: list[DuesPayment]
+    payments: list[PastDuesPayment]
 
 
 class NoMembership(ResponseSchema):
     status: None = None
     needs_verification: bool = Field(description="A membership awaits email verification.")
-    payments: list[DuesPayment]
+    payments: list[PastDuesPayment]
 
 
 MembershipState = MembershipDetail | NoMembership

@@ -9,6 +9,7 @@ from lapel.accounts.models import User
 from lapel.clock import get_current_time
 from lapel.errors import InvalidInputError, NotAllowedError, NotFoundError
 from lapel.formatting import format_date
+from lapel.memberships.member_numbers import retire_member_number
 from lapel.memberships.models import Membership, MembershipTerm, MembershipTier
 from lapel.memberships.renewal_dates import compute_next_expiry_date, compute_renewal_start_date
 from lapel.memberships.service import create_pending_membership, lock_membership
@@ -147,5 +148,6 @@ async def end_membership(db: AsyncSession, user_id: UUID) -> Membership | None:
     if term := await find_editable_term(db, user_id):
         await db.delete(term)
     if membership:
+        await retire_member_number(db, membership.member_number)
         await db.delete(membership)
     return membership
