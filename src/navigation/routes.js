@@ -8,7 +8,11 @@ import {newsRoutes} from '../screens/news/routes';
 import {notificationsRoutes} from '../screens/notifications/routes';
 import {profileRoutes, profileSetupRoutes} from '../screens/profile/routes';
 import {credentialRoutes, settingsRoutes} from '../screens/settings/routes';
+import {settingsRoutes} from '../screens/settings/routes';
+import {staffAuditRoutes} from '../screens/staff/audit/routes';
+import {staffMembersRoutes} from '../screens/staff/members/routes';
 import {staffRoutes} from '../screens/staff/routes';
+import {staffTiersRoutes} from '../screens/staff/tiers/routes';
 import {ticketsRoutes} from '../screens/tickets/routes';
 import BottomTabs from './BottomTabs';
 
@@ -24,7 +28,10 @@ const signedInRoutes = {
   ...notificationsRoutes,
   ...profileRoutes,
   ...settingsRoutes,
+  ...staffAuditRoutes,
+  ...staffMembersRoutes,
   ...staffRoutes,
+  ...staffTiersRoutes,
   ...ticketsRoutes,
 };
 

@@ -1,0 +1,54 @@
+import {useState} from 'react';
+
+import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
+import ConfirmSheet from '../../components/ConfirmSheet';
+import InvoiceCard from '../../components/payment/InvoiceCard';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useCancelOwnDuesInvoiceMutation, useGetOrganizationQuery} from '../../services/api';
+
+/** @param {{membership: import('../../utils/membership').Membership}} props */
+export default function DuesInvoice({membership: {invoice, nextExpiryDate}, checkout}) {
+  const isOnline = useIsOnline();
+  const {data: organization} = useGetOrganizationQuery();
+  const [cancelOwnDuesInvoice] = useCancelOwnDuesInvoiceMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const [cancelInvoice, isCancelling] = useAsyncAction(async () => {
+    setIsConfirming(false);
+    await cancelOwnDuesInvoice().unwrap();
+  });
+
+  function payByCard() {
+    checkout.startCheckout({...invoice, priceCents: invoice.amountCents, nextExpiryDate});
+  }
+
+  return (
+    <InvoiceCard invoice={invoice}>
+      <ButtonRow>
+        <Button
+          label="Cancel invoice"
+          variant="secondary"
+          size="compact"
+          isBusy={isCancelling}
+          disabled={!isOnline}
+          onPress={() => setIsConfirming(true)}
+        />
+        {organization?.acceptsCards && (
+          <Button label="Pay by card" size="compact" disabled={!isOnline} onPress={payByCard} />
+        )}
+      </ButtonRow>
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title="Cancel this invoice?"
+        message="Its reference stops working. If you’ve already sent the money, keep the invoice."
+        confirmLabel="Yes, cancel it"
+        cancelLabel="Keep invoice"
+        isDestructive
+        onConfirm={cancelInvoice}
+        onClose={() => setIsConfirming(false)}
+      />
+    </InvoiceCard>
+  );
+}

@@ -1,0 +1,75 @@
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+
+import Banner from '../../components/Banner';
+import {BENEFIT_ICONS} from '../../components/benefitIcons';
+import BottomSheet from '../../components/BottomSheet';
+import DuesHistory from '../../components/DuesHistory';
+import ListRow from '../../components/ListRow';
+import MembershipCard from '../../components/MembershipCard';
+import QrCode from '../../components/QrCode';
+import RowGroup from '../../components/RowGroup';
+import ScrollContent from '../../components/ScrollContent';
+import Section from '../../components/Section';
+import Text from '../../components/Text';
+import {formatCalendarDate} from '../../utils/dates';
+import {hasMemberRights} from '../../utils/membership';
+import DuesInvoice from './DuesInvoice';
+import RenewalCard from './RenewalCard';
+
+/** @param {{membership: import('../../utils/membership').Membership}} props */
+export default function MembershipOverview({membership, checkout, onRefresh}) {
+  const [isQrCodeVisible, setIsQrCodeVisible] = useState(false);
+  const {benefits, graceEndDate, invoice, payments, status, verificationUrl} = membership;
+  const isPaymentPending = payments.some(payment => payment.status === 'pending');
+
+  return (
+    <ScrollContent onRefresh={onRefresh}>
+      <MembershipCard
+        membership={membership}
+        accessibilityHint="Enlarges the QR code"
+        onPress={() => setIsQrCodeVisible(true)}
+      />
+      {status === 'grace' && (
+        <Banner
+          tone="warning"
+          message={`Your benefits continue through ${formatCalendarDate(graceEndDate)}.`}
+        />
+      )}
+      {isPaymentPending && (
+        <Banner title="Your payment is being processed." message="You don’t need to pay again." />
+      )}
+      {!isPaymentPending && !invoice && <RenewalCard membership={membership} checkout={checkout} />}
+      {!isPaymentPending && invoice && <DuesInvoice membership={membership} checkout={checkout} />}
+      {benefits.length > 0 && (
+        <Section title={hasMemberRights(membership) ? 'Your benefits' : 'Benefits once you pay'}>
+          <RowGroup>
+            {benefits.map(({id, icon, title, description}) => (
+              <ListRow
+                key={id}
+                icon={BENEFIT_ICONS[icon].icon}
+                hasIconCircle
+                title={title}
+                subtitle={description}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      <DuesHistory title="Renewal history" payments={payments} />
+      <BottomSheet
+        isVisible={isQrCodeVisible}
+        title="Verify membership"
+        onClose={() => setIsQrCodeVisible(false)}>
+        <QrCode value={verificationUrl} size={264} label="Enlarged membership QR code" />
+        <Text color="textSecondary" style={styles.explanation}>
+          Any phone camera can read this code. It shows your name, tier and current status.
+        </Text>
+      </BottomSheet>
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  explanation: {textAlign: 'center'},
+});

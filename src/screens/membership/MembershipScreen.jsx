@@ -1,0 +1,51 @@
+import EnvelopeIcon from 'react-native-heroicons/outline/EnvelopeIcon';
+
+import CardSkeleton from '../../components/CardSkeleton';
+import DuesHistory from '../../components/DuesHistory';
+import EmptyState from '../../components/EmptyState';
+import PaymentSheet from '../../components/payment/PaymentSheet';
+import QueryBoundary from '../../components/QueryBoundary';
+import Screen from '../../components/Screen';
+import {useMembership} from '../../hooks/useMembership';
+import MembershipOverview from './MembershipOverview';
+import TierComparison from './TierComparison';
+import {useDuesCheckout} from './useDuesCheckout';
+
+const CARD_OVERLAP = 104;
+
+export default function MembershipScreen({navigation}) {
+  const {membership, query} = useMembership();
+  const checkout = useDuesCheckout();
+  const canJoin = query.data?.status === null && !query.data.needsVerification;
+
+  function renderContent() {
+    return membership ? (
+      <MembershipOverview membership={membership} checkout={checkout} onRefresh={query.refetch} />
+    ) : (
+      <EmptyState
+        icon={EnvelopeIcon}
+        title="Your membership is waiting"
+        message="Verify your email address to see your card and use your benefits."
+        action={{label: 'Verify email', onPress: () => navigation.navigate('VerifyEmail')}}
+      />
+    );
+  }
+
+  // A declined first payment replaces the comparison with a pending card, under the open sheet.
+  return (
+    <>
+      {canJoin ? (
+        <TierComparison title="Become a member" actionLabel="Join" checkout={checkout}>
+          <DuesHistory title="Past payments" payments={query.data.payments} />
+        </TierComparison>
+      ) : (
+        <Screen title="Membership" overlap={membership ? CARD_OVERLAP : false}>
+          <QueryBoundary query={query} skeleton={<CardSkeleton cardCount={2} />}>
+            {renderContent}
+          </QueryBoundary>
+        </Screen>
+      )}
+      {checkout.sheetProps && <PaymentSheet {...checkout.sheetProps} />}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import {StyleSheet, View} from 'react-native';
+
+import {BENEFIT_ICONS} from '../../components/benefitIcons';
+import Card from '../../components/Card';
+import Divider from '../../components/Divider';
+import Icon from '../../components/Icon';
+import SelectionMark from '../../components/SelectionMark';
+import Text from '../../components/Text';
+import {spacing} from '../../theme';
+import {useTheme} from '../../ThemeContext';
+import {formatCalendarDate} from '../../utils/dates';
+import {formatPrice} from '../../utils/money';
+
+/** @param {{tier: import('../../services/api/generated/schema').TierOffer}} props */
+export default function TierOption({tier, isSelected, onPress}) {
+  const {colors} = useTheme();
+
+  return (
+    <Card
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.card, {borderColor: isSelected ? colors.primary : colors.border}]}>
+      <View style={styles.header}>
+        <SelectionMark isSelected={isSelected} />
+        <View style={styles.texts}>
+          <Text variant="heading">{tier.name}</Text>
+          <Text variant="caption" color="textSecondary">
+            One year, through {formatCalendarDate(tier.nextExpiryDate)}
+          </Text>
+        </View>
+        <Text variant="title">{formatPrice(tier.priceCents, tier.currency)}</Text>
+      </View>
+      {tier.benefits.length > 0 && <Divider />}
+      {tier.benefits.map(benefit => (
+        <View key={benefit.id} style={styles.benefit}>
+          <Icon icon={BENEFIT_ICONS[benefit.icon].icon} size={22} color="textSecondary" />
+          <View style={styles.texts}>
+            <Text>{benefit.title}</Text>
+            {isSelected && Boolean(benefit.description) && (
+              <Text variant="caption" color="textSecondary">
+                {benefit.description}
+              </Text>
+            )}
+          </View>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {borderWidth: 2},
+  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  benefit: {flexDirection: 'row', gap: spacing.md},
+  texts: {flex: 1},
+});

@@ -1,0 +1,5 @@
+import AuditLogScreen from './AuditLogScreen';
+
+export const staffAuditRoutes = {
+  AuditLog: {component: AuditLogScreen, path: 'staff/audit-log'},
+};

@@ -1,0 +1,67 @@
+import {string} from 'yup';
+
+import Card from '../../../components/Card';
+import FormScreen from '../../../components/form/FormScreen';
+import FormSwitch from '../../../components/form/FormSwitch';
+import FormTextField from '../../../components/form/FormTextField';
+import RowGroup from '../../../components/RowGroup';
+import {showToast} from '../../../components/toast';
+import {useAddMemberMutation} from '../../../services/api';
+import {createTextSchema} from '../../../utils/forms';
+import MembershipFields from './MembershipFields';
+import {buildMembershipInput, createMembershipValues, membershipSchema} from './membershipForm';
+import TierBoundary from './TierBoundary';
+
+const TITLE = 'Add a member';
+const PERSON_VALUES = {name: '', email: '', company: '', sendsInvitation: true};
+
+const newMemberSchema = membershipSchema.shape({
+  name: createTextSchema(100).required('Enter their name.'),
+  email: string().trim().email('Enter a valid email address.').required('Enter their email.'),
+  company: createTextSchema(200),
+});
+
+export default function AddMemberScreen({navigation}) {
+  const [addMember] = useAddMemberMutation();
+
+  async function submitMember({name, email, company, sendsInvitation, ...values}) {
+    const newMember = {name, email, company, sendsInvitation, ...buildMembershipInput(values)};
+    const member = await addMember({newMember}).unwrap();
+    showToast({message: sendsInvitation ? 'Member added and invited' : 'Member added'});
+    navigation.replace('StaffMember', {userId: member.id});
+  }
+
+  return (
+    <TierBoundary title={TITLE}>
+      {tiers => (
+        <FormScreen
+          title={TITLE}
+          submitLabel="Add member"
+          initialValues={{...PERSON_VALUES, ...createMembershipValues(null, tiers)}}
+          validationSchema={newMemberSchema}
+          onSubmit={submitMember}>
+          <Card>
+            <FormTextField name="name" label="Full name" autoCapitalize="words" nextName="email" />
+            <FormTextField
+              name="email"
+              label="Email"
+              inputMode="email"
+              autoCapitalize="none"
+              autoCorrect={false}
+              nextName="company"
+            />
+            <FormTextField name="company" label="Company (optional)" autoCapitalize="words" />
+          </Card>
+          <MembershipFields tiers={tiers} />
+          <RowGroup>
+            <FormSwitch
+              name="sendsInvitation"
+              title="Send an invitation"
+              subtitle="Emails them a link that signs them in"
+            />
+          </RowGroup>
+        </FormScreen>
+      )}
+    </TierBoundary>
+  );
+}

@@ -1,0 +1,37 @@
+import Banner from '../../../components/Banner';
+import DuesHistory from '../../../components/DuesHistory';
+import ListSkeleton from '../../../components/ListSkeleton';
+import QueryBoundary from '../../../components/QueryBoundary';
+import Screen from '../../../components/Screen';
+import ScrollContent from '../../../components/ScrollContent';
+import {useGetMemberQuery} from '../../../services/api';
+import {formatDate} from '../../../utils/dates';
+import AccessSection from './AccessSection';
+import ContactCard from './ContactCard';
+import MembershipSection from './MembershipSection';
+
+export default function MemberDetailScreen({route}) {
+  const memberQuery = useGetMemberQuery({userId: route.params.userId});
+
+  return (
+    <Screen title="Member">
+      <QueryBoundary query={memberQuery} skeleton={<ListSkeleton />}>
+        {member => (
+          <ScrollContent onRefresh={memberQuery.refetch}>
+            {member.suspendedAt && (
+              <Banner
+                tone="danger"
+                title={`Suspended since ${formatDate(member.suspendedAt)}.`}
+                message="This person can’t sign in."
+              />
+            )}
+            <ContactCard member={member} />
+            <MembershipSection member={member} />
+            <AccessSection member={member} />
+            <DuesHistory title="Dues payments" payments={member.payments} />
+          </ScrollContent>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}

@@ -1,0 +1,108 @@
+import {useState} from 'react';
+import ArrowDownTrayIcon from 'react-native-heroicons/outline/ArrowDownTrayIcon';
+import ArrowUpTrayIcon from 'react-native-heroicons/outline/ArrowUpTrayIcon';
+import EllipsisHorizontalIcon from 'react-native-heroicons/outline/EllipsisHorizontalIcon';
+import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
+import UsersIcon from 'react-native-heroicons/outline/UsersIcon';
+import {useDispatch} from 'react-redux';
+
+import ActionSheet from '../../../components/ActionSheet';
+import EmptyState from '../../../components/EmptyState';
+import FilterChips from '../../../components/FilterChips';
+import IconButton from '../../../components/IconButton';
+import PagedList from '../../../components/PagedList';
+import Screen from '../../../components/Screen';
+import SearchField from '../../../components/SearchField';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useSearchText} from '../../../hooks/useSearchText';
+import {useListMembersInfiniteQuery} from '../../../services/api';
+import {shareServerFile} from '../../../services/api/transfers';
+import MemberRow from './MemberRow';
+
+const STATUS_OPTIONS = [
+  {value: null, label: 'Everyone'},
+  {value: 'active', label: 'Active'},
+  {value: 'renewal_due', label: 'Renewal due'},
+  {value: 'grace', label: 'Grace period'},
+  {value: 'expired', label: 'Expired'},
+  {value: 'pending', label: 'Pending'},
+  {value: 'non_member', label: 'Non-members'},
+  {value: 'staff', label: 'Staff'},
+  {value: 'suspended', label: 'Suspended'},
+];
+const EXPORT_FILE = {url: '/staff/members.csv', fileName: 'members.csv', mimeType: 'text/csv'};
+
+export default function MemberListScreen({navigation, route}) {
+  const dispatch = useDispatch();
+  const {text, setText, query} = useSearchText();
+  const [status, setStatus] = useState(route.params?.status ?? null);
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const membersQuery = useListMembersInfiniteQuery({query, status});
+  const [exportMembers, isExporting] = useAsyncAction(() => dispatch(shareServerFile(EXPORT_FILE)));
+
+  function clearFilters() {
+    setText('');
+    setStatus(null);
+  }
+
+  return (
+    <Screen
+      title="Members"
+      headerRight={
+        <>
+          <IconButton
+            icon={PlusIcon}
+            label="Add a member"
+            onPress={() => navigation.navigate('StaffMemberForm')}
+          />
+          <IconButton
+            icon={EllipsisHorizontalIcon}
+            label="Import or export"
+            isBusy={isExporting}
+            onPress={() => setIsMenuVisible(true)}
+          />
+        </>
+      }
+      headerContent={
+        <SearchField
+          placeholder="Name, email, company or number"
+          value={text}
+          onChangeText={setText}
+        />
+      }>
+      <PagedList
+        query={membersQuery}
+        header={
+          <FilterChips label="Status" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
+        }
+        renderItem={member => (
+          <MemberRow
+            member={member}
+            onPress={() => navigation.navigate('StaffMember', {userId: member.id})}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon={UsersIcon}
+            title="No one matches"
+            message="Try another spelling or another status."
+            action={{label: 'Show everyone', onPress: clearFilters}}
+          />
+        }
+      />
+      <ActionSheet
+        isVisible={isMenuVisible}
+        title="Import or export"
+        actions={[
+          {
+            label: 'Import members',
+            icon: ArrowDownTrayIcon,
+            onPress: () => navigation.navigate('ImportMembers'),
+          },
+          {label: 'Export all as CSV', icon: ArrowUpTrayIcon, onPress: exportMembers},
+        ]}
+        onClose={() => setIsMenuVisible(false)}
+      />
+    </Screen>
+  );
+}

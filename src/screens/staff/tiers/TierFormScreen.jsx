@@ -1,0 +1,81 @@
+import {useFormikContext} from 'formik';
+
+import Card from '../../../components/Card';
+import FormCheckbox from '../../../components/form/FormCheckbox';
+import FormScreen from '../../../components/form/FormScreen';
+import FormSelect from '../../../components/form/FormSelect';
+import FormTextField from '../../../components/form/FormTextField';
+import ListSkeleton from '../../../components/ListSkeleton';
+import QueryBoundary from '../../../components/QueryBoundary';
+import Screen from '../../../components/Screen';
+import {showToast} from '../../../components/toast';
+import {
+  useCreateTierMutation,
+  useGetOrganizationQuery,
+  useUpdateTierMutation,
+} from '../../../services/api';
+import BenefitFields from './BenefitFields';
+import DeleteTierButton from './DeleteTierButton';
+import {buildTierInput, createTierValues, tierSchema} from './tierForm';
+
+export default function TierFormScreen({navigation, route}) {
+  const tier = route.params?.tier;
+  const organizationQuery = useGetOrganizationQuery();
+  const [createTier] = useCreateTierMutation();
+  const [updateTier] = useUpdateTierMutation();
+  const title = tier ? 'Edit tier' : 'New tier';
+  const organizationCurrency = organizationQuery.data?.currency;
+
+  async function submitTier(values) {
+    const tierInput = buildTierInput(values);
+    await (tier ? updateTier({tierId: tier.id, tierInput}) : createTier({tierInput})).unwrap();
+    showToast({message: 'Tier saved'});
+    navigation.goBack();
+  }
+
+  if (!organizationCurrency) {
+    return (
+      <Screen title={title}>
+        <QueryBoundary query={organizationQuery} skeleton={<ListSkeleton />} />
+      </Screen>
+    );
+  }
+  return (
+    <FormScreen
+      title={title}
+      headerRight={tier && <DeleteTierButton tier={tier} />}
+      submitLabel="Save tier"
+      initialValues={createTierValues(tier, organizationCurrency)}
+      validationSchema={tierSchema}
+      onSubmit={submitTier}>
+      <PriceFields organizationCurrency={organizationCurrency} />
+      <BenefitFields />
+    </FormScreen>
+  );
+}
+
+function PriceFields({organizationCurrency}) {
+  const {initialValues, values} = useFormikContext();
+  const currencies = [...new Set([initialValues.currency, organizationCurrency])];
+
+  return (
+    <Card>
+      <FormTextField name="name" label="Tier name" autoCapitalize="words" />
+      <FormCheckbox
+        name="isForSale"
+        title="For sale in the app"
+        subtitle="Otherwise only staff can assign it"
+      />
+      {values.isForSale && currencies.length > 1 && (
+        <FormSelect
+          name="currency"
+          label="Currency"
+          options={currencies.map(currency => ({value: currency, label: currency}))}
+        />
+      )}
+      {values.isForSale && (
+        <FormTextField name="price" label={`Yearly dues (${values.currency})`} inputMode="decimal" />
+      )}
+    </Card>
+  );
+}

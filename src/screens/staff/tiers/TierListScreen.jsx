@@ -1,0 +1,59 @@
+import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
+import RectangleStackIcon from 'react-native-heroicons/outline/RectangleStackIcon';
+
+import Button from '../../../components/Button';
+import Chip from '../../../components/Chip';
+import EmptyState from '../../../components/EmptyState';
+import ListRow from '../../../components/ListRow';
+import ListSkeleton from '../../../components/ListSkeleton';
+import QueryBoundary from '../../../components/QueryBoundary';
+import RowGroup from '../../../components/RowGroup';
+import Screen from '../../../components/Screen';
+import ScrollContent from '../../../components/ScrollContent';
+import {useListStaffTiersQuery} from '../../../services/api';
+import {formatDues} from '../../../utils/membership';
+import {formatCount} from '../../../utils/text';
+
+export default function TierListScreen({navigation}) {
+  const tiersQuery = useListStaffTiersQuery();
+  const hasTiers = tiersQuery.data?.items.length > 0;
+  const createAction = {label: 'Create a tier', onPress: () => navigation.navigate('StaffTierForm')};
+
+  function renderTier(tier) {
+    return (
+      <ListRow
+        key={tier.id}
+        title={tier.name}
+        subtitle={formatCount(tier.benefits.length, 'benefit')}
+        trailing={
+          <Chip label={formatDues(tier)} tone={tier.priceCents === null ? 'warning' : 'neutral'} />
+        }
+        chevron
+        onPress={() => navigation.navigate('StaffTierForm', {tier})}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title="Tiers and benefits"
+      footer={hasTiers && <Button icon={PlusIcon} {...createAction} />}>
+      <QueryBoundary query={tiersQuery} skeleton={<ListSkeleton rowCount={3} />}>
+        {({items}) =>
+          hasTiers ? (
+            <ScrollContent onRefresh={tiersQuery.refetch}>
+              <RowGroup>{items.map(renderTier)}</RowGroup>
+            </ScrollContent>
+          ) : (
+            <EmptyState
+              icon={RectangleStackIcon}
+              title="No tiers yet"
+              message="A tier sets what a year of membership costs and what members get."
+              action={createAction}
+            />
+          )
+        }
+      </QueryBoundary>
+    </Screen>
+  );
+}
