@@ -1,11 +1,11 @@
 from dev.seed.accounts import read_people
 from dev.seed.context import CURRENCY, SeedContext
-from lapel.memberships.models import Benefit, Membership, MembershipTier
+from lapel.memberships.models import Benefit, BenefitIcon, Membership, MembershipTier
 
-EVENT_PRICING = ("Member event pricing", "Save on every summit and workshop")
-LOUNGES = ("Partner lounges", "Show your card at the front desk")
-LIBRARY = ("Research library", "Salary surveys, policy templates and benchmarks")
-MENTORING = ("Mentoring program", "Six months with a senior member")
+EVENT_PRICING = (BenefitIcon.TICKET, "Member event pricing", "Save on every summit and workshop")
+LOUNGES = (BenefitIcon.BUILDING, "Partner lounges", "Show your card at the front desk")
+LIBRARY = (BenefitIcon.PUBLICATION, "Research library", "Salary surveys, policy templates and benchmarks")
+MENTORING = (BenefitIcon.PEOPLE, "Mentoring program", "Six months with a senior member")
 
 PRICES_AND_BENEFITS_BY_TIER = {
     "Student": (3500, [EVENT_PRICING, MENTORING]),
@@ -21,8 +21,8 @@ async def seed_tiers(seed: SeedContext) -> None:
             price_cents=price_cents,
             currency=CURRENCY,
             benefits=[
-                Benefit(position=position, title=title, description=description)
-                for position, (title, description) in enumerate(benefits)
+                Benefit(position=position, icon=icon, title=title, description=description)
+                for position, (icon, title, description) in enumerate(benefits)
             ],
         )
     seed.db.add_all(seed.tiers.values())

@@ -5,6 +5,7 @@ from collections.abc import Awaitable, Callable
 from dev.seed.accounts import seed_users
 from dev.seed.agendas import seed_agendas
 from dev.seed.context import SeedContext
+from dev.seed.dues import seed_audit_entries, seed_dues
 from dev.seed.events import seed_events
 from dev.seed.memberships import seed_memberships, seed_tiers
 from dev.seed.news import seed_posts
@@ -20,4 +21,6 @@ STEPS: list[Callable[[SeedContext], Awaitable[None]]] = [
     seed_agendas,
     seed_registrations,
     seed_posts,
+    seed_dues,
+    seed_audit_entries,
 ]
