@@ -1,6 +1,8 @@
 """The list of every person, with or without a membership, that staff search."""
 
-from sqlalchemy import ColumnElement, any_, func, or_, select
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, and_, any_, func, or_, select, true, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -11,8 +13,13 @@ from lapel.memberships.renewal_dates import RENEWAL_PERIOD
 from lapel.memberships.staff_schemas import MemberFilter, MemberSummary
 from lapel.memberships.status import MEMBERSHIP_STATUS, STATUS_CONDITIONS
 from lapel.organization.service import CURRENT_DATE
-from lapel.pagination import Page, PageRequest, fetch_page
+from lapel.pagination import Page, PageRequest, SortKey, decode_cursor, fetch_page
 from lapel.search import match_search_query
+
+SCAN_ROW_COUNT = 1000
+SORT_KEY: SortKey = [User.sort_name, User.id]
+# Excludes deleted users, and guests whom staff admitted without an address.
+HAS_ACCOUNT = User.email.is_not(None)
 
 FILTER_CONDITIONS: dict[MemberFilter, ColumnElement[bool]] = {
     **{MemberFilter(status): condition for status, condition in STATUS_CONDITIONS.items()},
@@ -20,7 +27,7 @@ FILTER_CONDITIONS: dict[MemberFilter, ColumnElement[bool]] = {
         CURRENT_DATE, CURRENT_DATE + RENEWAL_PERIOD.days
     ),
     MemberFilter.NON_MEMBER: Membership.user_id.is_(None),
-    MemberFilter.STAFF: User.has_staff_role.is_(True),
+    MemberFilter.STAFF: User.has_staff_role == true(),
     MemberFilter.SUSPENDED: User.suspended_at.is_not(None),
 }
 
@@ -41,7 +48,6 @@ SELECT_SUMMARIES = (
     )
     .outerjoin_from(User, Membership)
     .outerjoin(MembershipTier)
-    .where(User.deleted_at.is_(None))
 )
 
 
@@ -59,14 +65,48 @@ def build_search_condition(query: str) -> ColumnElement[bool]:
     return or_(match_search_query(User.staff_search_vector, query), User.id == any_(user_ids))
 
 
+def select_remaining_ids(cursor: str | None) -> Select[UUID]:
+    statement = select(User.id).outerjoin(Membership).where(HAS_ACCOUNT).correlate(None)
+    if cursor:
+        statement = statement.where(tuple_(*SORT_KEY) > decode_cursor(cursor, (str, UUID)))
+    return statement
+
+
+def select_nearby_matches(condition: ColumnElement[bool], cursor: str | None) -> Select[UUID]:
+    """Select the matches among the next `SCAN_ROW_COUNT` names."""
+    candidates = (
+        select_remaining_ids(cursor)
+        .add_columns(User.sort_name, condition.label("is_match"))
+        .order_by(*SORT_KEY)
+        .limit(SCAN_ROW_COUNT)
+        .subquery()
+    )
+    return (
+        select(candidates.c.id)
+        .where(candidates.c.is_match)
+        .order_by(candidates.c.sort_name, candidates.c.id)
+    )
+
+
+def select_all_matches(condition: ColumnElement[bool], cursor: str | None) -> Select[UUID]:
+    # Ordering by an expression keeps the planner from scanning the whole name index.
+    return select_remaining_ids(cursor).where(condition).order_by(User.sort_name + "", User.id)
+
+
 async def list_members(
     db: AsyncSession, page_request: PageRequest, query: str, member_filter: MemberFilter | None
 ) -> Page[MemberSummary]:
-    statement = SELECT_SUMMARIES
+    """Common matches fill the page from nearby names. Rare ones are few enough to sort."""
+    conditions = [FILTER_CONDITIONS[member_filter]] if member_filter else []
     if query.strip():
-        statement = statement.where(build_search_condition(query.strip()))
-    if member_filter:
-        statement = statement.where(FILTER_CONDITIONS[member_filter])
-    return await fetch_page(
-        db, statement, page_request, item_schema=MemberSummary, sort_key=[User.sort_name, User.id]
-    )
+        conditions.append(build_search_condition(query.strip()))
+
+    for select_matches in (select_nearby_matches, select_all_matches):
+        user_ids = select_matches(and_(true(), *conditions), page_request.cursor)
+        statement = SELECT_SUMMARIES.where(User.id.in_(user_ids.limit(page_request.limit + 1)))
+        page = await fetch_page(
+            db, statement, page_request, item_schema=MemberSummary, sort_key=SORT_KEY
+        )
+        if page.next_cursor or not conditions:
+            break
+    return page

@@ -48,6 +48,7 @@ class Benefit(Base):
 
 class Membership(Base):
     __tablename__ = "memberships"
+    __table_args__ = (Index(None, "is_pending", postgresql_where=text("is_pending")),)
 
     id: Mapped[PrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), unique=True)

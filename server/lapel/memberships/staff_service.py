@@ -34,7 +34,7 @@ from lapel.organization.service import get_current_date
 
 async def get_person(db: AsyncSession, user_id: UUID) -> User:
     user = await db.get(User, user_id)
-    if user is None or user.deleted_at:
+    if user is None or user.email is None:
         raise NotFoundError("person")
     return user
 

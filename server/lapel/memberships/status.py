@@ -4,7 +4,7 @@ from datetime import date, timedelta
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, or_, select
+from sqlalchemy import ColumnElement, and_, case, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.models import User
@@ -34,7 +34,7 @@ def compute_status(*, is_pending: bool, expiry_date: date | None, today: date) -
 EARLIEST_GRACE_EXPIRY_DATE = CURRENT_DATE - GRACE_PERIOD.days
 
 STATUS_CONDITIONS: dict[MembershipStatus, ColumnElement[bool]] = {
-    MembershipStatus.PENDING: Membership.is_pending.is_(True),
+    MembershipStatus.PENDING: Membership.is_pending == true(),
     MembershipStatus.ACTIVE: and_(
         ~Membership.is_pending,
         or_(Membership.expiry_date.is_(None), Membership.expiry_date >= CURRENT_DATE),
