@@ -1,4 +1,4 @@
-import {createAttendee, createMember, createStaff, createTier} from './support/factories';
+import {createAttendee, createMember, createStaff} from './support/factories';
 import {expect, test} from './support/fixtures';
 
 test('staff create the first tier, then add and invite a member', async ({db, inbox, openApp}) => {

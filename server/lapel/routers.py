@@ -4,6 +4,7 @@ from lapel.accounts.auth_router import router as auth_router
 from lapel.accounts.credentials_router import router as credentials_router
 from lapel.accounts.pages_router import router as account_pages_router
 from lapel.accounts.router import router as accounts_router
+from lapel.audit.router import router as audit_router
 from lapel.checkout.router import router as checkout_router
 from lapel.connections.attendee_router import router as attendee_list_router
 from lapel.connections.card_router import router as card_router
@@ -17,7 +18,6 @@ from lapel.home.router import router as home_router
 from lapel.http.app_link_router import router as app_link_router
 from lapel.http.health_router import router as health_router
 from lapel.memberships.router import router as memberships_router
-from lapel.audit.router import router as audit_router
 from lapel.memberships.staff_router import router as staff_members_router
 from lapel.memberships.tier_router import router as tier_router
 from lapel.messaging.router import router as messaging_router

@@ -13,9 +13,9 @@ from lapel.clock import get_current_time
 from lapel.context import AppContext
 from lapel.files.jobs import delete_scheduled_files
 from lapel.mail.jobs import send_due_mail
+from lapel.memberships.jobs import send_renewal_reminders
 from lapel.messaging.jobs import delete_expired_attachments
 from lapel.registrations.jobs import release_expired_holds
-from lapel.memberships.jobs import send_renewal_reminders
 
 Job = Callable[[AppContext], Awaitable[None]]
 

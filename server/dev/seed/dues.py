@@ -70,7 +70,9 @@ def add_paid_terms(
 
 
 async def seed_dues(seed: SeedContext) -> None:
-    for membership in await seed.db.scalars(select(Membership).options(joinedload(Membership.tier))):
+    for membership in await seed.db.scalars(
+        select(Membership).options(joinedload(Membership.tier))
+    ):
         if membership.start_date and membership.expiry_date:
             add_paid_terms(seed, membership, membership.start_date, membership.expiry_date)
         elif membership.user_id == seed.users["Owen Gallagher"].id:

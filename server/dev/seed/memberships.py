@@ -4,7 +4,11 @@ from lapel.memberships.models import Benefit, BenefitIcon, Membership, Membershi
 
 EVENT_PRICING = (BenefitIcon.TICKET, "Member event pricing", "Save on every summit and workshop")
 LOUNGES = (BenefitIcon.BUILDING, "Partner lounges", "Show your card at the front desk")
-LIBRARY = (BenefitIcon.PUBLICATION, "Research library", "Salary surveys, policy templates and benchmarks")
+LIBRARY = (
+    BenefitIcon.PUBLICATION,
+    "Research library",
+    "Salary surveys, policy templates and benchmarks",
+)
 MENTORING = (BenefitIcon.PEOPLE, "Mentoring program", "Six months with a senior member")
 
 PRICES_AND_BENEFITS_BY_TIER = {

@@ -9,10 +9,10 @@ from lapel.memberships.models import Membership, MembershipTier
 from lapel.memberships.renewal_dates import compute_next_expiry_date, compute_renewal_start_date
 from lapel.memberships.schemas import (
     DuesInvoice,
-    PastDuesPayment,
     MembershipDetail,
     MembershipState,
     NoMembership,
+    PastDuesPayment,
 )
 from lapel.memberships.service import find_membership, list_dues_payments
 from lapel.memberships.staff_schemas import MemberDetail
@@ -38,7 +38,9 @@ async def build_dues_invoice(
     if term is None or term.invoice_reference is None:
         return None
     tier = await db.get_one(MembershipTier, term.tier_id)
-    return DuesInvoice.build_from(term, tier=tier.name, reference=term.invoice_reference, instructions=instructions)
+    return DuesInvoice.build_from(
+        term, tier=tier.name, reference=term.invoice_reference, instructions=instructions
+    )
 
 
 async def build_membership_detail(

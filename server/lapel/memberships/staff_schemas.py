@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import Field
 
 from lapel.accounts.schemas import PersonSummary
-from lapel.memberships.schemas import PastDuesPayment, MembershipDetail
+from lapel.memberships.schemas import MembershipDetail, PastDuesPayment
 from lapel.memberships.status import MembershipStatus
 from lapel.schemas import AmountCents, CalendarDate, EmailAddress, Name, RequestSchema, ShortText
 

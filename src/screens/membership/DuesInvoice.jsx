@@ -4,14 +4,15 @@ import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import InvoiceCard from '../../components/payment/InvoiceCard';
+import {useAcceptsCards} from '../../hooks/useAcceptsCards';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useIsOnline} from '../../hooks/useIsOnline';
-import {useCancelOwnDuesInvoiceMutation, useGetOrganizationQuery} from '../../services/api';
+import {useCancelOwnDuesInvoiceMutation} from '../../services/api';
 
 /** @param {{membership: import('../../utils/membership').Membership}} props */
 export default function DuesInvoice({membership: {invoice, nextExpiryDate}, checkout}) {
   const isOnline = useIsOnline();
-  const {data: organization} = useGetOrganizationQuery();
+  const acceptsCards = useAcceptsCards();
   const [cancelOwnDuesInvoice] = useCancelOwnDuesInvoiceMutation();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -21,7 +22,12 @@ export default function DuesInvoice({membership: {invoice, nextExpiryDate}, chec
   });
 
   function payByCard() {
-    checkout.startCheckout({...invoice, priceCents: invoice.amountCents, nextExpiryDate});
+    checkout.startCheckout({
+      ...invoice,
+      priceCents: invoice.amountCents,
+      nextExpiryDate,
+      isInvoiced: true,
+    });
   }
 
   return (
@@ -35,7 +41,7 @@ export default function DuesInvoice({membership: {invoice, nextExpiryDate}, chec
           disabled={!isOnline}
           onPress={() => setIsConfirming(true)}
         />
-        {organization?.acceptsCards && (
+        {acceptsCards && (
           <Button label="Pay by card" size="compact" disabled={!isOnline} onPress={payByCard} />
         )}
       </ButtonRow>

@@ -17,6 +17,7 @@ import {formatCalendarDate} from '../../utils/dates';
  * @property {number} priceCents
  * @property {string} currency
  * @property {string} nextExpiryDate
+ * @property {boolean} [isInvoiced]
  */
 
 function showPaymentResult({expiryDate, payments}) {
@@ -75,7 +76,8 @@ export function useDuesCheckout({onComplete} = {}) {
     amountCents: offer.priceCents,
     currency: offer.currency,
     onPay: payByCard,
-    onRequestInvoice: organization?.acceptsInvoices ? requestInvoice : undefined,
+    onRequestInvoice:
+      organization?.acceptsInvoices && !offer.isInvoiced ? requestInvoice : undefined,
     onClose: () => setIsSheetVisible(false),
     onDismiss: () => isCompleteRef.current && onComplete?.(),
   };

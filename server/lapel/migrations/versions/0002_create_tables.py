@@ -601,6 +601,13 @@ def upgrade() -> None:
         op.f("ix_memberships_expiry_date"), "memberships", ["expiry_date"], unique=False
     )
     op.create_index(
+        op.f("ix_memberships_is_pending"),
+        "memberships",
+        ["is_pending"],
+        unique=False,
+        postgresql_where=sa.text("is_pending"),
+    )
+    op.create_index(
         op.f("ix_memberships_numeric_member_number"),
         "memberships",
         ["numeric_member_number"],
@@ -1143,6 +1150,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_index(op.f("ix_memberships_numeric_member_number"), table_name="memberships")
+    op.drop_index(
+        op.f("ix_memberships_is_pending"),
+        table_name="memberships",
+        postgresql_where=sa.text("is_pending"),
+    )
     op.drop_index(op.f("ix_memberships_expiry_date"), table_name="memberships")
     op.drop_table("memberships")
     op.drop_index(

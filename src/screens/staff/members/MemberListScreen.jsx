@@ -73,7 +73,12 @@ export default function MemberListScreen({navigation, route}) {
       <PagedList
         query={membersQuery}
         header={
-          <FilterChips label="Status" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
+          <FilterChips
+            label="Status"
+            options={STATUS_OPTIONS}
+            value={status}
+            onChange={setStatus}
+          />
         }
         renderItem={member => (
           <MemberRow

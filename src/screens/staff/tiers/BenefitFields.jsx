@@ -74,7 +74,11 @@ function BenefitCard({benefit, index, onMoveUp, onRemove}) {
           onPress={onRemove}
         />
       </View>
-      <FormTextField name={`${fieldPath}.title`} label="Title" nextName={`${fieldPath}.description`} />
+      <FormTextField
+        name={`${fieldPath}.title`}
+        label="Title"
+        nextName={`${fieldPath}.description`}
+      />
       <FormTextField name={`${fieldPath}.description`} label="Description (optional)" multiline />
       <FormSelect name={`${fieldPath}.icon`} label="Icon" options={ICON_OPTIONS} />
     </Card>

@@ -74,7 +74,11 @@ function PriceFields({organizationCurrency}) {
         />
       )}
       {values.isForSale && (
-        <FormTextField name="price" label={`Yearly dues (${values.currency})`} inputMode="decimal" />
+        <FormTextField
+          name="price"
+          label={`Yearly dues (${values.currency})`}
+          inputMode="decimal"
+        />
       )}
     </Card>
   );

@@ -17,7 +17,10 @@ import {formatCount} from '../../../utils/text';
 export default function TierListScreen({navigation}) {
   const tiersQuery = useListStaffTiersQuery();
   const hasTiers = tiersQuery.data?.items.length > 0;
-  const createAction = {label: 'Create a tier', onPress: () => navigation.navigate('StaffTierForm')};
+  const createAction = {
+    label: 'Create a tier',
+    onPress: () => navigation.navigate('StaffTierForm'),
+  };
 
   function renderTier(tier) {
     return (
