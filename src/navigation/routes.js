@@ -8,7 +8,6 @@ import {newsRoutes} from '../screens/news/routes';
 import {notificationsRoutes} from '../screens/notifications/routes';
 import {profileRoutes, profileSetupRoutes} from '../screens/profile/routes';
 import {credentialRoutes, settingsRoutes} from '../screens/settings/routes';
-import {settingsRoutes} from '../screens/settings/routes';
 import {staffAuditRoutes} from '../screens/staff/audit/routes';
 import {staffMembersRoutes} from '../screens/staff/members/routes';
 import {staffRoutes} from '../screens/staff/routes';

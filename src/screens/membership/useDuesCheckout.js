@@ -58,8 +58,8 @@ export function useDuesCheckout({onComplete} = {}) {
   }
 
   async function payByCard(paymentToken) {
-    const duesPayment = {paymentToken, tierId: offer.tierId};
-    showPaymentResult(await payMembership({duesPayment}).unwrap());
+    const duesCardPayment = {paymentToken, tierId: offer.tierId};
+    showPaymentResult(await payMembership({duesCardPayment}).unwrap());
     completeCheckout();
   }
 
