@@ -1,5 +1,6 @@
 """Declarative base, shared column types and engine construction."""
 
+from collections.abc import Mapping
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, Any, ClassVar
@@ -60,6 +61,11 @@ class Base(DeclarativeBase):
             values_callable=lambda members: [member.value for member in members],
         ),
     }
+
+
+def assign_columns(row: Base, values: Mapping[str, object]) -> None:
+    for column_name, value in values.items():
+        setattr(row, column_name, value)
 
 
 def create_database_engine(database_url: str) -> AsyncEngine:

@@ -10,6 +10,9 @@ from lapel.connections.attendee_router import router as attendee_list_router
 from lapel.connections.card_router import router as card_router
 from lapel.connections.directory_router import router as directory_router
 from lapel.connections.router import router as connections_router
+from lapel.dashboard.staff_router import router as dashboard_router
+from lapel.event_editing.agenda_router import router as staff_agenda_router
+from lapel.event_editing.staff_router import router as staff_events_router
 from lapel.events.agenda_router import router as agenda_router
 from lapel.events.router import router as events_router
 from lapel.events.sharing_router import router as event_sharing_router
@@ -24,7 +27,9 @@ from lapel.messaging.router import router as messaging_router
 from lapel.messaging.sockets.router import router as socket_router
 from lapel.news.page_router import router as post_page_router
 from lapel.news.router import router as news_router
+from lapel.news.staff_router import router as staff_news_router
 from lapel.organization.router import router as organization_router
+from lapel.organization.staff_router import router as staff_organization_router
 from lapel.payments.router import router as receipt_router
 from lapel.registrations.router import router as registrations_router
 from lapel.registrations.ticket_router import router as ticket_router
@@ -58,4 +63,9 @@ ROUTERS = [
     ticket_router,
     checkout_router,
     receipt_router,
+    staff_organization_router,
+    staff_events_router,
+    staff_agenda_router,
+    staff_news_router,
+    dashboard_router,
 ]

@@ -11,10 +11,11 @@ from lapel.accounts.jobs import delete_expired_auth_rows
 from lapel.checkout.jobs import reconcile_payments, send_refunds
 from lapel.clock import get_current_time
 from lapel.context import AppContext
-from lapel.files.jobs import delete_scheduled_files
-from lapel.mail.jobs import send_due_mail
+from lapel.files.jobs import delete_scheduled_files, delete_unused_images
+from lapel.mail.jobs import delete_expired_bulk_content, send_due_mail
 from lapel.memberships.jobs import send_renewal_reminders
 from lapel.messaging.jobs import delete_expired_attachments
+from lapel.news.jobs import deliver_due_posts
 from lapel.registrations.jobs import release_expired_holds
 
 Job = Callable[[AppContext], Awaitable[None]]
@@ -28,6 +29,9 @@ JOB_INTERVALS: dict[Job, timedelta] = {
     send_refunds: timedelta(seconds=5),
     send_renewal_reminders: timedelta(minutes=5),
     delete_scheduled_files: timedelta(seconds=1),
+    delete_unused_images: timedelta(hours=1),
+    delete_expired_bulk_content: timedelta(hours=1),
+    deliver_due_posts: timedelta(seconds=1),
 }
 
 

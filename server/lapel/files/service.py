@@ -7,10 +7,10 @@ from uuid import UUID, uuid4
 
 import aiofiles
 import aiofiles.os
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from lapel.errors import NotFoundError
+from lapel.errors import InvalidInputError, NotFoundError
 from lapel.files.encoding import ImageVariant, reencode_image
 from lapel.files.models import FileDeletion, Image
 
@@ -65,6 +65,13 @@ async def get_public_image(db: AsyncSession, image_id: UUID) -> Image:
     if image is None or not image.is_public:
         raise NotFoundError("image")
     return image
+
+
+async def lock_public_image(db: AsyncSession, image_id: UUID | None, *, field: str) -> None:
+    """Keep `image_id`, if given, from deletion while the transaction stores a reference to it."""
+    statement = select(Image.id).where(Image.id == image_id, Image.is_public)
+    if image_id and not await db.scalar(statement.with_for_update(read=True, key_share=True)):
+        raise InvalidInputError("unknown_image", "Add this image again.", field=field)
 
 
 def schedule_directory_deletion(db: AsyncSession, relative_path: Path) -> None:

@@ -4,8 +4,11 @@ import smtplib
 from collections.abc import Sequence
 from uuid import UUID
 
+from sqlalchemy import delete
+
+from lapel.clock import get_current_time
 from lapel.context import AppContext
-from lapel.mail.models import MailPriority, OutgoingMail
+from lapel.mail.models import BulkMailContent, MailPriority, OutgoingMail
 from lapel.mail.rendering import render_message
 from lapel.mail.service import claim_due_mail, record_attempt
 from lapel.mail.smtp import open_smtp_connection
@@ -64,3 +67,9 @@ async def send_due_mail(
                 await record_attempt(db, mail, is_finished=mail.id in finished_ids)
         if not finished_ids:
             return
+
+
+async def delete_expired_bulk_content(context: AppContext) -> None:
+    async with context.session_factory.begin() as db:
+        is_expired = BulkMailContent.expires_at <= get_current_time()
+        await db.execute(delete(BulkMailContent).where(is_expired))

@@ -1,9 +1,10 @@
 from datetime import datetime
 from enum import IntEnum
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import Index
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from lapel.clock import get_current_time
 from lapel.database import Base, PrimaryKey
@@ -13,6 +14,16 @@ class MailPriority(IntEnum):
     URGENT = 0
     NORMAL = 1
     BULK = 2
+
+
+class BulkMailContent(Base):
+    """The template variables of a bulk mail, stored once for all of its recipients."""
+
+    __tablename__ = "bulk_mail_contents"
+
+    id: Mapped[PrimaryKey]
+    variables: Mapped[dict[str, Any]]
+    expires_at: Mapped[datetime]
 
 
 class OutgoingMail(Base):
@@ -31,3 +42,8 @@ class OutgoingMail(Base):
     attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime] = mapped_column(default=get_current_time)
     expires_at: Mapped[datetime] = mapped_column(index=True)
+    bulk_content_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("bulk_mail_contents.id", ondelete="CASCADE")
+    )
+
+    bulk_content: Mapped[BulkMailContent | None] = relationship(lazy="raise")

@@ -33,7 +33,7 @@ def render_body(mail: OutgoingMail, organization: Organization, public_url: str)
         return f"cid:{content_id}"
 
     html = template_environment.get_template(f"mail/{mail.template_name}.html").render(
-        mail.variables,
+        mail.bulk_content.variables if mail.bulk_content else mail.variables,
         subject=mail.subject,
         organization=organization,
         public_url=public_url,

@@ -2,11 +2,12 @@ from collections.abc import Mapping, Sequence
 from datetime import timedelta
 
 from pydantic_core import to_jsonable_python
-from sqlalchemy import delete, select, update
+from sqlalchemy import SelectBase, delete, func, insert, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import selectinload
 
 from lapel.clock import get_current_time
-from lapel.mail.models import MailPriority, OutgoingMail
+from lapel.mail.models import BulkMailContent, MailPriority, OutgoingMail
 
 DEFAULT_LIFETIME = timedelta(days=7)
 BATCH_SIZE = 20
@@ -44,11 +45,51 @@ def enqueue_mail(
     )
 
 
+async def enqueue_bulk_mail(
+    db: AsyncSession,
+    recipients: SelectBase,
+    *,
+    subject: str,
+    template_name: str,
+    variables: Mapping[str, object],
+) -> int:
+    """Enqueue one mail for each row of `recipients`, at bulk priority, and return their number.
+
+    `recipients` selects an email address and an unsubscribe path or null. A null address is
+    skipped. The rows never leave PostgreSQL, so their number does not affect the worker.
+    """
+    now = get_current_time()
+    content = BulkMailContent(
+        variables=to_jsonable_python(variables), expires_at=now + DEFAULT_LIFETIME
+    )
+    db.add(content)
+    await db.flush()
+
+    address, unsubscribe_path = recipients.subquery().columns
+    values = {
+        "recipient": address,
+        "unsubscribe_path": unsubscribe_path,
+        "subject": literal(subject),
+        "template_name": literal(template_name),
+        "variables": func.jsonb_build_object(),
+        "bulk_content_id": literal(content.id),
+        "priority": literal(MailPriority.BULK.value),
+        "attempt_count": literal(0),
+        "next_attempt_at": literal(now),
+        "expires_at": literal(content.expires_at),
+    }
+    rows = select(*values.values()).where(address.is_not(None))
+    insertion = insert(OutgoingMail).from_select(list(values), rows, include_defaults=False)
+    inserted_rows = insertion.returning(OutgoingMail.id).cte()
+    return (await db.scalars(select(func.count()).select_from(inserted_rows))).one()
+
+
 async def claim_due_mail(db: AsyncSession, lowest_priority: MailPriority) -> Sequence[OutgoingMail]:
     now = get_current_time()
     await db.execute(delete(OutgoingMail).where(OutgoingMail.expires_at <= now))
     result = await db.scalars(
         select(OutgoingMail)
+        .options(selectinload(OutgoingMail.bulk_content))
         .where(OutgoingMail.priority <= lowest_priority, OutgoingMail.next_attempt_at <= now)
         .order_by(OutgoingMail.priority, OutgoingMail.next_attempt_at)
         .limit(BATCH_SIZE)

@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from lapel.database import Base, TextArray
+from lapel.database import Base, FalseByDefault, TextArray
 from lapel.files.urls import build_thumbnail_url
 
 ORGANIZATION_ID = 1
@@ -26,6 +26,7 @@ class Organization(Base):
     privacy_url: Mapped[str | None]
     payment_instructions: Mapped[str | None]
     interest_tags: Mapped[TextArray]
+    is_checklist_dismissed: Mapped[FalseByDefault]
 
     @property
     def logo_url(self) -> str | None:

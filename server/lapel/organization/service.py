@@ -4,7 +4,10 @@ from sqlalchemy import Date, DateTime, bindparam, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.clock import get_current_time
+from lapel.database import assign_columns
+from lapel.files.service import lock_public_image
 from lapel.organization.models import ORGANIZATION_ID, Organization
+from lapel.organization.schemas import OrganizationPatch
 
 # `callable_` reads the clock at each execution.
 CURRENT_TIME = bindparam("current_time", type_=DateTime(timezone=True), callable_=get_current_time)
@@ -15,6 +18,13 @@ CURRENT_DATE = SELECT_CURRENT_DATE.scalar_subquery()
 
 async def get_organization(db: AsyncSession) -> Organization:
     return await db.get_one(Organization, ORGANIZATION_ID)
+
+
+async def update_organization(
+    db: AsyncSession, organization: Organization, patch: OrganizationPatch
+) -> None:
+    await lock_public_image(db, patch.logo_image_id, field="logoImageId")
+    assign_columns(organization, patch.model_dump(exclude_unset=True))
 
 
 async def get_current_date(db: AsyncSession) -> date:

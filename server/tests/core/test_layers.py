@@ -18,6 +18,7 @@ DOMAINS = [
     *["checkin", "connections", "news"],
     "messaging",
     *["checkout", "moderation", "imports", "exports", "dashboard", "home"],
+    "event_editing",
     "account_deletion",
 ]
 # These modules handle requests and commands, so they may call any service.

@@ -17,6 +17,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("key", name=op.f("pk_attempt_counters")),
     )
     op.create_table(
+        "bulk_mail_contents",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("variables", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bulk_mail_contents")),
+    )
+    op.create_table(
         "email_challenges",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -81,29 +88,6 @@ def upgrade() -> None:
         sa.UniqueConstraint("name", name=op.f("uq_membership_tiers_name")),
     )
     op.create_table(
-        "outgoing_mail",
-        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
-        sa.Column("recipient", sa.Text(), nullable=False),
-        sa.Column("subject", sa.Text(), nullable=False),
-        sa.Column("template_name", sa.Text(), nullable=False),
-        sa.Column("variables", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("unsubscribe_path", sa.Text(), nullable=True),
-        sa.Column("priority", sa.Integer(), nullable=False),
-        sa.Column("attempt_count", sa.Integer(), nullable=False),
-        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_mail")),
-    )
-    op.create_index(
-        op.f("ix_outgoing_mail_expires_at"), "outgoing_mail", ["expires_at"], unique=False
-    )
-    op.create_index(
-        op.f("ix_outgoing_mail_priority_next_attempt_at"),
-        "outgoing_mail",
-        ["priority", "next_attempt_at"],
-        unique=False,
-    )
-    op.create_table(
         "posts",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column(
@@ -125,9 +109,23 @@ def upgrade() -> None:
             server_default=sa.text("now()"),
             nullable=False,
         ),
+        sa.Column("client_id", sa.Text(), nullable=True),
+        sa.Column("needs_notification", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("sends_mail", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("mail_recipient_count", sa.Integer(), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
+        sa.UniqueConstraint("client_id", name=op.f("uq_posts_client_id")),
     )
     op.create_index(op.f("ix_posts_published_at_id"), "posts", ["published_at", "id"], unique=False)
+    op.create_index(
+        "ix_posts_undelivered",
+        "posts",
+        ["published_at"],
+        unique=False,
+        postgresql_where=sa.text(
+            "(needs_notification OR (sends_mail AND mail_recipient_count IS NULL))"
+        ),
+    )
     op.create_table(
         "benefits",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -219,6 +217,7 @@ def upgrade() -> None:
         sa.Column(
             "interest_tags", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False
         ),
+        sa.Column("is_checklist_dismissed", sa.Boolean(), server_default="false", nullable=False),
         sa.CheckConstraint("id = 1", name=op.f("ck_organization_single_row")),
         sa.ForeignKeyConstraint(
             ["logo_image_id"],
@@ -227,6 +226,36 @@ def upgrade() -> None:
             ondelete="SET NULL",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_organization")),
+    )
+    op.create_table(
+        "outgoing_mail",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("template_name", sa.Text(), nullable=False),
+        sa.Column("variables", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("unsubscribe_path", sa.Text(), nullable=True),
+        sa.Column("priority", sa.Integer(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("bulk_content_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["bulk_content_id"],
+            ["bulk_mail_contents.id"],
+            name=op.f("fk_outgoing_mail_bulk_content_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_mail")),
+    )
+    op.create_index(
+        op.f("ix_outgoing_mail_expires_at"), "outgoing_mail", ["expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_outgoing_mail_priority_next_attempt_at"),
+        "outgoing_mail",
+        ["priority", "next_attempt_at"],
+        unique=False,
     )
     op.create_table(
         "pending_attachments",
@@ -239,6 +268,19 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("image_id", name=op.f("pk_pending_attachments")),
     )
+    op.create_table(
+        "post_images",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("image_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["image_id"], ["images.id"], name=op.f("fk_post_images_image_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_post_images_post_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("post_id", "image_id", name=op.f("pk_post_images")),
+    )
+    op.create_index(op.f("ix_post_images_image_id"), "post_images", ["image_id"], unique=False)
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -1189,18 +1231,27 @@ def downgrade() -> None:
         "ix_users_directory_order", table_name="users", postgresql_where="directory_visible"
     )
     op.drop_table("users")
+    op.drop_index(op.f("ix_post_images_image_id"), table_name="post_images")
+    op.drop_table("post_images")
     op.drop_table("pending_attachments")
+    op.drop_index(op.f("ix_outgoing_mail_priority_next_attempt_at"), table_name="outgoing_mail")
+    op.drop_index(op.f("ix_outgoing_mail_expires_at"), table_name="outgoing_mail")
+    op.drop_table("outgoing_mail")
     op.drop_table("organization")
     op.drop_index(op.f("ix_events_starts_at_id"), table_name="events")
     op.drop_index(op.f("ix_events_ends_at"), table_name="events")
     op.drop_table("events")
     op.drop_index(op.f("ix_benefits_tier_id"), table_name="benefits")
     op.drop_table("benefits")
+    op.drop_index(
+        "ix_posts_undelivered",
+        table_name="posts",
+        postgresql_where=sa.text(
+            "(needs_notification OR (sends_mail AND mail_recipient_count IS NULL))"
+        ),
+    )
     op.drop_index(op.f("ix_posts_published_at_id"), table_name="posts")
     op.drop_table("posts")
-    op.drop_index(op.f("ix_outgoing_mail_priority_next_attempt_at"), table_name="outgoing_mail")
-    op.drop_index(op.f("ix_outgoing_mail_expires_at"), table_name="outgoing_mail")
-    op.drop_table("outgoing_mail")
     op.drop_table("membership_tiers")
     op.drop_table("member_number_counter")
     op.drop_index(op.f("ix_images_uploader_id"), table_name="images")
@@ -1208,4 +1259,5 @@ def downgrade() -> None:
     op.drop_table("file_deletions")
     op.drop_index(op.f("ix_email_challenges_email"), table_name="email_challenges")
     op.drop_table("email_challenges")
+    op.drop_table("bulk_mail_contents")
     op.drop_table("attempt_counters")
