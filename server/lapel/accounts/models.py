@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Computed, ForeignKey, Index, Text, and_
+from sqlalchemy import ColumnElement, Computed, ForeignKey, Index, Text, and_, text
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -42,6 +42,8 @@ class User(Base):
         Index(None, "sort_name", "id"),
         Index(None, "search_vector", postgresql_using="gin"),
         Index(None, "staff_search_vector", postgresql_using="gin"),
+        Index(None, "has_staff_role", postgresql_where=text("has_staff_role")),
+        Index(None, "suspended_at", postgresql_where=text("suspended_at IS NOT NULL")),
     )
 
     id: Mapped[PrimaryKey]

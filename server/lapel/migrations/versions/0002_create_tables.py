@@ -369,6 +369,13 @@ def upgrade() -> None:
         postgresql_where="directory_visible",
         postgresql_with={"fastupdate": "off"},
     )
+    op.create_index(
+        op.f("ix_users_has_staff_role"),
+        "users",
+        ["has_staff_role"],
+        unique=False,
+        postgresql_where=sa.text("has_staff_role"),
+    )
     op.create_index(op.f("ix_users_photo_image_id"), "users", ["photo_image_id"], unique=False)
     op.create_index(
         op.f("ix_users_search_vector"),
@@ -384,6 +391,13 @@ def upgrade() -> None:
         ["staff_search_vector"],
         unique=False,
         postgresql_using="gin",
+    )
+    op.create_index(
+        op.f("ix_users_suspended_at"),
+        "users",
+        ["suspended_at"],
+        unique=False,
+        postgresql_where=sa.text("suspended_at IS NOT NULL"),
     )
     op.create_table(
         "agenda_sessions",
@@ -1216,10 +1230,20 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_audit_entries_created_at_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
     op.drop_table("agenda_sessions")
+    op.drop_index(
+        op.f("ix_users_suspended_at"),
+        table_name="users",
+        postgresql_where=sa.text("suspended_at IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_users_staff_search_vector"), table_name="users", postgresql_using="gin")
     op.drop_index(op.f("ix_users_sort_name_id"), table_name="users")
     op.drop_index(op.f("ix_users_search_vector"), table_name="users", postgresql_using="gin")
     op.drop_index(op.f("ix_users_photo_image_id"), table_name="users")
+    op.drop_index(
+        op.f("ix_users_has_staff_role"),
+        table_name="users",
+        postgresql_where=sa.text("has_staff_role"),
+    )
     op.drop_index(
         "ix_users_directory_search",
         table_name="users",
