@@ -15,19 +15,23 @@ def replace_database_name(database_url: str, database_name: str) -> str:
     return make_url(database_url).set(database=database_name).render_as_string(hide_password=False)
 
 
-async def execute_on_server(database_url: str, statement: str) -> None:
+async def execute_on_server(database_url: str, statement: str) -> object:
+    """Execute `statement` in the maintenance database, and return its first value, if any."""
     connection = await asyncpg.connect(replace_database_name(database_url, "postgres"))
     try:
-        await connection.execute(statement)
+        return await connection.fetchval(statement)
     finally:
         await connection.close()
 
 
 @contextmanager
-def create_temporary_database(server_url: str, name_prefix: str) -> Iterator[str]:
+def create_temporary_database(
+    server_url: str, name_prefix: str, template_name: str | None = None
+) -> Iterator[str]:
     """Yield the URL of a new, migrated database, and drop the database afterwards."""
     name = f"{name_prefix}_{secrets.token_hex(4)}"
-    asyncio.run(execute_on_server(server_url, f"CREATE DATABASE {name}"))
+    template_clause = f'TEMPLATE "{template_name}"' if template_name else ""
+    asyncio.run(execute_on_server(server_url, f"CREATE DATABASE {name} {template_clause}"))
     try:
         database_url = replace_database_name(server_url, name)
         apply_migrations(database_url)
