@@ -1,6 +1,7 @@
 import {useMembership} from '../hooks/useMembership';
 import {useNetworkEffects} from '../screens/network/useNetworkEffects';
 import {useSessionReminders} from '../screens/events/agenda/useSessionReminders';
+import {useEventReminders} from '../screens/tickets/useEventReminders';
 import {useGetAccountQuery, useGetOrganizationQuery} from '../services/api';
 
 /** Runs while a user is signed in, whichever screen is open. */
@@ -8,6 +9,7 @@ export default function SessionEffects() {
   useGetAccountQuery();
   useGetOrganizationQuery();
   useMembership();
+  useEventReminders();
   useNetworkEffects();
   useSessionReminders();
   return null;

@@ -10,6 +10,7 @@ from dev.seed.events import seed_events
 from dev.seed.memberships import seed_memberships, seed_tiers
 from dev.seed.news import seed_posts
 from dev.seed.organization import seed_organization
+from dev.seed.payments import seed_ticket_payments, seed_waitlist
 from dev.seed.registrations import seed_registrations
 
 STEPS: list[Callable[[SeedContext], Awaitable[None]]] = [
@@ -20,6 +21,8 @@ STEPS: list[Callable[[SeedContext], Awaitable[None]]] = [
     seed_events,
     seed_agendas,
     seed_registrations,
+    seed_ticket_payments,
+    seed_waitlist,
     seed_posts,
     seed_dues,
     seed_audit_entries,

@@ -1,0 +1,67 @@
+import {useState} from 'react';
+import TicketIcon from 'react-native-heroicons/outline/TicketIcon';
+
+import EmptyState from '../../../components/EmptyState';
+import ListSkeleton from '../../../components/ListSkeleton';
+import PagedList from '../../../components/PagedList';
+import QueryBoundary from '../../../components/QueryBoundary';
+import Screen from '../../../components/Screen';
+import ScrollContent from '../../../components/ScrollContent';
+import SegmentedControl from '../../../components/SegmentedControl';
+import {useMyTickets} from '../../../hooks/useMyTickets';
+import {useListPastTicketEventsInfiniteQuery} from '../../../services/api';
+import {formatDate} from '../../../utils/dates';
+import {joinWithDot} from '../../../utils/text';
+import EventRow from '../EventRow';
+import UpcomingTickets from './UpcomingTickets';
+
+const PERIOD_OPTIONS = [
+  {value: 'upcoming', label: 'Upcoming'},
+  {value: 'past', label: 'Past'},
+];
+
+export default function MyTicketsScreen({navigation}) {
+  const [period, setPeriod] = useState('upcoming');
+  const ticketsQuery = useMyTickets();
+  const pastEventsQuery = useListPastTicketEventsInfiniteQuery({}, {skip: period !== 'past'});
+
+  const periodControl = (
+    <SegmentedControl options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
+  );
+  const emptyState = (
+    <EmptyState
+      icon={TicketIcon}
+      title={`No ${period} tickets`}
+      message="When you register for an event, your ticket is kept here and works offline."
+      action={{label: 'Browse events', onPress: () => navigation.popTo('Tabs', {screen: 'Events'})}}
+    />
+  );
+
+  return (
+    <Screen title="My tickets" offlineMessage="Your tickets still work at the door">
+      {period === 'past' ? (
+        <PagedList
+          query={pastEventsQuery}
+          header={periodControl}
+          emptyState={emptyState}
+          renderItem={event => (
+            <EventRow
+              event={event}
+              subtitle={joinWithDot(formatDate(event.startsAt, event.timezone), event.venueName)}
+              onPress={() => navigation.navigate('Ticket', {eventId: event.id})}
+            />
+          )}
+        />
+      ) : (
+        <QueryBoundary query={ticketsQuery} skeleton={<ListSkeleton />}>
+          {myTickets => (
+            <ScrollContent onRefresh={ticketsQuery.refetch}>
+              {periodControl}
+              <UpcomingTickets myTickets={myTickets} emptyState={emptyState} />
+            </ScrollContent>
+          )}
+        </QueryBoundary>
+      )}
+    </Screen>
+  );
+}

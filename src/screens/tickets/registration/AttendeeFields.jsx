@@ -1,0 +1,35 @@
+import {useFormikContext} from 'formik';
+
+import Card from '../../../components/Card';
+import FormEmailField from '../../../components/form/FormEmailField';
+import FormTextField from '../../../components/form/FormTextField';
+import Section from '../../../components/Section';
+
+export default function AttendeeFields({hasEmailFields}) {
+  const {attendees} = useFormikContext().values;
+  const isGroup = attendees.length > 1;
+
+  return (
+    <Section title={isGroup ? 'Attendees' : 'Attendee'}>
+      {attendees.map((attendee, index) => (
+        <Card key={index}>
+          <FormTextField
+            name={`attendees.${index}.name`}
+            nextName={hasEmailFields ? `attendees.${index}.email` : undefined}
+            label={isGroup ? `Name for seat ${index + 1}` : 'Name on ticket'}
+            autoCapitalize="words"
+            autoComplete="name"
+          />
+          {hasEmailFields && (
+            <FormEmailField
+              name={`attendees.${index}.email`}
+              nextName={attendees[index + 1] && `attendees.${index + 1}.name`}
+              label={isGroup ? `Email for seat ${index + 1}` : 'Email'}
+              hint={index > 0 ? 'Optional. We’ll email them their own ticket.' : undefined}
+            />
+          )}
+        </Card>
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,74 @@
+import {useNavigation} from '@react-navigation/native';
+import {FormikProvider} from 'formik';
+import {useEffect, useState} from 'react';
+
+import OrderPaymentSheet from './OrderPaymentSheet';
+import RegistrationClosed from './RegistrationClosed';
+import RegistrationForm from './RegistrationForm';
+import UnpaidOrder from './UnpaidOrder';
+import {isConfirmed, isUnpaid, useOrder} from './useOrder';
+import {useRegistrationForm} from './useRegistrationForm';
+
+/**
+ * Leads from the form through payment to the ticket. The form's values outlive an expired hold.
+ *
+ * @param {{options: import('../../../services/api/generated/schema').RegistrationOptions}} props
+ */
+export default function RegistrationFlow({options, initialTicketTypeId, onRefresh}) {
+  const navigation = useNavigation();
+  const [order, setOrder] = useOrder(options.unpaidRegistration);
+  const [isPaymentOpen, setIsPaymentOpen] = useState(false);
+  const {formik, ...formProps} = useRegistrationForm(options, initialTicketTypeId, registration => {
+    setOrder(registration);
+    setIsPaymentOpen(isUnpaid(registration));
+  });
+
+  // iOS cannot remove a screen while it presents a modal, so this waits for the sheet's dismissal.
+  const canShowTicket = isConfirmed(order) && !isPaymentOpen;
+  useEffect(() => {
+    if (canShowTicket) {
+      navigation.popTo('Ticket', {eventId: options.event.id});
+    }
+  }, [canShowTicket, navigation, options.event.id]);
+
+  function renderStep() {
+    if (order && order.status !== 'cancelled' && order.totalCents > 0) {
+      return (
+        <UnpaidOrder
+          order={order}
+          onPay={() => setIsPaymentOpen(true)}
+          onCancelled={() => setOrder(null)}
+        />
+      );
+    }
+    if (options.restriction || !formProps.ticketType) {
+      return <RegistrationClosed restriction={options.restriction} />;
+    }
+    return (
+      <FormikProvider value={formik}>
+        <RegistrationForm
+          options={options}
+          hasHoldEnded={order?.status === 'cancelled'}
+          onRefresh={onRefresh}
+          {...formProps}
+        />
+      </FormikProvider>
+    );
+  }
+
+  return (
+    <>
+      {renderStep()}
+      {order && (
+        <OrderPaymentSheet
+          isVisible={isPaymentOpen && isUnpaid(order)}
+          order={order}
+          acceptsInvoice={options.acceptsInvoice}
+          onOrderChange={setOrder}
+          onClose={() => setIsPaymentOpen(false)}
+          onDismiss={() => setIsPaymentOpen(false)}
+        />
+      )}
+    </>
+  );
+}

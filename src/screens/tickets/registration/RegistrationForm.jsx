@@ -1,0 +1,110 @@
+import {useFormikContext} from 'formik';
+
+import Banner from '../../../components/Banner';
+import DiscardEditsGuard from '../../../components/form/DiscardEditsGuard';
+import FormSwitch from '../../../components/form/FormSwitch';
+import ListRow from '../../../components/ListRow';
+import RowGroup from '../../../components/RowGroup';
+import Screen from '../../../components/Screen';
+import ScrollContent from '../../../components/ScrollContent';
+import Section from '../../../components/Section';
+import Stepper from '../../../components/Stepper';
+import EventRow from '../EventRow';
+import {formatEventInstant, isFuture} from '../eventTimes';
+import AttendeeFields from './AttendeeFields';
+import RegistrationFooter from './RegistrationFooter';
+import TicketTypeCard from './TicketTypeCard';
+import {getMaxQuantity, isAvailable} from './ticketTypes';
+import UnavailableFooter from './UnavailableFooter';
+
+function describeRefundPolicy({refundDeadline, event}) {
+  return isFuture(refundDeadline)
+    ? `Cancel for a full refund until ${formatEventInstant(refundDeadline, event)}.`
+    : 'These tickets can’t be cancelled for a refund in the app.';
+}
+
+export default function RegistrationForm({
+  options,
+  ticketType,
+  hasHoldEnded,
+  onTicketTypeChange,
+  onQuantityChange,
+  onRefresh,
+}) {
+  const quantity = useFormikContext().values.attendees.length;
+  const isPaid = ticketType.priceCents > 0;
+  const offerExpiresAt = ticketType.waitlistEntry?.offerExpiresAt;
+
+  return (
+    <Screen
+      title="Register"
+      offlineMessage="Reconnect to register"
+      footer={
+        isAvailable(ticketType) ? (
+          <RegistrationFooter ticketType={ticketType} acceptsInvoice={options.acceptsInvoice} />
+        ) : (
+          <UnavailableFooter ticketType={ticketType} event={options.event} />
+        )
+      }>
+      <ScrollContent onRefresh={onRefresh}>
+        <RowGroup>
+          <EventRow event={options.event} />
+        </RowGroup>
+        {hasHoldEnded && (
+          <Banner
+            tone="warning"
+            title="Your hold ended."
+            message="The seats were released, and you weren’t charged."
+          />
+        )}
+        {offerExpiresAt && (
+          <Banner
+            tone="success"
+            title="A seat opened up."
+            message={`It’s held for you until ${formatEventInstant(offerExpiresAt, options.event)}.`}
+          />
+        )}
+        <Section title="Ticket">
+          {options.ticketTypes.map(option => (
+            <TicketTypeCard
+              key={option.id}
+              ticketType={option}
+              isSelected={option.id === ticketType.id}
+              onPress={() => onTicketTypeChange(option)}
+            />
+          ))}
+        </Section>
+        {isAvailable(ticketType) && (
+          <>
+            {isPaid && (
+              <RowGroup>
+                <ListRow
+                  title="Quantity"
+                  accessory={
+                    <Stepper
+                      value={quantity}
+                      max={getMaxQuantity(ticketType)}
+                      onChange={onQuantityChange}
+                    />
+                  }
+                />
+              </RowGroup>
+            )}
+            <AttendeeFields hasEmailFields={isPaid} />
+            {!options.hasTicket && (
+              <RowGroup>
+                <FormSwitch
+                  name="isListed"
+                  title="Show me in the attendee list"
+                  subtitle="Others who are going can find you and connect."
+                />
+              </RowGroup>
+            )}
+            {isPaid && <Banner message={describeRefundPolicy(options)} />}
+          </>
+        )}
+      </ScrollContent>
+      <DiscardEditsGuard />
+    </Screen>
+  );
+}

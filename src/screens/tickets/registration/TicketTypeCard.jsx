@@ -1,0 +1,41 @@
+import Chip from '../../../components/Chip';
+import RadioCard from '../../../components/RadioCard';
+import {formatPrice} from '../../../utils/money';
+import {formatNumber, joinWithDot} from '../../../utils/text';
+
+const CHIPS_BY_RESTRICTION = {
+  sales_not_started: {label: 'On sale soon'},
+  sales_ended: {label: 'Sales ended'},
+  members_only: {label: 'Members only'},
+  already_registered: {label: 'Registered', tone: 'success'},
+};
+
+function getStatusChip({restriction, remainingCount, waitlistEntry}) {
+  if (restriction || remainingCount > 0) {
+    return CHIPS_BY_RESTRICTION[restriction];
+  }
+  return waitlistEntry
+    ? {label: 'On waitlist', tone: 'warning'}
+    : {label: 'Sold out', tone: 'danger'};
+}
+
+/** @param {{ticketType: import('../../../services/api/generated/schema').TicketOption}} props */
+export default function TicketTypeCard({ticketType, ...cardProps}) {
+  const {name, memberOnly, remainingCount} = ticketType;
+  const price = formatPrice(ticketType.priceCents, ticketType.currency);
+  const statusChip = getStatusChip(ticketType);
+
+  if (statusChip) {
+    return (
+      <RadioCard title={name} subtitle={price} trailing={<Chip {...statusChip} />} {...cardProps} />
+    );
+  }
+  return (
+    <RadioCard
+      title={name}
+      subtitle={joinWithDot(memberOnly && 'Members only', `${formatNumber(remainingCount)} left`)}
+      value={price}
+      {...cardProps}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import {useState} from 'react';
+
+import Banner from '../../../components/Banner';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import ConfirmSheet from '../../../components/ConfirmSheet';
+import DetailTable from '../../../components/payment/DetailTable';
+import InvoiceCard from '../../../components/payment/InvoiceCard';
+import RowGroup from '../../../components/RowGroup';
+import Screen from '../../../components/Screen';
+import ScrollContent from '../../../components/ScrollContent';
+import Section from '../../../components/Section';
+import Text from '../../../components/Text';
+import {useAcceptsCards} from '../../../hooks/useAcceptsCards';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useIsOnline} from '../../../hooks/useIsOnline';
+import {useCancelHoldMutation} from '../../../services/api';
+import {formatMoney} from '../../../utils/money';
+import EventRow from '../EventRow';
+import HoldCountdown from '../HoldCountdown';
+
+/** @param {{order: import('../../../services/api/generated/schema').RegistrationDetail}} props */
+export default function UnpaidOrder({order, onPay, onCancelled}) {
+  const acceptsCards = useAcceptsCards();
+  const isLocked = !useIsOnline() || order.isPaymentPending;
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [cancelHold] = useCancelHoldMutation();
+  const [cancelOrder, isCancelling] = useAsyncAction(async () => {
+    setIsConfirming(false);
+    await cancelHold({registrationId: order.id}).unwrap();
+    onCancelled();
+  });
+  const total = formatMoney(order.totalCents, order.currency);
+
+  return (
+    <Screen
+      title="Register"
+      offlineMessage="Reconnect to pay"
+      footer={
+        (acceptsCards || !order.invoice) && (
+          <Button
+            label={order.invoice ? 'Pay by card instead' : 'Resume payment'}
+            disabled={isLocked || isCancelling}
+            onPress={onPay}
+          />
+        )
+      }>
+      <ScrollContent>
+        <RowGroup>
+          <EventRow event={order.event} />
+        </RowGroup>
+        {order.isPaymentPending && (
+          <Banner
+            tone="warning"
+            title="We’re confirming your payment."
+            message="This can take a few minutes. Your seats stay held, and we’ll let you know."
+          />
+        )}
+        {order.invoice && (
+          <InvoiceCard invoice={order.invoice}>
+            <Text variant="caption" color="textSecondary">
+              Your seats are held until the due date. You get your tickets when the payment arrives.
+            </Text>
+          </InvoiceCard>
+        )}
+        <Section title="Your order">
+          <Card>
+            {order.status === 'pending_payment' && <HoldCountdown registration={order} />}
+            <DetailTable
+              rows={[
+                {label: `${order.quantity} × ${order.ticketTypeName}`, value: total},
+                {label: 'For', value: order.tickets.map(ticket => ticket.holderName).join('\n')},
+                {label: 'Total', value: total, isEmphasized: true},
+              ]}
+            />
+          </Card>
+        </Section>
+        <Button
+          label="Cancel order"
+          variant="danger"
+          isBusy={isCancelling}
+          disabled={isLocked}
+          onPress={() => setIsConfirming(true)}
+        />
+      </ScrollContent>
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title="Cancel this order?"
+        message="Your seats go back on sale, and there’s nothing to pay."
+        confirmLabel="Release seats"
+        cancelLabel="Keep order"
+        isDestructive
+        onConfirm={cancelOrder}
+        onClose={() => setIsConfirming(false)}
+      />
+    </Screen>
+  );
+}

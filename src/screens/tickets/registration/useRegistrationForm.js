@@ -1,0 +1,73 @@
+import {useFormik} from 'formik';
+import {useState} from 'react';
+import {array, object} from 'yup';
+
+import {useCurrentUser} from '../../../hooks/useCurrentUser';
+import {useCreateRegistrationMutation} from '../../../services/api';
+import {createSubmitHandler} from '../../../utils/forms';
+import {HOLDER_EMAIL_SCHEMA, HOLDER_NAME_SCHEMA} from '../holderSchemas';
+import {getMaxQuantity, isAvailable, selectTicketType} from './ticketTypes';
+
+const EMPTY_ATTENDEE = {name: '', email: ''};
+const REGISTRATION_SCHEMA = object({
+  attendees: array(object({name: HOLDER_NAME_SCHEMA, email: HOLDER_EMAIL_SCHEMA})),
+});
+
+/** The selected ticket type, and a Formik form with one entry of `attendees` for each seat. */
+export function useRegistrationForm({ticketTypes, hasTicket}, initialTicketTypeId, onCreated) {
+  const user = useCurrentUser();
+  const [createRegistration] = useCreateRegistrationMutation();
+  const [ticketTypeId, setTicketTypeId] = useState(
+    () => selectTicketType(ticketTypes, initialTicketTypeId)?.id,
+  );
+  const ticketType = selectTicketType(ticketTypes, ticketTypeId);
+
+  async function submitRegistration(values, {resetForm}) {
+    const attendees = values.attendees.map(({name, email}) => ({
+      name,
+      email: (ticketType.priceCents > 0 && email.trim()) || null,
+    }));
+    const registration = await createRegistration({
+      registrationRequest: {
+        ticketTypeId: ticketType.id,
+        quantity: attendees.length,
+        attendees,
+        isListed: values.isListed,
+      },
+    }).unwrap();
+    resetForm({values});
+    onCreated(registration);
+  }
+
+  const formik = useFormik({
+    initialValues: {
+      attendees: [hasTicket ? EMPTY_ATTENDEE : {name: user.name, email: user.email}],
+      isListed: false,
+    },
+    validationSchema: REGISTRATION_SCHEMA,
+    onSubmit: createSubmitHandler(submitRegistration),
+  });
+
+  function changeQuantity(quantity) {
+    const {attendees} = formik.values;
+    formik.setFieldValue(
+      'attendees',
+      Array.from({length: quantity}, (_, index) => attendees[index] ?? EMPTY_ATTENDEE),
+    );
+  }
+
+  function changeTicketType(nextTicketType) {
+    setTicketTypeId(nextTicketType.id);
+    formik.setStatus(undefined);
+    if (isAvailable(nextTicketType)) {
+      changeQuantity(Math.min(formik.values.attendees.length, getMaxQuantity(nextTicketType)));
+    }
+  }
+
+  return {
+    formik,
+    ticketType,
+    onTicketTypeChange: changeTicketType,
+    onQuantityChange: changeQuantity,
+  };
+}

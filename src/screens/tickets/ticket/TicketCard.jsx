@@ -1,0 +1,84 @@
+import {StyleSheet, View} from 'react-native';
+import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
+
+import Card from '../../../components/Card';
+import Chip from '../../../components/Chip';
+import EventCover from '../../../components/EventCover';
+import QrCode from '../../../components/QrCode';
+import Text from '../../../components/Text';
+import {spacing} from '../../../theme';
+import {formatEventInstant} from '../eventTimes';
+import Perforation from './Perforation';
+
+function formatTicketCode(ticketCode) {
+  return ticketCode.match(/.{4}/g).join('-');
+}
+
+/** @param {{ticket: import('../../../services/api/generated/schema').TicketDetail}} props */
+export default function TicketCard({event, ticket, seatLabel}) {
+  const statusLabel = ticket.checkedInAt
+    ? `Checked in ${formatEventInstant(ticket.checkedInAt, event)}`
+    : 'Confirmed';
+
+  return (
+    <Card isPadded={false}>
+      <EventCover event={event} isThumbnail hasScrim style={styles.cover}>
+        <Text role="heading" variant="title" color="onHeader">
+          {event.title}
+        </Text>
+        <Text variant="caption" color="onHeader">
+          {event.venueName}
+        </Text>
+      </EventCover>
+      <View style={styles.fieldRow}>
+        <TicketField label="Attendee" value={ticket.holderName} style={styles.wideField} />
+        <TicketField label="Ticket" value={ticket.ticketTypeName} style={styles.narrowField} />
+      </View>
+      <View style={styles.fieldRow}>
+        <TicketField
+          label="Starts"
+          value={formatEventInstant(event.startsAt, event)}
+          style={styles.wideField}
+        />
+        <TicketField label="Seat" value={seatLabel} style={styles.narrowField} />
+      </View>
+      <Perforation />
+      <View style={styles.codeSection}>
+        <QrCode
+          value={ticket.ticketCode}
+          size={244}
+          label={`Ticket QR code for ${ticket.holderName}`}
+        />
+        <Text selectable variant="heading" maxFontSizeMultiplier={1.4} style={styles.code}>
+          {formatTicketCode(ticket.ticketCode)}
+        </Text>
+        <Chip label={statusLabel} icon={CheckIcon} tone="success" />
+      </View>
+    </Card>
+  );
+}
+
+function TicketField({label, value, style}) {
+  return (
+    <View accessible style={style}>
+      <Text variant="overline" color="textSecondary">
+        {label}
+      </Text>
+      <Text variant="label">{value}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: {minHeight: 92, justifyContent: 'center', padding: spacing.xl},
+  fieldRow: {flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: 14},
+  wideField: {flex: 6},
+  narrowField: {flex: 5},
+  codeSection: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+  code: {letterSpacing: 2.5},
+});

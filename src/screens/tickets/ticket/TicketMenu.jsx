@@ -1,0 +1,89 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import ArrowsRightLeftIcon from 'react-native-heroicons/outline/ArrowsRightLeftIcon';
+import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
+import DocumentTextIcon from 'react-native-heroicons/outline/DocumentTextIcon';
+import PencilSquareIcon from 'react-native-heroicons/outline/PencilSquareIcon';
+import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
+import UsersIcon from 'react-native-heroicons/outline/UsersIcon';
+import XCircleIcon from 'react-native-heroicons/outline/XCircleIcon';
+
+import ActionSheet from '../../../components/ActionSheet';
+import Text from '../../../components/Text';
+import {showToast} from '../../../components/toast';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useIsOnline} from '../../../hooks/useIsOnline';
+import {useSetTicketListingMutation} from '../../../services/api';
+import {formatEventInstant, isFuture} from '../eventTimes';
+import CancelTicketSheet from './CancelTicketSheet';
+import RenameSheet from './RenameSheet';
+import TransferSheet from './TransferSheet';
+
+function describeChangePolicy({changeDeadline, checkedInAt}, event) {
+  if (isFuture(changeDeadline)) {
+    return `You can change or transfer this ticket until ${formatEventInstant(changeDeadline, event)}.`;
+  }
+  return changeDeadline || checkedInAt
+    ? 'This ticket can no longer be changed or transferred.'
+    : 'Only the person who bought this ticket can change it.';
+}
+
+export default function TicketMenu({isVisible, event, ticket, paymentId, onClose}) {
+  const navigation = useNavigation();
+  const isOffline = !useIsOnline();
+  // A sheet keeps the ticket that it was opened for, even if a refetch changes the visible one.
+  const [sheet, setSheet] = useState({name: null, ticket});
+  const [setTicketListing] = useSetTicketListingMutation();
+  const [toggleListing] = useAsyncAction(async () => {
+    const isListed = !ticket.isListed;
+    await setTicketListing({ticketId: ticket.id, ticketListing: {isListed}}).unwrap();
+    showToast({message: isListed ? 'You’re in the attendee list' : 'You left the attendee list'});
+  });
+
+  function createSheetAction(name, label, icon) {
+    return {label, icon, disabled: isOffline, onPress: () => setSheet({name, ticket})};
+  }
+
+  function createLinkAction(label, icon, routeName, params) {
+    return {label, icon, onPress: () => navigation.navigate(routeName, params)};
+  }
+
+  const canChange = isFuture(ticket.changeDeadline);
+  const actions = [
+    createLinkAction('View event', CalendarDaysIcon, 'EventDetail', {eventId: event.id}),
+    paymentId && createLinkAction('View receipt', DocumentTextIcon, 'Receipt', {paymentId}),
+    ticket.priceCents > 0 &&
+      isFuture(event.endsAt) &&
+      createLinkAction('Buy more tickets', PlusIcon, 'Registration', {eventId: event.id}),
+    ticket.isHolder && {
+      label: ticket.isListed ? 'Hide me from the attendee list' : 'Show me in the attendee list',
+      icon: UsersIcon,
+      disabled: isOffline,
+      onPress: toggleListing,
+    },
+    canChange && createSheetAction('rename', 'Change name', PencilSquareIcon),
+    canChange && createSheetAction('transfer', 'Transfer ticket', ArrowsRightLeftIcon),
+    isFuture(ticket.cancellationDeadline) && {
+      ...createSheetAction('cancel', 'Cancel ticket', XCircleIcon),
+      isDestructive: true,
+    },
+  ];
+  const sheetProps = {ticket: sheet.ticket, onClose: () => setSheet({...sheet, name: null})};
+
+  return (
+    <>
+      <ActionSheet
+        isVisible={isVisible}
+        title={ticket.holderName}
+        actions={actions}
+        onClose={onClose}>
+        <Text variant="caption" color="textSecondary">
+          {describeChangePolicy(ticket, event)}
+        </Text>
+      </ActionSheet>
+      <RenameSheet isVisible={sheet.name === 'rename'} {...sheetProps} />
+      <TransferSheet isVisible={sheet.name === 'transfer'} {...sheetProps} />
+      <CancelTicketSheet isVisible={sheet.name === 'cancel'} {...sheetProps} />
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import {useState} from 'react';
+import ChatBubbleLeftRightIcon from 'react-native-heroicons/outline/ChatBubbleLeftRightIcon';
+import EllipsisHorizontalIcon from 'react-native-heroicons/outline/EllipsisHorizontalIcon';
+import TicketIcon from 'react-native-heroicons/outline/TicketIcon';
+
+import Button from '../../../components/Button';
+import CardSkeleton from '../../../components/CardSkeleton';
+import EmptyState from '../../../components/EmptyState';
+import IconButton from '../../../components/IconButton';
+import QueryBoundary from '../../../components/QueryBoundary';
+import Screen from '../../../components/Screen';
+import ScrollContent from '../../../components/ScrollContent';
+import {isInaccessible} from '../../../utils/errors';
+import ReminderPrompt from './ReminderPrompt';
+import TicketMenu from './TicketMenu';
+import TicketPager from './TicketPager';
+import {useEventTickets} from './useEventTickets';
+
+export default function TicketScreen({navigation, route}) {
+  const {eventId} = route.params;
+  const ticketsQuery = useEventTickets(eventId);
+  const [pageIndex, setPageIndex] = useState(0);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  if (isInaccessible(ticketsQuery.error)) {
+    return (
+      <Screen title="Ticket">
+        {ticketsQuery.isFetching ? (
+          <CardSkeleton cardCount={1} />
+        ) : (
+          <EmptyState
+            icon={TicketIcon}
+            title="No ticket for this event"
+            message="A ticket that was cancelled or transferred no longer shows here."
+            action={{
+              label: 'View event',
+              onPress: () => navigation.popTo('EventDetail', {eventId}),
+            }}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  const eventTickets = ticketsQuery.currentData;
+  const ticketIndex = eventTickets && Math.min(pageIndex, eventTickets.tickets.length - 1);
+  return (
+    <Screen
+      title="Ticket"
+      background={eventTickets && 'header'}
+      offlineMessage={eventTickets && 'This ticket still works at the door'}
+      headerRight={
+        eventTickets && (
+          <IconButton
+            icon={EllipsisHorizontalIcon}
+            label="Ticket options"
+            onPress={() => setIsMenuOpen(true)}
+          />
+        )
+      }
+      footer={
+        eventTickets && (
+          <Button
+            label="Join event room"
+            icon={ChatBubbleLeftRightIcon}
+            variant="accent"
+            onPress={() => navigation.navigate('Conversation', {eventId})}
+          />
+        )
+      }>
+      <QueryBoundary query={ticketsQuery} skeleton={<CardSkeleton cardCount={1} />}>
+        {({event, tickets, paymentIds}) => (
+          <>
+            <ScrollContent onRefresh={ticketsQuery.refetch}>
+              <TicketPager
+                event={event}
+                tickets={tickets}
+                index={ticketIndex}
+                onIndexChange={setPageIndex}
+              />
+              <ReminderPrompt event={event} />
+            </ScrollContent>
+            <TicketMenu
+              isVisible={isMenuOpen}
+              event={event}
+              ticket={tickets[ticketIndex]}
+              paymentId={paymentIds[tickets[ticketIndex].registrationId]}
+              onClose={() => setIsMenuOpen(false)}
+            />
+          </>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}
