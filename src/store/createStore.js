@@ -2,6 +2,7 @@ import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
 
 import {api} from '../services/api';
 import {addCacheListeners} from './cacheListeners';
+import {addCardLinkPersistence} from './cardLinkPersistence';
 import {addConnectivityListeners} from './connectivityListeners';
 import {OUTBOX_HANDLERS} from './outboxHandlers';
 import {addOutboxPersistence} from './outboxPersistence';
@@ -17,6 +18,7 @@ export function createStore(services, outboxHandlers = OUTBOX_HANDLERS) {
   addSessionListeners(startListening);
   addConnectivityListeners(startListening);
   addCacheListeners(startListening);
+  addCardLinkPersistence(startListening);
   addOutboxPersistence(startListening);
   addOutboxSender(startListening, outboxHandlers);
 

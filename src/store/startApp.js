@@ -2,6 +2,7 @@ import {AppState} from 'react-native';
 
 import {api} from '../services/api';
 import {getLinkPath} from '../utils/links';
+import {restoreCardLink} from './cardLinkPersistence';
 import {deviceConnectivityChanged} from './connectivitySlice';
 import {linkOpened} from './linkSlice';
 import {restoreSession} from './sessionThunks';
@@ -13,6 +14,7 @@ export function startApp() {
     const openNotification = data => data?.path && dispatch(linkOpened(data.path));
 
     dispatch(restoreSession());
+    dispatch(restoreCardLink());
     linking.getInitialUrl().then(openUrl);
     notifications.getInitialData().then(openNotification);
 

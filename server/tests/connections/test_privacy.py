@@ -2,6 +2,12 @@ import pytest
 
 from lapel.accounts.models import Block
 from tests.support.factories import create_connection, create_event, create_ticket, save_row
+from tests.support.messaging_factories import (
+    create_direct_conversation,
+    create_group,
+    create_message,
+    create_room,
+)
 
 HIDDEN_DETAILS = (None, None)
 
@@ -106,6 +112,38 @@ async def test_fellow_attendee_can_be_added_only_if_listed(
 async def test_attendee_of_other_event_cannot_be_added(db, member, attendee, attendee_client):
     await create_ticket(db, attendee)
     await create_ticket(db, member, is_listed=True)
+
+    response = await connect_to(attendee_client, member)
+
+    assert response.status_code == 404
+
+
+async def test_direct_message_sender_can_be_added(db, member, attendee, attendee_client):
+    await create_direct_conversation(db, member, attendee)
+
+    response = await connect_to(attendee_client, member)
+
+    assert response.status_code == 201
+
+
+async def test_fellow_group_member_can_be_added(db, staff_user, member, attendee, attendee_client):
+    await create_group(db, staff_user, [member, attendee])
+
+    response = await connect_to(attendee_client, member)
+
+    assert response.status_code == 201
+
+
+async def test_event_room_sender_can_be_added(db, member, attendee, attendee_client):
+    await create_message(db, await create_room(db, [member, attendee]), member)
+
+    response = await connect_to(attendee_client, member)
+
+    assert response.status_code == 201
+
+
+async def test_event_room_reader_cannot_be_added(db, member, attendee, attendee_client):
+    await create_room(db, [member, attendee])
 
     response = await connect_to(attendee_client, member)
 

@@ -1,0 +1,54 @@
+import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
+
+import {createAccount, createPage} from '../../support/factories';
+import {renderApp} from '../../support/renderApp';
+import {setUpTestEnvironment} from '../../support/setUpTestEnvironment';
+import {setNetworkResponses} from './networkFactories';
+
+const environment = setUpTestEnvironment();
+
+beforeEach(() => {
+  setNetworkResponses(environment.server, {tags: ['mentor'], followUpAt: new Date().toISOString()});
+  environment.server.setResponse('GET /directory', createPage([]));
+});
+
+async function openNetworkTab(options) {
+  await renderApp(environment, options);
+  await userEvent.press(await screen.findByRole('tab', {name: 'Network'}));
+}
+
+const getLastParams = route => environment.server.getRequests(route).at(-1).params;
+
+test('a follow-up that is due shows Today', async () => {
+  await openNetworkTab();
+
+  expect(await screen.findByText('Today')).toBeOnTheScreen();
+});
+
+test('a tag chip filters the contacts', async () => {
+  await openNetworkTab();
+
+  await userEvent.press(await screen.findByRole('radio', {name: 'Mentor'}));
+
+  await waitFor(() => expect(getLastParams('GET /connections').tag).toBe('mentor'));
+});
+
+test('the directory combines the typed text with the interest', async () => {
+  await openNetworkTab();
+  await userEvent.press(screen.getByText('Directory'));
+
+  await userEvent.press(await screen.findByText('Risk'));
+  fireEvent.changeText(screen.getByRole('searchbox'), 'rey');
+
+  await waitFor(() =>
+    expect(getLastParams('GET /directory')).toEqual({query: 'rey', interest: 'risk'}),
+  );
+});
+
+test('a non-member is invited to join instead of browsing', async () => {
+  await openNetworkTab({user: createAccount({role: 'attendee', isMember: false})});
+
+  await userEvent.press(screen.getByText('Directory'));
+
+  expect(screen.getByText('The directory is for members')).toBeOnTheScreen();
+});
