@@ -5,7 +5,7 @@ from contextlib import asynccontextmanager
 from datetime import timedelta
 from unittest.mock import patch
 
-from sqlalchemy import select
+from sqlalchemy import select, text
 
 from dev.fake_gateway import APPROVED_TOKEN
 from lapel.clock import get_current_time
@@ -99,3 +99,13 @@ async def suspend_payment(gateway, request):
     finally:
         can_finish.set()
         await asyncio.wait([task])
+
+
+async def wait_until_blocked(db):
+    """Return once another connection waits for a lock that `db` holds."""
+    statement = text(
+        "SELECT 1 FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+    )
+    async with asyncio.timeout(30):
+        while not await db.scalar(statement):
+            continue
