@@ -28,9 +28,11 @@ def create_development_app() -> FastAPI:
     return app
 
 
-def main(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
+def main(host: str = "127.0.0.1", port: int = 8000, workers: int = 1, reload: bool = False) -> None:
     load_development_settings()
-    run_server("dev.main:create_development_app", host=host, port=port, worker_count=workers)
+    run_server(
+        "dev.main:create_development_app", host=host, port=port, worker_count=workers, reload=reload
+    )
 
 
 if __name__ == "__main__":
