@@ -67,6 +67,9 @@ export const test = backendTest.extend({
       });
       contexts.push(context);
       context.on('weberror', webError => uncaughtErrors.push(webError.error()));
+      await context.addInitScript(() => {
+        window.lapelServerUrl = window.location.origin;
+      });
       await installNetworkSwitch(context);
 
       const page = await context.newPage();
