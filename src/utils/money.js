@@ -25,7 +25,7 @@ export function getMinorUnitDigits(currency) {
   return getFormatter(currency).resolvedOptions().maximumFractionDigits;
 }
 
-function convertToMajorUnits(amountCents, currency) {
+export function convertToMajorUnits(amountCents, currency) {
   return amountCents / 10 ** getMinorUnitDigits(currency);
 }
 

@@ -11,6 +11,7 @@ from lapel.dashboard.revenue import compute_event_revenue
 from lapel.errors import NotFoundError
 from lapel.event_editing.schemas import StaffEventDetail, StaffEventFilter, StaffEventSummary
 from lapel.events.models import AgendaSession, Event, Speaker
+from lapel.organization.models import Organization
 from lapel.organization.service import CURRENT_TIME
 from lapel.pagination import Page, PageRequest, fetch_page_rows
 from lapel.registrations.models import Registration
@@ -30,6 +31,7 @@ DETAIL_COLUMNS = [
     select(func.count()).where(Speaker.event_id == Event.id).label("speaker_count"),
 ]
 HAS_REGISTRATIONS = exists().where(Registration.event_id == Event.id).label("has_registrations")
+DEFAULT_CURRENCY = select(Organization.currency).label("default_currency")
 
 
 async def list_staff_events(
@@ -54,7 +56,7 @@ async def list_staff_events(
 
 async def get_staff_event(db: AsyncSession, event_id: UUID) -> StaffEventDetail:
     result = await db.execute(
-        select(Event, HAS_REGISTRATIONS, *DETAIL_COLUMNS)
+        select(Event, HAS_REGISTRATIONS, DEFAULT_CURRENCY, *DETAIL_COLUMNS)
         .where(Event.id == event_id)
         .options(selectinload(Event.ticket_types))
     )

@@ -140,6 +140,7 @@ class StaffEventDetail(StaffEventSummary):
     session_count: int
     speaker_count: int
     has_registrations: bool
+    default_currency: str
     revenue: list[CurrencyAmount]
 
 

@@ -1,1 +1,13 @@
-export const staffRoutes = {};
+import {staffAgendaRoutes} from './agenda/routes';
+import StaffToolsScreen from './dashboard/StaffToolsScreen';
+import {staffEventsRoutes} from './events/routes';
+import {staffNewsRoutes} from './news/routes';
+import {staffOrganizationRoutes} from './organization/routes';
+
+export const staffRoutes = {
+  StaffTools: {component: StaffToolsScreen, path: 'staff'},
+  ...staffAgendaRoutes,
+  ...staffEventsRoutes,
+  ...staffNewsRoutes,
+  ...staffOrganizationRoutes,
+};

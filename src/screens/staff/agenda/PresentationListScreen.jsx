@@ -1,0 +1,124 @@
+import {useState} from 'react';
+import ArrowUpTrayIcon from 'react-native-heroicons/outline/ArrowUpTrayIcon';
+import PresentationChartBarIcon from 'react-native-heroicons/outline/PresentationChartBarIcon';
+import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
+
+import Banner from '../../../components/Banner';
+import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
+import IconButton from '../../../components/IconButton';
+import ListRow from '../../../components/ListRow';
+import ListSkeleton from '../../../components/ListSkeleton';
+import QueryBoundary from '../../../components/QueryBoundary';
+import RowGroup from '../../../components/RowGroup';
+import Screen from '../../../components/Screen';
+import ScrollContent from '../../../components/ScrollContent';
+import Section from '../../../components/Section';
+import {showToast} from '../../../components/toast';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useDeletePresentationMutation, useGetAgendaQuery} from '../../../services/api';
+import {useServices} from '../../../services/ServicesContext';
+import ConfirmRequestSheet from '../shared/ConfirmRequestSheet';
+import PresentationUploadSheet from './PresentationUploadSheet';
+
+const MAX_FILE_MEGABYTES = 100;
+
+export default function PresentationListScreen({navigation, route}) {
+  const {eventId, sessionId} = route.params;
+  const {documentPicker} = useServices();
+  const agendaQuery = useGetAgendaQuery({eventId});
+  const [deletePresentation] = useDeletePresentationMutation();
+  const [pickedFile, setPickedFile] = useState(null);
+  const [presentationIdToDelete, setPresentationIdToDelete] = useState(null);
+  const {title, presentations = []} =
+    agendaQuery.currentData?.sessions.find(({id}) => id === sessionId) ?? {};
+
+  const [pickFile, isPicking] = useAsyncAction(async () => {
+    const {status, file} = await documentPicker.pickDocument('presentation');
+    if (file?.size > MAX_FILE_MEGABYTES * 2 ** 20) {
+      showToast({
+        message: `That’s too large. The limit is ${MAX_FILE_MEGABYTES} MB.`,
+        tone: 'danger',
+      });
+    } else if (file) {
+      setPickedFile(file);
+    } else if (status !== 'cancelled') {
+      showToast({message: 'That file couldn’t be opened. Try another one.', tone: 'danger'});
+    }
+  });
+
+  function renderPresentation(presentation) {
+    return (
+      <ListRow
+        key={presentation.id}
+        icon={PresentationChartBarIcon}
+        title={presentation.title}
+        subtitle={presentation.fileExtension.toUpperCase()}
+        onPress={() =>
+          navigation.navigate('PresentationViewer', {eventId, presentationId: presentation.id})
+        }
+        accessory={
+          <IconButton
+            icon={TrashIcon}
+            label={`Delete ${presentation.title}`}
+            variant="plain"
+            onPress={() => setPresentationIdToDelete(presentation.id)}
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title="Presentations"
+      footer={
+        title && (
+          <Button
+            label="Choose a file"
+            icon={ArrowUpTrayIcon}
+            isBusy={isPicking}
+            onPress={pickFile}
+          />
+        )
+      }>
+      <QueryBoundary query={agendaQuery} skeleton={<ListSkeleton rowCount={2} />}>
+        {() => (
+          <ScrollContent onRefresh={agendaQuery.refetch}>
+            <Section title={title ?? 'This session was deleted'}>
+              <RowGroup>
+                {presentations.map(renderPresentation)}
+                {presentations.length === 0 && (
+                  <EmptyState
+                    icon={PresentationChartBarIcon}
+                    title="No presentations yet"
+                    message="Upload slides or handouts for attendees to read in the app."
+                  />
+                )}
+              </RowGroup>
+            </Section>
+            <Banner
+              title="PDF works best."
+              message={`PDFs and images open in the app on every phone. Office files need another app on Android. The limit is ${MAX_FILE_MEGABYTES} MB and 500 pages.`}
+            />
+          </ScrollContent>
+        )}
+      </QueryBoundary>
+      <PresentationUploadSheet
+        sessionId={sessionId}
+        file={pickedFile}
+        onClose={() => setPickedFile(null)}
+      />
+      <ConfirmRequestSheet
+        isVisible={presentationIdToDelete !== null}
+        title="Delete this presentation?"
+        message="Attendees can no longer open it."
+        confirmLabel="Yes, delete it"
+        successMessage="Presentation deleted"
+        isDestructive
+        onConfirm={() => deletePresentation({presentationId: presentationIdToDelete}).unwrap()}
+        onClose={() => setPresentationIdToDelete(null)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import PlusCircleIcon from 'react-native-heroicons/outline/PlusCircleIcon';
+import UserPlusIcon from 'react-native-heroicons/outline/UserPlusIcon';
+import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
+
+import BottomSheet from '../../../components/BottomSheet';
+import Field from '../../../components/Field';
+import {useFormField} from '../../../components/form/useFormField';
+import IconButton from '../../../components/IconButton';
+import ListRow from '../../../components/ListRow';
+import OptionList from '../../../components/OptionList';
+import PersonRow from '../../../components/PersonRow';
+import RowGroup from '../../../components/RowGroup';
+import Section from '../../../components/Section';
+import {useGetAgendaQuery} from '../../../services/api';
+
+/** Edits the ordered list `speakerIds`. */
+export default function SessionSpeakersField({eventId}) {
+  const navigation = useNavigation();
+  const {value: speakerIds, error, onChange} = useFormField('speakerIds');
+  const speakers = useGetAgendaQuery({eventId}).data?.speakers ?? [];
+  const [isChoosing, setIsChoosing] = useState(false);
+
+  const selectedSpeakers = speakerIds.flatMap(id => speakers.filter(speaker => speaker.id === id));
+  const options = speakers
+    .filter(speaker => !speakerIds.includes(speaker.id))
+    .map(speaker => ({value: speaker.id, label: speaker.name, description: speaker.company}));
+
+  function addSpeaker(speakerId) {
+    setIsChoosing(false);
+    onChange([...speakerIds, speakerId]);
+  }
+
+  function removeSpeaker(speakerId) {
+    onChange(speakerIds.filter(id => id !== speakerId));
+  }
+
+  return (
+    <Section title="Speakers">
+      <Field error={error}>
+        <RowGroup>
+          {selectedSpeakers.map(speaker => (
+            <PersonRow
+              key={speaker.id}
+              person={speaker}
+              accessory={
+                <IconButton
+                  icon={XMarkIcon}
+                  label={`Remove ${speaker.name}`}
+                  variant="plain"
+                  onPress={() => removeSpeaker(speaker.id)}
+                />
+              }
+            />
+          ))}
+          {options.length > 0 && (
+            <ListRow
+              icon={PlusCircleIcon}
+              title="Choose a speaker"
+              onPress={() => setIsChoosing(true)}
+            />
+          )}
+          <ListRow
+            icon={UserPlusIcon}
+            title="New speaker"
+            onPress={() => navigation.navigate('SpeakerForm', {eventId})}
+          />
+        </RowGroup>
+      </Field>
+      <BottomSheet
+        isVisible={isChoosing}
+        title="Choose a speaker"
+        isScrollable={false}
+        onClose={() => setIsChoosing(false)}>
+        <OptionList options={options} onSelect={addSpeaker} />
+      </BottomSheet>
+    </Section>
+  );
+}

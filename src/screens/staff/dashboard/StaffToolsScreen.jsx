@@ -1,0 +1,86 @@
+import {useNavigation} from '@react-navigation/native';
+import BanknotesIcon from 'react-native-heroicons/outline/BanknotesIcon';
+import BuildingLibraryIcon from 'react-native-heroicons/outline/BuildingLibraryIcon';
+import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
+import ClipboardDocumentListIcon from 'react-native-heroicons/outline/ClipboardDocumentListIcon';
+import FlagIcon from 'react-native-heroicons/outline/FlagIcon';
+import IdentificationIcon from 'react-native-heroicons/outline/IdentificationIcon';
+import NewspaperIcon from 'react-native-heroicons/outline/NewspaperIcon';
+import QrCodeIcon from 'react-native-heroicons/outline/QrCodeIcon';
+import RectangleStackIcon from 'react-native-heroicons/outline/RectangleStackIcon';
+
+import ErrorState from '../../../components/ErrorState';
+import ListRow from '../../../components/ListRow';
+import QueryBoundary from '../../../components/QueryBoundary';
+import RowGroup from '../../../components/RowGroup';
+import Screen from '../../../components/Screen';
+import ScrollContent from '../../../components/ScrollContent';
+import Section from '../../../components/Section';
+import {useGetDashboardQuery} from '../../../services/api';
+import CheckinCards from './CheckinCards';
+import CreateMenu from './CreateMenu';
+import DashboardSkeleton from './DashboardSkeleton';
+import EventSalesSection from './EventSalesSection';
+import MemberOverview from './MemberOverview';
+import RevenueChart from './RevenueChart';
+import SetupChecklist from './SetupChecklist';
+
+export default function StaffToolsScreen() {
+  const dashboardQuery = useGetDashboardQuery();
+  const {currentData: dashboard, error, refetch} = dashboardQuery;
+
+  if (error?.status === 403) {
+    return (
+      <Screen title="Staff tools">
+        <ErrorState error={error} onRetry={refetch} />
+      </Screen>
+    );
+  }
+  // The rows stay outside the QueryBoundary, because the scanner must open without a connection.
+  return (
+    <Screen title="Staff tools" headerRight={<CreateMenu />}>
+      <ScrollContent onRefresh={refetch}>
+        <QueryBoundary query={dashboardQuery} skeleton={<DashboardSkeleton />}>
+          {({remainingSetupSteps, members, events}) => (
+            <>
+              {remainingSetupSteps.length > 0 && (
+                <SetupChecklist remainingSteps={remainingSetupSteps} />
+              )}
+              <MemberOverview members={members} />
+              <CheckinCards events={events} />
+            </>
+          )}
+        </QueryBoundary>
+        <RowGroup>
+          <AreaRow icon={CalendarDaysIcon} title="Events" routeName="StaffEvents" />
+          <AreaRow icon={IdentificationIcon} title="Members" routeName="StaffMembers" />
+          <AreaRow icon={NewspaperIcon} title="News" routeName="StaffNews" />
+          <AreaRow icon={QrCodeIcon} title="Check-in scanner" routeName="CheckinEvents" />
+          <AreaRow icon={BanknotesIcon} title="Payments" routeName="StaffPayments" />
+          <AreaRow icon={FlagIcon} title="Reports" routeName="StaffReports" />
+        </RowGroup>
+        {dashboard?.revenue.map(revenue => (
+          <RevenueChart key={revenue.currency} revenue={revenue} />
+        ))}
+        {dashboard?.events.length > 0 && <EventSalesSection events={dashboard.events} />}
+        <Section title="Administration">
+          <RowGroup>
+            <AreaRow icon={RectangleStackIcon} title="Tiers" routeName="StaffTiers" />
+            <AreaRow
+              icon={BuildingLibraryIcon}
+              title="Organization"
+              routeName="OrganizationSettings"
+            />
+            <AreaRow icon={ClipboardDocumentListIcon} title="Audit log" routeName="AuditLog" />
+          </RowGroup>
+        </Section>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+function AreaRow({routeName, ...rowProps}) {
+  const navigation = useNavigation();
+
+  return <ListRow chevron onPress={() => navigation.navigate(routeName)} {...rowProps} />;
+}

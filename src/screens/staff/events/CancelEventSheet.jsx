@@ -1,0 +1,31 @@
+import {object} from 'yup';
+
+import FormTextField from '../../../components/form/FormTextField';
+import {showToast} from '../../../components/toast';
+import {useCancelEventMutation} from '../../../services/api';
+import {createTextSchema} from '../../../utils/forms';
+import {formatCount} from '../../../utils/text';
+import FormSheet from '../shared/FormSheet';
+
+const cancellationSchema = object({reason: createTextSchema(1000)});
+
+/** @param {{event: import('../../../services/api/generated/schema').StaffEventDetail}} props */
+export default function CancelEventSheet({event, ...sheetProps}) {
+  const [cancelEvent] = useCancelEventMutation();
+
+  return (
+    <FormSheet
+      title="Cancel this event?"
+      message={`This cancels ${formatCount(event.ticketCount, 'ticket')}, tells the holders and refunds every payment. It can’t be undone.`}
+      confirmLabel="Cancel and refund"
+      cancelLabel="Keep the event"
+      isDestructive
+      initialValues={{reason: ''}}
+      validationSchema={cancellationSchema}
+      onSubmit={eventCancellation => cancelEvent({eventId: event.id, eventCancellation}).unwrap()}
+      onSuccess={() => showToast({message: 'Event cancelled'})}
+      {...sheetProps}>
+      <FormTextField name="reason" label="Message to ticket holders (optional)" multiline />
+    </FormSheet>
+  );
+}

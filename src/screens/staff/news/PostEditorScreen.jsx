@@ -1,0 +1,140 @@
+import {useNavigation} from '@react-navigation/native';
+import {nanoid} from '@reduxjs/toolkit';
+import {FormikProvider, useFormik} from 'formik';
+import {useState} from 'react';
+import {object} from 'yup';
+
+import Button from '../../../components/Button';
+import ButtonRow from '../../../components/ButtonRow';
+import DiscardEditsGuard from '../../../components/form/DiscardEditsGuard';
+import FormError from '../../../components/form/FormError';
+import Screen from '../../../components/Screen';
+import {showToast} from '../../../components/toast';
+import {
+  useCreatePostMutation,
+  useDeletePostMutation,
+  useGetStaffPostQuery,
+  useUpdatePostMutation,
+} from '../../../services/api';
+import {createSubmitHandler, createTextSchema} from '../../../utils/forms';
+import {createFormValues} from '../shared/createFormValues';
+import DeleteButton from '../shared/DeleteButton';
+import FormBoundary, {FORM_QUERY_OPTIONS} from '../shared/FormBoundary';
+import PostFields from './PostFields';
+import PublishPostSheet from './PublishPostSheet';
+
+const EMPTY_POST = {kind: 'announcement', audience: 'everyone', title: '', body: ''};
+const SUCCESS_MESSAGES = {
+  draft: 'Draft saved',
+  scheduled: 'Post scheduled',
+  published: 'Post published',
+};
+const BUTTON_LABELS = {
+  draft: {secondary: 'Save draft', primary: 'Publish'},
+  scheduled: {secondary: 'Unschedule', primary: 'Update'},
+  published: {secondary: 'Unpublish', primary: 'Update'},
+};
+
+const postSchema = object({
+  title: createTextSchema(200).required('Enter a title.'),
+  body: createTextSchema(50000).required('Write the text.'),
+});
+
+export default function PostEditorScreen({route}) {
+  const {postId, kind} = route.params ?? {};
+  const postQuery = useGetStaffPostQuery({postId}, {...FORM_QUERY_OPTIONS, skip: !postId});
+
+  if (!postId) {
+    return <PostEditor title="New post" initialKind={kind} />;
+  }
+  return (
+    <FormBoundary title="Edit post" query={postQuery}>
+      {post => <PostEditor title="Edit post" post={post} />}
+    </FormBoundary>
+  );
+}
+
+function PostEditor({title, post, initialKind}) {
+  const navigation = useNavigation();
+  const [createPost] = useCreatePostMutation();
+  const [updatePost] = useUpdatePostMutation();
+  const [deletePost] = useDeletePostMutation();
+  const [clientId] = useState(nanoid);
+  const [isPublishing, setIsPublishing] = useState(false);
+  const buttonLabels = BUTTON_LABELS[post?.status ?? 'draft'];
+
+  async function savePost(postInput) {
+    const request = post
+      ? updatePost({postId: post.id, postInput})
+      : createPost({newPost: {...postInput, clientId}});
+    await request.unwrap();
+    showToast({message: SUCCESS_MESSAGES[postInput.status]});
+  }
+
+  async function saveDraft(values) {
+    await savePost({...values, status: 'draft'});
+    navigation.goBack();
+  }
+
+  const formik = useFormik({
+    initialValues: createFormValues(EMPTY_POST, post ?? {kind: initialKind}),
+    validationSchema: postSchema,
+    onSubmit: createSubmitHandler(saveDraft),
+  });
+
+  function openPublishSheet() {
+    formik.setTouched({title: true, body: true});
+    setIsPublishing(postSchema.isValidSync(formik.values));
+  }
+
+  async function publishPost(publication) {
+    await savePost({...formik.values, ...publication});
+    formik.resetForm({values: formik.values});
+  }
+
+  return (
+    <FormikProvider value={formik}>
+      <Screen
+        title={title}
+        headerRight={
+          post && (
+            <DeleteButton
+              noun="post"
+              name="this post"
+              message="It’s removed from News for good."
+              onDelete={() => deletePost({postId: post.id}).unwrap()}
+            />
+          )
+        }
+        footer={
+          <>
+            <FormError />
+            <ButtonRow>
+              <Button
+                label={buttonLabels.secondary}
+                variant="secondary"
+                isBusy={formik.isSubmitting}
+                onPress={formik.submitForm}
+              />
+              <Button
+                label={buttonLabels.primary}
+                disabled={formik.isSubmitting}
+                onPress={openPublishSheet}
+              />
+            </ButtonRow>
+          </>
+        }>
+        <PostFields publishedAt={post?.publishedAt} />
+        <DiscardEditsGuard />
+        <PublishPostSheet
+          isVisible={isPublishing}
+          post={post}
+          audience={formik.values.audience}
+          onSubmit={publishPost}
+          onSuccess={() => navigation.goBack()}
+          onClose={() => setIsPublishing(false)}
+        />
+      </Screen>
+    </FormikProvider>
+  );
+}

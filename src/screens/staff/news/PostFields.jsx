@@ -1,0 +1,59 @@
+import {useFormikContext} from 'formik';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+
+import Card from '../../../components/Card';
+import FormSelect from '../../../components/form/FormSelect';
+import FormTextField from '../../../components/form/FormTextField';
+import PostArticle from '../../../components/PostArticle';
+import ScrollContent from '../../../components/ScrollContent';
+import SegmentedControl from '../../../components/SegmentedControl';
+import {spacing} from '../../../theme';
+import FormMarkdownField from './FormMarkdownField';
+
+const MODE_OPTIONS = [
+  {value: 'write', label: 'Write'},
+  {value: 'preview', label: 'Preview'},
+];
+const KIND_OPTIONS = [
+  {value: 'announcement', label: 'Announcement', description: 'Shows on Home and in News'},
+  {value: 'newsletter', label: 'Newsletter', description: 'Shows in News'},
+];
+const AUDIENCE_OPTIONS = [
+  {value: 'everyone', label: 'Everyone', description: 'Also readable through a shared link'},
+  {value: 'members', label: 'Members only', description: 'Active and grace members, and staff'},
+];
+
+export default function PostFields({publishedAt}) {
+  const {values} = useFormikContext();
+  const [mode, setMode] = useState('write');
+
+  return (
+    <ScrollContent>
+      <SegmentedControl options={MODE_OPTIONS} value={mode} onChange={setMode} />
+      {mode === 'preview' ? (
+        <PostArticle post={{...values, title: values.title || 'Untitled', publishedAt}} />
+      ) : (
+        <>
+          <Card style={styles.card}>
+            <FormTextField name="title" label="Title" />
+            <FormMarkdownField
+              name="body"
+              label="Text"
+              placeholder="What would you like to share?"
+            />
+          </Card>
+          <Card style={styles.card}>
+            <FormSelect name="kind" label="Kind" options={KIND_OPTIONS} />
+            <FormSelect name="audience" label="Audience" options={AUDIENCE_OPTIONS} />
+          </Card>
+        </>
+      )}
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The toolbar's six touch targets need this width on a 320-point screen.
+  card: {paddingHorizontal: spacing.md},
+});

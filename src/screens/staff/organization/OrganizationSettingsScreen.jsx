@@ -1,0 +1,64 @@
+import {StyleSheet} from 'react-native';
+
+import Card from '../../../components/Card';
+import ListRow from '../../../components/ListRow';
+import Logo from '../../../components/Logo';
+import ProfileSkeleton from '../../../components/ProfileSkeleton';
+import QueryBoundary from '../../../components/QueryBoundary';
+import RemoteImage from '../../../components/RemoteImage';
+import RowGroup from '../../../components/RowGroup';
+import Screen from '../../../components/Screen';
+import ScrollContent from '../../../components/ScrollContent';
+import Text from '../../../components/Text';
+import {useGetOrganizationSettingsQuery} from '../../../services/api';
+import {radii, spacing} from '../../../theme';
+import {ORGANIZATION_SECTIONS} from './organizationSections';
+
+const LOGO_SIZE = 72;
+
+export default function OrganizationSettingsScreen({navigation}) {
+  const settingsQuery = useGetOrganizationSettingsQuery();
+
+  return (
+    <Screen title="Organization">
+      <QueryBoundary query={settingsQuery} skeleton={<ProfileSkeleton />}>
+        {settings => (
+          <ScrollContent onRefresh={settingsQuery.refetch}>
+            <Card style={styles.identity}>
+              {settings.logoImageId ? (
+                <RemoteImage
+                  url={`/images/${settings.logoImageId}`}
+                  resizeMode="contain"
+                  style={styles.logo}
+                />
+              ) : (
+                <Logo size={LOGO_SIZE} />
+              )}
+              <Text variant="title" style={styles.name}>
+                {settings.name}
+              </Text>
+            </Card>
+            <RowGroup>
+              {Object.entries(ORGANIZATION_SECTIONS).map(([section, {title, icon, getSummary}]) => (
+                <ListRow
+                  key={section}
+                  icon={icon}
+                  title={title}
+                  subtitle={getSummary(settings)}
+                  numberOfLines={2}
+                  onPress={() => navigation.navigate('OrganizationForm', {section})}
+                />
+              ))}
+            </RowGroup>
+          </ScrollContent>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: {alignItems: 'center', paddingVertical: spacing.xxl},
+  logo: {width: LOGO_SIZE, height: LOGO_SIZE, borderRadius: radii.button},
+  name: {textAlign: 'center'},
+});

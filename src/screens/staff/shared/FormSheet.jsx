@@ -1,0 +1,54 @@
+import {Formik} from 'formik';
+import {useState} from 'react';
+
+import ConfirmSheet from '../../../components/ConfirmSheet';
+import FormError from '../../../components/form/FormError';
+import {createSubmitHandler} from '../../../utils/forms';
+
+/**
+ * A ConfirmSheet that is one form. `onSuccess` receives the result of `onSubmit(values)` once the
+ * sheet has left the screen, so it can navigate.
+ */
+export default function FormSheet({
+  initialValues,
+  validationSchema,
+  onSubmit,
+  onSuccess,
+  onClose,
+  children,
+  ...sheetProps
+}) {
+  const [submission, setSubmission] = useState(null);
+
+  async function submitValues(values) {
+    setSubmission({result: await onSubmit(values)});
+    onClose();
+  }
+
+  function handleDismiss() {
+    setSubmission(null);
+    if (submission) {
+      onSuccess?.(submission.result);
+    }
+  }
+
+  return (
+    <Formik
+      enableReinitialize
+      initialValues={initialValues}
+      validationSchema={validationSchema}
+      onSubmit={createSubmitHandler(submitValues)}>
+      {({handleSubmit, isSubmitting}) => (
+        <ConfirmSheet
+          isBusy={isSubmitting}
+          onConfirm={handleSubmit}
+          onClose={onClose}
+          onDismiss={handleDismiss}
+          {...sheetProps}>
+          {children}
+          <FormError />
+        </ConfirmSheet>
+      )}
+    </Formik>
+  );
+}
