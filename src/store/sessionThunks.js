@@ -6,7 +6,6 @@ import {
   selectCacheDirectory,
   selectCurrentUser,
   selectOutboxDirectory,
-  selectToken,
   sessionEnded,
   sessionStarted,
 } from './sessionSlice';
@@ -16,12 +15,12 @@ const ACCOUNT_STORAGE_KEY = 'session/account';
 /** Takes the `{token, user}` that a sign-in endpoint returned. */
 export function startSession({token, user}) {
   return async (dispatch, getState, {keychain, storage}) => {
-    const previousToken = selectToken(getState());
-    if (previousToken === token) {
+    const previousUser = selectCurrentUser(getState());
+    if (previousUser?.sessionId === user.sessionId) {
       await dispatch(storeAccount(user));
       return;
     }
-    if (previousToken) {
+    if (previousUser) {
       await dispatch(signOut({keepsOutbox: true}));
     }
     await storage.setItem(ACCOUNT_STORAGE_KEY, JSON.stringify(user));

@@ -18,7 +18,9 @@ export default function FormCodeField({submitsWhenComplete = false, ...fieldProp
 
   useEffect(() => {
     if (submitsWhenComplete && code.length === CODE_LENGTH) {
-      submitForm();
+      // `submitForm` sees `code` only after Formik's own effects, which run after this one.
+      const timer = setTimeout(submitForm);
+      return () => clearTimeout(timer);
     }
   }, [code, submitForm, submitsWhenComplete]);
 

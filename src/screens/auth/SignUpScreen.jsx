@@ -43,7 +43,7 @@ export default function SignUpScreen({route}) {
           <FormEmailField textContentType="username" nextName="password" />
           {error?.code === 'email_taken' && (
             <>
-              <Banner message="If you’re a member, staff may have set it up for you. You don’t need a password to sign in." />
+              <Banner message="Staff may have set it up for you. A link signs you in without a password." />
               <EmailLinkButton />
             </>
           )}

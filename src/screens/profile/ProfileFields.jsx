@@ -93,7 +93,7 @@ function ContactSection() {
           label="Phone"
           inputMode="tel"
           autoComplete="tel"
-          hint="Staff and people who scan or open your card can see both."
+          hint="Staff and anyone who scans or opens your card can see your email and phone."
         />
       </Card>
     </Section>

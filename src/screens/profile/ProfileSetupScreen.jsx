@@ -35,12 +35,12 @@ export default function ProfileSetupScreen() {
         headerRight={<LeaveSetupButton />}
         footer={<ProfileFormFooter submitLabel="Continue" />}>
         <ScrollContent>
-          <ProfileFields />
           {!user.hasAcceptedTerms && (
             <Card>
               <FormTermsCheckbox organization={organization} />
             </Card>
           )}
+          <ProfileFields />
         </ScrollContent>
       </Screen>
     </Formik>
