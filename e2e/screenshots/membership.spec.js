@@ -27,7 +27,7 @@ test('renewal, its payment sheet and the offline QR code', async ({db, openApp})
   await page.getByRole('button', {name: 'Renew · $180'}).click();
   await captureScreen(page, 'membership/payment');
 
-  await page.keyboard.press('Escape');
+  await page.getByRole('button', {name: 'Close'}).click();
   await goOffline(page);
   await page.getByLabel('Membership QR code').click();
   await captureScreen(page, 'membership/qr-code-offline');

@@ -1,6 +1,5 @@
 """Dues by invoice. An invoice is an unpaid term with a reference, and has no `Payment`."""
 
-import secrets
 from uuid import UUID
 
 from sqlalchemy import and_
@@ -16,18 +15,11 @@ from lapel.memberships.models import MembershipTerm
 from lapel.memberships.service import lock_membership
 from lapel.memberships.terms import find_editable_term, prepare_term
 from lapel.organization.service import get_organization
-
-# Payers retype the reference, so it omits characters that resemble each other.
-REFERENCE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTVWXYZ"
-REFERENCE_LENGTH = 8
+from lapel.payments.invoice_references import generate_invoice_reference
 
 IS_OPEN_INVOICE = and_(
     MembershipTerm.invoice_reference.is_not(None), MembershipTerm.confirmed_at.is_(None)
 )
-
-
-def generate_invoice_reference() -> str:
-    return "M-" + "".join(secrets.choice(REFERENCE_ALPHABET) for _ in range(REFERENCE_LENGTH))
 
 
 async def issue_invoice(db: AsyncSession, user: User, tier_id: UUID | None) -> None:
@@ -41,7 +33,7 @@ async def issue_invoice(db: AsyncSession, user: User, tier_id: UUID | None) -> N
     if term.invoice_reference:
         return
 
-    term.invoice_reference = generate_invoice_reference()
+    term.invoice_reference = generate_invoice_reference("M")
     term.invoiced_at = get_current_time()
     enqueue_mail(
         db,

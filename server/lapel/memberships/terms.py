@@ -16,8 +16,7 @@ from lapel.memberships.service import create_pending_membership, lock_membership
 from lapel.memberships.status import is_awaiting_verification, is_lifetime
 from lapel.memberships.tiers import get_selected_tier
 from lapel.organization.service import get_current_date
-from lapel.payments.gateway import PaymentStatus
-from lapel.payments.models import Payment
+from lapel.payments.service import require_no_pending_payment
 
 
 async def find_unpaid_term(db: AsyncSession, user_id: UUID) -> MembershipTerm | None:
@@ -32,16 +31,8 @@ async def find_unpaid_term(db: AsyncSession, user_id: UUID) -> MembershipTerm | 
 async def find_editable_term(db: AsyncSession, user_id: UUID) -> MembershipTerm | None:
     """Like `find_unpaid_term`, but raise InvalidInputError if the term has a pending payment."""
     term = await find_unpaid_term(db, user_id)
-    if term and await db.scalar(
-        select(Payment.id).where(
-            Payment.user_id == user_id,
-            Payment.purchase_id == term.id,
-            Payment.status == PaymentStatus.PENDING,
-        )
-    ):
-        raise InvalidInputError(
-            "payment_in_progress", "A payment for this membership is still being processed."
-        )
+    if term:
+        await require_no_pending_payment(db, term.id)
     return term
 
 

@@ -5,10 +5,8 @@ import pytest
 
 from lapel.memberships.member_numbers import allocate_member_numbers
 from lapel.memberships.terms import confirm_term, prepare_term
+from dev.fake_gateway import APPROVED_TOKEN, DECLINED_TOKEN
 from tests.support.factories import create_tier, create_user
-
-APPROVED_TOKEN = "test_4242424242424242"
-DECLINED_TOKEN = "test_4000000000000002"
 
 
 async def pay_dues(client, tier=None, payment_token=APPROVED_TOKEN):

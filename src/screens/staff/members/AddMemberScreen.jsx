@@ -1,12 +1,12 @@
-import {string} from 'yup';
-
 import Card from '../../../components/Card';
+import FormEmailField from '../../../components/form/FormEmailField';
 import FormScreen from '../../../components/form/FormScreen';
 import FormSwitch from '../../../components/form/FormSwitch';
 import FormTextField from '../../../components/form/FormTextField';
 import RowGroup from '../../../components/RowGroup';
 import {showToast} from '../../../components/toast';
 import {useAddMemberMutation} from '../../../services/api';
+import {emailSchema} from '../../../utils/accountSchemas';
 import {createTextSchema} from '../../../utils/forms';
 import MembershipFields from './MembershipFields';
 import {buildMembershipInput, createMembershipValues, membershipSchema} from './membershipForm';
@@ -17,7 +17,7 @@ const PERSON_VALUES = {name: '', email: '', company: '', sendsInvitation: true};
 
 const newMemberSchema = membershipSchema.shape({
   name: createTextSchema(100).required('Enter their name.'),
-  email: string().trim().email('Enter a valid email address.').required('Enter their email.'),
+  email: emailSchema.required('Enter their email address.'),
   company: createTextSchema(200),
 });
 
@@ -42,14 +42,7 @@ export default function AddMemberScreen({navigation}) {
           onSubmit={submitMember}>
           <Card>
             <FormTextField name="name" label="Full name" autoCapitalize="words" nextName="email" />
-            <FormTextField
-              name="email"
-              label="Email"
-              inputMode="email"
-              autoCapitalize="none"
-              autoCorrect={false}
-              nextName="company"
-            />
+            <FormEmailField autoComplete="off" nextName="company" />
             <FormTextField name="company" label="Company (optional)" autoCapitalize="words" />
           </Card>
           <MembershipFields tiers={tiers} />
