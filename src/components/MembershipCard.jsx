@@ -13,7 +13,7 @@ import Touchable from './Touchable';
 const QR_CODE_SIZE = 110;
 // Keys of the theme's colors. Only a card that gives member rights is gold.
 const VALID_PALETTE = {start: 'membershipCardStart', end: 'membershipCardEnd', text: 'onAccent'};
-const INVALID_PALETTE = {start: 'surfaceMuted', end: 'fieldBorder', text: 'text'};
+const INVALID_PALETTE = {start: 'fieldBorder', end: 'border', text: 'text'};
 
 /**
  * The 'compact' `variant` omits the organization, the name and the QR code.
@@ -44,13 +44,13 @@ function FullContent({membership, color}) {
   return (
     <>
       <View style={styles.topRow}>
-        <Text variant="label" color={color} numberOfLines={3} style={styles.texts}>
+        <Text variant="label" color={color} style={styles.organization}>
           {membership.organizationName}
         </Text>
         <CardStatusChip membership={membership} />
       </View>
       <View style={styles.bottomRow}>
-        <View style={[styles.texts, styles.holder]}>
+        <View style={styles.texts}>
           <Text variant="overline" color={color}>
             {membership.tier}
           </Text>
@@ -64,7 +64,12 @@ function FullContent({membership, color}) {
             {formatValidity(membership)}
           </Text>
         </View>
-        <QrCode value={membership.verificationUrl} size={QR_CODE_SIZE} label="Membership QR code" />
+        <QrCode
+          value={membership.verificationUrl}
+          size={QR_CODE_SIZE}
+          label="Membership QR code"
+          style={styles.qrCode}
+        />
       </View>
     </>
   );
@@ -99,6 +104,8 @@ const styles = StyleSheet.create({
   face: {gap: spacing.xxl, padding: spacing.xl, borderRadius: radii.card, overflow: 'hidden'},
   topRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.md},
   bottomRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.md},
-  texts: {flex: 1, minWidth: 120, gap: 2},
-  holder: {paddingTop: spacing.xxl},
+  organization: {flexGrow: 1, flexShrink: 1, flexBasis: 150},
+  // With no flex basis, a long name or large text moves the QR code to the next line.
+  texts: {flexGrow: 1, flexShrink: 1, gap: 2},
+  qrCode: {alignSelf: 'flex-end'},
 });

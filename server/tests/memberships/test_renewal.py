@@ -3,9 +3,9 @@ from datetime import date
 
 import pytest
 
+from dev.fake_gateway import APPROVED_TOKEN, DECLINED_TOKEN
 from lapel.memberships.member_numbers import allocate_member_numbers
 from lapel.memberships.terms import confirm_term, prepare_term
-from dev.fake_gateway import APPROVED_TOKEN, DECLINED_TOKEN
 from tests.support.factories import create_tier, create_user
 
 

@@ -24,12 +24,16 @@ export default function TierOption({tier, isSelected, onPress}) {
       <View style={styles.header}>
         <SelectionMark isSelected={isSelected} />
         <View style={styles.texts}>
-          <Text variant="heading">{tier.name}</Text>
+          <View style={styles.nameAndPrice}>
+            <Text variant="heading" style={styles.name}>
+              {tier.name}
+            </Text>
+            <Text variant="title">{formatPrice(tier.priceCents, tier.currency)}</Text>
+          </View>
           <Text variant="caption" color="textSecondary">
             One year, through {formatCalendarDate(tier.nextExpiryDate)}
           </Text>
         </View>
-        <Text variant="title">{formatPrice(tier.priceCents, tier.currency)}</Text>
       </View>
       {tier.benefits.length > 0 && <Divider />}
       {tier.benefits.map(benefit => (
@@ -52,6 +56,13 @@ export default function TierOption({tier, isSelected, onPress}) {
 const styles = StyleSheet.create({
   card: {borderWidth: 2},
   header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  nameAndPrice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  name: {flexGrow: 1, flexShrink: 1},
   benefit: {flexDirection: 'row', gap: spacing.md},
   texts: {flex: 1},
 });

@@ -65,7 +65,7 @@ export default function MemberListScreen({navigation, route}) {
       }
       headerContent={
         <SearchField
-          placeholder="Name, email, company or number"
+          placeholder="Search name, email or number"
           value={text}
           onChangeText={setText}
         />

@@ -12,7 +12,6 @@ export default function MemberRow({member, onPress}) {
       person={member}
       title={name || email}
       subtitle={status ? joinWithDot(tier, memberNumber) : email}
-      numberOfLines={1}
       trailing={
         <>
           {status && <MembershipStatusChip status={status} icon={null} />}

@@ -43,17 +43,20 @@ export default function MembershipSection({member}) {
         {membership ? (
           <ListRow
             title={joinWithDot(membership.tier, `No. ${membership.memberNumber}`)}
-            subtitle={formatValidity(membership)}
-            trailing={<MembershipStatusChip status={membership.status} />}
-          />
+            subtitle={formatValidity(membership)}>
+            <MembershipStatusChip status={membership.status} />
+          </ListRow>
         ) : (
           <ListRow title="Not a member" subtitle="Can attend events that are open to everyone" />
         )}
         {invoice && (
           <ListRow
             title={`Open invoice ${invoice.reference}`}
-            subtitle={joinWithDot(invoice.tier, formatDate(invoice.invoicedAt))}
-            value={formatMoney(invoice.amountCents, invoice.currency)}
+            subtitle={joinWithDot(
+              formatMoney(invoice.amountCents, invoice.currency),
+              invoice.tier,
+              formatDate(invoice.invoicedAt),
+            )}
           />
         )}
         {!(membership && isLifetime(membership)) && (

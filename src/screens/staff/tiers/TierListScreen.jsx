@@ -2,7 +2,6 @@ import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 import RectangleStackIcon from 'react-native-heroicons/outline/RectangleStackIcon';
 
 import Button from '../../../components/Button';
-import Chip from '../../../components/Chip';
 import EmptyState from '../../../components/EmptyState';
 import ListRow from '../../../components/ListRow';
 import ListSkeleton from '../../../components/ListSkeleton';
@@ -12,7 +11,7 @@ import Screen from '../../../components/Screen';
 import ScrollContent from '../../../components/ScrollContent';
 import {useListStaffTiersQuery} from '../../../services/api';
 import {formatDues} from '../../../utils/membership';
-import {formatCount} from '../../../utils/text';
+import {formatCount, joinWithDot} from '../../../utils/text';
 
 export default function TierListScreen({navigation}) {
   const tiersQuery = useListStaffTiersQuery();
@@ -27,11 +26,9 @@ export default function TierListScreen({navigation}) {
       <ListRow
         key={tier.id}
         title={tier.name}
-        subtitle={formatCount(tier.benefits.length, 'benefit')}
-        trailing={
-          <Chip label={formatDues(tier)} tone={tier.priceCents === null ? 'warning' : 'neutral'} />
-        }
-        chevron
+        subtitle={joinWithDot(formatDues(tier), formatCount(tier.benefits.length, 'benefit'))}
+        icon={RectangleStackIcon}
+        tone={tier.priceCents === null ? 'neutral' : 'accent'}
         onPress={() => navigation.navigate('StaffTierForm', {tier})}
       />
     );
