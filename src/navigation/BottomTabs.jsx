@@ -10,6 +10,7 @@ import HomeSolidIcon from 'react-native-heroicons/solid/HomeIcon';
 import UserGroupSolidIcon from 'react-native-heroicons/solid/UserGroupIcon';
 import UserSolidIcon from 'react-native-heroicons/solid/UserIcon';
 
+import {useUnreadMessageCount} from '../hooks/useUnreadMessageCount';
 import EventListScreen from '../screens/events/EventListScreen';
 import HomeScreen from '../screens/home/HomeScreen';
 import ConversationListScreen from '../screens/messages/ConversationListScreen';
@@ -43,11 +44,17 @@ function renderTabBar(tabBarProps) {
 }
 
 export default function BottomTabs() {
+  const unreadCount = useUnreadMessageCount();
+
   return (
     <Tab.Navigator screenOptions={getTabOptions} tabBar={renderTabBar}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Events" component={EventListScreen} />
-      <Tab.Screen name="Messages" component={ConversationListScreen} />
+      <Tab.Screen
+        name="Messages"
+        component={ConversationListScreen}
+        options={{tabBarBadge: unreadCount}}
+      />
       <Tab.Screen name="Network" component={NetworkScreen} />
       <Tab.Screen name="Me" component={MeScreen} />
     </Tab.Navigator>

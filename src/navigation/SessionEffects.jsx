@@ -2,6 +2,7 @@ import {useMembership} from '../hooks/useMembership';
 import {useNetworkEffects} from '../screens/network/useNetworkEffects';
 import {useSessionReminders} from '../screens/events/agenda/useSessionReminders';
 import {useEventReminders} from '../screens/tickets/useEventReminders';
+import {useChatConnection} from '../screens/messages/useChatConnection';
 import {useGetAccountQuery, useGetOrganizationQuery} from '../services/api';
 
 /** Runs while a user is signed in, whichever screen is open. */
@@ -12,5 +13,6 @@ export default function SessionEffects() {
   useEventReminders();
   useNetworkEffects();
   useSessionReminders();
+  useChatConnection();
   return null;
 }

@@ -1,3 +1,4 @@
+import {messageOutboxHandler} from '../services/chat/messageOutbox';
 import {cardScanHandler, connectionEditHandler} from './connectionOutbox';
 import {starOutboxHandler} from './starredSessions';
 
@@ -14,6 +15,7 @@ import {starOutboxHandler} from './starredSessions';
 
 /** @type {Record<string, OutboxHandler>} */
 export const OUTBOX_HANDLERS = {
+  message: messageOutboxHandler,
   cardScan: cardScanHandler,
   connectionEdit: connectionEditHandler,
   // One line for each entry type.

@@ -1,16 +1,20 @@
 import {combineReducers} from '@reduxjs/toolkit';
 
 import {api} from '../services/api';
+import chatSlice from './chatSlice';
 import connectivitySlice from './connectivitySlice';
 import eventDownloadSlice from './eventDownloadSlice';
 import linkSlice from './linkSlice';
+import messageHistorySlice from './messageHistorySlice';
 import outboxSlice from './outboxSlice';
 import sessionSlice, {sessionEnded} from './sessionSlice';
 
 const reduceSlices = combineReducers({
   api: api.reducer,
+  chat: chatSlice.reducer,
   connectivity: connectivitySlice.reducer,
   eventDownloads: eventDownloadSlice.reducer,
+  messageHistories: messageHistorySlice.reducer,
   outbox: outboxSlice.reducer,
   pendingLinkPaths: linkSlice.reducer,
   session: sessionSlice.reducer,

@@ -47,6 +47,7 @@ async def fetch_message_page(
     return MessagePage.build_from(
         page,
         updated_sequence_number=member.conversation.updated_sequence_number,
+        last_read_sequence_number=member.last_read_sequence_number,
         hidden_sender_ids=hidden_sender_ids,
     )
 

@@ -47,6 +47,7 @@ class MessagePage(Page[ChatMessage]):
     updated_sequence_number: int = Field(
         description="The conversation's counter before `items` was read."
     )
+    last_read_sequence_number: int
     hidden_sender_ids: list[UUID] = Field(
         description="The users whose messages are omitted because the caller blocked them."
     )

@@ -1,0 +1,73 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import BellSlashIcon from 'react-native-heroicons/outline/BellSlashIcon';
+
+import CountBadge from '../../components/CountBadge';
+import Icon from '../../components/Icon';
+import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+import {fonts, spacing} from '../../theme';
+import {formatShortTimestamp} from '../../utils/dates';
+import ConversationAvatar from './ConversationAvatar';
+import {formatPreview, getConversationTitle} from './conversationText';
+import {useTypingText} from './useTypingText';
+
+const MAX_TIMESTAMP_SCALE = 1.3;
+
+/** @param {{conversation: import('./conversationText').Conversation}} props */
+function ConversationRow({conversation, currentUserId, onPress}) {
+  const {isMuted, lastMessage, unreadCount} = conversation;
+  const typingText = useTypingText(conversation);
+  const title = getConversationTitle(conversation);
+  const preview = typingText ?? formatPreview(conversation, currentUserId);
+  const timestamp = formatShortTimestamp(conversation.lastMessageAt);
+  const unreadLabel = unreadCount > 0 && `${unreadCount} unread`;
+
+  return (
+    <Touchable
+      aria-label={[title, unreadLabel, isMuted && 'muted', preview, timestamp]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => onPress(conversation.id)}
+      style={styles.row}>
+      <ConversationAvatar conversation={conversation} size={50} />
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <Text variant="label" numberOfLines={1} style={styles.text}>
+            {title}
+          </Text>
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_TIMESTAMP_SCALE}>
+            {timestamp}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <Text
+            variant="caption"
+            color={unreadCount > 0 && !isMuted ? 'text' : 'textSecondary'}
+            numberOfLines={1}
+            style={[styles.text, lastMessage?.deleted && !typingText && styles.deleted]}>
+            {preview}
+          </Text>
+          {isMuted && <Icon icon={BellSlashIcon} size={16} color="textSecondary" />}
+          <CountBadge count={unreadCount} tone={isMuted ? 'neutral' : 'primary'} />
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+export default memo(ConversationRow);
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  lines: {flex: 1},
+  line: {minHeight: 21, flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  text: {flex: 1},
+  deleted: {fontFamily: fonts.italic},
+});

@@ -1,0 +1,72 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+
+import BackButton from '../../../components/BackButton';
+import HeaderBackground from '../../../components/HeaderBackground';
+import Text from '../../../components/Text';
+import Touchable from '../../../components/Touchable';
+import {sizes, spacing} from '../../../theme';
+import {formatCount, joinWithDot} from '../../../utils/text';
+import ConversationAvatar from '../ConversationAvatar';
+import {getConversationTitle} from '../conversationText';
+import {useTypingText} from '../useTypingText';
+import ConversationMenu from './ConversationMenu';
+import {getDetailsLink} from './detailsLink';
+
+const MAX_TEXT_SCALE = 1.3;
+
+function formatSubtitle({peer, memberCount, isMuted}) {
+  const description = peer ? peer.company : memberCount && formatCount(memberCount, 'member');
+  return joinWithDot(description, isMuted && 'Muted');
+}
+
+/** @param {{conversation: import('../conversationText').Conversation}} props */
+export default function ConversationHeader({conversation}) {
+  const navigation = useNavigation();
+  const subtitle = useTypingText(conversation) ?? formatSubtitle(conversation);
+  const detailsLink = getDetailsLink(conversation);
+
+  return (
+    <HeaderBackground style={styles.header}>
+      <BackButton />
+      <Touchable
+        accessibilityHint={detailsLink.label}
+        onPress={() => navigation.navigate(detailsLink.routeName, detailsLink.params)}
+        style={styles.identity}>
+        <ConversationAvatar conversation={conversation} size={42} />
+        <View style={styles.texts}>
+          <Text
+            role="heading"
+            variant="heading"
+            color="onHeader"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            {getConversationTitle(conversation)}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text
+              variant="caption"
+              color="onHeaderSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+      <ConversationMenu conversation={conversation} />
+    </HeaderBackground>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingBottom: spacing.lg},
+  identity: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  texts: {flex: 1},
+});

@@ -1,0 +1,59 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import ArrowRightStartOnRectangleIcon from 'react-native-heroicons/outline/ArrowRightStartOnRectangleIcon';
+import BellIcon from 'react-native-heroicons/outline/BellIcon';
+import BellSlashIcon from 'react-native-heroicons/outline/BellSlashIcon';
+import EllipsisHorizontalIcon from 'react-native-heroicons/outline/EllipsisHorizontalIcon';
+
+import ActionSheet from '../../../components/ActionSheet';
+import IconButton from '../../../components/IconButton';
+import {getConversationTitle} from '../conversationText';
+import LeaveSheet from '../LeaveSheet';
+import {useMuteAction} from '../useMuteAction';
+import {getDetailsLink} from './detailsLink';
+
+/** @param {{conversation: import('../conversationText').Conversation}} props */
+export default function ConversationMenu({conversation}) {
+  const navigation = useNavigation();
+  const [setMuted] = useMuteAction(conversation.id);
+  const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
+  const {routeName, params, ...detailsAction} = getDetailsLink(conversation);
+  const canLeave = conversation.type !== 'direct';
+
+  const actions = [
+    {...detailsAction, onPress: () => navigation.navigate(routeName, params)},
+    conversation.isMuted
+      ? {label: 'Unmute', icon: BellIcon, onPress: () => setMuted(false)}
+      : {label: 'Mute', icon: BellSlashIcon, onPress: () => setMuted(true)},
+    canLeave && {
+      label: conversation.type === 'group' ? 'Leave group' : 'Leave room',
+      icon: ArrowRightStartOnRectangleIcon,
+      isDestructive: true,
+      onPress: () => setOpenSheet('leave'),
+    },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon={EllipsisHorizontalIcon}
+        label="Conversation options"
+        onPress={() => setOpenSheet('actions')}
+      />
+      <ActionSheet
+        isVisible={openSheet === 'actions'}
+        title={getConversationTitle(conversation)}
+        actions={actions}
+        onClose={closeSheet}
+      />
+      {canLeave && (
+        <LeaveSheet
+          conversation={conversation}
+          isVisible={openSheet === 'leave'}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}

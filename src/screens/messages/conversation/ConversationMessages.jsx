@@ -1,0 +1,60 @@
+import {useMemo} from 'react';
+import ChatBubbleLeftRightIcon from 'react-native-heroicons/outline/ChatBubbleLeftRightIcon';
+import {useSelector} from 'react-redux';
+
+import EmptyState from '../../../components/EmptyState';
+import ErrorState from '../../../components/ErrorState';
+import {useCurrentUser} from '../../../hooks/useCurrentUser';
+import {selectHistory} from '../../../store/messageHistorySlice';
+import MessageList from './MessageList';
+import {buildMessageRows} from './messageRows';
+import MessageSkeleton from './MessageSkeleton';
+import {useMessageSync} from './useMessageSync';
+import {usePendingMessages} from './usePendingMessages';
+import {useReadMarker} from './useReadMarker';
+
+const EMPTY_MESSAGES = {
+  direct: 'Only the two of you see this conversation.',
+  group: 'Everyone in the group sees what you write here.',
+  event_room: 'Attendees and staff who join this room see what you write here.',
+};
+
+/** @param {{conversation: import('../conversationText').Conversation}} props */
+export default function ConversationMessages({conversation}) {
+  const {id: conversationId, type, peerReadMarker} = conversation;
+  const currentUserId = useCurrentUser().id;
+  const {messages, olderCursor} = useSelector(state => selectHistory(state, conversationId)) ?? {};
+  const pendingMessages = usePendingMessages(conversationId, currentUserId);
+  const {unreadRange, error, synchronize} = useMessageSync(conversationId);
+  const isSynchronized = unreadRange !== null && !error;
+  useReadMarker(conversationId, isSynchronized ? messages?.at(-1)?.sequenceNumber : undefined);
+
+  const rows = useMemo(
+    () =>
+      messages
+        ? buildMessageRows({messages, pendingMessages, currentUserId, unreadRange, peerReadMarker})
+        : [],
+    [currentUserId, messages, peerReadMarker, pendingMessages, unreadRange],
+  );
+
+  if (rows.length > 0) {
+    return (
+      <MessageList
+        conversationId={conversationId}
+        rows={rows}
+        olderCursor={olderCursor}
+        showsSenders={type !== 'direct'}
+      />
+    );
+  }
+  if (unreadRange) {
+    return (
+      <EmptyState
+        icon={ChatBubbleLeftRightIcon}
+        title="No messages yet"
+        message={EMPTY_MESSAGES[type]}
+      />
+    );
+  }
+  return error ? <ErrorState error={error} onRetry={synchronize} /> : <MessageSkeleton />;
+}

@@ -1,0 +1,12 @@
+import ErrorState from '../../../components/ErrorState';
+import Screen from '../../../components/Screen';
+import MessageSkeleton from './MessageSkeleton';
+
+/** The screen until the conversation is known, or after it became inaccessible. */
+export default function ConversationPlaceholder({error, onRetry}) {
+  return (
+    <Screen title="Conversation">
+      {error ? <ErrorState error={error} onRetry={onRetry} /> : <MessageSkeleton />}
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import {useEffect} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+
+import Screen from '../../../components/Screen';
+import {useGetConversationQuery} from '../../../services/api';
+import {selectListedConversation} from '../../../services/chat/conversationCache';
+import {deleteHistory} from '../../../services/chat/historyStorage';
+import {isInaccessible} from '../../../utils/errors';
+import Composer from './Composer';
+import ConversationHeader from './ConversationHeader';
+import ConversationMessages from './ConversationMessages';
+import ConversationPlaceholder from './ConversationPlaceholder';
+import SendRestrictionNotice from './SendRestrictionNotice';
+
+export default function ConversationView({conversationId}) {
+  const dispatch = useDispatch();
+  const {currentData: detail, error, refetch} = useGetConversationQuery({conversationId});
+  // The list's summary lacks only the members and read state, so it paints the screen at once.
+  const conversation = useSelector(
+    state => detail ?? selectListedConversation(state, ({id}) => id === conversationId),
+  );
+  const hasLostAccess = isInaccessible(error);
+
+  useEffect(() => {
+    if (hasLostAccess) {
+      dispatch(deleteHistory(conversationId));
+    }
+  }, [conversationId, dispatch, hasLostAccess]);
+
+  if (hasLostAccess || !conversation) {
+    return <ConversationPlaceholder error={error} onRetry={refetch} />;
+  }
+  return (
+    <Screen
+      header={<ConversationHeader conversation={conversation} />}
+      offlineMessage="Messages send when you reconnect."
+      footer={
+        conversation.sendRestriction ? (
+          <SendRestrictionNotice conversation={conversation} />
+        ) : (
+          <Composer conversationId={conversationId} />
+        )
+      }>
+      <ConversationMessages conversation={conversation} />
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import {FlashList} from '@shopify/flash-list';
+import {useCallback, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import ChevronDownIcon from 'react-native-heroicons/outline/ChevronDownIcon';
+
+import IconButton from '../../../components/IconButton';
+import TextButton from '../../../components/TextButton';
+import {shadows, sizes, spacing} from '../../../theme';
+import MessageMenu from './MessageMenu';
+import MessageRow from './MessageRow';
+import {getMessageKey} from './messageRows';
+import {useMessageScroll} from './useMessageScroll';
+import {useOlderMessages} from './useOlderMessages';
+
+const CONTENT_POSITION = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+  animateAutoScrollToBottom: false,
+};
+
+const getRowKey = row => getMessageKey(row.message);
+const getRowType = row => (row.message.image ? 'image' : 'text');
+
+/** `rows` come from `buildMessageRows`. */
+export default function MessageList({conversationId, rows, olderCursor, showsSenders}) {
+  const {listProps, isFarFromEnd, scrollToEnd} = useMessageScroll(rows);
+  const {status, loadOlderPage} = useOlderMessages(conversationId, olderCursor);
+  const [menu, setMenu] = useState({isVisible: false, message: null});
+
+  const openMenu = useCallback(message => setMenu({isVisible: true, message}), []);
+  const renderRow = useCallback(
+    ({item}) => <MessageRow {...item} showsSender={showsSenders} onOpenMenu={openMenu} />,
+    [openMenu, showsSenders],
+  );
+
+  return (
+    <>
+      <FlashList
+        {...listProps}
+        testID="message-list"
+        data={rows}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        renderItem={renderRow}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {Boolean(olderCursor) && (
+              <TextButton
+                label={status === 'failed' ? 'Retry earlier messages' : 'Show earlier messages'}
+                isBusy={status === 'loading'}
+                onPress={loadOlderPage}
+              />
+            )}
+          </View>
+        }
+        maintainVisibleContentPosition={CONTENT_POSITION}
+        onStartReached={loadOlderPage}
+        onStartReachedThreshold={1}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {isFarFromEnd && (
+        <IconButton
+          variant="muted"
+          icon={ChevronDownIcon}
+          label="Go to latest message"
+          onPress={scrollToEnd}
+          style={styles.endButton}
+        />
+      )}
+      {menu.message && (
+        <MessageMenu {...menu} onClose={() => setMenu({...menu, isVisible: false})} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
+  // The height is constant, so that reaching the oldest page does not move the rows.
+  header: {height: sizes.touchTarget, alignItems: 'center'},
+  endButton: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: spacing.md,
+    boxShadow: shadows.floating,
+  },
+});

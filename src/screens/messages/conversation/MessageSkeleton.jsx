@@ -1,0 +1,32 @@
+import {StyleSheet} from 'react-native';
+
+import Skeleton from '../../../components/Skeleton';
+import SkeletonGroup from '../../../components/SkeletonGroup';
+import {radii} from '../../../theme';
+
+const BUBBLES = [
+  {width: '70%', height: 62},
+  {width: '55%', height: 41, isOwn: true},
+  {width: '45%', height: 41},
+  {width: '65%', height: 62, isOwn: true},
+];
+
+export default function MessageSkeleton() {
+  return (
+    <SkeletonGroup>
+      {BUBBLES.map(({isOwn, ...size}) => (
+        <Skeleton
+          key={size.width}
+          {...size}
+          radius={radii.card}
+          color="border"
+          style={isOwn && styles.own}
+        />
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  own: {alignSelf: 'flex-end'},
+});

@@ -1,0 +1,49 @@
+import {useCallback, useEffect, useState} from 'react';
+import {useDispatch} from 'react-redux';
+
+import {useIsOnline} from '../../../hooks/useIsOnline';
+import {subscribeToFrames} from '../../../services/chat/socketActions';
+import {syncMessages} from '../../../services/chat/syncMessages';
+import {SECOND_MS} from '../../../utils/dates';
+import {isRefusal} from '../../../utils/errors';
+
+const RETRY_DELAY_MS = 5 * SECOND_MS;
+const SYNC_FRAME_TYPES = ['auth:success', 'access:changed'];
+
+/**
+ * Synchronizes the open conversation, and again after each reconnection or failure. `unreadRange`
+ * is the result of the first synchronization, so that the unread marker stays where it was.
+ */
+export function useMessageSync(conversationId) {
+  const dispatch = useDispatch();
+  const isOnline = useIsOnline();
+  const [unreadRange, setUnreadRange] = useState(null);
+  const [failure, setFailure] = useState(null);
+
+  const synchronize = useCallback(async () => {
+    try {
+      const range = await dispatch(syncMessages(conversationId));
+      setUnreadRange(firstRange => firstRange ?? range);
+      setFailure(null);
+    } catch (error) {
+      setFailure({error});
+    }
+  }, [conversationId, dispatch]);
+
+  // `isOnline` covers a network that admits HTTP and refuses WebSockets.
+  useEffect(() => {
+    synchronize();
+    return dispatch(
+      subscribeToFrames(({type}) => SYNC_FRAME_TYPES.includes(type) && synchronize()),
+    );
+  }, [dispatch, isOnline, synchronize]);
+
+  useEffect(() => {
+    if (failure && isOnline && !isRefusal(failure.error)) {
+      const timer = setTimeout(synchronize, RETRY_DELAY_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [failure, isOnline, synchronize]);
+
+  return {unreadRange, error: failure?.error, synchronize};
+}

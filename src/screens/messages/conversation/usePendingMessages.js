@@ -1,0 +1,27 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import {shallowEqual, useSelector} from 'react-redux';
+
+import {selectIsChatConnected} from '../../../store/chatSlice';
+import {selectOutboxEntries} from '../../../store/outboxSlice';
+
+// Memoized, so that an unchanged entry does not re-render its row.
+const convertEntryToMessage = weakMapMemoize((entry, senderId, outboxStatus) => ({
+  ...entry.payload,
+  clientMessageId: entry.id,
+  senderId,
+  sentAt: entry.createdAt,
+  errorMessage: entry.errorMessage,
+  outboxStatus,
+}));
+
+/** Returns the conversation's outbox entries in the shape of messages, with an `outboxStatus`. */
+export function usePendingMessages(conversationId, senderId) {
+  return useSelector(state => {
+    const getStatus = ({status}) =>
+      status === 'sending' && !selectIsChatConnected(state) ? 'queued' : status;
+
+    return selectOutboxEntries(state)
+      .filter(entry => entry.type === 'message' && entry.payload.conversationId === conversationId)
+      .map(entry => convertEntryToMessage(entry, senderId, getStatus(entry)));
+  }, shallowEqual);
+}

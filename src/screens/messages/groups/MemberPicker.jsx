@@ -1,0 +1,80 @@
+import {ScrollView, StyleSheet} from 'react-native';
+
+import PersonRow from '../../../components/PersonRow';
+import SearchField from '../../../components/SearchField';
+import SelectableChip from '../../../components/SelectableChip';
+import SelectionMark from '../../../components/SelectionMark';
+import Text from '../../../components/Text';
+import {useSearchText} from '../../../hooks/useSearchText';
+import {sizes, spacing} from '../../../theme';
+import ContactList from '../ContactList';
+
+/** Selects up to `maxCount` contacts. Those in `existingIds` are in the group already. */
+export default function MemberPicker({value, maxCount, existingIds = [], onChange}) {
+  const search = useSearchText();
+  const isSelected = contact => value.some(({id}) => id === contact.id);
+
+  function toggleContact(contact) {
+    onChange(isSelected(contact) ? value.filter(({id}) => id !== contact.id) : [contact, ...value]);
+  }
+
+  function renderContact(contact) {
+    if (existingIds.includes(contact.id)) {
+      return <PersonRow person={contact} subtitle="Already in this group" />;
+    }
+    return (
+      <PersonRow
+        person={contact}
+        role="checkbox"
+        aria-checked={isSelected(contact)}
+        disabled={contact.isDeleted || (value.length >= maxCount && !isSelected(contact))}
+        trailing={<SelectionMark shape="square" isSelected={isSelected(contact)} />}
+        onPress={() => toggleContact(contact)}
+      />
+    );
+  }
+
+  return (
+    <ContactList
+      query={search.query}
+      renderContact={renderContact}
+      header={
+        <>
+          <SearchField
+            variant="surface"
+            placeholder="Search contacts"
+            value={search.text}
+            onChangeText={search.setText}
+          />
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.selection}>
+            <Text aria-live="polite" variant="captionStrong" color="textSecondary">
+              {`${value.length} of ${maxCount} selected`}
+            </Text>
+            {value.map(contact => (
+              <SelectableChip
+                key={contact.id}
+                label={contact.name}
+                isSelected
+                onPress={() => toggleContact(contact)}
+              />
+            ))}
+          </ScrollView>
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The height is reserved, so that the first selection does not move the rows below it.
+  selection: {
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
+});
