@@ -55,3 +55,8 @@ body,
   width: 100%;
   margin-bottom: 8px;
 }
+
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

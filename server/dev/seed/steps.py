@@ -9,6 +9,7 @@ from dev.seed.context import SeedContext
 from dev.seed.dues import seed_audit_entries, seed_dues
 from dev.seed.events import seed_events
 from dev.seed.memberships import seed_memberships, seed_tiers
+from dev.seed.messaging import seed_conversations
 from dev.seed.news import seed_posts
 from dev.seed.organization import seed_organization
 from dev.seed.payments import seed_ticket_payments, seed_waitlist
@@ -28,4 +29,5 @@ STEPS: list[Callable[[SeedContext], Awaitable[None]]] = [
     seed_dues,
     seed_audit_entries,
     seed_connections,
+    seed_conversations,
 ]

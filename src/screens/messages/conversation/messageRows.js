@@ -69,7 +69,10 @@ export function buildMessageRows({
       : message.outboxStatus;
   }
 
-  return [...messages, ...pendingMessages].map((message, index, allMessages) => {
+  const unsentMessages = pendingMessages.filter(
+    pending => !ownMessages.some(message => message.clientMessageId === pending.clientMessageId),
+  );
+  return [...messages, ...unsentMessages].map((message, index, allMessages) => {
     const previousMessage = allMessages[index - 1];
     const hasSeparator = needsSeparator(previousMessage, message);
     const isFirstUnread = message === firstUnread;

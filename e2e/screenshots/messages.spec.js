@@ -1,0 +1,81 @@
+import {captureScreen} from '../support/captureScreen';
+import {goOffline} from '../support/device';
+import {test} from '../support/fixtures';
+import {openMessageMenu, sendMessage} from '../support/messages';
+import {holdRequests} from '../support/routes';
+import {findUser} from '../support/seed';
+
+async function openMessagesTab(db, openApp, userName = 'Amara Okafor') {
+  const page = await openApp(await findUser(db, userName));
+  await page.getByRole('tab', {name: 'Messages'}).click();
+  return page;
+}
+
+test('conversation list, direct conversation and photo', async ({db, openApp}) => {
+  const page = await openMessagesTab(db, openApp);
+  await page.getByText('Thursday works for me').waitFor();
+  await captureScreen(page, 'messages/list');
+
+  await page.getByRole('button', {name: 'Tomás Reyes'}).click();
+  await page.getByText('New messages').waitFor();
+  await captureScreen(page, 'messages/direct');
+
+  await page.getByRole('button', {name: 'Photo', exact: true}).click();
+  await page.getByRole('img', {name: 'The chart I mentioned'}).waitFor({state: 'attached'});
+  await captureScreen(page, 'messages/photo');
+});
+
+test('failed and queued messages', async ({db, openApp}) => {
+  const page = await openMessagesTab(db, openApp);
+  await page.getByRole('button', {name: 'Ben Adeyemi'}).click();
+  await page.getByText(/^Read /).waitFor();
+  await db.query("UPDATE users SET suspended_at = now() WHERE name = 'Ben Adeyemi'");
+  await holdRequests(page, '/conversations/*');
+  await sendMessage(page, 'You’re welcome. How did it go?');
+  await page.getByText('Not sent').waitFor();
+  await goOffline(page);
+  await sendMessage(page, 'Coffee afterwards?');
+  await captureScreen(page, 'messages/unsent');
+
+  await openMessageMenu(page, 'You’re welcome. How did it go?');
+  await captureScreen(page, 'messages/message-menu');
+});
+
+test('event room while loading and when loaded', async ({db, openApp}) => {
+  const page = await openMessagesTab(db, openApp);
+  const releaseRequests = await holdRequests(page, '/conversations/*/messages');
+  await page.getByRole('button', {name: 'Annual Finance Summit, 2 unread'}).click();
+  await captureScreen(page, 'messages/room-loading', {isLoading: true});
+
+  releaseRequests();
+  await page.getByText('New messages').waitFor();
+  await captureScreen(page, 'messages/room');
+});
+
+test('group and its details', async ({db, openApp}) => {
+  const page = await openMessagesTab(db, openApp);
+  await page.getByRole('button', {name: 'Mentoring committee'}).click();
+  await page.getByText('Any afternoon').waitFor();
+  await captureScreen(page, 'messages/group');
+
+  await page.getByRole('heading', {name: 'Mentoring committee'}).click();
+  await page.getByRole('button', {name: 'Add members'}).waitFor();
+  await captureScreen(page, 'messages/group-details');
+});
+
+test('new message and new group', async ({db, openApp}) => {
+  const page = await openMessagesTab(db, openApp);
+  await page.getByRole('button', {name: 'New message'}).click();
+  await captureScreen(page, 'messages/new-message');
+
+  await page.getByRole('button', {name: 'New group'}).click();
+  await page.getByRole('textbox', {name: 'Group name'}).fill('Treasury circle');
+  await page.getByRole('checkbox', {name: 'Tomás Reyes'}).click();
+  await captureScreen(page, 'messages/new-group');
+});
+
+test('conversation list when empty', async ({db, openApp}) => {
+  const page = await openMessagesTab(db, openApp, 'Noor Haddad');
+  await page.getByText('No messages yet').waitFor();
+  await captureScreen(page, 'messages/list-empty');
+});
