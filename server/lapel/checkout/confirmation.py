@@ -4,7 +4,7 @@ from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.models import NotificationCategory, User
-from lapel.checkout.refunds import refund_payment
+from lapel.checkout.refunds import create_refunds
 from lapel.clock import get_current_time
 from lapel.mail.service import enqueue_mail
 from lapel.memberships.terms import confirm_term
@@ -40,7 +40,7 @@ async def confirm_ticket_payment(db: AsyncSession, payment: Payment) -> bool:
         await confirm_registration(db, registration, format_receipt_rows(receipt))
     else:
         # The event was cancelled while the gateway was charging the card.
-        await refund_payment(db, payment, payment.amount_cents)
+        await create_refunds(db, {payment: payment.amount_cents})
     return True
 
 

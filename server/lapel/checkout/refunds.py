@@ -1,11 +1,13 @@
 """Cancellation with a refund. The `Refund` row is committed here, and `send_refunds` sends it."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.models import User
+from lapel.database import match_ids
 from lapel.formatting import format_money
 from lapel.mail.service import enqueue_mail
 from lapel.payments.gateway import PaymentStatus
@@ -22,30 +24,44 @@ REFUND_EXPLANATIONS = {
 }
 
 
-async def refund_payment(db: AsyncSession, payment: Payment, amount_cents: int) -> None:
-    payer = await db.get_one(User, payment.user_id)
-    db.add(Refund(payment_id=payment.id, amount_cents=amount_cents, status=PaymentStatus.PENDING))
-    if payer.email:
-        amount = format_money(amount_cents, payment.currency)
-        summary = f"We’re refunding {amount} of your order ({payment.description})."
-        enqueue_mail(
-            db,
-            recipient=payer.email,
-            subject=f"Your refund of {amount}",
-            template_name="notice",
-            variables={"body": f"{summary} {REFUND_EXPLANATIONS[payment.method]}"},
+def send_refund_mail(db: AsyncSession, recipient: str, payment: Payment, amount_cents: int) -> None:
+    amount = format_money(amount_cents, payment.currency)
+    summary = f"We’re refunding {amount} of your order ({payment.description})."
+    enqueue_mail(
+        db,
+        recipient=recipient,
+        subject=f"Your refund of {amount}",
+        template_name="notice",
+        variables={"body": f"{summary} {REFUND_EXPLANATIONS[payment.method]}"},
+    )
+
+
+async def create_refunds(db: AsyncSession, amounts_by_payment: Mapping[Payment, int]) -> None:
+    payer_ids = [payment.user_id for payment in amounts_by_payment]
+    payers = await db.execute(select(User.id, User.email).where(match_ids(User.id, payer_ids)))
+    emails_by_user_id = {payer.id: payer.email for payer in payers}
+    for payment, amount_cents in amounts_by_payment.items():
+        db.add(
+            Refund(payment_id=payment.id, amount_cents=amount_cents, status=PaymentStatus.PENDING)
         )
+        if email := emails_by_user_id[payment.user_id]:
+            send_refund_mail(db, email, payment, amount_cents)
 
 
 async def refund_tickets(db: AsyncSession, tickets_by_registration: TicketsByRegistration) -> None:
     """Refund the purchase price of each paid ticket to its buyer."""
-    payments = await find_payments(
-        db, [registration.id for registration in tickets_by_registration]
-    )
-    for registration, tickets in tickets_by_registration.items():
-        payment = payments.get(registration.id)
-        if tickets and payment and payment.status == PaymentStatus.SUCCEEDED:
-            await refund_payment(db, payment, registration.seat_price_cents * len(tickets))
+    amounts_by_registration_id = {
+        registration.id: registration.seat_price_cents * len(tickets)
+        for registration, tickets in tickets_by_registration.items()
+        if tickets
+    }
+    payments = await find_payments(db, amounts_by_registration_id)
+    amounts_by_payment = {
+        payment: amounts_by_registration_id[registration_id]
+        for registration_id, payment in payments.items()
+        if payment.status == PaymentStatus.SUCCEEDED
+    }
+    await create_refunds(db, amounts_by_payment)
 
 
 async def send_cancellation_notices(

@@ -8,7 +8,7 @@ from lapel.accounts.models import User
 from lapel.checkout.confirmation import record_outcome
 from lapel.checkout.gateway_calls import call_gateway
 from lapel.checkout.purchases import describe_registration, describe_term
-from lapel.checkout.refunds import refund_payment
+from lapel.checkout.refunds import create_refunds
 from lapel.errors import InvalidInputError, PaymentDeclinedError, UnavailableError
 from lapel.memberships.terms import confirm_term, prepare_term
 from lapel.payments.gateway import PaymentGateway, PaymentStatus
@@ -41,7 +41,7 @@ async def charge_card(
     await record_outcome(db, payment, status)
     if status == PaymentStatus.SUCCEEDED and payment.status == PaymentStatus.FAILED:
         # This worker stalled for so long that reconciliation gave the payment up.
-        await refund_payment(db, payment, payment.amount_cents)
+        await create_refunds(db, {payment: payment.amount_cents})
     await db.commit()
     if payment.status == PaymentStatus.FAILED:
         raise PaymentDeclinedError

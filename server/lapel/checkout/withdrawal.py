@@ -17,8 +17,8 @@ DELETED_HOLDER_NAME = "Deleted user"
 
 
 def find_withdrawn_tickets(user: User, registration: Registration) -> list[Ticket]:
-    """Return all seats of an unpaid order, and otherwise the unused ones that `user` holds."""
-    if registration.is_unpaid:
+    """Return all seats of an unpaid order of `user`, and otherwise their own unused seats."""
+    if registration.is_unpaid and registration.user_id == user.id:
         return registration.active_tickets
     if registration.event.ends_at <= get_current_time():
         return []

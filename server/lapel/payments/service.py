@@ -4,9 +4,10 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import Select, exists, select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from lapel.database import match_ids
 from lapel.errors import InvalidInputError
 from lapel.payments.gateway import PaymentStatus
 from lapel.payments.models import IS_NOT_FAILED, Payment, PaymentMethod, PurchaseType
@@ -43,12 +44,10 @@ async def has_pending_payment(db: AsyncSession, user_id: UUID) -> bool:
     return bool(await db.scalar(select(is_pending)))
 
 
-async def find_payments(
-    db: AsyncSession, purchase_ids: Collection[UUID] | Select[UUID]
-) -> dict[UUID, Payment]:
+async def find_payments(db: AsyncSession, purchase_ids: Collection[UUID]) -> dict[UUID, Payment]:
     """Return the pending or succeeded payment of each purchase that has one, by purchase id."""
     payments = await db.scalars(
-        select(Payment).where(Payment.purchase_id.in_(purchase_ids), IS_NOT_FAILED)
+        select(Payment).where(match_ids(Payment.purchase_id, purchase_ids), IS_NOT_FAILED)
     )
     return {payment.purchase_id: payment for payment in payments}
 

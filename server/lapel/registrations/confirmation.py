@@ -49,7 +49,7 @@ async def confirm_registration(
         receipt_rows=receipt_rows,
     )
     for ticket in registration.tickets:
-        if ticket.holder_user_id is None and ticket.holder_email not in (None, buyer.email):
+        if ticket.holder_user_id != buyer.id and ticket.holder_email not in (None, buyer.email):
             body = f"{buyer.name or buyer.email} registered you for this event."
             await deliver_ticket(db, registration, ticket, body=body)
     await publish_access_change(db, registration.tickets)

@@ -2,8 +2,8 @@
 
 Every transaction takes them in one order: user, event, registration, ticket, payment, ticket type,
 waitlist entry. Rows of one table are locked by ascending id. A registration's lock covers its
-tickets and payments, and a ticket type's lock covers its waitlist. The event lock is shared, and
-only `cancel_event` takes it exclusively.
+tickets and payments, and a ticket type's lock covers its waitlist. The event lock is shared,
+except when staff edit or cancel the event.
 """
 
 from collections.abc import Sequence

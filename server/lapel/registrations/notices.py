@@ -3,19 +3,27 @@
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import select, union
+from sqlalchemy import null, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.models import NotificationCategory, User
 from lapel.events.models import Event, TicketType
 from lapel.formatting import format_instant
-from lapel.mail.models import MailPriority
-from lapel.mail.service import enqueue_mail
+from lapel.mail.service import enqueue_bulk_mail, enqueue_mail
 from lapel.notifications.service import notify_users
 from lapel.registrations.models import Registration, Ticket, TicketStatus
 from lapel.registrations.ticket_codes import format_ticket_code
 
 DetailRows = Sequence[tuple[str, str]]
+
+
+def build_event_variables(event: Event) -> dict[str, object]:
+    event_rows = [
+        ("Event", event.title),
+        ("Starts", format_instant(event.starts_at, event.timezone)),
+        ("Venue", ", ".join(filter(None, [event.venue_name, event.venue_address]))),
+    ]
+    return {"event_id": event.id, "event_rows": event_rows}
 
 
 def send_event_mail(
@@ -25,24 +33,17 @@ def send_event_mail(
     *,
     subject: str,
     template_name: str = "event_notice",
-    priority: MailPriority = MailPriority.NORMAL,
     **variables: object,
 ) -> None:
     """`recipient` is None for a deleted account and for a guest without an email address."""
     if recipient is None:
         return
-    event_rows = [
-        ("Event", event.title),
-        ("Starts", format_instant(event.starts_at, event.timezone)),
-        ("Venue", ", ".join(filter(None, [event.venue_name, event.venue_address]))),
-    ]
     enqueue_mail(
         db,
         recipient=recipient,
         subject=subject,
         template_name=template_name,
-        variables={"event_id": event.id, "event_rows": event_rows, **variables},
-        priority=priority,
+        variables=build_event_variables(event) | variables,
     )
 
 
@@ -108,14 +109,20 @@ async def notify_ticket_holders(db: AsyncSession, event: Event, *, title: str, b
     )
     holders = seats.where(Ticket.status != TicketStatus.HELD)
     buyers = seats.join(Registration).where(~Ticket.is_transferred, ~Registration.is_staff_issued)
-    user_ids = union(holders, buyers.with_only_columns(Registration.user_id))
-    users = select(User.id).where(User.id.in_(user_ids))
+    buyer_ids = buyers.with_only_columns(Registration.user_id)
+    users = select(User.id).where(User.id.in_(union(holders, buyer_ids)))
     guests = holders.where(Ticket.holder_user_id.is_(None))
 
     path = f"/events/{event.id}/view"
     await notify_users(db, users, NotificationCategory.EVENTS, title=title, body=body, path=path)
-    recipients = await db.scalars(
-        union(users.with_only_columns(User.email), guests.with_only_columns(Ticket.holder_email))
+    recipients = union(
+        users.with_only_columns(User.email, null()),
+        guests.with_only_columns(Ticket.holder_email, null()),
     )
-    for recipient in recipients:
-        send_event_mail(db, recipient, event, subject=title, body=body, priority=MailPriority.BULK)
+    await enqueue_bulk_mail(
+        db,
+        recipients,
+        subject=title,
+        template_name="event_notice",
+        variables=build_event_variables(event) | {"body": body},
+    )

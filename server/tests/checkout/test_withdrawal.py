@@ -5,6 +5,7 @@ from dev.fake_gateway import TIMEOUT_TOKEN
 from lapel.checkout.withdrawal import withdraw_user
 from lapel.payments.models import Refund
 from lapel.payments.service import PaymentInProgressError
+from lapel.registrations.holders import claim_assigned_tickets
 from lapel.registrations.models import Ticket
 from tests.support.checkout import (
     BUYER_AND_GUEST,
@@ -49,6 +50,16 @@ async def test_hold_and_waitlist_entry_are_released(db, attendee, attendee_clien
     await withdraw_user(db, attendee)
 
     assert await fetch_sold_count(db, ticket_type) == 0
+
+
+async def test_hold_of_another_buyer_is_kept(db, member, attendee_client, ticket_type):
+    guests = [{"name": member.name, "email": member.email}]
+    await create_registration(attendee_client, ticket_type, attendees=guests)
+    await claim_assigned_tickets(db, member)
+
+    await withdraw_user(db, member)
+
+    assert await fetch_sold_count(db, ticket_type) == 1
 
 
 async def test_pending_payment_blocks_withdrawal(db, attendee, attendee_client, ticket_type):
