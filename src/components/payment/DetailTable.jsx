@@ -31,7 +31,13 @@ export default function DetailTable({rows}) {
 
 const styles = StyleSheet.create({
   table: {paddingHorizontal: 14, paddingVertical: spacing.xs, borderRadius: radii.button},
-  row: {flexDirection: 'row', alignItems: 'baseline', gap: spacing.md, paddingVertical: 10},
-  label: {flex: 1},
-  value: {maxWidth: '62%', textAlign: 'right'},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.md,
+    paddingVertical: 10,
+  },
+  label: {flexShrink: 1},
+  value: {flexGrow: 1, flexShrink: 1, textAlign: 'right'},
 });

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {FormikProvider} from 'formik';
 import {useEffect, useState} from 'react';
 
+import {useServices} from '../../../services/ServicesContext';
 import OrderPaymentSheet from './OrderPaymentSheet';
 import RegistrationClosed from './RegistrationClosed';
 import RegistrationForm from './RegistrationForm';
@@ -16,6 +17,7 @@ import {useRegistrationForm} from './useRegistrationForm';
  */
 export default function RegistrationFlow({options, initialTicketTypeId, onRefresh}) {
   const navigation = useNavigation();
+  const {notifications} = useServices();
   const [order, setOrder] = useOrder(options.unpaidRegistration);
   const [isPaymentOpen, setIsPaymentOpen] = useState(false);
   const {formik, ...formProps} = useRegistrationForm(options, initialTicketTypeId, registration => {
@@ -27,9 +29,10 @@ export default function RegistrationFlow({options, initialTicketTypeId, onRefres
   const canShowTicket = isConfirmed(order) && !isPaymentOpen;
   useEffect(() => {
     if (canShowTicket) {
+      notifications.requestPermission();
       navigation.popTo('Ticket', {eventId: options.event.id});
     }
-  }, [canShowTicket, navigation, options.event.id]);
+  }, [canShowTicket, navigation, notifications, options.event.id]);
 
   function renderStep() {
     if (order && order.status !== 'cancelled' && order.totalCents > 0) {

@@ -1,4 +1,5 @@
 import {useFormikContext} from 'formik';
+import QueueListIcon from 'react-native-heroicons/outline/QueueListIcon';
 
 import Banner from '../../../components/Banner';
 import DiscardEditsGuard from '../../../components/form/DiscardEditsGuard';
@@ -14,7 +15,7 @@ import {formatEventInstant, isFuture} from '../eventTimes';
 import AttendeeFields from './AttendeeFields';
 import RegistrationFooter from './RegistrationFooter';
 import TicketTypeCard from './TicketTypeCard';
-import {getMaxQuantity, isAvailable} from './ticketTypes';
+import {getMaxQuantity, hasOpenWaitlist, isAvailable} from './ticketTypes';
 import UnavailableFooter from './UnavailableFooter';
 
 function describeRefundPolicy({refundDeadline, event}) {
@@ -74,6 +75,15 @@ export default function RegistrationForm({
             />
           ))}
         </Section>
+        {hasOpenWaitlist(ticketType, options.event) && (
+          <RowGroup>
+            <ListRow
+              icon={QueueListIcon}
+              title="How the waitlist works"
+              subtitle="When a seat opens up, we tell the first in line and hold it for up to 24 hours."
+            />
+          </RowGroup>
+        )}
         {isAvailable(ticketType) && (
           <>
             {isPaid && (

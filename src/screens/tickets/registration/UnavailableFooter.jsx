@@ -2,7 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
-import {formatEventInstant, isFuture} from '../eventTimes';
+import {formatEventInstant} from '../eventTimes';
+import {hasOpenWaitlist} from './ticketTypes';
 import WaitlistFooter from './WaitlistFooter';
 
 /** Says why `ticketType` cannot be bought, and offers the next step. */
@@ -34,7 +35,7 @@ export default function UnavailableFooter({ticketType, event}) {
     case 'sales_ended':
       return <Banner message="This ticket is no longer on sale." />;
     default:
-      return isFuture(event.startsAt) ? (
+      return hasOpenWaitlist(ticketType, event) ? (
         <WaitlistFooter ticketType={ticketType} />
       ) : (
         <Banner title="Sold out." message="The waitlist closed when the event started." />

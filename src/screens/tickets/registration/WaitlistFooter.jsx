@@ -25,7 +25,6 @@ export default function WaitlistFooter({ticketType}) {
       <Banner
         tone={waitlistEntry ? 'success' : 'neutral'}
         title={waitlistEntry ? `You’re No. ${waitlistEntry.position} in line.` : 'Sold out.'}
-        message="When a seat opens up, we tell the first in line and hold it for up to 24 hours."
       />
       <Button
         label={waitlistEntry ? 'Leave waitlist' : 'Join waitlist'}

@@ -1,7 +1,13 @@
+import {isFuture} from '../eventTimes';
+
 const MAX_PAID_QUANTITY = 5;
 
 export function isAvailable(ticketType) {
   return !ticketType.restriction && ticketType.remainingCount > 0;
+}
+
+export function hasOpenWaitlist(ticketType, event) {
+  return !ticketType.restriction && ticketType.remainingCount === 0 && isFuture(event.startsAt);
 }
 
 export function getMaxQuantity({priceCents, remainingCount}) {

@@ -10,6 +10,9 @@ import {spacing} from '../../../theme';
 import {formatEventInstant} from '../eventTimes';
 import Perforation from './Perforation';
 
+// Larger text would push the QR code off the screen and break words in the two columns.
+const TEXT_PROPS = {maxFontSizeMultiplier: 1.4};
+
 function formatTicketCode(ticketCode) {
   return ticketCode.match(/.{4}/g).join('-');
 }
@@ -23,10 +26,10 @@ export default function TicketCard({event, ticket, seatLabel}) {
   return (
     <Card isPadded={false}>
       <EventCover event={event} isThumbnail hasScrim style={styles.cover}>
-        <Text role="heading" variant="title" color="onHeader">
+        <Text role="heading" variant="title" color="onHeader" {...TEXT_PROPS}>
           {event.title}
         </Text>
-        <Text variant="caption" color="onHeader">
+        <Text variant="caption" color="onHeader" {...TEXT_PROPS}>
           {event.venueName}
         </Text>
       </EventCover>
@@ -49,7 +52,7 @@ export default function TicketCard({event, ticket, seatLabel}) {
           size={244}
           label={`Ticket QR code for ${ticket.holderName}`}
         />
-        <Text selectable variant="heading" maxFontSizeMultiplier={1.4} style={styles.code}>
+        <Text selectable variant="heading" style={styles.code} {...TEXT_PROPS}>
           {formatTicketCode(ticket.ticketCode)}
         </Text>
         <Chip label={statusLabel} icon={CheckIcon} tone="success" />
@@ -61,10 +64,12 @@ export default function TicketCard({event, ticket, seatLabel}) {
 function TicketField({label, value, style}) {
   return (
     <View accessible style={style}>
-      <Text variant="overline" color="textSecondary">
+      <Text variant="overline" color="textSecondary" {...TEXT_PROPS}>
         {label}
       </Text>
-      <Text variant="label">{value}</Text>
+      <Text variant="label" {...TEXT_PROPS}>
+        {value}
+      </Text>
     </View>
   );
 }

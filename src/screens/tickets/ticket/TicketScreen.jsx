@@ -11,7 +11,6 @@ import QueryBoundary from '../../../components/QueryBoundary';
 import Screen from '../../../components/Screen';
 import ScrollContent from '../../../components/ScrollContent';
 import {isInaccessible} from '../../../utils/errors';
-import ReminderPrompt from './ReminderPrompt';
 import TicketMenu from './TicketMenu';
 import TicketPager from './TicketPager';
 import {useEventTickets} from './useEventTickets';
@@ -78,7 +77,6 @@ export default function TicketScreen({navigation, route}) {
                 index={ticketIndex}
                 onIndexChange={setPageIndex}
               />
-              <ReminderPrompt event={event} />
             </ScrollContent>
             <TicketMenu
               isVisible={isMenuOpen}

@@ -1,0 +1,63 @@
+import {screen, waitFor} from '@testing-library/react-native';
+
+import {pressControl} from '../../support/formActions';
+import {renderApp} from '../../support/renderApp';
+import {setUpTestEnvironment} from '../../support/setUpTestEnvironment';
+import {createMyTickets, createTicket} from './ticketFactories';
+
+const TICKET_PATH = '/events/event-1/ticket';
+
+const environment = setUpTestEnvironment();
+
+async function signInWithTicket() {
+  const {getScheduledNotifications} = environment.services.notifications;
+  environment.server.setResponse('GET /me/tickets', createMyTickets());
+  await renderApp(environment);
+  await waitFor(() => expect(getScheduledNotifications()).toHaveLength(2));
+}
+
+async function openTicketOptions(ticketOverrides) {
+  environment.server.setResponse(
+    'GET /me/tickets',
+    createMyTickets([createTicket(ticketOverrides)]),
+  );
+  await renderApp(environment, {path: TICKET_PATH});
+  await pressControl('Ticket options');
+}
+
+test('a ticket that was never opened shows after an offline cold start', async () => {
+  await signInWithTicket();
+  await screen.unmountAsync();
+  environment.server.stopServer();
+
+  await renderApp(environment, {path: TICKET_PATH});
+
+  expect(await screen.findByText('7KQ2-M9XD-4TVB')).toBeOnTheScreen();
+});
+
+test('reminders are scheduled a day and an hour before the event', async () => {
+  await signInWithTicket();
+
+  const reminders = environment.services.notifications.getScheduledNotifications();
+  expect(reminders.map(reminder => reminder.timestamp)).toEqual([
+    Date.parse('2099-03-17T13:00:00Z'),
+    Date.parse('2099-03-18T12:00:00Z'),
+  ]);
+});
+
+test('no change is offered after its deadline', async () => {
+  const deadline = '2020-01-01T00:00:00Z';
+
+  await openTicketOptions({changeDeadline: deadline, cancellationDeadline: deadline});
+
+  expect(screen.getByText(/can no longer be changed/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Transfer ticket|Change name|Cancel ticket/)).toBeNull();
+});
+
+test('cancellation names the refund before it is confirmed', async () => {
+  await openTicketOptions({cancellationDeadline: '2099-01-01T00:00:00Z'});
+
+  await pressControl('Cancel ticket');
+
+  expect(await screen.findByText(/You get \$249\.00 back/)).toBeOnTheScreen();
+});
