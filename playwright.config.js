@@ -3,7 +3,8 @@ const {delimiter, join} = require('node:path');
 
 const {defineConfig} = require('@playwright/test');
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell opens no browser window, so it needs the least CPU time.
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium() {
   const executablePath = process.env.PATH.split(delimiter)
