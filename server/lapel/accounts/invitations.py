@@ -1,6 +1,7 @@
 import secrets
 from datetime import timedelta
 
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.challenges import hash_token
@@ -35,3 +36,13 @@ async def send_invitation(db: AsyncSession, user: User) -> None:
         variables={"name": user.name, "email": email, "token": token},
         lifetime=INVITATION_LIFETIME,
     )
+
+
+async def delete_invitations(db: AsyncSession, email: str) -> None:
+    # A locked row is being consumed by a parallel sign-in, and waiting for it would deadlock.
+    invitation_ids = (
+        select(EmailChallenge.id)
+        .where(EmailChallenge.email == email, EmailChallenge.purpose == ChallengePurpose.INVITATION)
+        .with_for_update(skip_locked=True)
+    )
+    await db.execute(delete(EmailChallenge).where(EmailChallenge.id.in_(invitation_ids)))

@@ -8,7 +8,8 @@ from lapel.accounts.attempts import (
     count_attempt,
     reset_attempts,
 )
-from lapel.accounts.challenges import consume_challenge, delete_challenges
+from lapel.accounts.challenges import consume_challenge
+from lapel.accounts.invitations import delete_invitations
 from lapel.accounts.models import AuthSession, ChallengePurpose, User
 from lapel.accounts.passwords import verify_password
 from lapel.accounts.schemas import ChallengeAnswer
@@ -88,7 +89,7 @@ async def sign_in_with_challenge(
     if not user.is_claimed:
         user.is_claimed = True
         user.needs_profile_setup = True
-        await delete_challenges(db, email)
+        await delete_invitations(db, email)
     await reset_attempts(db, PASSWORD_LIMIT, email)
 
     auth_session = own_session or await create_session(db, user)

@@ -13,6 +13,14 @@ from tests.support.accounts import EMAIL, advance_time, read_challenge, verify_c
 from tests.support.factories import create_user
 
 
+@pytest.fixture
+async def invitation_token(db, inbox):
+    invitee = await create_user(db, email=EMAIL, is_claimed=False, is_email_verified=False)
+    await send_invitation(db, invitee)
+    await db.commit()
+    return (await read_challenge(inbox)).token
+
+
 async def submit_wrong_codes(client, challenge, attempt_count):
     await asyncio.gather(*[verify_code(client, challenge.wrong_code) for _ in range(attempt_count)])
 
@@ -168,13 +176,24 @@ async def test_landing_page_of_an_unknown_link_is_404(anonymous_client):
 
 
 @pytest.mark.parametrize(("days", "expected_status"), [(6, 200), (7, 422)])
-async def test_invitation_lasts_7_days(anonymous_client, db, inbox, days, expected_status):
-    invitee = await create_user(db, email=EMAIL, is_claimed=False, is_email_verified=False)
-    await send_invitation(db, invitee)
-    await db.commit()
-    challenge = await read_challenge(inbox)
-
+async def test_invitation_lasts_7_days(anonymous_client, invitation_token, days, expected_status):
     with advance_time(timedelta(days=days)):
-        response = await verify_token(anonymous_client, challenge.token)
+        response = await verify_token(anonymous_client, invitation_token)
 
     assert response.status_code == expected_status
+
+
+async def test_claiming_the_account_ends_its_invitation(
+    anonymous_client, invitation_token, request_challenge
+):
+    await verify_token(anonymous_client, (await request_challenge()).token)
+
+    assert (await verify_token(anonymous_client, invitation_token)).status_code == 422
+
+
+async def test_parallel_links_create_one_account(anonymous_client, request_challenge):
+    tokens = [(await request_challenge()).token for _ in range(3)]
+
+    responses = await asyncio.gather(*[verify_token(anonymous_client, token) for token in tokens])
+
+    assert len({response.json()["user"]["id"] for response in responses}) == 1

@@ -31,6 +31,7 @@ export default function FormCodeField({submitsWhenComplete = false, ...fieldProp
       inputMode="numeric"
       autoComplete="one-time-code"
       formatText={extractCode}
+      maxFontSizeMultiplier={1.5}
       inputStyle={styles.input}
       {...fieldProps}
     />

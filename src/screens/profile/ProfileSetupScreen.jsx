@@ -30,7 +30,7 @@ export default function ProfileSetupScreen() {
       onSubmit={createSubmitHandler(profileUpdate => updateProfile({profileUpdate}).unwrap())}>
       <Screen
         variant="large"
-        overline="This becomes your business card"
+        overline="For your business card"
         title="Your profile"
         headerRight={<LeaveSetupButton />}
         footer={<ProfileFormFooter submitLabel="Continue" />}>
