@@ -114,7 +114,7 @@ test('sessions and presentations', async ({db, openApp}) => {
   await chooseFile(page, 'Choose a file', await createImageFile(page, 'Yield_curve.png'));
   await page.getByRole('button', {name: 'Upload'}).click();
   await page.getByRole('progressbar', {name: 'Upload progress'}).waitFor();
-  await captureScreen(page, 'staff-events/presentation-upload', {isLoading: true});
+  await captureScreen(page, 'staff-events/presentation-upload');
 });
 
 test('speakers', async ({db, openApp}) => {

@@ -1,59 +1,82 @@
+from collections import Counter
 from datetime import date
-from itertools import pairwise
+from typing import NamedTuple
 
 from dateutil.relativedelta import relativedelta
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.dashboard.months import list_month_boundaries
 from lapel.dashboard.schemas import MemberStatistics, MonthlyValue
 from lapel.memberships.models import Membership
-from lapel.memberships.status import STATUS_CONDITIONS, MembershipStatus
-
-IS_ACTIVE = STATUS_CONDITIONS[MembershipStatus.ACTIVE]
+from lapel.memberships.status import MembershipStatus, compute_status
 
 
-def build_count(*conditions: ColumnElement[bool]) -> ColumnElement[int]:
-    return func.count().filter(and_(*conditions))
+class ExpiryGroup(NamedTuple):
+    """The memberships that share `expiry_date`, which is None for lifetime ones."""
+
+    status: MembershipStatus
+    expiry_date: date | None
+    total_count: int
+    # Started in this month.
+    new_count: int
+    # Started at least one year ago.
+    established_count: int
 
 
-async def count_renewals_due(db: AsyncSession, today: date) -> list[MonthlyValue]:
-    """Count the active memberships that expire in this month and in each following one."""
-    boundaries = list_month_boundaries(today, first_month_offset=0)
-    monthly_counts = [
-        build_count(Membership.expiry_date >= start, Membership.expiry_date < end)
-        for start, end in pairwise(boundaries)
-    ]
-    result = await db.execute(
-        select(*monthly_counts).where(Membership.expiry_date.between(today, boundaries[-1]))
+async def list_expiry_groups(db: AsyncSession, today: date) -> list[ExpiryGroup]:
+    """Group the memberships that were active at some time within the last year."""
+    year_ago = today - relativedelta(years=1)
+    rows = await db.execute(
+        select(
+            Membership.expiry_date,
+            func.count(),
+            func.count().filter(Membership.start_date >= today.replace(day=1)),
+            func.count().filter(Membership.start_date <= year_ago),
+        )
+        .where(~Membership.is_pending)
+        .group_by(Membership.expiry_date)
+        .order_by(Membership.expiry_date)
     )
     return [
-        MonthlyValue(month=month, value=count)
-        for month, count in zip(boundaries[:-1], result.one(), strict=True)
+        ExpiryGroup(
+            compute_status(is_pending=False, expiry_date=row.expiry_date, today=today), *row
+        )
+        for row in rows
+        if row.expiry_date is None or row.expiry_date >= year_ago
     ]
+
+
+def compute_renewal_rate(groups: list[ExpiryGroup]) -> float | None:
+    """Return the share of the annual memberships of one year ago that is active today.
+
+    This reads dates and not payments, so it also covers renewals made before an import.
+    """
+    counts_by_status = Counter[MembershipStatus]()
+    for group in groups:
+        if group.expiry_date:
+            counts_by_status[group.status] += group.established_count
+    due_count = counts_by_status.total()
+    return counts_by_status[MembershipStatus.ACTIVE] / due_count if due_count else None
+
+
+def count_renewals_due(active_groups: list[ExpiryGroup], today: date) -> list[MonthlyValue]:
+    counts_by_month = Counter[date]()
+    for group in active_groups:
+        if group.expiry_date:
+            counts_by_month[group.expiry_date.replace(day=1)] += group.total_count
+    months = list_month_boundaries(today, first_month_offset=0)[:-1]
+    return [MonthlyValue(month=month, value=counts_by_month[month]) for month in months]
 
 
 async def compute_member_statistics(db: AsyncSession, today: date) -> MemberStatistics:
-    """The renewal rate is the active share of the annual memberships of one year ago.
-
-    It reads dates and not payments, so it also covers renewals made before an import.
-    """
-    year_ago = today - relativedelta(years=1)
-    was_due = and_(Membership.start_date <= year_ago, Membership.expiry_date >= year_ago)
-    result = await db.execute(
-        select(
-            build_count(IS_ACTIVE),
-            build_count(Membership.start_date.between(today.replace(day=1), today), IS_ACTIVE),
-            build_count(STATUS_CONDITIONS[MembershipStatus.GRACE]),
-            build_count(was_due),
-            build_count(was_due, IS_ACTIVE),
-        )
-    )
-    active_count, new_count, grace_count, due_count, renewed_count = result.one()
+    groups = await list_expiry_groups(db, today)
+    active_groups = [group for group in groups if group.status == MembershipStatus.ACTIVE]
+    grace_groups = [group for group in groups if group.status == MembershipStatus.GRACE]
     return MemberStatistics(
-        active_count=active_count,
-        new_count=new_count,
-        grace_count=grace_count,
-        renewal_rate=renewed_count / due_count if due_count else None,
-        renewals_due=await count_renewals_due(db, today),
+        active_count=sum(group.total_count for group in active_groups),
+        new_count=sum(group.new_count for group in active_groups),
+        grace_count=sum(group.total_count for group in grace_groups),
+        renewal_rate=compute_renewal_rate(groups),
+        renewals_due=count_renewals_due(active_groups, today),
     )

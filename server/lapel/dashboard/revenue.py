@@ -6,7 +6,7 @@ from itertools import pairwise
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import func, select, union_all
+from sqlalchemy import func, select, true, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.dashboard.months import CHART_MONTH_COUNT, list_month_boundaries
@@ -15,14 +15,25 @@ from lapel.payments.gateway import PaymentStatus
 from lapel.payments.models import Payment, PurchaseType, Refund
 from lapel.registrations.models import Registration
 
-PURCHASE_COLUMNS = (Payment.purchase_type, Payment.purchase_id, Payment.currency)
+IS_PAID = Payment.status == PaymentStatus.SUCCEEDED
+IS_ISSUED_REFUND = Refund.status != PaymentStatus.FAILED
+# LIMIT keeps this one index lookup for each refund. A plain join would hash every payment.
+REFUNDED_PAYMENT = (
+    select(Payment.purchase_type, Payment.currency)
+    .where(Payment.id == Refund.payment_id)
+    .limit(1)
+    .lateral()
+)
 TRANSACTIONS = union_all(
-    select(*PURCHASE_COLUMNS, Payment.amount_cents, Payment.paid_at.label("booked_at")).where(
-        Payment.status == PaymentStatus.SUCCEEDED
-    ),
-    select(*PURCHASE_COLUMNS, -Refund.amount_cents, Refund.created_at)
-    .join_from(Refund, Payment)
-    .where(Refund.status != PaymentStatus.FAILED),
+    select(
+        Payment.purchase_type,
+        Payment.currency,
+        Payment.amount_cents,
+        Payment.paid_at.label("booked_at"),
+    ).where(IS_PAID),
+    select(*REFUNDED_PAYMENT.columns, -Refund.amount_cents, Refund.created_at)
+    .join_from(Refund, REFUNDED_PAYMENT, true())
+    .where(IS_ISSUED_REFUND),
 ).subquery()
 NET_AMOUNT = func.sum(TRANSACTIONS.c.amount_cents)
 BOOKED_AT = TRANSACTIONS.c.booked_at
@@ -61,11 +72,16 @@ async def compute_monthly_revenue(
 
 
 async def compute_event_revenue(db: AsyncSession, event_id: UUID) -> list[CurrencyAmount]:
-    rows = await db.execute(
-        select(TRANSACTIONS.c.currency, NET_AMOUNT.label("amount_cents"))
-        .join(Registration, Registration.id == TRANSACTIONS.c.purchase_id)
-        .where(Registration.event_id == event_id)
-        .group_by(TRANSACTIONS.c.currency)
-        .order_by(TRANSACTIONS.c.currency)
+    refunded_cents = (
+        select(func.coalesce(func.sum(Refund.amount_cents), 0))
+        .where(Refund.payment_id == Payment.id, IS_ISSUED_REFUND)
+        .scalar_subquery()
     )
-    return [CurrencyAmount.model_validate(row) for row in rows]
+    rows = await db.execute(
+        select(Payment.currency, func.sum(Payment.amount_cents - refunded_cents))
+        .join(Registration, Registration.id == Payment.purchase_id)
+        .where(Registration.event_id == event_id, IS_PAID)
+        .group_by(Payment.currency)
+        .order_by(Payment.currency)
+    )
+    return [CurrencyAmount(currency=currency, amount_cents=amount) for currency, amount in rows]

@@ -14,6 +14,8 @@ from lapel.news.markdown import render_markdown
 from lapel.news.models import IS_UNDELIVERED, Post, PostAudience
 from lapel.notifications.service import notify_users
 
+# `notify_users` reads back an id for each recipient, which blocks the event loop in a large batch.
+NOTIFICATION_BATCH_SIZE = 1000
 UNSUBSCRIBE_PATH = build_unsubscribe_path("", NotificationCategory.NEWS) + User.unsubscribe_token
 # Mail goes to the address itself, so an imported member need not have verified it.
 IS_CURRENT_MEMBERSHIP = or_(
@@ -25,14 +27,16 @@ async def notify_audience(db: AsyncSession, post: Post) -> None:
     user_ids = select(User.id).where(User.is_claimed)
     if post.audience == PostAudience.MEMBERS:
         user_ids = user_ids.outerjoin(Membership).where(or_(HAS_MEMBER_RIGHTS, User.is_staff))
-    await notify_users(
-        db,
-        user_ids.correlate(None),
-        NotificationCategory.NEWS,
-        title=post.title,
-        body=f"Read the new {post.kind}.",
-        path=f"/posts/{post.id}/view",
-    )
+    result = await db.stream_scalars(user_ids)
+    async for batch in result.partitions(NOTIFICATION_BATCH_SIZE):
+        await notify_users(
+            db,
+            batch,
+            NotificationCategory.NEWS,
+            title=post.title,
+            body=f"Read the new {post.kind}.",
+            path=f"/posts/{post.id}/view",
+        )
 
 
 async def mail_audience(db: AsyncSession, post: Post, public_url: str) -> int:

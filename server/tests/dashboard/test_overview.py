@@ -55,11 +55,11 @@ async def test_dismissed_checklist_is_empty(staff_client, fetch_dashboard):
     assert (await fetch_dashboard())["remainingSetupSteps"] == []
 
 
-async def test_dashboard_takes_eight_statements(db, fetch_dashboard, member, record_statements):
+async def test_dashboard_takes_seven_statements(db, fetch_dashboard, member, record_statements):
     for _ in range(3):
         await create_ticket(db, member)
 
     with record_statements() as statements:
         await fetch_dashboard()
 
-    assert len(statements) == 8
+    assert len(statements) == 7

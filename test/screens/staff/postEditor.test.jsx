@@ -48,7 +48,7 @@ test('scheduling sends the chosen time', async () => {
   await pressControl('Schedule', 'tab');
   await pressControl(/^Publish on/);
   await fillField('Publish on picker', '2099-03-01T14:00:00Z');
-  await pressControl('Publish post');
+  await pressControl('Schedule post');
 
   const body = await waitForRequestBody(environment.server, 'PUT /staff/posts/post-1');
   expect(body).toMatchObject({status: 'scheduled', scheduledAt: '2099-03-01T14:00:00.000Z'});

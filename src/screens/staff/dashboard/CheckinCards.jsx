@@ -48,6 +48,6 @@ export default function CheckinCards({events}) {
 }
 
 const styles = StyleSheet.create({
-  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  texts: {flex: 1},
+  header: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md},
+  texts: {flex: 1, minWidth: '50%'},
 });

@@ -1,10 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet} from 'react-native';
 
-import ButtonRow from '../../../components/ButtonRow';
-import {spacing} from '../../../theme';
 import {formatCount, formatNumber} from '../../../utils/text';
-import StatTile from '../shared/StatTile';
+import StatTileRow from '../shared/StatTileRow';
 import {formatCompactNumber} from './formatCompactNumber';
 import MonthlyChart from './MonthlyChart';
 
@@ -17,28 +14,28 @@ export default function MemberOverview({members}) {
     navigation.navigate('StaffMembers', {status});
   }
 
+  const activeTile = {
+    label: 'Active members',
+    value: formatNumber(activeCount),
+    chip: {
+      label: `+${formatNumber(newCount)} this month`,
+      tone: newCount > 0 ? 'success' : 'neutral',
+    },
+    onPress: () => openMembers('active'),
+  };
+  const renewalTile = {
+    label: 'Renewal rate',
+    value: renewalRate === null ? '–' : `${Math.round(renewalRate * 100)}%`,
+    chip: {
+      label: `${formatNumber(graceCount)} in grace`,
+      tone: graceCount > 0 ? 'warning' : 'neutral',
+    },
+    onPress: () => openMembers('grace'),
+  };
+
   return (
     <>
-      <ButtonRow style={styles.tiles}>
-        <StatTile
-          label="Active members"
-          value={formatNumber(activeCount)}
-          chip={{
-            label: `+${formatNumber(newCount)} this month`,
-            tone: newCount > 0 ? 'success' : 'neutral',
-          }}
-          onPress={() => openMembers('active')}
-        />
-        <StatTile
-          label="Renewal rate"
-          value={renewalRate === null ? '–' : `${Math.round(renewalRate * 100)}%`}
-          chip={{
-            label: `${formatNumber(graceCount)} in grace`,
-            tone: graceCount > 0 ? 'warning' : 'neutral',
-          }}
-          onPress={() => openMembers('grace')}
-        />
-      </ButtonRow>
+      <StatTileRow tiles={[activeTile, renewalTile]} />
       <MonthlyChart
         title="Renewals due"
         period={`Next ${renewalsDue.length} months`}
@@ -51,7 +48,3 @@ export default function MemberOverview({members}) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: {gap: spacing.md},
-});

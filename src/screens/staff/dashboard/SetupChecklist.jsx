@@ -12,8 +12,8 @@ import {useDismissSetupChecklistMutation} from '../../../services/api';
 import {spacing} from '../../../theme';
 
 const SETUP_STEPS = [
-  {name: 'profile', title: 'Set your name, time zone and currency'},
-  {name: 'support', title: 'Add a support address and legal links'},
+  {name: 'profile', title: 'Set your name and time zone'},
+  {name: 'support', title: 'Add support and legal details'},
   {name: 'payments', title: 'Write payment instructions'},
   {name: 'interests', title: 'List your members’ interests'},
   {name: 'tiers', title: 'Offer a membership tier', routeName: 'StaffTiers'},

@@ -1,29 +1,15 @@
-import {StyleSheet} from 'react-native';
-
-import ButtonRow from '../../../components/ButtonRow';
-import {spacing} from '../../../theme';
 import {formatMoney} from '../../../utils/money';
 import {formatNumber} from '../../../utils/text';
-import StatTile from '../shared/StatTile';
+import StatTileRow from '../shared/StatTileRow';
 
 /** @param {{event: import('../../../services/api/generated/schema').StaffEventDetail}} props */
 export default function EventFigureTiles({event}) {
-  const amounts = event.revenue.map(({amountCents, currency}) =>
-    formatMoney(amountCents, currency),
-  );
+  const {soldCount, capacity, revenue} = event;
+  const amounts = revenue.map(({amountCents, currency}) => formatMoney(amountCents, currency));
+  const tiles = [
+    {label: 'Sold or held', value: `${formatNumber(soldCount)} of ${formatNumber(capacity)}`},
+    {label: 'Net revenue', value: amounts.join('\n') || '–'},
+  ];
 
-  return (
-    <ButtonRow style={styles.tiles}>
-      <StatTile
-        label="Seats sold"
-        value={`${formatNumber(event.soldCount)} of ${formatNumber(event.capacity)}`}
-        valueVariant="heading"
-      />
-      <StatTile label="Net revenue" value={amounts.join('\n') || '–'} valueVariant="heading" />
-    </ButtonRow>
-  );
+  return <StatTileRow tiles={tiles} valueVariant="heading" />;
 }
-
-const styles = StyleSheet.create({
-  tiles: {gap: spacing.md},
-});

@@ -14,6 +14,7 @@ const AUDIENCE_MESSAGES = {
   everyone: 'Everyone can read it. Readers are notified the first time it’s published.',
   members: 'Only members can read it. They’re notified the first time it’s published.',
 };
+const CONFIRM_LABELS = {published: 'Publish post', scheduled: 'Schedule post'};
 const STATUS_OPTIONS = [
   {value: 'published', label: 'Now'},
   {value: 'scheduled', label: 'Schedule'},
@@ -43,7 +44,7 @@ export default function PublishPostSheet({post, audience, ...sheetProps}) {
     <FormSheet
       title={isPublished ? 'Update this post?' : 'Publish this post?'}
       message={AUDIENCE_MESSAGES[audience]}
-      confirmLabel={isPublished ? 'Update post' : 'Publish post'}
+      confirmLabel={isPublished ? 'Update post' : values => CONFIRM_LABELS[values.status]}
       initialValues={{...schedule, sendsMail}}
       validationSchema={publicationSchema}
       {...sheetProps}>

@@ -7,11 +7,12 @@ import {createSubmitHandler} from '../../../utils/forms';
 
 /**
  * A ConfirmSheet that is one form. `onSuccess` receives the result of `onSubmit(values)` once the
- * sheet has left the screen, so it can navigate.
+ * sheet has left the screen, so it can navigate. `confirmLabel` can be a function of the values.
  */
 export default function FormSheet({
   initialValues,
   validationSchema,
+  confirmLabel,
   onSubmit,
   onSuccess,
   onClose,
@@ -38,8 +39,9 @@ export default function FormSheet({
       initialValues={initialValues}
       validationSchema={validationSchema}
       onSubmit={createSubmitHandler(submitValues)}>
-      {({handleSubmit, isSubmitting}) => (
+      {({handleSubmit, isSubmitting, values}) => (
         <ConfirmSheet
+          confirmLabel={typeof confirmLabel === 'function' ? confirmLabel(values) : confirmLabel}
           isBusy={isSubmitting}
           onConfirm={handleSubmit}
           onClose={onClose}
