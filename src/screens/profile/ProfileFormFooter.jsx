@@ -10,9 +10,7 @@ export default function ProfileFormFooter({submitLabel}) {
 
   return (
     <>
-      {submitCount > 0 && !isValid && (
-        <Banner tone="danger" message="Some details need a fix." />
-      )}
+      {submitCount > 0 && !isValid && <Banner tone="danger" message="Some details need a fix." />}
       <FormError />
       <Button label={submitLabel} isBusy={isSubmitting} onPress={submitForm} />
     </>
