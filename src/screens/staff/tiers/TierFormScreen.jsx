@@ -11,11 +11,12 @@ import Screen from '../../../components/Screen';
 import {showToast} from '../../../components/toast';
 import {
   useCreateTierMutation,
+  useDeleteTierMutation,
   useGetOrganizationQuery,
   useUpdateTierMutation,
 } from '../../../services/api';
+import DeleteButton from '../shared/DeleteButton';
 import BenefitFields from './BenefitFields';
-import DeleteTierButton from './DeleteTierButton';
 import {buildTierInput, createTierValues, tierSchema} from './tierForm';
 
 export default function TierFormScreen({navigation, route}) {
@@ -23,6 +24,7 @@ export default function TierFormScreen({navigation, route}) {
   const organizationQuery = useGetOrganizationQuery();
   const [createTier] = useCreateTierMutation();
   const [updateTier] = useUpdateTierMutation();
+  const [deleteTier] = useDeleteTierMutation();
   const title = tier ? 'Edit tier' : 'New tier';
   const organizationCurrency = organizationQuery.data?.currency;
 
@@ -43,7 +45,16 @@ export default function TierFormScreen({navigation, route}) {
   return (
     <FormScreen
       title={title}
-      headerRight={tier && <DeleteTierButton tier={tier} />}
+      headerRight={
+        tier && (
+          <DeleteButton
+            noun="tier"
+            name={tier.name}
+            message="The tier and its benefits are removed for good."
+            onDelete={() => deleteTier({tierId: tier.id}).unwrap()}
+          />
+        )
+      }
       submitLabel="Save tier"
       initialValues={createTierValues(tier, organizationCurrency)}
       validationSchema={tierSchema}
