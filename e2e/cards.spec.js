@@ -58,7 +58,7 @@ test('a card link survives a cold start and sign-in', async ({
   const cardOwner = await createMember(db);
   const {email} = await createAttendee(db);
   const page = await openApp(null, {path: `/cards/${cardOwner.cardToken}`});
-  await page.getByRole('button', {name: 'Email me a sign-in link'}).waitFor();
+  await page.getByRole('button', {name: 'Sign in', exact: true}).waitFor();
   const apiClient = await createApiClient(null);
   await apiClient.post('/auth/link', {email});
   const mail = await inbox.waitForMail(email, /./);
@@ -96,7 +96,7 @@ test('ical.js reads notes and tags from the exported contacts', async ({db, open
   const owner = await createMember(db);
   const connection = await createConnection(db, owner, await createAttendee(db), {
     notes: 'Lunch, then a call;\nsend C:\\new',
-    tags: ['tax, audit', 'mentor'],
+    tags: ['tax, audit', 'a;b'],
   });
   const page = await openApp(owner);
   await page.getByRole('tab', {name: 'Network'}).click();

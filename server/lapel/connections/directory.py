@@ -11,7 +11,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, Subquery, Text, bindparam, func, select, tuple_
+from sqlalchemy import ColumnElement, Select, Subquery, Text, any_, bindparam, func, select, tuple_
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -29,69 +29,78 @@ from lapel.pagination import Page, PageRequest, decode_cursor, encode_cursor
 SCAN_ROW_COUNT = 1500
 FIRST_PAGE_KEY = ("", UUID(int=0))
 
-PageStatement = Select[*tuple[Any, ...]]
+RowStatement = Select[*tuple[Any, ...]]
 
 # As a subquery it is evaluated once, also in a generic plan.
 SEARCH_QUERY = select(
     func.to_search_query(bindparam("query", type_=Text), type_=TSQUERY)
 ).scalar_subquery()
-SELECT_REMAINING_USERS = select(
-    User.id,
+SELECT_VISIBLE_KEYS = select(User.sort_name, User.id).where(User.directory_visible)
+SELECT_LISTED_IDS = SELECT_DIRECTORY_IDS.where(build_not_blocked_condition(bindparam("viewer_id")))
+ENTRY_COLUMNS = (
+    User.sort_name,
     User.name,
     User.title,
     User.company,
     User.photo_image_id,
     User.interests,
-    User.sort_name,
-).where(
-    User.directory_visible,
-    tuple_(User.sort_name, User.id) > tuple_(bindparam("last_sort_name"), bindparam("last_id")),
 )
 
 
-def select_listed_page(candidates: Subquery) -> PageStatement:
-    """Select a page of the members among `candidates`, which are in name order."""
+def sort_after_cursor(statement: RowStatement) -> RowStatement:
+    sort_key = statement.selected_columns.sort_name, statement.selected_columns.id
+    cursor_key = tuple_(bindparam("last_sort_name"), bindparam("last_id"))
+    return statement.where(tuple_(*sort_key) > cursor_key).order_by(*sort_key)
+
+
+def select_listed_page(candidates: Subquery, *conditions: ColumnElement[bool]) -> RowStatement:
+    """Select a page of the listed members among `candidates`, which are in name order."""
     # A scalar subquery runs only until the page is full, whereas a join may read every membership.
-    listed_id = SELECT_DIRECTORY_IDS.where(
-        User.id == candidates.c.id, build_not_blocked_condition(bindparam("viewer_id"))
-    ).scalar_subquery()
-    return (
-        select(*(candidates.c[column.name] for column in SELECT_REMAINING_USERS.selected_columns))
-        .where(listed_id.is_not(None))
+    listed_id = SELECT_LISTED_IDS.where(User.id == candidates.c.id).scalar_subquery()
+    page_ids = (
+        select(candidates.c.id)
+        .where(*conditions, listed_id.is_not(None))
         .order_by(candidates.c.sort_name, candidates.c.id)
         .limit(bindparam("row_count"))
     )
-
-
-@cache
-def build_name_scan(*, has_query: bool, has_interest: bool) -> PageStatement:
-    candidates = (
-        SELECT_REMAINING_USERS.add_columns(User.search_vector)
+    return (
+        select(User.id, *ENTRY_COLUMNS)
+        .where(User.id == any_(func.array(page_ids.scalar_subquery())))
         .order_by(User.sort_name, User.id)
-        .limit(SCAN_ROW_COUNT)
-        .subquery()
     )
-    statement = select_listed_page(candidates)
-    if has_query:
-        statement = statement.where(candidates.c.search_vector.bool_op("@@")(SEARCH_QUERY))
-    if has_interest:
-        statement = statement.where(candidates.c.interests.contains(bindparam("interests")))
-    return statement
 
 
 @cache
-def build_index_lookup(*, has_query: bool, has_interest: bool) -> PageStatement:
-    statement = SELECT_REMAINING_USERS
+def build_unfiltered_scan() -> RowStatement:
+    return sort_after_cursor(SELECT_LISTED_IDS.add_columns(*ENTRY_COLUMNS)).limit(
+        bindparam("row_count")
+    )
+
+
+@cache
+def build_name_scan(*, has_query: bool, has_interest: bool) -> RowStatement:
+    statement = SELECT_VISIBLE_KEYS.add_columns(User.search_vector, User.interests)
+    candidates = sort_after_cursor(statement).limit(SCAN_ROW_COUNT).subquery()
+    conditions: list[ColumnElement[bool]] = []
+    if has_query:
+        conditions.append(candidates.c.search_vector.bool_op("@@")(SEARCH_QUERY))
+    if has_interest:
+        conditions.append(candidates.c.interests.contains(bindparam("interests")))
+    return select_listed_page(candidates, *conditions)
+
+
+@cache
+def build_index_lookup(*, has_query: bool, has_interest: bool) -> RowStatement:
+    statement = SELECT_VISIBLE_KEYS
     if has_query:
         prefixes = func.expand_prefixes(User.search_vector)
         statement = statement.where(prefixes.bool_op("@@")(func.to_exact_query(SEARCH_QUERY)))
     if has_interest:
         statement = statement.where(User.interests.contains(bindparam("interests")))
-    # MATERIALIZED hides the ordering from the planner, which would otherwise scan by name.
+    # MATERIALIZED hides the order and the cursor, which would make the planner read the name index.
     matches = statement.cte("matches").prefix_with("MATERIALIZED")
     # OFFSET 0 keeps the membership check after the sort.
-    sorted_matches = select(matches).order_by(matches.c.sort_name, matches.c.id).offset(0)
-    return select_listed_page(sorted_matches.subquery())
+    return select_listed_page(sort_after_cursor(select(matches)).offset(0).subquery())
 
 
 async def search_directory(
@@ -112,9 +121,12 @@ async def search_directory(
         "row_count": limit + 1,
     }
 
-    rows = (await db.execute(build_name_scan(**filters), parameters)).all()
-    if len(rows) <= limit:
-        rows = (await db.execute(build_index_lookup(**filters), parameters)).all()
+    if any(filters.values()):
+        rows = (await db.execute(build_name_scan(**filters), parameters)).all()
+        if len(rows) <= limit:
+            rows = (await db.execute(build_index_lookup(**filters), parameters)).all()
+    else:
+        rows = (await db.execute(build_unfiltered_scan(), parameters)).all()
 
     last_row = rows[limit - 1] if len(rows) > limit else None
     return Page(

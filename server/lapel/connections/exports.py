@@ -15,6 +15,11 @@ CSV_HEADER = [
 ]
 
 
+def escape_single_value(text: str | None) -> str:
+    """Leave semicolons unescaped, as RFC 6350 allows. Some parsers would keep the backslash."""
+    return escape_text(text).replace("\\;", ";")
+
+
 def build_structured_name(name: str) -> str:
     """Return the N value. A profile has one name field, so its last word is the family name."""
     given_names, _, family_name = name.rpartition(" ")
@@ -26,14 +31,14 @@ def serialize_vcard(person: User | Contact, *, note: str | None, tags: Sequence[
         [
             ("BEGIN", "VCARD"),
             ("VERSION", "3.0"),
-            ("FN", escape_text(person.name)),
+            ("FN", escape_single_value(person.name)),
             ("N", build_structured_name(person.name)),
-            ("TITLE", escape_text(person.title)),
+            ("TITLE", escape_single_value(person.title)),
             ("ORG", escape_text(person.company)),
-            ("EMAIL;TYPE=INTERNET,WORK", escape_text(person.email)),
-            ("TEL;TYPE=WORK", escape_text(person.phone)),
-            ("NOTE", escape_text(note)),
-            ("CATEGORIES", ",".join(escape_text(tag) for tag in tags)),
+            ("EMAIL;TYPE=INTERNET,WORK", escape_single_value(person.email)),
+            ("TEL;TYPE=WORK", escape_single_value(person.phone)),
+            ("NOTE", escape_single_value(note)),
+            ("CATEGORIES", ",".join(escape_single_value(tag) for tag in tags)),
             ("END", "VCARD"),
         ]
     )
