@@ -19,7 +19,7 @@ const TAB_OPTIONS = [
 
 const SEARCH_PLACEHOLDERS = {
   contacts: 'Search names, notes and tags',
-  directory: 'Search name, company, interest',
+  directory: 'Name, company or interest',
 };
 
 export default function NetworkScreen({navigation}) {

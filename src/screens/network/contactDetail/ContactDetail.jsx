@@ -1,3 +1,4 @@
+import {useWindowDimensions} from 'react-native';
 import InformationCircleIcon from 'react-native-heroicons/outline/InformationCircleIcon';
 import UserPlusIcon from 'react-native-heroicons/outline/UserPlusIcon';
 import {useDispatch} from 'react-redux';
@@ -19,9 +20,13 @@ import MetAtRow from './MetAtRow';
 import NotesCard from './NotesCard';
 import {useSaveToPhone} from './useSaveToPhone';
 
+// Below this width, "Save to phone" wraps beside its icon.
+const MIN_WIDE_WINDOW_WIDTH = 375;
+
 /** @param {{connection: import('../../../services/api/generated/schema').ConnectionDetail}} props */
 export default function ContactDetail({connection, onRefresh}) {
   const {contact} = connection;
+  const isNarrow = useWindowDimensions().width < MIN_WIDE_WINDOW_WIDTH;
   const dispatch = useDispatch();
   const {saveToPhone, isSaving, isDenied, openSettings} = useSaveToPhone(contact);
   const editField = (field, value) => dispatch(editConnection(connection, field, value));
@@ -37,7 +42,7 @@ export default function ContactDetail({connection, onRefresh}) {
               {!isDenied && (
                 <Button
                   label="Save to phone"
-                  icon={UserPlusIcon}
+                  icon={isNarrow ? undefined : UserPlusIcon}
                   size="compact"
                   variant="header"
                   isBusy={isSaving}
@@ -52,7 +57,7 @@ export default function ContactDetail({connection, onRefresh}) {
         {isDenied && (
           <Banner
             tone="warning"
-            title="Contacts access is off"
+            title="Contacts access is off."
             message="Turn it on to save people to your phone."
             action={{label: 'Open Settings', onPress: openSettings}}
           />

@@ -6,10 +6,10 @@ import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
 
 import BottomSheet from '../../../components/BottomSheet';
 import Button from '../../../components/Button';
+import Chip from '../../../components/Chip';
 import ChipRow from '../../../components/ChipRow';
 import DateTimeField from '../../../components/DateTimeField';
 import ListRow from '../../../components/ListRow';
-import SelectableChip from '../../../components/SelectableChip';
 import {showToast} from '../../../components/toast';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useServices} from '../../../services/ServicesContext';
@@ -91,11 +91,10 @@ export default function FollowUpRow({followUpAt, onChange}) {
         }>
         <ChipRow>
           {PRESETS.map(preset => (
-            <SelectableChip
+            <Chip
               key={preset.label}
-              role="radio"
               label={preset.label}
-              isSelected={dayjs(getPresetInstant(preset)).isSame(draft)}
+              tone={dayjs(getPresetInstant(preset)).isSame(draft) ? 'primary' : 'neutral'}
               onPress={() => setDraft(getPresetInstant(preset))}
             />
           ))}

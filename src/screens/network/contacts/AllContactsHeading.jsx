@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import ArrowUpOnSquareIcon from 'react-native-heroicons/outline/ArrowUpOnSquareIcon';
 import IdentificationIcon from 'react-native-heroicons/outline/IdentificationIcon';
 import TableCellsIcon from 'react-native-heroicons/outline/TableCellsIcon';
 import {useDispatch} from 'react-redux';
@@ -42,7 +41,6 @@ export default function AllContactsHeading({count}) {
         count={count}
         action={{
           label: 'Export',
-          icon: ArrowUpOnSquareIcon,
           isBusy: isExporting,
           onPress: () => setIsChoosingFormat(true),
         }}
