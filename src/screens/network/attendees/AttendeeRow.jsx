@@ -1,25 +1,31 @@
 import {useNavigation} from '@react-navigation/native';
-import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
 
 import Chip from '../../../components/Chip';
+import IconButton from '../../../components/IconButton';
 import PersonRow from '../../../components/PersonRow';
 import Text from '../../../components/Text';
 import {formatTag} from '../../../utils/text';
-import ConnectButton from '../ConnectButton';
+import {useConnectAction} from '../useConnectAction';
 
 /** @param {{attendee: import('../../../services/api/generated/schema').ListedAttendee}} props */
 export default function AttendeeRow({attendee}) {
   const {id: userId, connectionId, sharedInterests} = attendee;
   const navigation = useNavigation();
+  const connectAction = useConnectAction(attendee);
 
   return (
     <PersonRow
       person={attendee}
-      trailing={connectionId && <Chip icon={CheckIcon} label="Contact" tone="success" />}
+      trailing={connectionId && <Chip label="Contact" tone="success" />}
       // The key resets the busy state when the list recycles this row.
       accessory={
         !connectionId && (
-          <ConnectButton key={userId} person={attendee} size="compact" variant="secondary" />
+          <IconButton
+            key={userId}
+            label={`Connect with ${attendee.name}`}
+            variant="muted"
+            {...connectAction}
+          />
         )
       }
       onPress={() =>

@@ -1,19 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
 import PencilSquareIcon from 'react-native-heroicons/outline/PencilSquareIcon';
-import UserPlusIcon from 'react-native-heroicons/outline/UserPlusIcon';
 
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
-import ConnectButton from '../ConnectButton';
 import MessageButton from '../MessageButton';
+import {useConnectAction} from '../useConnectAction';
 
 /** @param {{profile: import('../../../services/api/generated/schema').UserProfile}} props */
 export default function ProfileActions({profile}) {
   const {id: userId, connectionId} = profile;
   const navigation = useNavigation();
   const user = useCurrentUser();
+  const connectAction = useConnectAction(profile);
 
   if (userId === user.id) {
     return (
@@ -37,7 +37,7 @@ export default function ProfileActions({profile}) {
           onPress={() => navigation.navigate('ContactDetail', {connectionId})}
         />
       ) : (
-        <ConnectButton person={profile} icon={UserPlusIcon} size="compact" variant="accent" />
+        <Button label="Connect" size="compact" variant="accent" {...connectAction} />
       )}
       <MessageButton userId={userId} variant={connectionId ? 'accent' : 'header'} />
     </ButtonRow>

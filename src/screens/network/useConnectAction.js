@@ -1,22 +1,16 @@
-import Button from '../../components/Button';
+import UserPlusIcon from 'react-native-heroicons/outline/UserPlusIcon';
+
 import {showToast} from '../../components/toast';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useCreateConnectionMutation} from '../../services/api';
 
-export default function ConnectButton({person, ...buttonProps}) {
+/** Returns the props of a Button or IconButton that adds `person` to the contacts. */
+export function useConnectAction(person) {
   const [createConnection] = useCreateConnectionMutation();
   const [addContact, isAdding] = useAsyncAction(async () => {
     await createConnection({connectionRequest: {contactUserId: person.id}}).unwrap();
     showToast({message: `${person.name} is in your contacts`});
   });
 
-  return (
-    <Button
-      label="Connect"
-      aria-label={`Connect with ${person.name}`}
-      isBusy={isAdding}
-      onPress={addContact}
-      {...buttonProps}
-    />
-  );
+  return {icon: UserPlusIcon, isBusy: isAdding, onPress: addContact};
 }
