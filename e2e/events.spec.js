@@ -1,8 +1,14 @@
 import ICAL from 'ical.js';
 
-import {createSession} from './support/agenda';
+import {createSession, uploadPdf} from './support/agenda';
 import {getDeviceLog, goOffline, goOnline, launchApp} from './support/device';
-import {createAttendee, createEvent, getInstantInDays} from './support/factories';
+import {
+  createAttendee,
+  createEvent,
+  createStaff,
+  createTicket,
+  getInstantInDays,
+} from './support/factories';
 import {expect, test} from './support/fixtures';
 
 const TYPED_TEXT = 'R&D; tax, "credits" \\n C:\\näive: 税務セミナー 🎉 '.repeat(3).trim();
@@ -97,6 +103,26 @@ test('a star made offline reaches the server after a restart', async ({db, openA
   await expect
     .poll(() => db.query('SELECT session_id FROM session_stars'))
     .toEqual([{sessionId: session.id}]);
+});
+
+test('a downloaded PDF shows after an offline cold start', async ({
+  createApiClient,
+  db,
+  openApp,
+  page: blankPage,
+}) => {
+  const [user, event] = [await createAttendee(db), await createEvent(db)];
+  await createTicket(db, user, event);
+  const staffClient = await createApiClient(await createStaff(db));
+  const presentation = await uploadPdf(blankPage, staffClient, await createSession(db, event));
+  const page = await openApp(user, {path: `/events/${event.id}/view`});
+  await page.getByRole('button', {name: 'Download for offline'}).click();
+  await page.getByText('Available offline').waitFor();
+
+  await goOffline(page);
+  await launchApp(page, {path: `/events/${event.id}/presentations/${presentation.id}`});
+
+  await expect(page.getByRole('img', {name: 'Page 1'})).toHaveJSProperty('naturalWidth', 1600);
 });
 
 test('an agenda of 500 sessions renders only the rows near the screen', async ({db, openApp}) => {

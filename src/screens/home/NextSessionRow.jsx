@@ -37,7 +37,7 @@ export default function NextSessionRow({event, now}) {
       leading={<Icon icon={StarIcon} size={22} color="star" />}
       title={session.title}
       subtitle={joinWithDot(describeStart(session, event.timezone, now), session.room)}
-      numberOfLines={2}
+      numberOfLines={3}
       onPress={() =>
         navigation.navigate('SessionDetail', {eventId: event.id, sessionId: session.id})
       }

@@ -2,6 +2,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {MINUTE_MS} from '../../../src/utils/dates';
 import {createPeriod, createSession, serveEvent} from '../../support/eventFactories';
+import {createAccount} from '../../support/factories';
 import {renderApp} from '../../support/renderApp';
 import {setUpTestEnvironment} from '../../support/setUpTestEnvironment';
 
@@ -85,6 +86,16 @@ test('a reminder follows a moved session without its screen being opened', async
 
 test('the reminder of a removed session is cancelled', async () => {
   await changeScheduleOnHome([]);
+
+  await waitForReminders([]);
+});
+
+test('muting Events cancels the reminders', async () => {
+  await openMyAgenda([session]);
+  await waitForReminders([session]);
+  await screen.unmountAsync();
+
+  await renderApp(environment, {user: createAccount({mutedCategories: ['events']})});
 
   await waitForReminders([]);
 });

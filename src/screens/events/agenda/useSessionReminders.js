@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
 
 import {useCurrentTime} from '../../../hooks/useCurrentTime';
+import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useScheduledReminders} from '../../../hooks/useScheduledReminders';
 import {useGetStarredSessionsQuery} from '../../../services/api';
 import {selectStarredSessions} from '../../../store/starredSessions';
@@ -26,10 +27,11 @@ function createReminder({id, eventId, title, startsAt, room}) {
 export function useSessionReminders() {
   const starredSessions = useSelector(selectStarredSessions);
   const now = useCurrentTime(POLLING_INTERVAL_MS);
-  const reminders = useMemo(
-    () => starredSessions.filter(session => getPhase(session, now) !== 'ended').map(createReminder),
-    [now, starredSessions],
-  );
+  const isMuted = useCurrentUser()?.mutedCategories.includes('events');
+  const reminders = useMemo(() => {
+    const sessions = starredSessions.filter(session => getPhase(session, now) !== 'ended');
+    return isMuted ? [] : sessions.map(createReminder);
+  }, [isMuted, now, starredSessions]);
   const {data} = useGetStarredSessionsQuery(undefined, {
     pollingInterval: reminders.length > 0 ? POLLING_INTERVAL_MS : 0,
     skipPollingIfUnfocused: true,

@@ -10,6 +10,9 @@ import {formatZonedTime, getPhase} from '../../../utils/events';
 import {joinWithDot} from '../../../utils/text';
 import {useCalendarExport} from '../files/useCalendarExport';
 
+// No-break spaces keep the label on one line after a long address.
+const MAP_LABEL = 'Open\u00a0in\u00a0Maps';
+
 export default function DateAndVenue({event}) {
   const {startsAt, endsAt, timezone, venueName, venueAddress, lat, lng} = event;
   const {linking} = useServices();
@@ -35,7 +38,7 @@ export default function DateAndVenue({event}) {
       <ListRow
         icon={MapPinIcon}
         title={venueName}
-        subtitle={joinWithDot(venueAddress, 'Open in Maps')}
+        subtitle={joinWithDot(venueAddress, MAP_LABEL)}
         onPress={openMap}
       />
     </RowGroup>

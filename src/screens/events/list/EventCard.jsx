@@ -50,7 +50,14 @@ export default function EventCard({event}) {
     <Card isPadded={false} onPress={() => navigation.navigate('EventDetail', {eventId: event.id})}>
       <EventCover event={event} style={styles.cover}>
         <DateBadge instant={event.startsAt} timeZone={event.timezone} background="surface" />
-        {event.isRecommended && <Chip icon={SparklesIcon} label="Recommended" tone="accent" />}
+        {event.isRecommended && (
+          <Chip
+            icon={SparklesIcon}
+            label="Recommended"
+            tone="accent"
+            style={styles.recommendation}
+          />
+        )}
       </EventCover>
       <View style={styles.body}>
         <Text variant="heading" numberOfLines={3}>
@@ -72,7 +79,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-start',
     justifyContent: 'space-between',
+    gap: spacing.sm,
     padding: spacing.md,
   },
+  recommendation: {flexShrink: 1},
   body: {gap: 10, padding: spacing.lg},
 });
