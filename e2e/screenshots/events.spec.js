@@ -97,3 +97,13 @@ test('my agenda without stars', async ({db, openApp}) => {
   await page.getByText('No starred sessions').waitFor();
   await captureScreen(page, 'events/my-agenda-empty');
 });
+
+test('public event and post pages', async ({db, page}) => {
+  const event = await findEvent(db, SUMMIT_TITLE);
+  await page.goto(`/events/${event.id}/view`);
+  await captureScreen(page, 'events/public-page');
+
+  const [post] = await db.query("SELECT id FROM posts WHERE title LIKE '%guide to the Summit'");
+  await page.goto(`/posts/${post.id}/view`);
+  await captureScreen(page, 'news/public-page');
+});

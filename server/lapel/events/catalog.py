@@ -1,6 +1,6 @@
 """Which events are listed, and in what order."""
 
-from sqlalchemy import Integer, and_, any_, bindparam, func, select
+from sqlalchemy import and_, any_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.events.models import Event
@@ -17,14 +17,12 @@ PERIOD_CONDITIONS = {
 EVENT_TAG = func.unnest(Event.tags).column_valued("tag", joins_implicitly=True)
 MAX_FILTER_TAG_COUNT = 30
 
-# The tags of an upcoming event that are in the statement's `interests` parameter.
+# A statement with these expressions takes the user's `interests` as a parameter.
+IS_MATCHING_TAG = any_(bindparam("interests", type_=Event.tags.type)) == EVENT_TAG
 MATCHING_TAGS = func.array(
-    select(EVENT_TAG)
-    .where(any_(bindparam("interests", type_=Event.tags.type)) == EVENT_TAG, IS_UPCOMING)
-    .correlate(Event)
-    .scalar_subquery()
+    select(EVENT_TAG).where(IS_MATCHING_TAG, IS_UPCOMING).correlate(Event).scalar_subquery()
 )
-MATCH_COUNT = func.cardinality(MATCHING_TAGS, type_=Integer)
+MATCH_COUNT = select(func.count()).where(IS_MATCHING_TAG).correlate(Event).scalar_subquery()
 RANKING_SORT_KEY: SortKey = [-MATCH_COUNT, Event.starts_at, Event.id]
 
 

@@ -170,3 +170,16 @@ async def test_page_out_of_range_is_not_found(store_file, attendee_client, page_
     response = await attendee_client.get(f"/presentations/{presentation.id}/pages/{page_number}")
 
     assert response.status_code == 404
+
+
+async def test_upload_over_100_megabytes_is_refused(db, staff_client):
+    session = await create_session(db)
+
+    response = await staff_client.post(
+        f"/staff/sessions/{session.id}/presentations",
+        files={"file": create_pdf_bytes()},
+        headers={"Content-Length": str(101 * 1024 * 1024)},
+    )
+
+    assert response.status_code == 413
+    assert "100 MB" in response.json()["message"]
