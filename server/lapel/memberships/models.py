@@ -48,7 +48,10 @@ class Benefit(Base):
 
 class Membership(Base):
     __tablename__ = "memberships"
-    __table_args__ = (Index(None, "is_pending", postgresql_where=text("is_pending")),)
+    __table_args__ = (
+        Index(None, "is_pending", postgresql_where=text("is_pending")),
+        Index(None, "expiry_date", "start_date", postgresql_where=text("NOT is_pending")),
+    )
 
     id: Mapped[PrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), unique=True)

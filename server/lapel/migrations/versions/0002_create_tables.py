@@ -657,6 +657,13 @@ def upgrade() -> None:
         op.f("ix_memberships_expiry_date"), "memberships", ["expiry_date"], unique=False
     )
     op.create_index(
+        op.f("ix_memberships_expiry_date_start_date"),
+        "memberships",
+        ["expiry_date", "start_date"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_pending"),
+    )
+    op.create_index(
         op.f("ix_memberships_is_pending"),
         "memberships",
         ["is_pending"],
@@ -1210,6 +1217,11 @@ def downgrade() -> None:
         op.f("ix_memberships_is_pending"),
         table_name="memberships",
         postgresql_where=sa.text("is_pending"),
+    )
+    op.drop_index(
+        op.f("ix_memberships_expiry_date_start_date"),
+        table_name="memberships",
+        postgresql_where=sa.text("NOT is_pending"),
     )
     op.drop_index(op.f("ix_memberships_expiry_date"), table_name="memberships")
     op.drop_table("memberships")
