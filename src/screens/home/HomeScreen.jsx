@@ -3,7 +3,6 @@ import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
 import QrCodeIcon from 'react-native-heroicons/outline/QrCodeIcon';
 
 import Card from '../../components/Card';
-import DetailSkeleton from '../../components/DetailSkeleton';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import MembershipPrompt from '../../components/MembershipPrompt';
@@ -13,6 +12,7 @@ import ScrollContent from '../../components/ScrollContent';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useGetHomeQuery, useGetOrganizationQuery} from '../../services/api';
 import Announcements from './Announcements';
+import HomeSkeleton from './HomeSkeleton';
 import NextEventCard from './NextEventCard';
 import RecentEventCard from './RecentEventCard';
 import RecommendedEvents from './RecommendedEvents';
@@ -43,7 +43,7 @@ export default function HomeScreen({navigation}) {
           />
         </>
       }>
-      <QueryBoundary query={homeQuery} skeleton={<DetailSkeleton />}>
+      <QueryBoundary query={homeQuery} skeleton={<HomeSkeleton />}>
         {({nextEvent, recentEvent, announcements, recommendedEvents}) => (
           <ScrollContent onRefresh={homeQuery.refetch}>
             {nextEvent && <NextEventCard event={nextEvent} />}

@@ -24,6 +24,10 @@ test.each([
   ['This event was cancelled', {cancelledAt: PAST_INSTANT, viewerState: 'registered'}],
   ['Draft preview', {published: false}],
   ['This event has ended', createPeriod(-60)],
+  [
+    'This event is sold out',
+    {...createPeriod(-10), ticketTypes: [createTicketType({remainingCount: 0})]},
+  ],
   ['Registration isn’t open', {ticketTypes: []}],
   ['Registration has closed', {ticketTypes: [createTicketType({salesEndAt: PAST_INSTANT})]}],
   [

@@ -32,7 +32,10 @@ function describeSales(event, now) {
   }
   const summary = summarizeOffers(offers);
   if (!summary) {
-    return {caption: 'Tickets', value: 'Sold out', action: WAITLIST_ACTION};
+    // The waitlist closes when the event starts.
+    return getPhase(event, now) === 'upcoming'
+      ? {caption: 'Tickets', value: 'Sold out', action: WAITLIST_ACTION}
+      : {banner: {title: 'This event is sold out.'}};
   }
   const caption = summary.isStartingPrice ? 'From' : 'Price';
   return {caption, value: summary.lowestPrice, action: REGISTER_ACTION};
