@@ -50,6 +50,7 @@ export function restoreSession() {
       const user =
         JSON.parse(await storage.getItem(ACCOUNT_STORAGE_KEY)) ??
         (await dispatch(sendRequest({url: '/me', headers: getAuthorizationHeaders(token)})));
+      await storage.setItem(ACCOUNT_STORAGE_KEY, JSON.stringify(user));
       dispatch(sessionStarted({token, user}));
     } catch {
       // Signing in again replaces a token that is unreadable or refused.
