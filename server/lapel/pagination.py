@@ -1,7 +1,7 @@
 """Keyset pagination. A cursor is the sort key of the previous page's last row."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from functools import cache
 from types import GenericAlias
@@ -57,6 +57,7 @@ async def fetch_page_rows(
     *,
     sort_key: SortKey,
     is_descending: bool = False,
+    parameters: Mapping[str, object] | None = None,
 ) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
     """Return one page of rows of `statement`, and the cursor of the next page.
 
@@ -73,7 +74,8 @@ async def fetch_page_rows(
     result = await db.execute(
         statement.add_columns(*sort_key)
         .order_by(*(column.desc() if is_descending else column for column in sort_key))
-        .limit(page_request.limit + 1)
+        .limit(page_request.limit + 1),
+        parameters,
     )
     rows = result.all()
     page_rows = rows[: page_request.limit]
@@ -89,13 +91,19 @@ async def fetch_page(
     item_schema: type[ItemT],
     sort_key: SortKey,
     is_descending: bool = False,
+    parameters: Mapping[str, object] | None = None,
 ) -> Page[ItemT]:
     """Return the rows of `fetch_page_rows` as items of `item_schema`.
 
     `statement` selects either one entity or columns named like the fields of `item_schema`.
     """
     rows, next_cursor = await fetch_page_rows(
-        db, statement, page_request, sort_key=sort_key, is_descending=is_descending
+        db,
+        statement,
+        page_request,
+        sort_key=sort_key,
+        is_descending=is_descending,
+        parameters=parameters,
     )
     sources = [row[0] if len(row) == len(sort_key) + 1 else row for row in rows]
     return Page(

@@ -29,6 +29,11 @@ class Payment(Base):
         Index(None, "purchase_id", unique=True, postgresql_where=IS_NOT_FAILED),
         Index(None, "created_at", "id"),
         Index(None, "status", "created_at"),
+        Index(
+            None,
+            "paid_at",
+            postgresql_include=["status", "purchase_type", "currency", "amount_cents"],
+        ),
     )
 
     id: Mapped[PrimaryKey]

@@ -30,15 +30,18 @@ async def deliver_ticket(
         )
 
 
-async def confirm_registration(
-    db: AsyncSession, registration: Registration, receipt_rows: DetailRows = ()
-) -> None:
-    """Confirm the locked `registration`. The buyer gets every ticket, and each guest their own."""
+def mark_confirmed(registration: Registration) -> None:
     registration.status = RegistrationStatus.CONFIRMED
     registration.hold_expires_at = None
     for ticket in registration.tickets:
         ticket.status = TicketStatus.CONFIRMED
 
+
+async def confirm_registration(
+    db: AsyncSession, registration: Registration, receipt_rows: DetailRows = ()
+) -> None:
+    """Confirm the locked `registration`. The buyer gets every ticket, and each guest their own."""
+    mark_confirmed(registration)
     buyer = await db.get_one(User, registration.user_id)
     send_tickets_mail(
         db,

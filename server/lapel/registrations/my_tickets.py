@@ -53,6 +53,11 @@ SELECT_TICKETS = (
     )
 )
 SELECT_CURRENT_TICKETS = SELECT_TICKETS.where(Event.ends_at > CURRENT_TIME)
+SELECT_EVENT_TICKETS = SELECT_TICKETS.where(Event.id == bindparam("event_id"))
+SELECT_PAST_EVENTS = select(Event).where(
+    Event.id.in_(select(Ticket.event_id).where(Ticket.id.in_(SELECT_VISIBLE_TICKET_IDS))),
+    Event.ends_at <= CURRENT_TIME,
+)
 SELECT_UNPAID_REGISTRATIONS = SELECT_REGISTRATIONS.where(
     Registration.user_id == USER_ID, IS_ACTIVE_HOLD
 ).order_by(Registration.hold_expires_at)
@@ -99,7 +104,7 @@ async def get_my_tickets(db: AsyncSession, user: User) -> MyTickets:
 
 
 async def get_event_tickets(db: AsyncSession, user: User, event_id: UUID) -> EventTickets:
-    result = await db.execute(SELECT_TICKETS.where(Event.id == event_id), {"user_id": user.id})
+    result = await db.execute(SELECT_EVENT_TICKETS, {"user_id": user.id, "event_id": event_id})
     rows = result.all()
     if not rows:
         raise NotFoundError("ticket")
@@ -109,13 +114,12 @@ async def get_event_tickets(db: AsyncSession, user: User, event_id: UUID) -> Eve
 async def list_past_events(
     db: AsyncSession, user: User, page_request: PageRequest
 ) -> Page[EventSummary]:
-    event_ids = select(Ticket.event_id).where(Ticket.id.in_(SELECT_VISIBLE_TICKET_IDS))
-    statement = select(Event).where(Event.id.in_(event_ids), Event.ends_at <= CURRENT_TIME)
     return await fetch_page(
         db,
-        statement.params(user_id=user.id),
+        SELECT_PAST_EVENTS,
         page_request,
         item_schema=EventSummary,
         sort_key=[Event.starts_at, Event.id],
         is_descending=True,
+        parameters={"user_id": user.id},
     )

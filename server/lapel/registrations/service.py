@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from lapel.accounts.models import User
 from lapel.clock import get_current_time
 from lapel.errors import InvalidInputError, NotFoundError
-from lapel.registrations.confirmation import confirm_registration
+from lapel.registrations.confirmation import confirm_registration, mark_confirmed
 from lapel.registrations.locking import (
     SELECT_REGISTRATIONS,
     build_buyer_condition,
@@ -105,7 +105,9 @@ async def create_registration(
     is_free = registration.total_cents == 0
     if is_free:
         validate_free_tickets(buyer, tickets)
-    registration.counts_toward_free_limit = is_free
+        registration.counts_toward_free_limit = True
+        # Inserted as a hold, it would conflict with the buyer's unpaid order for the same event.
+        mark_confirmed(registration)
     await insert_registration(db, registration)
     if is_free:
         await confirm_registration(db, registration)

@@ -87,6 +87,16 @@ async def test_second_registration_for_an_event_is_refused(db, attendee_client, 
     assert (response.status_code, response.json()["code"]) == (422, code)
 
 
+async def test_hold_does_not_block_a_free_registration(db, attendee_client):
+    event = await create_event(db)
+    await create_registration(attendee_client, await create_ticket_type(db, event))
+    free_type = await create_ticket_type(db, event, price_cents=0)
+
+    response = await post_registration(attendee_client, free_type)
+
+    assert response.status_code == 201
+
+
 @pytest.mark.parametrize("price_cents", [0, 100])
 async def test_simultaneous_repeats_take_one_seat(db, attendee_client, price_cents):
     ticket_type = await create_ticket_type(db, price_cents=price_cents)
