@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {createOrganization} from '../../support/factories';
 import {fillField, pressControl} from '../../support/formActions';
@@ -112,4 +112,16 @@ test('joining the waitlist shows the position', async () => {
   await pressControl('Join waitlist');
 
   expect(await screen.findByText('You’re No. 3 in line.')).toBeOnTheScreen();
+});
+
+test('an offered seat can be passed on', async () => {
+  const leaveRoute = 'DELETE /ticket-types/ticket-type-1/waitlist';
+  const waitlistEntry = {position: 1, offerExpiresAt: '2099-01-01T00:00:00Z'};
+  environment.server.setResponse(leaveRoute, null);
+  await openRegistration({ticketType: {remainingCount: 1, waitlistEntry}});
+
+  await pressControl('Pass the seat on');
+  await pressControl('Give up my place');
+
+  await waitFor(() => expect(environment.server.getRequests(leaveRoute)).toHaveLength(1));
 });

@@ -753,6 +753,13 @@ def upgrade() -> None:
         op.f("ix_payments_created_at_id"), "payments", ["created_at", "id"], unique=False
     )
     op.create_index(
+        op.f("ix_payments_paid_at"),
+        "payments",
+        ["paid_at"],
+        unique=False,
+        postgresql_include=["status", "purchase_type", "currency", "amount_cents"],
+    )
+    op.create_index(
         op.f("ix_payments_purchase_id"),
         "payments",
         ["purchase_id"],
@@ -1207,6 +1214,11 @@ def downgrade() -> None:
         op.f("ix_payments_purchase_id"),
         table_name="payments",
         postgresql_where=sa.text("status <> 'failed'"),
+    )
+    op.drop_index(
+        op.f("ix_payments_paid_at"),
+        table_name="payments",
+        postgresql_include=["status", "purchase_type", "currency", "amount_cents"],
     )
     op.drop_index(op.f("ix_payments_created_at_id"), table_name="payments")
     op.drop_table("payments")

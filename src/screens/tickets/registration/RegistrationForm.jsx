@@ -13,6 +13,7 @@ import Stepper from '../../../components/Stepper';
 import EventRow from '../EventRow';
 import {formatEventInstant, isFuture} from '../eventTimes';
 import AttendeeFields from './AttendeeFields';
+import LeaveWaitlistButton from './LeaveWaitlistButton';
 import RegistrationFooter from './RegistrationFooter';
 import TicketTypeCard from './TicketTypeCard';
 import {getMaxQuantity, hasOpenWaitlist, isAvailable} from './ticketTypes';
@@ -112,6 +113,13 @@ export default function RegistrationForm({
             )}
             {isPaid && <Banner message={describeRefundPolicy(options)} />}
           </>
+        )}
+        {offerExpiresAt && (
+          <LeaveWaitlistButton
+            label="Pass the seat on"
+            variant="surface"
+            ticketTypeId={ticketType.id}
+          />
         )}
       </ScrollContent>
       <DiscardEditsGuard />
