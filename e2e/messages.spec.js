@@ -1,5 +1,5 @@
 import {goOffline, goOnline, launchApp} from './support/device';
-import {createAttendee, createConnection} from './support/factories';
+import {createAttendee, createConnection, createEvent, createTicket} from './support/factories';
 import {expect, test as baseTest} from './support/fixtures';
 import {getMessageList, insertMessages, openMessageMenu, sendMessage} from './support/messages';
 import {holdRequests} from './support/routes';
@@ -104,9 +104,9 @@ test('a message and a deletion missed offline appear after reconnection', async 
 });
 
 test('loading earlier messages keeps the scroll position', async ({chat, db, openApp}) => {
-  await insertMessages(db, chat.id, chat.sender, 120);
+  await insertMessages(db, chat.id, chat.sender, 100);
   const page = await openApp(chat.sender, {path: chat.path});
-  await expect(page.getByText('Message 120')).toBeInViewport();
+  await expect(page.getByText('Message 100')).toBeInViewport();
   const releaseRequests = await holdRequests(page, '/conversations/*/messages');
   await getMessageList(page).hover();
   await page.mouse.wheel(0, -10_000);
@@ -153,4 +153,15 @@ test('a group reaches an invited contact until the admin removes them', async ({
   await page.getByRole('button', {name: 'Remove from group'}).click();
 
   await expect(memberPage.getByText('This conversation isn’t available.')).toBeVisible();
+});
+
+test('a registrant joins the event room, which starts muted', async ({db, openApp}) => {
+  const attendee = await createAttendee(db);
+  const event = await createEvent(db);
+  await createTicket(db, attendee, event);
+  const page = await openApp(attendee, {path: `/events/${event.id}/view`});
+
+  await page.getByRole('button', {name: 'Join event room'}).click();
+
+  await expect(page.getByText('1 member · Muted')).toBeVisible();
 });

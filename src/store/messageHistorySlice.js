@@ -25,9 +25,9 @@ function mergeMessages(messages, incomingMessages) {
   );
 }
 
-/** Skips a change to a message older than `messages`, which would leave a gap. */
-function applyChanges(messages, changes) {
-  const firstSequenceNumber = messages[0]?.sequenceNumber ?? 0;
+/** Skips a change to a message of a page that is not loaded, which would leave a gap. */
+function applyChanges({messages, olderCursor}, changes) {
+  const firstSequenceNumber = olderCursor ? messages[0].sequenceNumber : 0;
   return mergeMessages(
     messages,
     changes.filter(message => message.sequenceNumber >= firstSequenceNumber),
@@ -62,7 +62,8 @@ const messageHistorySlice = createSlice({
       const laterChanges = current(history.messages).filter(
         message => message.updatedSequenceNumber > page.updatedSequenceNumber,
       );
-      history.messages = applyChanges([...page.items].reverse(), laterChanges);
+      const messages = [...page.items].reverse();
+      history.messages = applyChanges({messages, olderCursor: page.nextCursor}, laterChanges);
       history.olderCursor = page.nextCursor;
       history.updatedSequenceNumber = page.updatedSequenceNumber;
       history.hiddenSenderIds = page.hiddenSenderIds;
@@ -74,12 +75,12 @@ const messageHistorySlice = createSlice({
       }
     }),
     changesLoaded: createHistoryReducer((history, {page}) => {
-      history.messages = applyChanges(current(history.messages), page.items);
+      history.messages = applyChanges(current(history), page.items);
       const lastChange = page.nextCursor ? page.items.at(-1) : page;
       history.updatedSequenceNumber = lastChange.updatedSequenceNumber;
     }),
     messageReceived: createHistoryReducer((history, {message}) => {
-      const messages = applyChanges(current(history.messages), [message]);
+      const messages = applyChanges(current(history), [message]);
       const isLoaded = history.updatedSequenceNumber !== null;
       history.messages = isLoaded ? messages : messages.slice(-HISTORY_PAGE_SIZE);
     }),

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from lapel.accounts.models import User
 from lapel.database import Base, CreatedAt, FalseByDefault, PrimaryKey
 from lapel.files.models import Image
+from lapel.search import create_search_column
 
 SequenceNumber = Annotated[int, mapped_column(default=0, server_default="0")]
 
@@ -43,6 +44,7 @@ class Conversation(Base):
     updated_sequence_number: Mapped[SequenceNumber]
     # The creation time until the first message.
     last_message_at: Mapped[CreatedAt]
+    search_vector: Mapped[str] = create_search_column("name")
 
 
 class ConversationMember(Base):

@@ -28,9 +28,9 @@ from lapel.events.models import Event
 from lapel.messaging.access import HAS_ACCESS, get_member, get_send_restriction
 from lapel.messaging.models import Conversation, ConversationMember, ConversationType, Message
 from lapel.messaging.schemas import ConversationDetail, ConversationSummary
+from lapel.messaging.search import build_search_condition
 from lapel.messaging.unread import IS_VISIBLE_MESSAGE, SELECT_UNREAD_STATES
 from lapel.pagination import Page, PageRequest, decode_cursor, encode_cursor
-from lapel.search import match_search_query
 
 PREVIEW_LENGTH = 120
 
@@ -80,12 +80,6 @@ LAST_MESSAGE = (
     .correlate_except(Message)
     .scalar_subquery()
 )
-SEARCH_VECTOR = func.to_search_vector(
-    CONVERSATION_NAME,
-    select(func.concat_ws(" ", User.name, User.company))
-    .where(User.id == ConversationMember.peer_id)
-    .scalar_subquery(),
-)
 
 SELECT_SUMMARIES = SELECT_UNREAD_STATES.add_columns(
     Conversation.type,
@@ -122,8 +116,8 @@ async def list_conversations(
     statement = SELECT_SUMMARY_PAGE
     if conversation_type:
         statement = statement.where(Conversation.type == conversation_type)
-    if query:
-        statement = statement.where(match_search_query(SEARCH_VECTOR, query))
+    if query.strip():
+        statement = statement.where(build_search_condition(query))
     if page_request.cursor:
         cursor_values = decode_cursor(page_request.cursor, (datetime, UUID))
         row_key = tuple_(Conversation.last_message_at, Conversation.id)

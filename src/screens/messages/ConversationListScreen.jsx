@@ -12,12 +12,10 @@ import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useSearchText} from '../../hooks/useSearchText';
 import {useUnreadMessageCount} from '../../hooks/useUnreadMessageCount';
-import {
-  useListConversationsInfiniteQuery,
-  useMarkAllConversationsReadMutation,
-} from '../../services/api';
+import {useMarkAllConversationsReadMutation} from '../../services/api';
 import ConversationRow from './ConversationRow';
 import EmptyConversationList from './EmptyConversationList';
+import {useConversationList} from './useConversationList';
 
 const TYPE_OPTIONS = [
   {value: undefined, label: 'All'},
@@ -30,7 +28,7 @@ export default function ConversationListScreen({navigation}) {
   const currentUserId = useCurrentUser().id;
   const [type, setType] = useState(undefined);
   const search = useSearchText();
-  const conversationsQuery = useListConversationsInfiniteQuery({type, query: search.query});
+  const conversationsQuery = useConversationList({type, query: search.query});
 
   const hasBadge = useUnreadMessageCount() > 0;
   const hasUnreadRow = conversationsQuery.data?.pages.some(page =>

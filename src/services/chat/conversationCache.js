@@ -3,14 +3,15 @@ import {selectCurrentUser} from '../../store/sessionSlice';
 import {api} from '../api';
 
 const {selectCachedArgsForQuery, updateQueryData} = api.util;
+const selectUnfilteredList = api.endpoints.listConversations.select({});
 
-function findInPages(pages, predicate) {
-  return pages?.flatMap(page => page.items).find(predicate);
+function findConversation({data}, predicate) {
+  return data?.pages.flatMap(page => page.items).find(predicate);
 }
 
 /** Returns a conversation of the loaded pages of the unfiltered list. */
 export function selectListedConversation(state, predicate) {
-  return findInPages(api.endpoints.listConversations.select({})(state).data?.pages, predicate);
+  return findConversation(selectUnfilteredList(state), predicate);
 }
 
 /** Calls `updateConversation(draft)` for every cached copy of the conversation. */
@@ -48,33 +49,19 @@ function addToUnreadSummary({conversationId, sequenceNumber}) {
   });
 }
 
-/** Returns false if a list should show the conversation and has not loaded it. */
-function moveToTop(conversationId, conversationType) {
-  return (dispatch, getState) => {
-    let isListed = true;
-    for (const listArguments of selectCachedArgsForQuery(getState(), 'listConversations')) {
-      const {query, type = conversationType} = listArguments;
-      const moveItem = ({pages}) => {
-        const page = pages.find(({items}) => items.some(({id}) => id === conversationId));
-        if (page) {
-          const index = page.items.findIndex(({id}) => id === conversationId);
-          pages[0].items.unshift(...page.items.splice(index, 1));
-        } else if (!query && type === conversationType) {
-          isListed = false;
-        }
-      };
-      dispatch(updateQueryData('listConversations', listArguments, moveItem));
-    }
-    return isListed;
-  };
+/** Returns whether a cached list should show the frame's conversation and has not loaded it. */
+export function selectIsMissingFromList(state, {message, conversationType}) {
+  return selectCachedArgsForQuery(state, 'listConversations')
+    .filter(({query, type = conversationType}) => !query && type === conversationType)
+    .map(listArguments => api.endpoints.listConversations.select(listArguments)(state))
+    .some(list => !findConversation(list, ({id}) => id === message.conversationId));
 }
 
 function createPreview({id, senderId, sender, body, image, deleted}) {
   return {id, senderId, senderName: sender.name, body, hasImage: Boolean(image), deleted};
 }
 
-/** Returns false if the lists must be refetched to show the message. */
-export function applyNewMessage({message, conversationType, isMuted}) {
+export function applyNewMessage({message, isMuted}) {
   return (dispatch, getState) => {
     const isUnread = message.senderId !== selectCurrentUser(getState())?.id && !message.deleted;
     if (isUnread && !isMuted) {
@@ -90,7 +77,6 @@ export function applyNewMessage({message, conversationType, isMuted}) {
         }
       }),
     );
-    return dispatch(moveToTop(message.conversationId, conversationType));
   };
 }
 

@@ -6,12 +6,14 @@ import {
   applyNewMessage,
   applyPeerRead,
   applyUnreadCount,
+  selectIsMissingFromList,
 } from './conversationCache';
 import {conversationRead, matchFrames} from './socketActions';
 
 const REFETCH_INTERVAL_MS = SECOND_MS;
 const PATCHED_ENDPOINTS = ['listConversations', 'getConversation', 'getUnreadSummary'];
 const PATCHES_BY_FRAME_TYPE = {
+  'message:new': applyNewMessage,
   'message:deleted': applyDeletedMessage,
   unread: applyUnreadCount,
   read: applyPeerRead,
@@ -57,13 +59,9 @@ export function addConversationCacheListeners(startListening) {
   });
 
   startListening({
-    matcher: matchFrames('message:new'),
-    async effect({payload: frame}, listenerApi) {
-      const isListed = listenerApi.dispatch(applyNewMessage(frame));
-      if (!isListed || hasPendingResponse(listenerApi.getState())) {
-        await refetchConversations(listenerApi);
-      }
-    },
+    predicate: (action, state) =>
+      matchFrames('message:new')(action) && selectIsMissingFromList(state, action.payload),
+    effect: (action, listenerApi) => refetchConversations(listenerApi),
   });
 
   startListening({

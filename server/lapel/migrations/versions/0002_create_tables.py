@@ -554,6 +554,12 @@ def upgrade() -> None:
             server_default=sa.text("now()"),
             nullable=False,
         ),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed("to_search_vector(name)", persisted=True),
+            nullable=False,
+        ),
         sa.CheckConstraint(
             "(type = 'direct') = (direct_key IS NOT NULL)",
             name=op.f("ck_conversations_direct_has_key"),

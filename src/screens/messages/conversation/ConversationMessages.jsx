@@ -9,7 +9,6 @@ import {selectHistory} from '../../../store/messageHistorySlice';
 import MessageList from './MessageList';
 import {buildMessageRows} from './messageRows';
 import MessageSkeleton from './MessageSkeleton';
-import {useMessageSync} from './useMessageSync';
 import {usePendingMessages} from './usePendingMessages';
 import {useReadMarker} from './useReadMarker';
 
@@ -19,22 +18,29 @@ const EMPTY_MESSAGES = {
   event_room: 'Attendees and staff who join this room see what you write here.',
 };
 
-/** @param {{conversation: import('../conversationText').Conversation}} props */
-export default function ConversationMessages({conversation}) {
+/** `sync` is the result of `useMessageSync`. */
+export default function ConversationMessages({conversation, sync}) {
   const {id: conversationId, type, peerReadMarker} = conversation;
   const currentUserId = useCurrentUser().id;
   const {messages, olderCursor} = useSelector(state => selectHistory(state, conversationId)) ?? {};
   const pendingMessages = usePendingMessages(conversationId, currentUserId);
-  const {unreadRange, error, synchronize} = useMessageSync(conversationId);
+  const {unreadRange, error, synchronize} = sync;
   const isSynchronized = unreadRange !== null && !error;
   useReadMarker(conversationId, isSynchronized ? messages?.at(-1)?.sequenceNumber : undefined);
 
   const rows = useMemo(
     () =>
       messages
-        ? buildMessageRows({messages, pendingMessages, currentUserId, unreadRange, peerReadMarker})
+        ? buildMessageRows({
+            messages,
+            pendingMessages,
+            hasOlderMessages: Boolean(olderCursor),
+            currentUserId,
+            unreadRange,
+            peerReadMarker,
+          })
         : [],
-    [currentUserId, messages, peerReadMarker, pendingMessages, unreadRange],
+    [currentUserId, messages, olderCursor, peerReadMarker, pendingMessages, unreadRange],
   );
 
   if (rows.length > 0) {
@@ -43,6 +49,7 @@ export default function ConversationMessages({conversation}) {
         conversationId={conversationId}
         rows={rows}
         olderCursor={olderCursor}
+        isUnreadRangeKnown={unreadRange !== null}
         showsSenders={type !== 'direct'}
       />
     );

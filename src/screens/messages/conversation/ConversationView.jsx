@@ -11,6 +11,7 @@ import ConversationHeader from './ConversationHeader';
 import ConversationMessages from './ConversationMessages';
 import ConversationPlaceholder from './ConversationPlaceholder';
 import SendRestrictionNotice from './SendRestrictionNotice';
+import {useMessageSync} from './useMessageSync';
 
 export default function ConversationView({conversationId}) {
   const dispatch = useDispatch();
@@ -19,6 +20,7 @@ export default function ConversationView({conversationId}) {
   const conversation = useSelector(
     state => detail ?? selectListedConversation(state, ({id}) => id === conversationId),
   );
+  const sync = useMessageSync(conversationId);
   const hasLostAccess = isInaccessible(error);
 
   useEffect(() => {
@@ -41,7 +43,7 @@ export default function ConversationView({conversationId}) {
           <Composer conversationId={conversationId} />
         )
       }>
-      <ConversationMessages conversation={conversation} />
+      <ConversationMessages conversation={conversation} sync={sync} />
     </Screen>
   );
 }

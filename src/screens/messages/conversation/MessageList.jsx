@@ -22,8 +22,14 @@ const getRowKey = row => getMessageKey(row.message);
 const getRowType = row => (row.message.image ? 'image' : 'text');
 
 /** `rows` come from `buildMessageRows`. */
-export default function MessageList({conversationId, rows, olderCursor, showsSenders}) {
-  const {listProps, isFarFromEnd, scrollToEnd} = useMessageScroll(rows);
+export default function MessageList({
+  conversationId,
+  rows,
+  olderCursor,
+  isUnreadRangeKnown,
+  showsSenders,
+}) {
+  const {listProps, isFarFromEnd, scrollToEnd} = useMessageScroll(rows, isUnreadRangeKnown);
   const {status, loadOlderPage} = useOlderMessages(conversationId, olderCursor);
   const [menu, setMenu] = useState({isVisible: false, message: null});
 
@@ -36,6 +42,8 @@ export default function MessageList({conversationId, rows, olderCursor, showsSen
   return (
     <>
       <FlashList
+        // A mounted list ignores its initial index, and `scrollToIndex` loses to its autoscroll.
+        key={listProps.initialScrollIndex}
         {...listProps}
         testID="message-list"
         data={rows}

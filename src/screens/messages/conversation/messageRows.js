@@ -23,9 +23,6 @@ export function formatMessageTime(instant, now = Date.now()) {
 }
 
 function needsSeparator(previousMessage, message) {
-  if (!previousMessage) {
-    return true;
-  }
   const previousDate = new Date(previousMessage.sentAt);
   const date = new Date(message.sentAt);
   return previousDate.toDateString() !== date.toDateString() || date - previousDate > HOUR_MS;
@@ -48,6 +45,7 @@ function findFirstUnread(messages, currentUserId, unreadRange) {
 export function buildMessageRows({
   messages,
   pendingMessages,
+  hasOlderMessages,
   currentUserId,
   unreadRange,
   peerReadMarker,
@@ -74,15 +72,16 @@ export function buildMessageRows({
   );
   return [...messages, ...unsentMessages].map((message, index, allMessages) => {
     const previousMessage = allMessages[index - 1];
-    const hasSeparator = needsSeparator(previousMessage, message);
-    const isFirstUnread = message === firstUnread;
+    // A separator or marker at the top of a page would vanish with the next page, moving the rows.
+    const hasSeparator = index > 0 ? needsSeparator(previousMessage, message) : !hasOlderMessages;
+    const isFirstUnread = message === firstUnread && (index > 0 || !hasOlderMessages);
     return {
       message,
       hasSeparator,
       isFirstUnread,
       isOwn: message.senderId === currentUserId,
       isFirstOfSender:
-        hasSeparator || isFirstUnread || previousMessage.senderId !== message.senderId,
+        hasSeparator || isFirstUnread || previousMessage?.senderId !== message.senderId,
       status: getStatus(message),
       readAt: message === lastRead ? peerReadMarker.lastReadAt : null,
     };

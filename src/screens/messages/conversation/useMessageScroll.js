@@ -1,20 +1,23 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 
-/** Scrolls once to the first unread row, and to the end whenever the user sends a message. */
-export function useMessageScroll(rows) {
+// This many rows are in view at the end of the list.
+const VISIBLE_ROW_COUNT = 2;
+
+function getInitialScrollIndex(rows) {
+  const index = rows.slice(0, -VISIBLE_ROW_COUNT).findIndex(row => row.isFirstUnread);
+  return index >= 0 ? index : undefined;
+}
+
+/** Starts at the first unread row, and scrolls to the end whenever the user sends a message. */
+export function useMessageScroll(rows, isUnreadRangeKnown) {
   const listRef = useRef(null);
-  const hasShownUnreadRef = useRef(false);
-  const [isLoaded, setIsLoaded] = useState(false);
+  const [startPosition, setStartPosition] = useState(null);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
   const scrollToEnd = useCallback(() => listRef.current?.scrollToEnd({animated: false}), []);
 
-  const firstUnreadIndex = rows.findIndex(row => row.isFirstUnread);
-  useEffect(() => {
-    if (isLoaded && firstUnreadIndex >= 0 && !hasShownUnreadRef.current) {
-      hasShownUnreadRef.current = true;
-      listRef.current.scrollToIndex({index: firstUnreadIndex, viewPosition: 0.2, animated: false});
-    }
-  }, [firstUnreadIndex, isLoaded]);
+  if (isUnreadRangeKnown && !startPosition) {
+    setStartPosition({initialScrollIndex: getInitialScrollIndex(rows)});
+  }
 
   const pendingCount = rows.filter(row => row.message.outboxStatus).length;
   const previousPendingCountRef = useRef(pendingCount);
@@ -25,11 +28,10 @@ export function useMessageScroll(rows) {
     previousPendingCountRef.current = pendingCount;
   }, [pendingCount, scrollToEnd]);
 
-  const onLoad = useCallback(() => setIsLoaded(true), []);
   const onScroll = useCallback(({nativeEvent: {contentOffset, contentSize, layoutMeasurement}}) => {
     const distanceFromEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
     setIsFarFromEnd(distanceFromEnd > layoutMeasurement.height / 2);
   }, []);
 
-  return {listProps: {ref: listRef, onLoad, onScroll}, isFarFromEnd, scrollToEnd};
+  return {listProps: {ref: listRef, onScroll, ...startPosition}, isFarFromEnd, scrollToEnd};
 }

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
+import Divider from '../../../components/Divider';
 import DiscardEditsGuard from '../../../components/form/DiscardEditsGuard';
 import FormError from '../../../components/form/FormError';
 import FormTextField from '../../../components/form/FormTextField';
@@ -44,6 +45,7 @@ export default function NewGroupScreen({navigation}) {
           <View style={styles.nameField}>
             <FormTextField name="name" label="Group name" returnKeyType="done" />
           </View>
+          <Divider />
           <MemberPicker
             value={values.members}
             maxCount={MAX_INVITEE_COUNT}
@@ -57,5 +59,5 @@ export default function NewGroupScreen({navigation}) {
 }
 
 const styles = StyleSheet.create({
-  nameField: {paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.xs},
+  nameField: {padding: spacing.lg},
 });

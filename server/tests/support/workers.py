@@ -1,0 +1,42 @@
+"""Server workers as real processes. Each has its own port, so that a test chooses its worker."""
+
+import asyncio
+import os
+import socket
+import sys
+
+STARTUP_TIMEOUT_SECONDS = 120
+POLL_INTERVAL_SECONDS = 0.05
+
+
+def find_free_port():
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        return listener.getsockname()[1]
+
+
+class Worker:
+    def __init__(self, settings):
+        variables = settings.model_dump(mode="json", exclude_none=True)
+        self.environment = os.environ | {name.upper(): str(variables[name]) for name in variables}
+        self.port = find_free_port()
+        self.process = None
+
+    async def start_process(self):
+        """Start the process unless it is running, and wait until it accepts connections."""
+        if self.process is None:
+            command = [sys.executable, "-m", "lapel", "serve", "--workers=1", f"--port={self.port}"]
+            self.process = await asyncio.create_subprocess_exec(*command, env=self.environment)
+        async with asyncio.timeout(STARTUP_TIMEOUT_SECONDS):
+            while not self.is_listening():
+                assert self.process.returncode is None, "The worker exited during startup."
+                await asyncio.sleep(POLL_INTERVAL_SECONDS)
+
+    def is_listening(self):
+        with socket.socket() as client:
+            return client.connect_ex(("127.0.0.1", self.port)) == 0
+
+    async def kill_process(self):
+        if self.process:
+            self.process.kill()
+            await self.process.wait()
+            self.process = None

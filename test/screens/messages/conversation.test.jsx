@@ -1,0 +1,143 @@
+import {act, fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
+
+import MessageBubble from '../../../src/screens/messages/conversation/MessageBubble';
+import {createConversation, createGroup} from '../../support/chatFactories';
+import {renderApp} from '../../support/renderApp';
+import {renderConversation} from '../../support/renderChat';
+import {setUpTestEnvironment} from '../../support/setUpTestEnvironment';
+
+// Each render of a row renders its bubble.
+jest.mock('../../../src/screens/messages/conversation/MessageBubble', () =>
+  jest.fn(jest.requireActual('../../../src/screens/messages/conversation/MessageBubble').default),
+);
+
+const environment = setUpTestEnvironment();
+const direct = createConversation();
+
+const getRenderedBodies = () =>
+  new Set(MessageBubble.mock.calls.map(([{message}]) => message.body));
+
+function typeMessage(text) {
+  fireEvent.changeText(screen.getByLabelText('Message'), text);
+}
+
+async function sendRefusedMessage(chatServer) {
+  chatServer.setSendError({status: 403, code: 'refused', message: 'Refused.'});
+  typeMessage('Hello');
+  await userEvent.press(screen.getByLabelText('Send'));
+  await screen.findByText('Not sent · Tap to retry');
+  chatServer.setSendError(null);
+}
+
+test('an incoming message re-renders no other row', async () => {
+  const chatServer = await renderConversation(environment, direct, [{}, {}]);
+  await screen.findByText('New messages');
+  MessageBubble.mockClear();
+
+  chatServer.addMessage({body: 'Incoming'});
+
+  await screen.findByText('Incoming');
+  expect(getRenderedBodies()).toEqual(new Set(['Incoming']));
+});
+
+test('a keystroke re-renders no row', async () => {
+  await renderConversation(environment, direct, [{}, {}]);
+  await screen.findByText('New messages');
+  MessageBubble.mockClear();
+
+  typeMessage('H');
+
+  expect(MessageBubble).not.toHaveBeenCalled();
+});
+
+test('an open conversation is marked read', async () => {
+  const chatServer = await renderConversation(environment, direct, [{}, {}]);
+
+  await waitFor(() => expect(chatServer.getFrames('read')).toMatchObject([{sequenceNumber: 2}]));
+});
+
+test('a group names the sender once for consecutive messages', async () => {
+  await renderConversation(environment, createGroup(), [{}, {}]);
+
+  expect(await screen.findAllByText('Tomás Reyes')).toHaveLength(1);
+});
+
+test('the history and the draft are there after an offline restart', async () => {
+  await renderConversation(environment, direct, [{body: 'See you there'}]);
+  await screen.findByText('See you there');
+  typeMessage('Half a thought');
+  await screen.unmountAsync();
+  environment.server.stopServer();
+  act(() => environment.services.network.setIsOnline(false));
+
+  await renderApp(environment, {path: `/conversations/${direct.id}`});
+
+  expect(await screen.findByText('See you there')).toBeOnTheScreen();
+  expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
+});
+
+test('the length limit counts code points', async () => {
+  await renderConversation(environment, direct);
+
+  typeMessage('😀'.repeat(2001));
+
+  expect(screen.getByText('1 character too long')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Send')).toBeDisabled();
+});
+
+test('a failed message can be retried', async () => {
+  const chatServer = await renderConversation(environment, direct);
+  await sendRefusedMessage(chatServer);
+
+  await userEvent.press(screen.getByText('Not sent · Tap to retry'));
+
+  expect(await screen.findByText('Sent')).toBeOnTheScreen();
+});
+
+test('a failed message can be discarded', async () => {
+  await sendRefusedMessage(await renderConversation(environment, direct));
+
+  fireEvent(screen.getByText('Hello'), 'longPress');
+  await userEvent.press(await screen.findByText('Discard message'));
+
+  expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
+});
+
+test('a message can be copied', async () => {
+  await renderConversation(environment, direct, [{body: 'Room 2 at ten'}]);
+
+  fireEvent(await screen.findByText('Room 2 at ten'), 'longPress');
+  await userEvent.press(await screen.findByText('Copy text'));
+
+  await waitFor(() =>
+    expect(environment.services.clipboard.copyText).toHaveBeenCalledWith('Room 2 at ten'),
+  );
+});
+
+test('a link opens', async () => {
+  await renderConversation(environment, direct, [{body: 'See www.example.org.'}]);
+
+  fireEvent.press(await screen.findByText('www.example.org'));
+
+  expect(environment.services.linking.openUrl).toHaveBeenCalledWith('https://www.example.org');
+});
+
+test('a photo is compressed and shows its upload progress', async () => {
+  await renderConversation(environment, direct);
+  environment.server.setUnresponsive(`POST /conversations/${direct.id}/images`);
+  await userEvent.press(screen.getByLabelText('Add a photo'));
+  await userEvent.press(await screen.findByText('Choose from library'));
+  await screen.findByText('Photo attached');
+
+  await userEvent.press(screen.getByLabelText('Send'));
+
+  expect(await screen.findByLabelText('Uploading photo')).toBeOnTheScreen();
+  expect(environment.services.compressor.compressImage).toHaveBeenCalled();
+});
+
+test('a blocked conversation has no composer', async () => {
+  await renderConversation(environment, createConversation({sendRestriction: 'peer_blocked'}));
+
+  expect(await screen.findByText(/You blocked this person/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Send')).not.toBeOnTheScreen();
+});

@@ -1,0 +1,89 @@
+import {waitFor} from '@testing-library/react-native';
+
+import {queueMessage} from '../../../src/services/chat/messageOutbox';
+import {deviceConnectivityChanged} from '../../../src/store/connectivitySlice';
+import {entriesRemoved, selectOutboxEntries} from '../../../src/store/outboxSlice';
+import {PICKED_IMAGE} from '../../standIns/createTestServices';
+import {setUpChatStore} from './setUpChatStore';
+
+const environment = setUpChatStore();
+
+const getEntries = () => selectOutboxEntries(environment.store.getState());
+const setIsOnline = isOnline => environment.store.dispatch(deviceConnectivityChanged(isOnline));
+
+function queueText(body, imageFile) {
+  return environment.store.dispatch(
+    queueMessage({conversationId: 'conversation-1', body, imageFile}),
+  );
+}
+
+function waitUntilDelivered() {
+  return waitFor(() => expect(getEntries()).toEqual([]));
+}
+
+test('messages queued offline are delivered in order', async () => {
+  setIsOnline(false);
+  await queueText('First');
+  await queueText('Second');
+
+  setIsOnline(true);
+
+  await waitUntilDelivered();
+  expect(environment.chatServer.getBodies()).toEqual(['First', 'Second']);
+});
+
+test('a disconnection before the acknowledgement uses no try', async () => {
+  await queueText('Hello');
+
+  setIsOnline(false);
+
+  await waitFor(() => expect(getEntries()).toMatchObject([{status: 'queued', attemptCount: 0}]));
+});
+
+test('a message fails after 3 tries with the same id', async () => {
+  environment.chatServer.setSendError({status: 503, code: 'unavailable', message: 'Busy.'});
+
+  await queueText('Hello');
+
+  await waitFor(() => expect(getEntries()[0].status).toBe('failed'));
+  const sentIds = environment.chatServer
+    .getFrames('message:send')
+    .map(frame => frame.clientMessageId);
+  expect(sentIds).toEqual(Array(3).fill(getEntries()[0].id));
+});
+
+test('a failed message does not block the next one', async () => {
+  environment.chatServer.setSendError({status: 422, code: 'invalid_input', message: 'Invalid.'});
+  await queueText('Refused');
+  await waitFor(() => expect(getEntries()[0].status).toBe('failed'));
+  environment.chatServer.setSendError(null);
+
+  await queueText('Accepted');
+
+  await waitFor(() => expect(environment.chatServer.getBodies()).toEqual(['Accepted']));
+});
+
+test('a queued photo survives a restart', async () => {
+  environment.server.setResponse('POST /conversations/conversation-1/images', {id: 'image-1'});
+  setIsOnline(false);
+  await queueText('Chart', PICKED_IMAGE);
+  await waitFor(() => expect(environment.services.storage.setItem).toHaveBeenCalled());
+
+  await environment.restartStore();
+
+  await waitFor(() =>
+    expect(environment.chatServer.getFrames('message:send')).toMatchObject([
+      {body: 'Chart', imageId: 'image-1'},
+    ]),
+  );
+});
+
+test('discarding a photo deletes its file', async () => {
+  setIsOnline(false);
+  await queueText('', PICKED_IMAGE);
+  const [{id, payload}] = getEntries();
+
+  environment.store.dispatch(entriesRemoved([id]));
+
+  expect(environment.services.fileSystem.deletePath).toHaveBeenCalledWith(payload.image.outboxPath);
+});
