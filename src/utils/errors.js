@@ -21,6 +21,8 @@ export const TIMEOUT_ERROR = {
   message: 'This is taking too long. Try again.',
 };
 
+export const ABORT_ERROR = {status: 0, code: 'aborted', message: 'Stopped before it finished.'};
+
 /** @returns {ApiError} */
 export function createResponseError(status, body) {
   // A proxy's error page is not the server's JSON error body.

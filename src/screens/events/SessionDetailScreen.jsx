@@ -8,6 +8,7 @@ import Card from '../../components/Card';
 import DetailSkeleton from '../../components/DetailSkeleton';
 import ExpandableText from '../../components/ExpandableText';
 import ListRow from '../../components/ListRow';
+import PresentationRow from '../../components/PresentationRow';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
@@ -24,7 +25,6 @@ import AgendaItemBoundary from './agenda/AgendaItemBoundary';
 import SpeakerRow from './agenda/SpeakerRow';
 import {useAgendaQuery} from './agenda/useAgendaQuery';
 import {useSessionStar} from './agenda/useSessionStar';
-import PresentationRow from './files/PresentationRow';
 
 function AgendaButton({session}) {
   const {isStarred, toggleStar} = useSessionStar(session);

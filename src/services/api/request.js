@@ -3,7 +3,7 @@ import axios from 'axios';
 import {serverReachabilityChanged} from '../../store/connectivitySlice';
 import {selectToken, sessionExpired} from '../../store/sessionSlice';
 import {SECOND_MS} from '../../utils/dates';
-import {createResponseError, OFFLINE_ERROR, TIMEOUT_ERROR} from '../../utils/errors';
+import {ABORT_ERROR, createResponseError, OFFLINE_ERROR, TIMEOUT_ERROR} from '../../utils/errors';
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 
@@ -41,6 +41,9 @@ export function sendRequest({body, ...axiosOptions}) {
         data: body,
       });
     } catch (error) {
+      if (axios.isCancel(error)) {
+        throw ABORT_ERROR;
+      }
       if (error.code === 'ETIMEDOUT') {
         throw TIMEOUT_ERROR;
       }

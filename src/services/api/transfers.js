@@ -6,7 +6,7 @@ import {getAuthorizationHeaders, sendRequest} from './request';
 const UPLOAD_TIMEOUT_MS = 10 * MINUTE_MS;
 
 /** Posts `file` and `fields` as multipart form data. `onProgress` receives a value from 0 to 1. */
-export function uploadFile({url, method = 'POST', file, fields = {}, onProgress}) {
+export function uploadFile({url, method = 'POST', file, fields = {}, signal, onProgress}) {
   return async (dispatch, getState, {fileSystem}) => {
     const body = new FormData();
     for (const [name, value] of Object.entries(fields)) {
@@ -19,6 +19,7 @@ export function uploadFile({url, method = 'POST', file, fields = {}, onProgress}
         url,
         method,
         body,
+        signal,
         // Android rejects a multipart body that has axios's default content type.
         headers: {'Content-Type': 'multipart/form-data'},
         timeout: UPLOAD_TIMEOUT_MS,

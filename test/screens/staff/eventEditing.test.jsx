@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {createSession, serveEvent} from '../../support/eventFactories';
 import {createPerson} from '../../support/factories';
@@ -132,4 +132,29 @@ test('an oversized presentation is refused before its upload', async () => {
   await pressControl('Choose a file');
 
   expect(await screen.findByText(/too large/)).toBeOnTheScreen();
+});
+
+test('a stalled presentation upload can be stopped', async () => {
+  environment.services.fileSystem.createUploadPart.mockResolvedValue(new Blob(['slides']));
+  environment.server.setUnresponsive('POST /staff/sessions/session-1/presentations');
+  serveEvent(environment.server, {sessions: [createSession()]});
+  await renderEvent('/sessions/session-1/presentations');
+  await pressControl('Choose a file');
+
+  await pressControl('Upload');
+  await pressControl('Stop the upload');
+
+  expect(await screen.findByText('Stopped before it finished.')).toBeOnTheScreen();
+});
+
+test('deleting a session closes its edited form without another question', async () => {
+  environment.server.setResponse('DELETE /staff/sessions/session-1', {});
+  serveEvent(environment.server, {sessions: [createSession()]});
+  await renderEvent('/sessions/session-1');
+  await fillField('Title', 'Renamed');
+
+  await pressControl('Delete session');
+  await pressControl('Yes, delete it');
+
+  await waitFor(() => expect(screen.queryByText('Edit session')).not.toBeOnTheScreen());
 });

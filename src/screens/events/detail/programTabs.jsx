@@ -2,9 +2,9 @@ import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
 import MicrophoneIcon from 'react-native-heroicons/outline/MicrophoneIcon';
 import PresentationChartBarIcon from 'react-native-heroicons/outline/PresentationChartBarIcon';
 
+import PresentationRow from '../../../components/PresentationRow';
 import SessionRow from '../agenda/SessionRow';
 import SpeakerRow from '../agenda/SpeakerRow';
-import PresentationRow from '../files/PresentationRow';
 
 /** `filters` is the result of `useAgendaFilters`. */
 export const PROGRAM_TABS = {

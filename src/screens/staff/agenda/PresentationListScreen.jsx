@@ -7,8 +7,8 @@ import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import IconButton from '../../../components/IconButton';
-import ListRow from '../../../components/ListRow';
 import ListSkeleton from '../../../components/ListSkeleton';
+import PresentationRow from '../../../components/PresentationRow';
 import QueryBoundary from '../../../components/QueryBoundary';
 import RowGroup from '../../../components/RowGroup';
 import Screen from '../../../components/Screen';
@@ -23,7 +23,7 @@ import PresentationUploadSheet from './PresentationUploadSheet';
 
 const MAX_FILE_MEGABYTES = 100;
 
-export default function PresentationListScreen({navigation, route}) {
+export default function PresentationListScreen({route}) {
   const {eventId, sessionId} = route.params;
   const {documentPicker} = useServices();
   const agendaQuery = useGetAgendaQuery({eventId});
@@ -49,14 +49,10 @@ export default function PresentationListScreen({navigation, route}) {
 
   function renderPresentation(presentation) {
     return (
-      <ListRow
+      <PresentationRow
         key={presentation.id}
-        icon={PresentationChartBarIcon}
-        title={presentation.title}
-        subtitle={presentation.fileExtension.toUpperCase()}
-        onPress={() =>
-          navigation.navigate('PresentationViewer', {eventId, presentationId: presentation.id})
-        }
+        eventId={eventId}
+        presentation={presentation}
         accessory={
           <IconButton
             icon={TrashIcon}

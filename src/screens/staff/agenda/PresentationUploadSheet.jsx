@@ -1,10 +1,11 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {object} from 'yup';
 
 import Field from '../../../components/Field';
 import FormTextField from '../../../components/form/FormTextField';
 import ProgressBar from '../../../components/ProgressBar';
+import TextButton from '../../../components/TextButton';
 import {showToast} from '../../../components/toast';
 import {invalidateTag} from '../../../services/api';
 import {uploadFile} from '../../../services/api/transfers';
@@ -23,14 +24,18 @@ function suggestTitle(fileName) {
 export default function PresentationUploadSheet({sessionId, file, onClose}) {
   const dispatch = useDispatch();
   const [progress, setProgress] = useState(null);
+  const abortControllerRef = useRef(null);
 
   async function uploadPresentation(fields) {
     const url = `/staff/sessions/${sessionId}/presentations`;
+    abortControllerRef.current = new AbortController();
+    const {signal} = abortControllerRef.current;
     setProgress(0);
     try {
-      await dispatch(uploadFile({url, file, fields, onProgress: setProgress}));
-      dispatch(invalidateTag('events'));
+      await dispatch(uploadFile({url, file, fields, signal, onProgress: setProgress}));
     } finally {
+      // The server can have stored a file whose request was aborted or timed out.
+      dispatch(invalidateTag('events'));
       setProgress(null);
     }
   }
@@ -53,6 +58,11 @@ export default function PresentationUploadSheet({sessionId, file, onClose}) {
             progress < 1 ? `Uploading… ${Math.round(progress * 100)}%` : 'Preparing the pages…'
           }>
           <ProgressBar progress={progress} label="Upload progress" />
+          <TextButton
+            label="Stop the upload"
+            color="danger"
+            onPress={() => abortControllerRef.current.abort()}
+          />
         </Field>
       )}
     </FormSheet>
