@@ -4,6 +4,7 @@
 
 import lapel.accounts.models
 import lapel.audit.models
+import lapel.checkin.models
 import lapel.connections.models
 import lapel.events.models
 import lapel.files.models

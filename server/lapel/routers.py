@@ -5,6 +5,9 @@ from lapel.accounts.credentials_router import router as credentials_router
 from lapel.accounts.pages_router import router as account_pages_router
 from lapel.accounts.router import router as accounts_router
 from lapel.audit.router import router as audit_router
+from lapel.checkin.router import router as checkin_router
+from lapel.checkout.attendee_router import router as staff_attendees_router
+from lapel.checkout.ledger_router import router as ledger_router
 from lapel.checkout.router import router as checkout_router
 from lapel.connections.attendee_router import router as attendee_list_router
 from lapel.connections.card_router import router as card_router
@@ -36,6 +39,7 @@ from lapel.registrations.ticket_router import router as ticket_router
 
 ROUTERS = [
     health_router,
+    checkin_router,
     auth_router,
     accounts_router,
     credentials_router,
@@ -63,6 +67,8 @@ ROUTERS = [
     ticket_router,
     checkout_router,
     receipt_router,
+    staff_attendees_router,
+    ledger_router,
     staff_organization_router,
     staff_events_router,
     staff_agenda_router,

@@ -4,6 +4,7 @@ from collections.abc import Awaitable, Callable
 
 from dev.seed.accounts import seed_users
 from dev.seed.agendas import seed_agendas
+from dev.seed.checkin import seed_scans
 from dev.seed.connections import seed_connections
 from dev.seed.context import SeedContext
 from dev.seed.dues import seed_audit_entries, seed_dues
@@ -25,6 +26,7 @@ STEPS: list[Callable[[SeedContext], Awaitable[None]]] = [
     seed_registrations,
     seed_ticket_payments,
     seed_waitlist,
+    seed_scans,
     seed_posts,
     seed_dues,
     seed_audit_entries,

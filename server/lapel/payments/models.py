@@ -54,7 +54,7 @@ class Refund(Base):
     """Money owed back. A job sends a card refund, and staff return a manual payment."""
 
     __tablename__ = "refunds"
-    __table_args__ = (Index(None, "status", "next_attempt_at"),)
+    __table_args__ = (Index(None, "status", "next_attempt_at"), Index(None, "created_at", "id"))
 
     id: Mapped[PrimaryKey]
     payment_id: Mapped[UUID] = mapped_column(ForeignKey("payments.id"), index=True)

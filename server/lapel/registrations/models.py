@@ -2,16 +2,17 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import BigInteger, Computed, ForeignKey, Index, Text, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from lapel.clock import get_current_time
 from lapel.database import Base, CreatedAt, FalseByDefault, PrimaryKey
 from lapel.events.models import Event, TicketType
 from lapel.registrations.ticket_codes import generate_ticket_code
+from lapel.search import create_search_column
 
 ONE_HOLD_INDEX = "uq_registrations_one_hold"
 ONE_FREE_REGISTRATION_INDEX = "uq_registrations_one_free"
+CURRENT_TRANSACTION_ID = text("pg_current_xact_id()::text::bigint")
 
 
 class RegistrationStatus(StrEnum):
@@ -92,11 +93,13 @@ class Ticket(Base):
     __table_args__ = (
         UniqueConstraint("registration_id", "seat_number"),
         Index(None, "holder_user_id", "event_id"),
+        Index(None, "event_id", "sort_name", "id"),
+        Index(None, "event_id", "transaction_id", "id"),
     )
 
     id: Mapped[PrimaryKey]
     registration_id: Mapped[UUID] = mapped_column(ForeignKey("registrations.id"))
-    event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id"), index=True)
+    event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id"))
     seat_number: Mapped[int]
     ticket_code: Mapped[str] = mapped_column(unique=True, default=generate_ticket_code)
     status: Mapped[TicketStatus]
@@ -108,7 +111,17 @@ class Ticket(Base):
     # The holder opted in to the event's attendee list.
     is_listed: Mapped[FalseByDefault]
     checked_in_at: Mapped[datetime | None]
-    updated_at: Mapped[CreatedAt] = mapped_column(onupdate=get_current_time)
+    # Scanners find changed rows by `transaction_id`, and keep the copy with the highest `revision`.
+    transaction_id: Mapped[int] = mapped_column(
+        BigInteger, server_default=CURRENT_TRANSACTION_ID, onupdate=CURRENT_TRANSACTION_ID
+    )
+    revision: Mapped[int] = mapped_column(server_default="1", onupdate=text("revision + 1"))
+    sort_name: Mapped[str] = mapped_column(
+        Text(collation="C"),
+        Computed("normalize_search_text(holder_name)", persisted=True),
+        deferred_raiseload=True,
+    )
+    search_vector: Mapped[str] = create_search_column("holder_name", "holder_email")
 
 
 class WaitlistEntry(Base):

@@ -1,7 +1,6 @@
 """Random sequences of requests, against the invariants of seats and money."""
 
 import asyncio
-from contextlib import suppress
 from datetime import timedelta
 from uuid import UUID
 
@@ -19,13 +18,11 @@ from hypothesis.stateful import (
 
 from dev.fake_gateway import APPROVED_TOKEN, DECLINED_TOKEN, TIMEOUT_TOKEN
 from lapel.checkout.jobs import reconcile_payments, send_refunds
-from lapel.checkout.staff_actions import cancel_tickets_as_staff
 from lapel.clock import get_current_time
-from lapel.payments.service import PaymentInProgressError
 from lapel.registrations.jobs import release_expired_holds
-from lapel.registrations.locking import lock_registration
-from lapel.registrations.models import RegistrationStatus, TicketStatus
+from lapel.registrations.models import Ticket
 from tests.support import seat_invariants
+from tests.support.checkin import scan_ticket
 from tests.support.checkout import (
     buy_tickets,
     create_refundable_ticket_type,
@@ -48,30 +45,22 @@ SEAT_INDEXES = strategies.sampled_from([0, -1])
 PAYMENT_TOKENS = strategies.sampled_from([APPROVED_TOKEN, DECLINED_TOKEN, TIMEOUT_TOKEN])
 
 
-async def refund_as_staff(context, staff_user, registration):
-    with suppress(PaymentInProgressError):
-        async with context.session_factory.begin() as db:
-            await cancel_tickets_as_staff(db, staff_user, UUID(registration["id"]))
-
-
-async def mark_checked_in(context, registration, seat_index):
-    async with context.session_factory.begin() as db:
-        row = await lock_registration(db, UUID(registration["id"]))
-        if row.tickets[seat_index].status == TicketStatus.CONFIRMED:
-            row.tickets[seat_index].status = TicketStatus.CHECKED_IN
-            row.status = RegistrationStatus.CHECKED_IN
+async def scan_current_code(context, staff_client, ticket_id):
+    async with context.session_factory() as db:
+        ticket = await db.get_one(Ticket, UUID(ticket_id))
+    await scan_ticket(staff_client, ticket)
 
 
 class SeatMachine(RuleBasedStateMachine):
     # Each order is the buyer's client and the registration as it was created.
     orders = Bundle("orders")
 
-    def __init__(self, loop, context, db, time_machine, staff_user, clients_by_email):
+    def __init__(self, loop, context, db, time_machine, staff_client, clients_by_email):
         super().__init__()
         self.loop = loop
         self.context = context
         self.time_machine = time_machine
-        self.staff_user = staff_user
+        self.staff_client = staff_client
         self.emails = list(clients_by_email)
         self.clients = list(clients_by_email.values())
         self.started_at = get_current_time()
@@ -120,7 +109,8 @@ class SeatMachine(RuleBasedStateMachine):
     @rule(order=orders)
     def refund_order_as_staff(self, order):
         _, registration = order
-        self.run_coroutine(refund_as_staff(self.context, self.staff_user, registration))
+        url = f"/staff/registrations/{registration['id']}/cancellation"
+        self.run_coroutine(self.staff_client.post(url, json={}))
 
     @rule(order=orders, seat_index=SEAT_INDEXES, user_index=USER_INDEXES)
     def transfer_seat(self, order, seat_index, user_index):
@@ -132,7 +122,8 @@ class SeatMachine(RuleBasedStateMachine):
     @rule(order=orders, seat_index=SEAT_INDEXES)
     def check_in_seat(self, order, seat_index):
         _, registration = order
-        self.run_coroutine(mark_checked_in(self.context, registration, seat_index))
+        ticket = registration["tickets"][seat_index]
+        self.run_coroutine(scan_current_code(self.context, self.staff_client, ticket["id"]))
 
     @rule(user_index=USER_INDEXES, method=strategies.sampled_from(["PUT", "DELETE"]))
     def change_waitlist(self, user_index, method):
@@ -155,7 +146,7 @@ class SeatMachine(RuleBasedStateMachine):
 
 
 async def test_seats_and_money_stay_consistent(
-    context, db, time_machine, create_client, staff_user
+    context, db, time_machine, create_client, staff_client
 ):
     users = [await create_user(db) for _ in range(USER_COUNT)]
     clients_by_email = {user.email: await create_client(user) for user in users}
@@ -163,6 +154,6 @@ async def test_seats_and_money_stay_consistent(
 
     @hypothesis.seed(SEED)
     def create_machine():
-        return SeatMachine(loop, context, db, time_machine, staff_user, clients_by_email)
+        return SeatMachine(loop, context, db, time_machine, staff_client, clients_by_email)
 
     await asyncio.to_thread(run_state_machine_as_test, create_machine, settings=SETTINGS)

@@ -777,6 +777,72 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_payments_user_id"), "payments", ["user_id"], unique=False)
     op.create_table(
+        "scans",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("ticket_code", sa.Text(), nullable=False),
+        sa.Column("scan_id", sa.Text(), nullable=False),
+        sa.Column("staff_user_id", sa.Uuid(), nullable=False),
+        sa.Column("scanned_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "admission",
+            sa.Enum(
+                "refused",
+                "first",
+                "conflict",
+                "undone",
+                name="admission",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "result",
+            sa.Enum(
+                "checked_in",
+                "already_checked_in",
+                "invalid",
+                name="scanresult",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "unknown",
+                "wrong_event",
+                "unpaid",
+                "cancelled",
+                "not_admitted",
+                name="rejectionreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("checked_in_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_scans_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["staff_user_id"], ["users.id"], name=op.f("fk_scans_staff_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_scans")),
+        sa.UniqueConstraint(
+            "event_id", "ticket_code", "scan_id", name=op.f("uq_scans_event_id_ticket_code_scan_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_scans_event_id_scanned_at_id"),
+        "scans",
+        ["event_id", "scanned_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("admission = 'conflict'"),
+    )
+    op.create_table(
         "speakers",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("event_id", sa.Uuid(), nullable=False),
@@ -960,6 +1026,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_refunds")),
     )
+    op.create_index(op.f("ix_refunds_created_at_id"), "refunds", ["created_at", "id"], unique=False)
     op.create_index(op.f("ix_refunds_payment_id"), "refunds", ["payment_id"], unique=False)
     op.create_index(
         op.f("ix_refunds_status_next_attempt_at"),
@@ -1136,9 +1203,22 @@ def upgrade() -> None:
         sa.Column("is_listed", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("checked_in_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column(
-            "updated_at",
-            sa.DateTime(timezone=True),
-            server_default=sa.text("now()"),
+            "transaction_id",
+            sa.BigInteger(),
+            server_default=sa.text("pg_current_xact_id()::text::bigint"),
+            nullable=False,
+        ),
+        sa.Column("revision", sa.Integer(), server_default="1", nullable=False),
+        sa.Column(
+            "sort_name",
+            sa.Text(collation="C"),
+            sa.Computed("normalize_search_text(holder_name)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed("to_search_vector(holder_name, holder_email)", persisted=True),
             nullable=False,
         ),
         sa.ForeignKeyConstraint(["event_id"], ["events.id"], name=op.f("fk_tickets_event_id")),
@@ -1154,7 +1234,18 @@ def upgrade() -> None:
         ),
         sa.UniqueConstraint("ticket_code", name=op.f("uq_tickets_ticket_code")),
     )
-    op.create_index(op.f("ix_tickets_event_id"), "tickets", ["event_id"], unique=False)
+    op.create_index(
+        op.f("ix_tickets_event_id_sort_name_id"),
+        "tickets",
+        ["event_id", "sort_name", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_tickets_event_id_transaction_id_id"),
+        "tickets",
+        ["event_id", "transaction_id", "id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_tickets_holder_email"), "tickets", ["holder_email"], unique=False)
     op.create_index(
         op.f("ix_tickets_holder_user_id_event_id"),
@@ -1168,7 +1259,8 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_tickets_holder_user_id_event_id"), table_name="tickets")
     op.drop_index(op.f("ix_tickets_holder_email"), table_name="tickets")
-    op.drop_index(op.f("ix_tickets_event_id"), table_name="tickets")
+    op.drop_index(op.f("ix_tickets_event_id_transaction_id_id"), table_name="tickets")
+    op.drop_index(op.f("ix_tickets_event_id_sort_name_id"), table_name="tickets")
     op.drop_table("tickets")
     op.drop_index(
         op.f("ix_waitlist_entries_ticket_type_id_sequence_number"), table_name="waitlist_entries"
@@ -1199,6 +1291,7 @@ def downgrade() -> None:
     op.drop_table("registrations")
     op.drop_index(op.f("ix_refunds_status_next_attempt_at"), table_name="refunds")
     op.drop_index(op.f("ix_refunds_payment_id"), table_name="refunds")
+    op.drop_index(op.f("ix_refunds_created_at_id"), table_name="refunds")
     op.drop_table("refunds")
     op.drop_index(op.f("ix_presentations_session_id"), table_name="presentations")
     op.drop_table("presentations")
@@ -1214,6 +1307,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_ticket_types_event_id"), table_name="ticket_types")
     op.drop_table("ticket_types")
     op.drop_table("speakers")
+    op.drop_index(
+        op.f("ix_scans_event_id_scanned_at_id"),
+        table_name="scans",
+        postgresql_where=sa.text("admission = 'conflict'"),
+    )
+    op.drop_table("scans")
     op.drop_index(op.f("ix_payments_user_id"), table_name="payments")
     op.drop_index(op.f("ix_payments_status_created_at"), table_name="payments")
     op.drop_index(
