@@ -1,12 +1,15 @@
 import typer
 
 from lapel.accounts.commands import create_staff
+from lapel.imports.commands import import_agenda_file, import_member_file
 from lapel.migrations.runner import apply_migrations
 from lapel.server import run_server
 from lapel.settings import load_settings
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 cli.command("create-staff")(create_staff)
+cli.command("import-members")(import_member_file)
+cli.command("import-agenda")(import_agenda_file)
 
 
 @cli.command("migrate")

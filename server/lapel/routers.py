@@ -19,10 +19,12 @@ from lapel.event_editing.staff_router import router as staff_events_router
 from lapel.events.agenda_router import router as agenda_router
 from lapel.events.router import router as events_router
 from lapel.events.sharing_router import router as event_sharing_router
+from lapel.exports.staff_router import router as exports_router
 from lapel.files.router import router as files_router
 from lapel.home.router import router as home_router
 from lapel.http.app_link_router import router as app_link_router
 from lapel.http.health_router import router as health_router
+from lapel.imports.staff_router import router as imports_router
 from lapel.memberships.router import router as memberships_router
 from lapel.memberships.staff_router import router as staff_members_router
 from lapel.memberships.tier_router import router as tier_router
@@ -73,5 +75,7 @@ ROUTERS = [
     staff_events_router,
     staff_agenda_router,
     staff_news_router,
+    imports_router,
+    exports_router,
     dashboard_router,
 ]

@@ -12,6 +12,7 @@ class AuditCategory(StrEnum):
     MEMBERSHIP = "membership"
     ROLE = "role"
     MODERATION = "moderation"
+    EVENT = "event"
 
 
 class AuditEntry(Base):

@@ -17,8 +17,9 @@ DOMAINS = [
     "registrations",
     *["checkin", "connections", "news"],
     "messaging",
-    *["checkout", "moderation", "imports", "exports", "dashboard", "home"],
+    *["checkout", "moderation", "exports", "dashboard", "home"],
     "event_editing",
+    "imports",
     "account_deletion",
 ]
 # These modules handle requests and commands, so they may call any service.

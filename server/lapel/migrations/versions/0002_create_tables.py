@@ -430,6 +430,7 @@ def upgrade() -> None:
                 "membership",
                 "role",
                 "moderation",
+                "event",
                 name="auditcategory",
                 native_enum=False,
                 length=32,

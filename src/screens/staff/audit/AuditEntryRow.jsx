@@ -1,4 +1,5 @@
 import BanknotesIcon from 'react-native-heroicons/outline/BanknotesIcon';
+import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
 import FlagIcon from 'react-native-heroicons/outline/FlagIcon';
 import IdentificationIcon from 'react-native-heroicons/outline/IdentificationIcon';
 import ShieldCheckIcon from 'react-native-heroicons/outline/ShieldCheckIcon';
@@ -13,6 +14,7 @@ const CATEGORY_ICONS = {
   membership: IdentificationIcon,
   role: ShieldCheckIcon,
   moderation: FlagIcon,
+  event: CalendarDaysIcon,
 };
 
 /** @param {{entry: import('../../../services/api/generated/schema').AuditEntryDetail}} props */

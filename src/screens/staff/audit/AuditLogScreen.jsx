@@ -14,6 +14,7 @@ const CATEGORY_OPTIONS = [
   {value: 'membership', label: 'Memberships'},
   {value: 'role', label: 'Roles'},
   {value: 'moderation', label: 'Moderation'},
+  {value: 'event', label: 'Events'},
 ];
 
 export default function AuditLogScreen({navigation}) {

@@ -1,0 +1,73 @@
+from typing import BinaryIO
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from lapel.audit.models import AuditCategory
+from lapel.audit.service import record_audit_entry
+from lapel.errors import NotFoundError
+from lapel.event_editing.service import lock_event
+from lapel.events.models import Event
+from lapel.imports.agenda.planning import AgendaPlan, plan_changes
+from lapel.imports.agenda.records import SessionRecord
+from lapel.imports.agenda.schedule_json import JSON_START, parse_schedule
+from lapel.imports.agenda.spreadsheet import parse_spreadsheet
+from lapel.imports.agenda.storage import load_stored_state, save_plan
+from lapel.imports.parsing import ParsedFile, run_in_import_thread
+from lapel.imports.schemas import ImportOptions, ImportReport
+from lapel.imports.sheets import read_content
+from lapel.imports.text import format_count
+
+
+def parse_agenda_file(
+    source: BinaryIO, event: Event, options: ImportOptions
+) -> ParsedFile[SessionRecord]:
+    content = read_content(source)
+    if JSON_START.match(content):
+        return parse_schedule(content, ZoneInfo(event.timezone))
+    return parse_spreadsheet(content, event, options)
+
+
+def build_notes(plan: AgendaPlan, records: list[SessionRecord], event: Event) -> list[str]:
+    speakers_text = format_count(len(plan.speaker_ids), "speaker")
+    rooms_text = format_count(len({record.room for record in records if record.room}), "room")
+    notes = [f"This file has {speakers_text} and {rooms_text}."]
+    if outside_count := sum(
+        record.ends_at < event.starts_at or record.starts_at > event.ends_at for record in records
+    ):
+        notes.append(f"It has {format_count(outside_count, 'session')} outside the event’s times.")
+    matched_count = plan.counts.updated_count + plan.counts.unchanged_count
+    if kept_count := len(plan.stored_sessions) - matched_count:
+        notes.append(f"The agenda keeps {format_count(kept_count, 'session')} not in this file.")
+    return notes
+
+
+async def import_agenda(
+    db: AsyncSession,
+    event_id: UUID,
+    source: BinaryIO,
+    options: ImportOptions,
+    *,
+    actor_id: UUID | None,
+) -> ImportReport:
+    """Write the valid sessions of `source` in one transaction, which the caller commits."""
+    event = await db.get(Event, event_id)
+    if event is None:
+        raise NotFoundError("event")
+    # Releases the connection while the file is parsed.
+    await db.commit()
+    agenda_file = await run_in_import_thread(parse_agenda_file, source, event, options)
+
+    if not options.dry_run:
+        await lock_event(db, event_id)
+    plan = await load_stored_state(db, event_id)
+    await run_in_import_thread(plan_changes, plan, agenda_file.records, ZoneInfo(event.timezone))
+    report = agenda_file.build_report(plan.counts, build_notes(plan, agenda_file.records, event))
+    if options.dry_run:
+        return report
+
+    await save_plan(db, event_id, plan)
+    summary = f"Imported the agenda of {event.title}: {report.describe_counts()}"
+    record_audit_entry(db, AuditCategory.EVENT, summary, actor_id=actor_id)
+    return report
