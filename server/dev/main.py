@@ -8,6 +8,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.fake_gateway import FakePaymentGateway
+from dev.fake_push_sender import FakePushSender
 from dev.settings import load_development_settings
 from lapel.app import create_app
 from lapel.server import run_server
@@ -19,7 +20,7 @@ def create_development_app() -> FastAPI:
     app = create_app(
         load_development_settings(),
         payment_gateway=FakePaymentGateway(GATEWAY_RECORD_DIRECTORY),
-        push_sender=None,
+        push_sender=FakePushSender(),
     )
     # The browser preview has another origin. The phone app needs no CORS.
     app.add_middleware(

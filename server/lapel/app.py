@@ -14,6 +14,7 @@ from lapel.messaging.sockets.dispatcher import run_dispatcher
 from lapel.messaging.sockets.registry import SocketRegistry
 from lapel.notifications.push import PushSender
 from lapel.payments.gateway import PaymentGateway
+from lapel.push_listener import run_push_listeners
 from lapel.routers import ROUTERS
 from lapel.scheduler import run_scheduler
 from lapel.settings import Settings, load_settings
@@ -22,7 +23,11 @@ from lapel.settings import Settings, load_settings
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
-    async with run_scheduler(context), run_dispatcher(context, app.state.socket_registry):
+    async with (
+        run_push_listeners(context),
+        run_scheduler(context),
+        run_dispatcher(context, app.state.socket_registry),
+    ):
         yield
     await context.engine.dispose()
 
@@ -55,4 +60,5 @@ def create_app(
 def create_production_app() -> FastAPI:
     settings = load_settings()
     payment_gateway = resolve_name(settings.payment_gateway)() if settings.payment_gateway else None
-    return create_app(settings, payment_gateway, push_sender=None)
+    push_sender = resolve_name(settings.push_sender)() if settings.push_sender else None
+    return create_app(settings, payment_gateway, push_sender)

@@ -26,3 +26,7 @@ def format_instant(instant: datetime, time_zone_name: str) -> str:
     local_time = instant.astimezone(ZoneInfo(time_zone_name))
     text = dates.format_datetime(local_time, "EEE, MMM d, y 'at' h:mm a", locale=LOCALE)
     return f"{text} {local_time.tzname()}"
+
+
+def truncate_text(text: str, max_length: int) -> str:
+    return text if len(text) <= max_length else text[: max_length - 1].rstrip() + "…"

@@ -11,6 +11,7 @@ import lapel.files.models
 import lapel.mail.models
 import lapel.memberships.models
 import lapel.messaging.models
+import lapel.moderation.models
 import lapel.news.models
 import lapel.notifications.models
 import lapel.organization.models

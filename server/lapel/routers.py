@@ -1,6 +1,7 @@
 """Every router of the service, in matching order."""
 
 from lapel.accounts.auth_router import router as auth_router
+from lapel.accounts.block_router import router as block_router
 from lapel.accounts.credentials_router import router as credentials_router
 from lapel.accounts.pages_router import router as account_pages_router
 from lapel.accounts.router import router as accounts_router
@@ -28,11 +29,15 @@ from lapel.imports.staff_router import router as imports_router
 from lapel.memberships.router import router as memberships_router
 from lapel.memberships.staff_router import router as staff_members_router
 from lapel.memberships.tier_router import router as tier_router
+from lapel.messaging.page_router import router as conversation_page_router
 from lapel.messaging.router import router as messaging_router
 from lapel.messaging.sockets.router import router as socket_router
+from lapel.moderation.router import router as moderation_router
+from lapel.moderation.staff_router import router as staff_moderation_router
 from lapel.news.page_router import router as post_page_router
 from lapel.news.router import router as news_router
 from lapel.news.staff_router import router as staff_news_router
+from lapel.notifications.router import router as notifications_router
 from lapel.organization.router import router as organization_router
 from lapel.organization.staff_router import router as staff_organization_router
 from lapel.payments.router import router as receipt_router
@@ -60,6 +65,11 @@ ROUTERS = [
     tier_router,
     messaging_router,
     socket_router,
+    conversation_page_router,
+    notifications_router,
+    block_router,
+    moderation_router,
+    staff_moderation_router,
     staff_members_router,
     audit_router,
     news_router,

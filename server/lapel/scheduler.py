@@ -14,8 +14,10 @@ from lapel.context import AppContext
 from lapel.files.jobs import delete_scheduled_files, delete_unused_images
 from lapel.mail.jobs import delete_expired_bulk_content, send_due_mail
 from lapel.memberships.jobs import send_renewal_reminders
+from lapel.messaging.digests import send_message_digests
 from lapel.messaging.jobs import delete_expired_attachments
 from lapel.news.jobs import deliver_due_posts
+from lapel.notifications.jobs import delete_expired_notifications
 from lapel.registrations.jobs import release_expired_holds
 
 Job = Callable[[AppContext], Awaitable[None]]
@@ -24,6 +26,8 @@ JOB_INTERVALS: dict[Job, timedelta] = {
     delete_expired_auth_rows: timedelta(hours=1),
     send_due_mail: timedelta(seconds=1),
     delete_expired_attachments: timedelta(hours=1),
+    send_message_digests: timedelta(minutes=1),
+    delete_expired_notifications: timedelta(hours=1),
     release_expired_holds: timedelta(seconds=5),
     reconcile_payments: timedelta(seconds=10),
     send_refunds: timedelta(seconds=5),

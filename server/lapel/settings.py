@@ -19,6 +19,7 @@ class Settings(BaseSettings):
     mail_from: str = Field(pattern="@")
     upload_directory: Path = Path("uploads")
     payment_gateway: str | None = None
+    push_sender: str | None = None
     # These name the app in the association files of universal links and app links.
     apple_team_id: str | None = None
     apple_bundle_id: str = "org.lapel.app"

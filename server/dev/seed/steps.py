@@ -11,7 +11,9 @@ from dev.seed.dues import seed_audit_entries, seed_dues
 from dev.seed.events import seed_events
 from dev.seed.memberships import seed_memberships, seed_tiers
 from dev.seed.messaging import seed_conversations
+from dev.seed.moderation import seed_reports
 from dev.seed.news import seed_posts
+from dev.seed.notifications import seed_notifications
 from dev.seed.organization import seed_organization
 from dev.seed.payments import seed_ticket_payments, seed_waitlist
 from dev.seed.registrations import seed_registrations
@@ -32,4 +34,6 @@ STEPS: list[Callable[[SeedContext], Awaitable[None]]] = [
     seed_audit_entries,
     seed_connections,
     seed_conversations,
+    seed_reports,
+    seed_notifications,
 ]

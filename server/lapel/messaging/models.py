@@ -61,6 +61,8 @@ class ConversationMember(Base):
     is_muted: Mapped[FalseByDefault]
     last_read_sequence_number: Mapped[SequenceNumber]
     last_read_at: Mapped[datetime | None]
+    # The last message that a digest mail covered.
+    last_mailed_sequence_number: Mapped[SequenceNumber]
     joined_at: Mapped[CreatedAt]
 
     conversation: Mapped[Conversation] = relationship(lazy="raise")

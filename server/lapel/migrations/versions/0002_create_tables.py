@@ -127,6 +127,17 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "push_claims",
+        sa.Column("push_id", sa.Text(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("push_id", name=op.f("pk_push_claims")),
+    )
+    op.create_table(
         "benefits",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("tier_id", sa.Uuid(), nullable=False),
@@ -714,6 +725,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
     op.create_index(
+        op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id"),
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_read"),
+    )
+    op.create_index(
         op.f("ix_notifications_user_id_created_at_id"),
         "notifications",
         ["user_id", "created_at", "id"],
@@ -900,6 +921,7 @@ def upgrade() -> None:
         sa.Column("is_muted", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("last_read_sequence_number", sa.Integer(), server_default="0", nullable=False),
         sa.Column("last_read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_mailed_sequence_number", sa.Integer(), server_default="0", nullable=False),
         sa.Column(
             "joined_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False
         ),
@@ -920,6 +942,23 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_conversation_members_user_id"), "conversation_members", ["user_id"], unique=False
     )
+    op.create_table(
+        "device_tokens",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("platform", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_device_tokens_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_device_tokens_user_id")),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_device_tokens")),
+        sa.UniqueConstraint("auth_session_id", name=op.f("uq_device_tokens_auth_session_id")),
+    )
+    op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
     op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -1178,6 +1217,73 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("reported_user_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "spam",
+                "harassment",
+                "offensive_content",
+                "impersonation",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("details", sa.Text(), server_default="", nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column(
+            "resolution",
+            sa.Enum(
+                "dismissed",
+                "message_removed",
+                "user_suspended",
+                name="resolution",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(resolution IS NULL) = (resolved_at IS NULL)",
+            name=op.f("ck_reports_resolution_has_time"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_reports_message_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reported_user_id"], ["users.id"], name=op.f("fk_reports_reported_user_id")
+        ),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(
+        op.f("ix_reports_created_at_id"),
+        "reports",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_index(op.f("ix_reports_message_id"), "reports", ["message_id"], unique=False)
+    op.create_index(
+        op.f("ix_reports_reported_user_id"), "reports", ["reported_user_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_reports_resolved_at_id"), "reports", ["resolved_at", "id"], unique=False
+    )
+    op.create_table(
         "tickets",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("registration_id", sa.Uuid(), nullable=False),
@@ -1263,6 +1369,15 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tickets_event_id_transaction_id_id"), table_name="tickets")
     op.drop_index(op.f("ix_tickets_event_id_sort_name_id"), table_name="tickets")
     op.drop_table("tickets")
+    op.drop_index(op.f("ix_reports_resolved_at_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_reported_user_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_message_id"), table_name="reports")
+    op.drop_index(
+        op.f("ix_reports_created_at_id"),
+        table_name="reports",
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.drop_table("reports")
     op.drop_index(
         op.f("ix_waitlist_entries_ticket_type_id_sequence_number"), table_name="waitlist_entries"
     )
@@ -1303,6 +1418,8 @@ def downgrade() -> None:
         postgresql_where=sa.text("image_id IS NOT NULL"),
     )
     op.drop_table("messages")
+    op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
+    op.drop_table("device_tokens")
     op.drop_index(op.f("ix_conversation_members_user_id"), table_name="conversation_members")
     op.drop_table("conversation_members")
     op.drop_index(op.f("ix_ticket_types_event_id"), table_name="ticket_types")
@@ -1329,6 +1446,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_payments_created_at_id"), table_name="payments")
     op.drop_table("payments")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
+    op.drop_index(
+        op.f("ix_notifications_user_id"),
+        table_name="notifications",
+        postgresql_where=sa.text("NOT is_read"),
+    )
+    op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_index(op.f("ix_memberships_numeric_member_number"), table_name="memberships")
     op.drop_index(
@@ -1397,6 +1520,7 @@ def downgrade() -> None:
     op.drop_table("events")
     op.drop_index(op.f("ix_benefits_tier_id"), table_name="benefits")
     op.drop_table("benefits")
+    op.drop_table("push_claims")
     op.drop_index(
         "ix_posts_undelivered",
         table_name="posts",

@@ -1,0 +1,57 @@
+"""Files reports. A user can report only a person or a message that they can see."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from lapel.accounts.attempts import AttemptLimit, count_attempt
+from lapel.accounts.models import User
+from lapel.connections.visibility import can_see_user
+from lapel.errors import InvalidInputError, NotFoundError
+from lapel.messaging.access import shares_conversation
+from lapel.messaging.history import get_message
+from lapel.moderation.models import IS_OPEN_REPORT, Report
+from lapel.moderation.schemas import ReportRequest
+
+REPORT_LIMIT = AttemptLimit(
+    "too_many_reports",
+    max_count=20,
+    window=timedelta(hours=1),
+    message_template="You can send {} reports an hour. Try again later.",
+)
+
+
+async def require_other_visible_user(db: AsyncSession, viewer: User, user_id: UUID) -> None:
+    """Raise unless `viewer` may block or report `user_id`, who can be a suspended user."""
+    if user_id == viewer.id:
+        raise InvalidInputError("own_account", "You can’t block or report yourself.")
+    user = await db.get(User, user_id)
+    if user is None or user.deleted_at:
+        raise NotFoundError("profile")
+    if not (
+        await can_see_user(db, viewer, user_id) or await shares_conversation(db, viewer.id, user_id)
+    ):
+        raise NotFoundError("profile")
+
+
+async def create_report(db: AsyncSession, reporter: User, request: ReportRequest) -> None:
+    """Store the report, unless an identical one is open."""
+    await require_other_visible_user(db, reporter, request.user_id)
+    if request.message_id:
+        message = await get_message(db, reporter.id, request.message_id)
+        if message.sender_id != request.user_id:
+            raise NotFoundError("message")
+
+    # The counter's lock also makes the duplicate check exact.
+    await count_attempt(db, REPORT_LIMIT, str(reporter.id))
+    values = {
+        "reporter_id": reporter.id,
+        "reported_user_id": request.user_id,
+        "message_id": request.message_id,
+        "reason": request.reason,
+        "details": request.details,
+    }
+    if not await db.scalar(select(Report.id).filter_by(**values).where(IS_OPEN_REPORT)):
+        db.add(Report(**values))
