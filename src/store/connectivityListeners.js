@@ -12,10 +12,12 @@ function needsProbe({connectivity}) {
 export function addConnectivityListeners(startListening) {
   startListening({
     actionCreator: serverReachabilityChanged,
-    async effect(action, {cancelActiveListeners, delay, dispatch, getState}) {
+    async effect(action, {cancelActiveListeners, condition, dispatch, getState}) {
       cancelActiveListeners();
       while (needsProbe(getState())) {
-        await delay(PROBE_INTERVAL_MS);
+        if (await condition((nextAction, state) => !needsProbe(state), PROBE_INTERVAL_MS)) {
+          return;
+        }
         // `sendRequest` records the outcome in the connectivity state.
         await Promise.allSettled([dispatch(sendRequest({url: '/health'}))]);
       }

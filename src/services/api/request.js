@@ -14,6 +14,11 @@ const httpClient = axios.create({
   transitional: {clarifyTimeoutError: true},
 });
 
+/** A reverse proxy answers for a stopped server, without the server's JSON error body. */
+function isProxyFailure({status, data}) {
+  return (status === 502 || status === 503) && !data?.code;
+}
+
 export function getAuthorizationHeaders(token) {
   return token ? {Authorization: `Bearer ${token}`} : {};
 }
@@ -51,6 +56,10 @@ export function sendRequest({body, ...axiosOptions}) {
       throw OFFLINE_ERROR;
     }
 
+    if (isProxyFailure(response)) {
+      reportReachability(false);
+      throw OFFLINE_ERROR;
+    }
     reportReachability(true);
     if (response.status === 401 && token && token === selectToken(getState())) {
       dispatch(sessionExpired());

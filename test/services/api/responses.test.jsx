@@ -75,6 +75,18 @@ test('an unreachable server shows cached content under the Offline banner', asyn
   expect(await screen.findByText('Offline')).toBeOnTheScreen();
 });
 
+test('a proxy error page counts as an unreachable server', async () => {
+  await cachePostAndQuit();
+  environment.server.httpServer.removeAllListeners('request');
+  environment.server.httpServer.on('request', (request, response) =>
+    response.writeHead(502).end('<h1>Bad Gateway</h1>'),
+  );
+
+  await openPost();
+
+  expect(await screen.findByText('Offline')).toBeOnTheScreen();
+});
+
 test('a hanging request does not delay cached content', async () => {
   await cachePostAndQuit();
   environment.server.setUnresponsive(POST_ROUTE);
