@@ -1,4 +1,5 @@
 import {messageOutboxHandler} from '../services/chat/messageOutbox';
+import {scanOutboxHandler} from '../services/checkin/scanOutbox';
 import {cardScanHandler, connectionEditHandler} from './connectionOutbox';
 import {starOutboxHandler} from './starredSessions';
 
@@ -17,6 +18,7 @@ import {starOutboxHandler} from './starredSessions';
 export const OUTBOX_HANDLERS = {
   message: messageOutboxHandler,
   cardScan: cardScanHandler,
+  checkin: scanOutboxHandler,
   connectionEdit: connectionEditHandler,
   // One line for each entry type.
   star: starOutboxHandler,

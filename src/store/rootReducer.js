@@ -8,6 +8,7 @@ import linkSlice from './linkSlice';
 import messageHistorySlice from './messageHistorySlice';
 import outboxSlice from './outboxSlice';
 import sessionSlice, {sessionEnded} from './sessionSlice';
+import ticketListSlice from './ticketListSlice';
 
 const reduceSlices = combineReducers({
   api: api.reducer,
@@ -18,6 +19,7 @@ const reduceSlices = combineReducers({
   outbox: outboxSlice.reducer,
   pendingLinkPaths: linkSlice.reducer,
   session: sessionSlice.reducer,
+  ticketLists: ticketListSlice.reducer,
 });
 
 /** Resets every slice that holds user data when the session ends. RTK Query resets its own. */

@@ -30,7 +30,10 @@ LOCKED_TICKET = (
 LOCK_TICKET = select(LOCKED_TICKET).select_from(LOCKED_EVENT.outerjoin(LOCKED_TICKET, true()))
 
 # SQLAlchemy would add a parameter that is named like a column to each UPDATE, hence the prefix.
-SCAN_PARAMETERS = {column.key: bindparam(f"new_{column.key}") for column in Scan.__table__.columns}
+SCAN_PARAMETERS = {
+    column.key: bindparam(f"new_{column.key}", type_=column.type)
+    for column in Scan.__table__.columns
+}
 NEW_SCAN = (
     insert(Scan)
     .values(SCAN_PARAMETERS)

@@ -4,9 +4,11 @@
  */
 export const DEPENDENT_TAGS = {
   accounts: ['home', 'events', 'connections', 'directory', 'memberships'],
+  checkin: ['dashboard', 'events', 'registrations'],
   events: ['agenda', 'audit', 'checkin', 'dashboard', 'registrations'],
   memberships: ['accounts', 'audit', 'dashboard', 'directory', 'home', 'news', 'payments'],
   news: ['home'],
   organization: ['audit', 'dashboard', 'events', 'memberships', 'registrations'],
+  payments: ['accounts', 'audit', 'dashboard', 'events', 'memberships', 'registrations'],
   registrations: ['audit', 'checkin', 'dashboard', 'events', 'home', 'messaging', 'payments'],
 };

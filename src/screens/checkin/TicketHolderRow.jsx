@@ -1,0 +1,66 @@
+import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
+import {useDispatch} from 'react-redux';
+
+import Button from '../../components/Button';
+import Chip from '../../components/Chip';
+import ListRow from '../../components/ListRow';
+import Text from '../../components/Text';
+import {showToast} from '../../components/toast';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {undoCheckin} from '../../services/checkin/scanning';
+import {describeOutcome, describeSeat, formatScanTime} from './scanText';
+import {useCheckIn} from './useCheckIn';
+
+/** @param {{ticket: import('../../services/api/generated/schema').CheckinTicket}} props */
+export default function TicketHolderRow({event, ticket}) {
+  const {status, holderName, holderEmail, checkedInAt} = ticket;
+  const dispatch = useDispatch();
+  const checkInCode = useCheckIn(event.id);
+
+  const [checkInTicket, isCheckingIn] = useAsyncAction(async () => {
+    const outcome = await checkInCode(ticket.ticketCode);
+    const {tone, title, message} = describeOutcome(outcome, event.timezone);
+    showToast({tone, message: outcome.result === 'invalid' ? message : title});
+  });
+  const [undoTicketCheckin, isUndoing] = useAsyncAction(async () => {
+    await dispatch(undoCheckin(event.id, ticket));
+    showToast({tone: 'neutral', message: `Check-in undone: ${holderName}`});
+  });
+
+  const actionsByStatus = {
+    confirmed: {label: 'Check in', onPress: checkInTicket},
+    checked_in: {label: 'Undo', variant: 'secondary', onPress: undoTicketCheckin},
+  };
+  const action = actionsByStatus[status];
+
+  return (
+    <ListRow
+      title={holderName}
+      subtitle={describeSeat(ticket)}
+      accessory={
+        action && (
+          <Button
+            size="compact"
+            aria-label={`${action.label}, ${holderName}`}
+            isBusy={isCheckingIn || isUndoing}
+            {...action}
+          />
+        )
+      }>
+      {holderEmail && (
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {holderEmail}
+        </Text>
+      )}
+      {status === 'checked_in' && (
+        <Chip
+          icon={CheckIcon}
+          tone="success"
+          label={`Checked in at ${formatScanTime(checkedInAt, event.timezone)}`}
+        />
+      )}
+      {status === 'held' && <Chip label="Unpaid" tone="warning" />}
+      {status === 'cancelled' && <Chip label="Cancelled" tone="danger" />}
+    </ListRow>
+  );
+}

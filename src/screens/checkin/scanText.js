@@ -1,0 +1,48 @@
+import {
+  formatDateTime,
+  formatRelativeTime,
+  formatTimeZoneSuffix,
+  getDayKey,
+} from '../../utils/dates';
+import {formatZonedTime} from '../../utils/events';
+import {joinWithDot} from '../../utils/text';
+
+/** "8:52 AM" today, and "Mar 18, 8:52 AM" on another day. */
+export function formatScanTime(instant, timeZone) {
+  return getDayKey(instant, timeZone) === getDayKey(Date.now(), timeZone)
+    ? formatZonedTime(instant, timeZone)
+    : formatDateTime(instant, timeZone) + formatTimeZoneSuffix(instant, timeZone);
+}
+
+export function describeSeat({ticketTypeName, seatNumber, seatCount}) {
+  return joinWithDot(ticketTypeName, seatCount > 1 && `Seat ${seatNumber} of ${seatCount}`);
+}
+
+function describeRejection({reason, ticket, otherEventTitle, listDownloadTime}) {
+  switch (reason) {
+    case 'wrong_event':
+      return `This ticket is for ${otherEventTitle}`;
+    case 'unpaid':
+      return joinWithDot('This ticket hasn’t been paid for', ticket.holderName);
+    case 'cancelled':
+      return joinWithDot('This ticket was cancelled', ticket.holderName);
+    default:
+      return listDownloadTime
+        ? `Not on this phone’s ticket list\nLast updated: ${formatRelativeTime(listDownloadTime)}`
+        : 'No ticket has this code';
+  }
+}
+
+/** @param {import('../../services/checkin/scanning').ScanOutcome} outcome */
+export function describeOutcome(outcome, timeZone) {
+  const {result, ticket, checkedInAt} = outcome;
+  if (result === 'checked_in') {
+    const title = `Checked in: ${ticket.holderName}`;
+    return {tone: 'success', title, message: describeSeat(ticket)};
+  }
+  if (result === 'already_checked_in') {
+    const title = `Already checked in at ${formatScanTime(checkedInAt, timeZone)}`;
+    return {tone: 'warning', title, message: joinWithDot(ticket.holderName, ticket.ticketTypeName)};
+  }
+  return {tone: 'danger', title: 'Invalid / wrong event', message: describeRejection(outcome)};
+}

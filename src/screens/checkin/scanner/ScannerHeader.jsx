@@ -1,0 +1,80 @@
+import {StyleSheet, View} from 'react-native';
+import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import BackButton from '../../../components/BackButton';
+import Gradient from '../../../components/Gradient';
+import HeaderBackground from '../../../components/HeaderBackground';
+import Text from '../../../components/Text';
+import {sizes, spacing} from '../../../theme';
+import {useTheme} from '../../../ThemeContext';
+import {formatNumber} from '../../../utils/text';
+
+const MAX_TITLE_SCALE = 1.3;
+
+function describeProgress({checked_in: checkedInCount, confirmed: remainingCount}) {
+  const ticketCount = checkedInCount + remainingCount;
+  return `${formatNumber(checkedInCount)} of ${formatNumber(ticketCount)} checked in`;
+}
+
+/** The event's title and live count: on a scrim over the camera, or else on the usual header. */
+export default function ScannerHeader({list, isOverCamera, right, children}) {
+  const Background = isOverCamera ? CameraScrim : HeaderBackground;
+  const textProps = {numberOfLines: 1, maxFontSizeMultiplier: MAX_TITLE_SCALE, style: styles.text};
+
+  return (
+    <Background>
+      <View style={styles.row}>
+        <BackButton icon={XMarkIcon} label="Close the scanner" />
+        <View style={styles.titles}>
+          <Text role="heading" variant="label" color="onHeader" {...textProps}>
+            {list?.event.title ?? 'Check-in scanner'}
+          </Text>
+          {list && (
+            <Text variant="caption" color="onHeaderSecondary" {...textProps}>
+              {describeProgress(list.statusCounts)}
+            </Text>
+          )}
+        </View>
+        <View style={styles.right}>{right}</View>
+      </View>
+      {children}
+    </Background>
+  );
+}
+
+function CameraScrim({children}) {
+  const {colors} = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.scrim, {paddingTop: insets.top + spacing.md}]}>
+      <View style={styles.gradient}>
+        <Gradient
+          startColor={colors.scrim}
+          endColor={colors.scrim}
+          endOpacity={0}
+          direction="vertical"
+        />
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    position: 'absolute',
+    zIndex: 1,
+    left: 0,
+    right: 0,
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+  },
+  // It extends below the header, so that the titles stay readable over a bright scene.
+  gradient: {position: 'absolute', top: 0, left: 0, right: 0, height: 320, pointerEvents: 'none'},
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  titles: {flex: 1},
+  text: {textAlign: 'center'},
+  right: {width: sizes.touchTarget},
+});

@@ -1,0 +1,42 @@
+import {useState} from 'react';
+import ArrowUpTrayIcon from 'react-native-heroicons/outline/ArrowUpTrayIcon';
+import {useDispatch} from 'react-redux';
+
+import IconButton from '../../../components/IconButton';
+import Screen from '../../../components/Screen';
+import SegmentedControl from '../../../components/SegmentedControl';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {shareServerFile} from '../../../services/api/transfers';
+import InvoiceList from './InvoiceList';
+import LedgerList from './LedgerList';
+import ManualRefundList from './ManualRefundList';
+
+const TABS = [
+  {value: 'invoices', label: 'Invoices', List: InvoiceList},
+  {value: 'refunds', label: 'To refund', List: ManualRefundList},
+  {value: 'ledger', label: 'Ledger', List: LedgerList},
+];
+const EXPORT_FILE = {url: '/staff/payments.csv', fileName: 'payments.csv', mimeType: 'text/csv'};
+
+export default function PaymentsScreen() {
+  const dispatch = useDispatch();
+  const [tabName, setTabName] = useState('invoices');
+  const [exportLedger, isExporting] = useAsyncAction(() => dispatch(shareServerFile(EXPORT_FILE)));
+  const {List} = TABS.find(tab => tab.value === tabName);
+
+  return (
+    <Screen
+      title="Payments"
+      headerRight={
+        <IconButton
+          icon={ArrowUpTrayIcon}
+          label="Export payments as CSV"
+          isBusy={isExporting}
+          onPress={exportLedger}
+        />
+      }
+      headerContent={<SegmentedControl options={TABS} value={tabName} onChange={setTabName} />}>
+      <List />
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import PaymentsScreen from './PaymentsScreen';
+
+export const staffPaymentsRoutes = {
+  StaffPayments: {component: PaymentsScreen, path: 'staff/payments'},
+};
