@@ -1,5 +1,7 @@
 """Every router of the service, in matching order."""
 
+from lapel.account_deletion.page_router import router as deletion_page_router
+from lapel.account_deletion.router import router as account_deletion_router
 from lapel.accounts.auth_router import router as auth_router
 from lapel.accounts.block_router import router as block_router
 from lapel.accounts.credentials_router import router as credentials_router
@@ -15,6 +17,7 @@ from lapel.connections.card_router import router as card_router
 from lapel.connections.directory_router import router as directory_router
 from lapel.connections.router import router as connections_router
 from lapel.dashboard.staff_router import router as dashboard_router
+from lapel.data_export.router import router as data_export_router
 from lapel.event_editing.agenda_router import router as staff_agenda_router
 from lapel.event_editing.staff_router import router as staff_events_router
 from lapel.events.agenda_router import router as agenda_router
@@ -51,6 +54,9 @@ ROUTERS = [
     accounts_router,
     credentials_router,
     account_pages_router,
+    account_deletion_router,
+    deletion_page_router,
+    data_export_router,
     home_router,
     events_router,
     agenda_router,

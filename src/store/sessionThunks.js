@@ -71,13 +71,29 @@ export function signOut({keepsOutbox = false} = {}) {
   };
 }
 
+/** Deletes the account on the server, and then its data on the device. */
+export function deleteAccount({erasesMessages}) {
+  return async (dispatch, getState) => {
+    // The server closes the socket, which can end the session before the response arrives.
+    const directories = [selectCacheDirectory(getState()), selectOutboxDirectory(getState())];
+    await dispatch(sendRequest({url: '/me', method: 'DELETE', params: {erasesMessages}}));
+    await dispatch(clearSession(directories));
+  };
+}
+
 /** Returns to Sign in and deletes the user's data from the device. */
 export function endSession({keepsOutbox}) {
-  return async (dispatch, getState, {fileSystem, keychain, notifications, storage}) => {
+  return (dispatch, getState) => {
     const directories = [selectCacheDirectory(getState())];
     if (!keepsOutbox) {
       directories.push(selectOutboxDirectory(getState()));
     }
+    return dispatch(clearSession(directories));
+  };
+}
+
+function clearSession(directories) {
+  return async (dispatch, getState, {fileSystem, keychain, notifications, storage}) => {
     dispatch(sessionEnded());
     dispatch(baseApi.util.resetApiState());
 

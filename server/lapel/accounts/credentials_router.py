@@ -1,37 +1,36 @@
 from fastapi import APIRouter
-from sqlalchemy import exists, select
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts import credentials, identity
 from lapel.accounts.dependencies import CurrentSession, CurrentUser
-from lapel.accounts.models import User
 from lapel.accounts.responses import build_account
-from lapel.accounts.schemas import Account, ChallengeAnswer, EmailChange, PasswordChange
+from lapel.accounts.schemas import (
+    Account,
+    ChallengeAnswer,
+    EmailChange,
+    IdentityProof,
+    PasswordChange,
+)
 from lapel.accounts.service import get_email
 from lapel.accounts.sessions import lock_session_user
-from lapel.errors import NotAllowedError
 from lapel.http.dependencies import Context, Database
 from lapel.mail.dependencies import SEND_URGENT_MAIL
-from lapel.memberships.models import Membership
+from lapel.memberships.service import require_verified_assignments
 from lapel.registrations.holders import claim_assigned_tickets
 
 router = APIRouter(prefix="/me", tags=["accounts"])
 
 
-async def ensure_email_can_change(db: AsyncSession, user: User) -> None:
-    """Verifying another address must not activate what was assigned to the unverified one."""
-    if user.is_email_verified:
-        return
-    has_assigned_membership = await db.scalar(
-        select(exists().where(Membership.user_id == user.id, Membership.requires_verification))
-    )
-    if user.has_staff_role or has_assigned_membership:
-        raise NotAllowedError("verification_required", "Verify your current address first.")
-
-
 @router.post("/confirmation-code", status_code=202, dependencies=[SEND_URGENT_MAIL])
 async def send_confirmation_code(db: Database, context: Context, user: CurrentUser) -> None:
     await identity.send_confirmation_code(db, context.settings.secret_key, get_email(user))
+
+
+@router.post("/identity-confirmation", status_code=204)
+async def confirm_identity(
+    db: Database, context: Context, auth_session: CurrentSession, body: IdentityProof
+) -> None:
+    """Check `body`. The app does so before `DELETE /me`, in case the phone was left unlocked."""
+    await identity.confirm_identity(db, context.settings.secret_key, auth_session, body)
 
 
 @router.put("/password")
@@ -54,7 +53,7 @@ async def request_email_change(
 ) -> Account:
     await identity.confirm_identity(db, context.settings.secret_key, auth_session, body)
     user = await lock_session_user(db, auth_session)
-    await ensure_email_can_change(db, user)
+    await require_verified_assignments(db, user)
     await credentials.request_email_change(db, context.settings.secret_key, user, body.email)
     return await build_account(db, auth_session)
 
@@ -71,7 +70,7 @@ async def complete_email_change(
 ) -> Account:
     """This needs the bearer token, so a mistyped address gives its recipient no access."""
     user = await lock_session_user(db, auth_session)
-    await ensure_email_can_change(db, user)
+    await require_verified_assignments(db, user)
     await credentials.complete_email_change(db, context.settings.secret_key, user, body)
     await claim_assigned_tickets(db, user)
     return await build_account(db, auth_session)

@@ -17,6 +17,8 @@ from lapel.database import (
 )
 from lapel.search import create_search_column
 
+DELETED_USER_NAME = "Deleted user"
+
 
 class NotificationCategory(StrEnum):
     MESSAGES = "messages"

@@ -6,6 +6,7 @@ from lapel.accounts.models import NotificationCategory
 from lapel.accounts.preferences import set_category_enabled
 from lapel.accounts.responses import build_account
 from lapel.accounts.schemas import Account, NotificationPreference, ProfileUpdate
+from lapel.accounts.sessions import lock_session_user
 from lapel.files.service import store_image
 from lapel.http.dependencies import Context, Database
 
@@ -21,7 +22,8 @@ async def get_account(db: Database, auth_session: CurrentSession) -> Account:
 async def update_profile(
     db: Database, auth_session: CurrentSession, body: ProfileUpdate
 ) -> Account:
-    service.update_profile(auth_session.user, body)
+    # The lock keeps this from writing a profile to an account that is being deleted.
+    service.update_profile(await lock_session_user(db, auth_session), body)
     return await build_account(db, auth_session)
 
 
@@ -33,7 +35,9 @@ async def upload_photo(
     image = await store_image(
         db, context.settings.upload_directory, file.file, uploader_id=user.id, is_public=True
     )
-    await service.replace_photo(db, user, image.id)
+    # If the account was deleted meanwhile, `delete_unused_images` needs the image's row.
+    await db.commit()
+    await service.replace_photo(db, await lock_session_user(db, auth_session), image.id)
     return await build_account(db, auth_session)
 
 

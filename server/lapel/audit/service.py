@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import ScalarSelect, SQLColumnExpression, case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from lapel.accounts.models import User
+from lapel.accounts.models import DELETED_USER_NAME, User
 from lapel.audit.models import AuditCategory, AuditEntry
 from lapel.audit.schemas import AuditEntryDetail
 from lapel.pagination import Page, PageRequest, fetch_page
@@ -27,7 +27,7 @@ def record_audit_entry(
 
 def select_display_name(user_id: SQLColumnExpression[UUID | None]) -> ScalarSelect[str]:
     display_name = case(
-        (User.deleted_at.is_not(None), "Deleted user"),
+        (User.deleted_at.is_not(None), DELETED_USER_NAME),
         (User.name == "", User.email),
         else_=User.name,
     )

@@ -1,19 +1,30 @@
 """The seats of an account that is being deleted."""
 
-from sqlalchemy import select, union
+from sqlalchemy import ColumnElement, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from lapel.accounts.models import User
+from lapel.accounts.models import DELETED_USER_NAME, User
 from lapel.checkout.refunds import refund_tickets
 from lapel.clock import get_current_time
 from lapel.events.models import TicketType
 from lapel.payments.service import PaymentInProgressError, has_pending_payment
 from lapel.registrations.cancellation import cancel_tickets
-from lapel.registrations.locking import lock_events, lock_registrations
+from lapel.registrations.locking import build_buyer_condition, lock_events, lock_registrations
 from lapel.registrations.models import Registration, Ticket, TicketStatus, WaitlistEntry
 from lapel.registrations.ticket_access import TicketAccess
 
-DELETED_HOLDER_NAME = "Deleted user"
+
+def build_involved_condition(user: User) -> ColumnElement[bool]:
+    """Match the registrations that `user` made, or in which a seat is assigned to them."""
+    is_assigned = Ticket.holder_user_id == user.id
+    if user.is_email_verified:
+        is_assigned |= Ticket.holder_email == user.email
+    return Registration.id.in_(
+        union(
+            select(Registration.id).where(build_buyer_condition(user.id)),
+            select(Ticket.registration_id).where(is_assigned),
+        )
+    )
 
 
 def find_withdrawn_tickets(user: User, registration: Registration) -> list[Ticket]:
@@ -36,8 +47,10 @@ def is_refundable(access: TicketAccess) -> bool:
 
 def erase_holder(user: User, registration: Registration) -> None:
     for ticket in registration.tickets:
-        if ticket.holder_user_id == user.id or ticket.holder_email == user.email:
-            ticket.holder_name = DELETED_HOLDER_NAME
+        # A buyer can put their own name on a spare seat.
+        is_spare_seat = ticket.holder_email is None and ticket.holder_name == user.name
+        if ticket.holder_user_id == user.id or ticket.holder_email == user.email or is_spare_seat:
+            ticket.holder_name = DELETED_USER_NAME
             ticket.holder_email = None
             ticket.is_listed = False
 
@@ -49,13 +62,7 @@ async def withdraw_user(db: AsyncSession, user: User) -> None:
     """
     is_own_entry = WaitlistEntry.user_id == user.id
     await lock_events(db, select(TicketType.event_id).join(WaitlistEntry).where(is_own_entry))
-    registration_ids = union(
-        select(Registration.id).where(
-            Registration.user_id == user.id, ~Registration.is_staff_issued
-        ),
-        select(Ticket.registration_id).where(Ticket.holder_user_id == user.id),
-    )
-    registrations = await lock_registrations(db, Registration.id.in_(registration_ids))
+    registrations = await lock_registrations(db, build_involved_condition(user))
     if await has_pending_payment(db, user.id):
         raise PaymentInProgressError
 

@@ -5,12 +5,10 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from lapel.accounts.models import User
+from lapel.accounts.models import DELETED_USER_NAME, User
 from lapel.connections.models import Connection
 from lapel.connections.schemas import Contact, UserProfile
 from lapel.errors import NotFoundError
-
-DELETED_USER_NAME = "Deleted user"
 
 
 def can_see_contact_details(viewer: User, user: User, connection: Connection | None) -> bool:

@@ -11,10 +11,10 @@ from lapel.registrations.notices import DetailRows, send_tickets_mail
 
 
 async def deliver_ticket(
-    db: AsyncSession, registration: Registration, ticket: Ticket, *, body: str
+    db: AsyncSession, registration: Registration, ticket: Ticket, *, sender: User
 ) -> None:
     """Mail `ticket` to its `holder_email`, and give it to the account that verified the address."""
-    send_tickets_mail(db, ticket.holder_email, registration, [ticket], body=body)
+    send_tickets_mail(db, ticket.holder_email, registration, [ticket], sender=sender)
     holder_id = await db.scalar(
         select(User.id).where(User.email == ticket.holder_email, User.is_email_verified)
     )
@@ -25,7 +25,8 @@ async def deliver_ticket(
             [holder_id],
             NotificationCategory.EVENTS,
             title=f"Your ticket for {registration.event.title}",
-            body=body,
+            # The notification can outlive the account of `sender`, so it does not name them.
+            body="You were given a ticket. Show it at the door.",
             path=f"/events/{registration.event_id}/ticket",
         )
 
@@ -48,11 +49,9 @@ async def confirm_registration(
         buyer.email,
         registration,
         registration.tickets,
-        body="You’re registered.",
         receipt_rows=receipt_rows,
     )
     for ticket in registration.tickets:
         if ticket.holder_user_id != buyer.id and ticket.holder_email not in (None, buyer.email):
-            body = f"{buyer.name or buyer.email} registered you for this event."
-            await deliver_ticket(db, registration, ticket, body=body)
+            await deliver_ticket(db, registration, ticket, sender=buyer)
     await publish_access_change(db, registration.tickets)

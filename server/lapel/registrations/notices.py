@@ -5,10 +5,12 @@ from datetime import datetime
 
 from sqlalchemy import null, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm.attributes import flag_modified
 
-from lapel.accounts.models import NotificationCategory, User
+from lapel.accounts.models import DELETED_USER_NAME, NotificationCategory, User
 from lapel.events.models import Event, TicketType
 from lapel.formatting import format_instant
+from lapel.mail.models import OutgoingMail
 from lapel.mail.service import enqueue_bulk_mail, enqueue_mail
 from lapel.notifications.service import notify_users
 from lapel.registrations.models import Registration, Ticket, TicketStatus
@@ -53,9 +55,10 @@ def send_tickets_mail(
     registration: Registration,
     tickets: Sequence[Ticket],
     *,
-    body: str,
+    sender: User | None = None,
     receipt_rows: DetailRows = (),
 ) -> None:
+    """`sender` gave `tickets` to the recipient. It is None in the mail to their buyer."""
     noun = "ticket" if len(tickets) == 1 else "tickets"
     send_event_mail(
         db,
@@ -63,11 +66,12 @@ def send_tickets_mail(
         registration.event,
         subject=f"Your {noun} for {registration.event.title}",
         template_name="tickets",
-        body=body,
+        sender={"name": sender.name, "email": sender.email} if sender else None,
+        is_transferred=tickets[0].is_transferred,
         ticket_type_name=registration.ticket_type.name,
         tickets=[
             {
-                "holder_name": ticket.holder_name,
+                "holder": {"name": ticket.holder_name, "email": ticket.holder_email},
                 "code": ticket.ticket_code,
                 "grouped_code": format_ticket_code(ticket.ticket_code),
             }
@@ -75,6 +79,25 @@ def send_tickets_mail(
         ],
         receipt_rows=receipt_rows,
     )
+
+
+async def anonymize_queued_ticket_mail(db: AsyncSession, user: User) -> None:
+    """Remove `user` from the unsent results of `send_tickets_mail`, which others still need."""
+    person = {"email": user.email}
+    mails = await db.scalars(
+        select(OutgoingMail)
+        .where(
+            OutgoingMail.variables.contains({"sender": person})
+            | OutgoingMail.variables.contains({"tickets": [{"holder": person}]})
+        )
+        .with_for_update()
+    )
+    for mail in mails:
+        holders = [ticket["holder"] for ticket in mail.variables["tickets"]]
+        for details in filter(None, [mail.variables["sender"], *holders]):
+            if details["email"] == user.email:
+                details.update(name=DELETED_USER_NAME, email=None)
+        flag_modified(mail, "variables")
 
 
 async def send_notice(

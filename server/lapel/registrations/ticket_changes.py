@@ -49,7 +49,6 @@ async def transfer_ticket(
     ticket.holder_email = transfer.email
     ticket.is_transferred = True
     ticket.is_listed = False
-    body = f"{user.name or user.email} transferred a ticket to you."
-    await deliver_ticket(db, access.registration, ticket, body=body)
+    await deliver_ticket(db, access.registration, ticket, sender=user)
     await publish_access_change(db, [ticket])
     return access

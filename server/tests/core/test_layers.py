@@ -20,7 +20,7 @@ DOMAINS = [
     *["checkout", "moderation", "exports", "dashboard", "home"],
     "event_editing",
     "imports",
-    "account_deletion",
+    *["account_deletion", "data_export"],
 ]
 # These modules handle requests and commands, so they may call any service.
 ENTRY_POINT_SUFFIXES = ("router.py", "responses.py", "commands.py")

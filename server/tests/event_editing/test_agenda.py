@@ -1,7 +1,7 @@
 import pytest
-from tests.support.agenda import create_pdf_bytes, create_session, create_speaker
 
 from lapel.files.jobs import delete_scheduled_files
+from tests.support.agenda import create_pdf_bytes, create_session, create_speaker
 
 SESSION_BODY = {
     "title": "Opening keynote",

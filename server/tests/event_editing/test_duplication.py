@@ -1,7 +1,6 @@
 from datetime import timedelta
 
 from tests.support.agenda import create_session, create_speaker
-
 from tests.support.factories import create_ticket, create_ticket_type
 
 DUPLICATION = {"title": "Spring Summit", "startsAt": "2090-04-02T09:00:00-04:00"}

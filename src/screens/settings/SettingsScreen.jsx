@@ -1,6 +1,7 @@
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import AccountSection from './AccountSection';
+import DataSection from './DataSection';
 import HelpSection from './HelpSection';
 import NotificationSection from './NotificationSection';
 import SignOutSection from './SignOutSection';
@@ -13,6 +14,7 @@ export default function SettingsScreen() {
         <AccountSection />
         <HelpSection />
         <SignOutSection />
+        <DataSection />
       </ScrollContent>
     </Screen>
   );

@@ -1,10 +1,12 @@
 import ChangeEmailScreen from './ChangeEmailScreen';
 import ChangePasswordScreen from './ChangePasswordScreen';
+import DeleteAccountScreen from './deletion/DeleteAccountScreen';
 import SettingsScreen from './SettingsScreen';
 import VerifyEmailScreen from './VerifyEmailScreen';
 
 export const settingsRoutes = {
   Settings: {component: SettingsScreen, path: 'settings'},
+  DeleteAccount: {component: DeleteAccountScreen},
 };
 
 // These are also available during profile setup.

@@ -1,11 +1,18 @@
 {% extends "mail/base.html" %}
 {% from "mail/macros.html" import render_button, render_details %}
 {% block content %}
-<p>{{ body }} Show {{ "this code" if tickets | length == 1 else "one code per person" }} at the door, from this mail or in the app.</p>
+<p>
+  {% if sender %}
+  {{ sender.name or sender.email }} {{ "transferred a ticket to you" if is_transferred else "registered you for this event" }}.
+  {% else %}
+  You’re registered.
+  {% endif %}
+  Show {{ "this code" if tickets | length == 1 else "one code per person" }} at the door, from this mail or in the app.
+</p>
 {{ render_details(event_rows) }}
 {% for ticket in tickets %}
 <div style="margin: 16px 0; padding: 8px 16px; border: 1px dashed #9FADC8; border-radius: 14px; text-align: center;">
-  <p style="margin: 8px 0 0;"><strong>{{ ticket.holder_name }}</strong> · {{ ticket_type_name }}</p>
+  <p style="margin: 8px 0 0;"><strong>{{ ticket.holder.name }}</strong> · {{ ticket_type_name }}</p>
   <img src="{{ attach_qr_code(ticket.code) }}" alt="QR code of ticket {{ ticket.grouped_code }}" width="220" height="220">
   <p style="margin: 0 0 8px; font-weight: 700; letter-spacing: 2px;">{{ ticket.grouped_code }}</p>
 </div>

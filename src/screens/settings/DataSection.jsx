@@ -1,0 +1,26 @@
+import {useNavigation} from '@react-navigation/native';
+import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
+
+import ListRow from '../../components/ListRow';
+import RowGroup from '../../components/RowGroup';
+import Section from '../../components/Section';
+import DownloadDataRow from './DownloadDataRow';
+
+export default function DataSection() {
+  const navigation = useNavigation();
+
+  return (
+    <Section title="Your data">
+      <RowGroup>
+        <DownloadDataRow />
+        <ListRow
+          icon={TrashIcon}
+          title="Delete account"
+          tone="danger"
+          chevron
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
