@@ -1,5 +1,7 @@
 """Typed refusals that services raise. `lapel.http.error_handlers` maps each to a status code."""
 
+import errno
+
 
 class LapelError(Exception):
     """`code` is for programs and `message` is for the user. `field` names the invalid input."""
@@ -48,3 +50,7 @@ class RateLimitError(LapelError):
 
 class UnavailableError(LapelError):
     """A dependency failed, and the same request can be retried."""
+
+
+def is_disk_full(error: BaseException) -> bool:
+    return isinstance(error, OSError) and error.errno in (errno.ENOSPC, errno.EDQUOT)

@@ -1,44 +1,61 @@
 """Renders PDF pages as JPEG images, because Android's WebView cannot display a PDF.
 
-PDFium is not thread-safe. Use this module from one thread only. It closes each PDFium object
-explicitly, because the garbage collector would close it from any thread.
+PDFium runs in a subprocess, because a PDF of 2 KB can make it hang, exhaust memory or abort.
 """
 
-from collections.abc import Generator
-from contextlib import closing
+import errno
+import subprocess
+import sys
+from enum import IntEnum
 from pathlib import Path
 
-import pypdfium2
-from pypdfium2.raw import FPDF_ERR_PASSWORD, FPDF_ERR_SECURITY
-
 from lapel.errors import InvalidInputError, TooLargeError
-from lapel.files.encoding import encode_jpeg
 
 MAX_PAGE_COUNT = 500
-MAX_PAGE_WIDTH_PIXELS = 1600
-MAX_PAGE_HEIGHT_PIXELS = 2400
+RENDER_TIMEOUT_SECONDS = 180
+# From this directory, `python -m` finds the package whether or not it is installed.
+IMPORT_ROOT = Path(__file__).parents[2]
 
 
-def render_page(page: pypdfium2.PdfPage) -> bytes:
-    """Scale `page` to the maximum image size, so that its declared size cannot exhaust memory."""
-    width, height = page.get_size()
-    scale = min(MAX_PAGE_WIDTH_PIXELS / width, MAX_PAGE_HEIGHT_PIXELS / height)
-    with closing(page.render(scale=scale)) as bitmap:
-        return encode_jpeg(bitmap.to_pil(), (MAX_PAGE_WIDTH_PIXELS, MAX_PAGE_HEIGHT_PIXELS))
+class ExitCode(IntEnum):
+    SUCCESS = 0
+    DAMAGED = 10
+    ENCRYPTED = 11
+    TOO_MANY_PAGES = 12
+    TOO_COMPLEX = 13
+    DISK_FULL = 14
 
 
-def render_pages(pdf_path: Path) -> Generator[bytes, None, None]:
+def run_subprocess(pdf_path: Path) -> int:
+    command = [sys.executable, "-m", "lapel.events.pdf_subprocess", str(pdf_path.resolve())]
     try:
-        with closing(pypdfium2.PdfDocument(pdf_path)) as document:
-            if len(document) > MAX_PAGE_COUNT:
-                message = f"Choose a PDF of at most {MAX_PAGE_COUNT} pages."
-                raise TooLargeError("too_many_pages", message, field="file")
-            for page in document:
-                with closing(page):
-                    yield render_page(page)
-    except (pypdfium2.PdfiumError, ArithmeticError, ValueError) as error:
-        if getattr(error, "err_code", None) in (FPDF_ERR_PASSWORD, FPDF_ERR_SECURITY):
+        process = subprocess.run(
+            command, cwd=IMPORT_ROOT, stderr=subprocess.DEVNULL, timeout=RENDER_TIMEOUT_SECONDS
+        )
+    except subprocess.TimeoutExpired:
+        return ExitCode.TOO_COMPLEX
+    # A negative code is a signal: PDFium aborts when an allocation fails.
+    return ExitCode.TOO_COMPLEX if process.returncode < 0 else process.returncode
+
+
+def render_pdf(pdf_path: Path) -> None:
+    """Write one image for each page to the directory of `pdf_path`."""
+    match run_subprocess(pdf_path):
+        case ExitCode.SUCCESS:
+            return
+        case ExitCode.DAMAGED:
+            message = "This PDF is damaged. Export it again and upload the new file."
+            raise InvalidInputError("damaged_file", message, field="file")
+        case ExitCode.ENCRYPTED:
             message = "This PDF has a password. Remove it and upload the file again."
-            raise InvalidInputError("encrypted_file", message, field="file") from None
-        message = "This PDF is damaged. Export it again and upload the new file."
-        raise InvalidInputError("damaged_file", message, field="file") from None
+            raise InvalidInputError("encrypted_file", message, field="file")
+        case ExitCode.TOO_MANY_PAGES:
+            message = f"Choose a PDF of at most {MAX_PAGE_COUNT} pages."
+            raise TooLargeError("too_many_pages", message, field="file")
+        case ExitCode.TOO_COMPLEX:
+            message = "This PDF is too complex to display. Export a simpler or shorter version."
+            raise InvalidInputError("file_too_complex", message, field="file")
+        case ExitCode.DISK_FULL:
+            raise OSError(errno.ENOSPC, "No space for the page images", str(pdf_path))
+        case exit_code:
+            raise RuntimeError(f"The PDF subprocess exited with code {exit_code}")

@@ -3,14 +3,13 @@
 import os
 import shutil
 import zipfile
-from contextlib import closing
 from dataclasses import dataclass
 from io import BytesIO
 from pathlib import Path
 from typing import BinaryIO
 
 from lapel.errors import InvalidInputError
-from lapel.events.pdf_rendering import render_pages
+from lapel.events.pdf_rendering import render_pdf
 from lapel.files.encoding import ImageVariant, reencode_image
 
 # The PDF format allows other bytes before its signature.
@@ -61,11 +60,8 @@ def copy_to_path(source: BinaryIO, path: Path) -> int:
 def write_pdf(source: BinaryIO, directory: Path) -> StoredFile:
     pdf_path = directory / get_original_name("pdf")
     copy_to_path(source, pdf_path)
-    with closing(render_pages(pdf_path)) as page_images:
-        page_sizes = [
-            copy_to_path(BytesIO(page_image), directory / get_page_name(page_number))
-            for page_number, page_image in enumerate(page_images, start=1)
-        ]
+    render_pdf(pdf_path)
+    page_sizes = [path.stat().st_size for path in directory.glob("*.jpg")]
     return StoredFile("application/pdf", "pdf", len(page_sizes), sum(page_sizes))
 
 

@@ -1,5 +1,4 @@
 import asyncio
-import shutil
 from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import asdict
@@ -15,9 +14,9 @@ from lapel.errors import NotFoundError
 from lapel.events.models import AgendaSession, Event, Presentation
 from lapel.events.presentation_files import write_presentation_files
 from lapel.events.service import build_visible_condition
-from lapel.files.service import schedule_directory_deletion
+from lapel.files.service import delete_directory_on_failure, schedule_directory_deletion
 
-# One thread, because PDFium is not thread-safe.
+# Rendering a PDF takes up to 1 GB, so the thread count bounds the memory of the subprocesses.
 presentation_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="presentation")
 
 
@@ -45,20 +44,16 @@ async def store_presentation(
     await db.commit()
     presentation_id = uuid4()
     directory = upload_directory / get_presentation_directory(presentation_id)
-    try:
+    async with delete_directory_on_failure(directory):
         stored_file = await asyncio.get_running_loop().run_in_executor(
             presentation_executor, write_presentation_files, source, file_name, directory
         )
         await lock_session(db, session_id)
-    except Exception:
-        await asyncio.to_thread(shutil.rmtree, directory, ignore_errors=True)
-        raise
-
-    presentation = Presentation(
-        id=presentation_id, session_id=session_id, title=title, **asdict(stored_file)
-    )
-    db.add(presentation)
-    await db.flush()
+        presentation = Presentation(
+            id=presentation_id, session_id=session_id, title=title, **asdict(stored_file)
+        )
+        db.add(presentation)
+        await db.flush()
     return presentation
 
 

@@ -1,6 +1,9 @@
 import asyncio
 import os
+import shutil
+from collections.abc import AsyncIterator
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import asynccontextmanager
 from pathlib import Path
 from typing import BinaryIO
 from uuid import UUID, uuid4
@@ -34,6 +37,15 @@ async def write_file(path: Path, content: bytes) -> None:
         await asyncio.to_thread(os.fsync, file.fileno())
 
 
+@asynccontextmanager
+async def delete_directory_on_failure(directory: Path) -> AsyncIterator[None]:
+    try:
+        yield
+    except Exception:
+        await asyncio.to_thread(shutil.rmtree, directory, ignore_errors=True)
+        raise
+
+
 async def store_image(
     db: AsyncSession,
     upload_directory: Path,
@@ -53,10 +65,11 @@ async def store_image(
         width=encoded_image.width,
         height=encoded_image.height,
     )
-    for variant, content in encoded_image.variants.items():
-        await write_file(get_image_path(upload_directory, image.id, variant), content)
-    db.add(image)
-    await db.flush()
+    async with delete_directory_on_failure(upload_directory / get_image_directory(image.id)):
+        for variant, content in encoded_image.variants.items():
+            await write_file(get_image_path(upload_directory, image.id, variant), content)
+        db.add(image)
+        await db.flush()
     return image
 
 

@@ -1,4 +1,5 @@
 import asyncio
+import sys
 from io import BytesIO
 from uuid import uuid4
 
@@ -6,10 +7,15 @@ import pytest
 from PIL import Image
 
 from lapel.errors import InvalidInputError, NotFoundError, TooLargeError
-from lapel.events import presentations
+from lapel.events import pdf_rendering, presentations
 from lapel.events.presentation_files import COMPOUND_FILE_SIGNATURE
 from lapel.files.jobs import delete_scheduled_files
-from tests.support.agenda import create_pdf_bytes, create_pptx_bytes, create_session
+from tests.support.agenda import (
+    create_nested_pdf_bytes,
+    create_pdf_bytes,
+    create_pptx_bytes,
+    create_session,
+)
 from tests.support.factories import create_event
 from tests.support.images import create_image_bytes
 
@@ -98,6 +104,19 @@ async def test_office_file_is_served_unchanged(store_file, attendee_client):
     response = await attendee_client.get(f"/presentations/{presentation.id}/file")
 
     assert response.content == content
+
+
+@pytest.mark.skipif(sys.platform != "linux", reason="Only Linux enforces RLIMIT_AS.")
+async def test_pdf_that_exhausts_memory_is_refused(store_file):
+    with pytest.raises(InvalidInputError, match="too complex"):
+        await store_file(create_nested_pdf_bytes())
+
+
+async def test_pdf_that_exceeds_the_render_timeout_is_refused(store_file, monkeypatch):
+    monkeypatch.setattr(pdf_rendering, "RENDER_TIMEOUT_SECONDS", 0.01)
+
+    with pytest.raises(InvalidInputError, match="too complex"):
+        await store_file(create_pdf_bytes(page_count=500))
 
 
 async def test_pdf_of_501_pages_is_refused(store_file):

@@ -46,6 +46,23 @@ def create_pdf_bytes(page_count=1, page_size=(960, 540), trailer_entries=""):
     return "\n".join(lines).encode()
 
 
+def create_nested_pdf_bytes():
+    """Return a PDF of 2 KB whose nested forms expand to 100 million objects."""
+    lines = [
+        "%PDF-1.4",
+        "1 0 obj <</Type/Catalog/Pages 2 0 R>> endobj",
+        "2 0 obj <</Type/Pages/Count 1/Kids[3 0 R]>> endobj",
+        "3 0 obj <</Type/Page/Resources<</XObject<</X 5 0 R>>>>/Contents 4 0 R>> endobj",
+        *(
+            f"{number} 0 obj <</Subtype/Form/Resources<</XObject<</X {number + 1} 0 R>>>>"
+            f"/Length 60>> stream\n{'/X Do ' * 10}\nendstream endobj"
+            for number in range(4, 13)
+        ),
+        "trailer <</Root 1 0 R>>",
+    ]
+    return "\n".join(lines).encode()
+
+
 def create_pptx_bytes():
     buffer = BytesIO()
     with ZipFile(buffer, "w") as archive:
