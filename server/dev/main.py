@@ -1,5 +1,6 @@
 """Development entry point: the production app with the fakes passed in."""
 
+import asyncio
 from pathlib import Path
 from tempfile import gettempdir
 
@@ -12,6 +13,7 @@ from dev.fake_push_sender import FakePushSender
 from dev.settings import load_development_settings
 from lapel.app import create_app
 from lapel.server import run_server
+from lapel.startup_checks import check_database, check_upload_directory
 
 GATEWAY_RECORD_DIRECTORY = Path(gettempdir(), "lapel-fake-gateway")
 
@@ -30,7 +32,9 @@ def create_development_app() -> FastAPI:
 
 
 def main(host: str = "127.0.0.1", port: int = 8000, workers: int = 1, reload: bool = False) -> None:
-    load_development_settings()
+    settings = load_development_settings()
+    check_upload_directory(settings.upload_directory)
+    asyncio.run(check_database(settings.database_url))
     run_server(
         "dev.main:create_development_app", host=host, port=port, worker_count=workers, reload=reload
     )

@@ -1,6 +1,6 @@
+import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from pkgutil import resolve_name
 
 from fastapi import FastAPI
 from fastapi.staticfiles import StaticFiles
@@ -10,6 +10,8 @@ from lapel.context import AppContext
 from lapel.database import create_database_engine, create_session_factory
 from lapel.http.body_limit import BodyLimitMiddleware
 from lapel.http.error_handlers import ErrorResponse, install_error_handlers
+from lapel.http.request_log import RequestLogMiddleware
+from lapel.integrations import load_integrations
 from lapel.messaging.sockets.dispatcher import run_dispatcher
 from lapel.messaging.sockets.registry import SocketRegistry
 from lapel.notifications.push import PushSender
@@ -18,6 +20,8 @@ from lapel.push_listener import run_push_listeners
 from lapel.routers import ROUTERS
 from lapel.scheduler import run_scheduler
 from lapel.settings import Settings, load_settings
+
+logger = logging.getLogger(__name__)
 
 
 @asynccontextmanager
@@ -28,8 +32,10 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
         run_scheduler(context),
         run_dispatcher(context, app.state.socket_registry),
     ):
+        logger.info("Worker started")
         yield
     await context.engine.dispose()
+    logger.info("Worker stopped")
 
 
 def create_app(
@@ -51,6 +57,7 @@ def create_app(
     app.state.socket_registry = SocketRegistry()
     install_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     for router in ROUTERS:
         app.include_router(router)
     app.mount("/static", StaticFiles(packages=[("lapel", "static")]))
@@ -59,6 +66,5 @@ def create_app(
 
 def create_production_app() -> FastAPI:
     settings = load_settings()
-    payment_gateway = resolve_name(settings.payment_gateway)() if settings.payment_gateway else None
-    push_sender = resolve_name(settings.push_sender)() if settings.push_sender else None
+    payment_gateway, push_sender = load_integrations(settings)
     return create_app(settings, payment_gateway, push_sender)

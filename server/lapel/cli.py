@@ -1,25 +1,37 @@
+from pkgutil import resolve_name
+from typing import cast
+
 import typer
+from typer.core import TyperCommand, TyperGroup
 
-from lapel.accounts.commands import create_staff
-from lapel.imports.commands import import_agenda_file, import_member_file
-from lapel.migrations.runner import apply_migrations
-from lapel.server import run_server
-from lapel.settings import load_settings
-
-cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
-cli.command("create-staff")(create_staff)
-cli.command("import-members")(import_member_file)
-cli.command("import-agenda")(import_agenda_file)
+COMMAND_PATHS = {
+    "migrate": "lapel.migrations.commands:migrate_database",
+    "serve": "lapel.server:serve_app",
+    "create-staff": "lapel.accounts.commands:create_staff",
+    "import-members": "lapel.imports.commands:import_member_file",
+    "import-agenda": "lapel.imports.commands:import_agenda_file",
+}
 
 
-@cli.command("migrate")
-def migrate_database() -> None:
-    """Apply the database migrations."""
-    apply_migrations(load_settings().database_url)
+class LazyCommandGroup(TyperGroup):
+    """Imports only the command that runs, because importing all of them takes over a second."""
+
+    def list_commands(self, context: object) -> list[str]:
+        return list(COMMAND_PATHS)
+
+    def get_command(self, context: object, command_name: str) -> TyperCommand | None:
+        if command_name not in COMMAND_PATHS:
+            return None
+        command_app = typer.Typer(add_completion=False)
+        command_app.command(command_name)(resolve_name(COMMAND_PATHS[command_name]))
+        return cast(TyperCommand, typer.main.get_command(command_app))
 
 
-@cli.command("serve")
-def serve_app(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
-    """Run the production server."""
-    load_settings()
-    run_server("lapel.app:create_production_app", host=host, port=port, worker_count=workers)
+cli = typer.Typer(
+    cls=LazyCommandGroup, no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False
+)
+
+
+@cli.callback()
+def main() -> None:
+    """Run and administer the Lapel server."""

@@ -1,4 +1,5 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, field
+from threading import Event
 
 from sqlalchemy.ext.asyncio import AsyncEngine
 
@@ -17,3 +18,5 @@ class AppContext:
     session_factory: SessionFactory
     payment_gateway: PaymentGateway | None
     push_sender: PushSender | None
+    # Set when the worker shuts down, so that a long job stops after its current item.
+    shutdown_event: Event = field(default_factory=Event)

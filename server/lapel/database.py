@@ -31,6 +31,7 @@ from lapel.clock import get_current_time
 
 POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 14
+CONNECT_TIMEOUT_SECONDS = 10
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -83,7 +84,11 @@ def create_database_engine(database_url: str) -> AsyncEngine:
     # asyncpg parses the URL itself, so that libpq parameters such as `sslmode` apply.
     return create_async_engine(
         "postgresql+asyncpg://",
-        connect_args={"dsn": database_url, "server_settings": {"jit": "off"}},
+        connect_args={
+            "dsn": database_url,
+            "timeout": CONNECT_TIMEOUT_SECONDS,
+            "server_settings": {"jit": "off"},
+        },
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,

@@ -17,6 +17,7 @@ from lapel.notifications.push_delivery import (
     deliver_push,
     list_notification_pushes,
 )
+from lapel.outages import get_log_level
 from lapel.pubsub.listener import listen_for_events
 from lapel.pubsub.service import PublishedEvent, Topic
 
@@ -47,7 +48,7 @@ async def push_topic_events(context: AppContext, push_sender: PushSender, topic:
                     if event.topic == topic:
                         await push_event(context, push_sender, event)
         except Exception as error:
-            logger.error("The push listener of %s failed; reconnecting: %r", topic, error)
+            logger.log(get_log_level(error), "Push listener %s failed", topic, exc_info=error)
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
 

@@ -32,7 +32,7 @@ def create_staff(
         request = StaffAccountRequest(email=email, name=name, password=password)
     except ValidationError as error:
         problems = [f"{item['loc'][0]}: {item['msg']}" for item in error.errors()]
-        raise SystemExit("\n".join(problems)) from None
+        raise SystemExit("; ".join(problems)) from None
 
     async def save_account(db: AsyncSession) -> None:
         user = await create_staff_account(db, request)

@@ -1,5 +1,6 @@
 """Card payment, for tickets and dues."""
 
+import logging
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -11,12 +12,37 @@ from lapel.checkout.purchases import describe_registration, describe_term
 from lapel.checkout.refunds import create_refunds
 from lapel.errors import InvalidInputError, PaymentDeclinedError, UnavailableError
 from lapel.memberships.terms import confirm_term, prepare_term
+from lapel.outages import is_outage
 from lapel.payments.gateway import PaymentGateway, PaymentStatus
-from lapel.payments.models import PaymentMethod
+from lapel.payments.models import Payment, PaymentMethod
 from lapel.payments.service import Purchase, create_pending_payment, require_no_pending_payment
 from lapel.registrations.locking import lock_own_registration
 from lapel.registrations.models import Registration, RegistrationStatus
 from lapel.registrations.service import require_active_hold
+
+logger = logging.getLogger(__name__)
+
+
+class PaymentPendingError(UnavailableError):
+    """The outcome is not recorded yet. `reconcile_payments` resolves the payment."""
+
+    def __init__(self) -> None:
+        message = "We’re still confirming your payment. You won’t be charged twice."
+        super().__init__("payment_pending", message)
+
+
+async def commit_outcome(db: AsyncSession, payment: Payment, status: PaymentStatus) -> None:
+    try:
+        await record_outcome(db, payment, status)
+        if status == PaymentStatus.SUCCEEDED and payment.status == PaymentStatus.FAILED:
+            # This worker stalled for so long that reconciliation gave the payment up.
+            await create_refunds(db, {payment: payment.amount_cents})
+        await db.commit()
+    except Exception as error:
+        if not is_outage(error):
+            raise
+        logger.warning("Recording the outcome of a payment failed", exc_info=error)
+        raise PaymentPendingError from error
 
 
 async def charge_card(
@@ -35,14 +61,9 @@ async def charge_card(
         reference=payment.id,
     )
     if status == PaymentStatus.PENDING:
-        message = "We’re still confirming your payment. You won’t be charged twice."
-        raise UnavailableError("payment_pending", message)
+        raise PaymentPendingError
 
-    await record_outcome(db, payment, status)
-    if status == PaymentStatus.SUCCEEDED and payment.status == PaymentStatus.FAILED:
-        # This worker stalled for so long that reconciliation gave the payment up.
-        await create_refunds(db, {payment: payment.amount_cents})
-    await db.commit()
+    await commit_outcome(db, payment, status)
     if payment.status == PaymentStatus.FAILED:
         raise PaymentDeclinedError
 

@@ -13,6 +13,9 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from lapel import errors
+from lapel.http.request_log import REQUEST_ID_HEADER
+from lapel.logs import current_request_id
+from lapel.outages import get_sqlstate, is_outage
 from lapel.schemas import ResponseSchema
 
 logger = logging.getLogger(__name__)
@@ -79,26 +82,35 @@ async def handle_validation_error(request: Request, error: RequestValidationErro
 
 
 async def handle_http_exception(request: Request, error: HTTPException) -> JSONResponse:
+    # FastAPI reports a failure to buffer an upload on disk as a malformed body.
+    if isinstance(error.__cause__, OSError):
+        return await handle_outage(request, error.__cause__)
     code = HTTPStatus(error.status_code).name.lower()
     return build_error_response(error.status_code, code, error.detail)
 
 
 async def handle_outage(request: Request, error: Exception) -> JSONResponse:
-    logger.error("Dependency failure: %r", error)
+    if errors.is_disk_full(error):
+        logger.error("The disk is full", exc_info=error)
+        message = "The server has no room for new files right now. Try again later."
+        return build_error_response(503, "storage_full", message)
+    logger.warning("A dependency failed", exc_info=error)
     return build_error_response(503, "unavailable", "The server is busy. Try again in a moment.")
 
 
 async def handle_database_error(request: Request, error: DBAPIError) -> JSONResponse:
-    if error.connection_invalidated:
+    if is_outage(error):
         return await handle_outage(request, error)
-    sqlstate = getattr(error.orig, "sqlstate", None) or ""
-    if sqlstate.startswith(SQLSTATE_DATA_EXCEPTION_CLASS):
+    if get_sqlstate(error).startswith(SQLSTATE_DATA_EXCEPTION_CLASS):
         return build_error_response(422, "invalid_input", "A value is out of range.")
     raise error
 
 
 async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
-    return build_error_response(500, "internal_error", "Something went wrong. Try again.")
+    response = build_error_response(500, "internal_error", "Something went wrong. Try again.")
+    # This response does not pass through RequestLogMiddleware.
+    response.headers[REQUEST_ID_HEADER] = current_request_id.get() or ""
+    return response
 
 
 def install_error_handlers(app: FastAPI) -> None:

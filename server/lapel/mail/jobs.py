@@ -2,6 +2,7 @@ import asyncio
 import logging
 import smtplib
 from collections.abc import Sequence
+from time import monotonic
 from uuid import UUID
 
 from sqlalchemy import delete
@@ -10,15 +11,17 @@ from lapel.clock import get_current_time
 from lapel.context import AppContext
 from lapel.mail.models import BulkMailContent, MailPriority, OutgoingMail
 from lapel.mail.rendering import render_message
-from lapel.mail.service import claim_due_mail, record_attempt
+from lapel.mail.service import CLAIM_DURATION, claim_due_mail, record_attempt
 from lapel.mail.smtp import open_smtp_connection
 from lapel.organization.models import Organization
 from lapel.organization.service import get_organization
-from lapel.settings import Settings
+from lapel.outages import get_log_level
 
 logger = logging.getLogger(__name__)
 
 FIRST_PERMANENT_REPLY_CODE = 500
+# A batch must end within its claim, or another worker sends it again.
+MAX_BATCH_DURATION = CLAIM_DURATION / 4
 
 
 def is_permanent_refusal(error: Exception) -> bool:
@@ -27,25 +30,35 @@ def is_permanent_refusal(error: Exception) -> bool:
     )
 
 
+def deliver_mail(
+    connection: smtplib.SMTP, mail: OutgoingMail, organization: Organization, context: AppContext
+) -> bool:
+    """Send `mail`, and return whether it needs no retry."""
+    try:
+        message = render_message(mail, organization, context.settings)
+        connection.send_message(message, to_addrs=[mail.recipient])
+    except Exception as error:
+        # One mail that cannot be rendered or sent must not block the batch.
+        logger.log(get_log_level(error), "Delivery of mail %s failed", mail.id, exc_info=error)
+        return is_permanent_refusal(error)
+    return True
+
+
 def deliver_batch(
-    mails: Sequence[OutgoingMail], organization: Organization, settings: Settings
+    mails: Sequence[OutgoingMail], organization: Organization, context: AppContext
 ) -> set[UUID]:
     """Send `mails` over one connection, and return the ids of those that need no retry."""
     finished_ids = set()
+    deadline = monotonic() + MAX_BATCH_DURATION.total_seconds()
     try:
-        with open_smtp_connection(settings.smtp_url) as connection:
+        with open_smtp_connection(context.settings.smtp_url) as connection:
             for mail in mails:
-                try:
-                    message = render_message(mail, organization, settings)
-                    connection.send_message(message, to_addrs=[mail.recipient])
+                if deliver_mail(connection, mail, organization, context):
                     finished_ids.add(mail.id)
-                except Exception as error:
-                    # One mail that cannot be rendered or sent must not block the batch.
-                    logger.exception("Delivery of mail %s failed", mail.id)
-                    if is_permanent_refusal(error):
-                        finished_ids.add(mail.id)
+                if context.shutdown_event.is_set() or monotonic() >= deadline:
+                    break
     except OSError as error:
-        logger.warning("The SMTP connection failed: %r", error)
+        logger.warning("The SMTP connection failed", exc_info=error)
     return finished_ids
 
 
@@ -53,14 +66,14 @@ async def send_due_mail(
     context: AppContext, lowest_priority: MailPriority = MailPriority.BULK
 ) -> None:
     """Send batches, most urgent first, until none is due or a whole batch fails."""
-    while True:
+    while not context.shutdown_event.is_set():
         async with context.session_factory.begin() as db:
             mails = await claim_due_mail(db, lowest_priority)
             if not mails:
                 return
             organization = await get_organization(db)
 
-        finished_ids = await asyncio.to_thread(deliver_batch, mails, organization, context.settings)
+        finished_ids = await asyncio.to_thread(deliver_batch, mails, organization, context)
 
         async with context.session_factory.begin() as db:
             for mail in mails:

@@ -12,7 +12,7 @@ from lapel.mail.models import BulkMailContent, MailPriority, OutgoingMail
 DEFAULT_LIFETIME = timedelta(days=7)
 BATCH_SIZE = 20
 # A claimed mail is sent again after this time if its worker dies.
-CLAIM_DURATION = timedelta(minutes=5)
+CLAIM_DURATION = timedelta(minutes=1)
 MAX_RETRY_DELAY_SECONDS = 300
 
 

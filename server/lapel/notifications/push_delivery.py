@@ -74,4 +74,4 @@ async def deliver_push(
             await db.execute(delete(DeviceToken).filter_by(token=push.device.token))
     except Exception as error:
         # One failing device must not affect the others.
-        logger.warning("Delivery of push %s failed: %r", push.message.id, error)
+        logger.warning("Delivery of push %s failed", push.message.id, exc_info=error)

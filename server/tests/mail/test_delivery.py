@@ -1,13 +1,16 @@
+import asyncio
 from dataclasses import replace
 from datetime import timedelta
+from threading import Event
 
 import time_machine
 
+from lapel import scheduler
 from lapel.clock import get_current_time
 from lapel.mail.jobs import send_due_mail
 from lapel.mail.models import MailPriority
-from lapel.mail.service import enqueue_mail
-from tests.support.smtp import get_html, get_text, run_smtp_server
+from lapel.mail.service import claim_due_mail, enqueue_mail
+from tests.support.smtp import SmtpHandler, get_html, get_text, run_smtp_server
 
 RECIPIENT = "amara@example.org"
 
@@ -50,6 +53,40 @@ async def test_mail_is_retried_after_smtp_outage(db, context, inbox):
 
     with time_machine.travel(get_current_time() + timedelta(seconds=5)):
         assert len(await inbox.fetch_messages(RECIPIENT)) == 1
+
+
+async def test_mail_claimed_by_a_killed_worker_is_sent_after_a_minute(db, inbox, advance_clock):
+    await enqueue_notice(db)
+    await claim_due_mail(db, MailPriority.BULK)
+    await db.commit()
+
+    advance_clock(minutes=1)
+
+    assert len(await inbox.fetch_messages(RECIPIENT)) == 1
+
+
+async def test_shutdown_during_a_batch_sends_each_mail_once(
+    db, context, inbox, monkeypatch, advance_clock
+):
+    for subject in ["First", "Second", "Third"]:
+        await enqueue_notice(db, subject)
+    has_started, shutdown_event = Event(), Event()
+    read_message = SmtpHandler.read_message
+
+    def read_message_after_shutdown(handler):
+        has_started.set()
+        shutdown_event.wait(timeout=30)
+        return read_message(handler)
+
+    monkeypatch.setattr(SmtpHandler, "read_message", read_message_after_shutdown)
+    monkeypatch.setattr(scheduler, "JOB_INTERVALS", {send_due_mail: timedelta(hours=1)})
+
+    async with scheduler.run_scheduler(replace(context, shutdown_event=shutdown_event)):
+        await asyncio.to_thread(has_started.wait, timeout=30)
+    advance_clock(seconds=2)
+
+    messages = await inbox.fetch_messages(RECIPIENT)
+    assert [message["Subject"] for message in messages] == ["First", "Second", "Third"]
 
 
 async def test_expired_mail_is_not_sent(db, inbox):

@@ -12,6 +12,7 @@ from lapel.context import AppContext
 from lapel.database import create_session_factory
 from lapel.messaging.sockets import conversation_events, user_events
 from lapel.messaging.sockets.registry import SocketRegistry
+from lapel.outages import get_log_level
 from lapel.pubsub.listener import listen_for_events
 from lapel.pubsub.service import Topic
 
@@ -50,7 +51,7 @@ async def supervise_dispatch(context: AppContext, registry: SocketRegistry) -> N
             await dispatch_events(context, registry)
         except Exception as error:
             # Any failure may have lost an event, and a reconnecting client synchronizes.
-            logger.error("Event dispatch failed; closing every socket: %r", error)
+            logger.log(get_log_level(error), "Event dispatch failed", exc_info=error)
             registry.listening.clear()
             registry.close_all_sockets()
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
