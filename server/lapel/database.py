@@ -16,6 +16,7 @@ from sqlalchemy import (
     Uuid,
     any_,
     literal,
+    literal_column,
     text,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
@@ -32,6 +33,9 @@ from lapel.clock import get_current_time
 POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 14
 CONNECT_TIMEOUT_SECONDS = 10
+# The service has more distinct statements than the default sizes of 100 and 500 hold.
+PREPARED_STATEMENT_CACHE_SIZE = 300
+COMPILED_STATEMENT_CACHE_SIZE = 1500
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -88,10 +92,12 @@ def create_database_engine(database_url: str) -> AsyncEngine:
             "dsn": database_url,
             "timeout": CONNECT_TIMEOUT_SECONDS,
             "server_settings": {"jit": "off"},
+            "prepared_statement_cache_size": PREPARED_STATEMENT_CACHE_SIZE,
         },
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
+        query_cache_size=COMPILED_STATEMENT_CACHE_SIZE,
         hide_parameters=True,
     )
 
@@ -103,3 +109,11 @@ def create_session_factory(engine: AsyncEngine) -> SessionFactory:
 def match_ids(column: SQLColumnExpression[UUID], ids: Iterable[UUID]) -> ColumnElement[bool]:
     """Like `column.in_(ids)`, but with one parameter, because a statement takes at most 32,767."""
     return column == any_(literal(list(ids), ARRAY(Uuid)))
+
+
+def inline_constant(value: int | StrEnum) -> ColumnElement[Any]:
+    """Write `value` into the SQL text instead of binding it.
+
+    PostgreSQL cannot estimate a bound limit or status, so it would plan each execution anew.
+    """
+    return literal_column(f"'{value}'" if isinstance(value, StrEnum) else f"{value:d}")

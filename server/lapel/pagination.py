@@ -3,16 +3,17 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, lru_cache
 from types import GenericAlias
 from typing import Any, Generic, TypeVar
 
 from pydantic import TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Row, Select, tuple_
+from sqlalchemy import ColumnElement, Row, Select, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
+from lapel.database import inline_constant
 from lapel.errors import InvalidInputError
 from lapel.schemas import ResponseSchema
 
@@ -20,6 +21,7 @@ DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100
 
 ItemT = TypeVar("ItemT", bound=ResponseSchema)
+RowStatement = Select[*tuple[Any, ...]]
 SortKey = Sequence[ColumnElement[Any] | QueryableAttribute[Any]]
 
 
@@ -50,9 +52,31 @@ def decode_cursor(cursor: str, value_types: tuple[type, ...]) -> tuple[Any, ...]
         raise InvalidInputError("invalid_cursor", "Reload the list.", field="cursor") from None
 
 
+@lru_cache(maxsize=256)
+def build_page_statement(
+    statement: RowStatement, sort_key: SortKey, limit: int, *, is_descending: bool, has_cursor: bool
+) -> RowStatement:
+    """Add the order, the limit and the parameters `cursor_0`, `cursor_1`, ... to `statement`.
+
+    SQLAlchemy traverses each new statement to derive its cache key, which can cost more than the
+    query. A `statement` that is built once gets the same result here, and is traversed once.
+    """
+    if has_cursor:
+        row_key = tuple_(*sort_key)
+        cursor_key = tuple_(
+            *(bindparam(f"cursor_{index}", type_=key.type) for index, key in enumerate(sort_key))
+        )
+        statement = statement.where(row_key < cursor_key if is_descending else row_key > cursor_key)
+    return (
+        statement.add_columns(*sort_key)
+        .order_by(*(column.desc() if is_descending else column for column in sort_key))
+        .limit(inline_constant(limit))
+    )
+
+
 async def fetch_page_rows(
     db: AsyncSession,
-    statement: Select[*tuple[Any, ...]],
+    statement: RowStatement,
     page_request: PageRequest,
     *,
     sort_key: SortKey,
@@ -63,21 +87,20 @@ async def fetch_page_rows(
 
     `sort_key` must be unique and not null. Its columns are appended to each row.
     """
+    all_parameters = dict(parameters or {})
     if page_request.cursor:
         value_types = tuple(column.type.python_type for column in sort_key)
-        cursor_values = decode_cursor(page_request.cursor, value_types)
-        row_key = tuple_(*sort_key)
-        statement = statement.where(
-            row_key < cursor_values if is_descending else row_key > cursor_values
-        )
+        for index, value in enumerate(decode_cursor(page_request.cursor, value_types)):
+            all_parameters[f"cursor_{index}"] = value
 
-    result = await db.execute(
-        statement.add_columns(*sort_key)
-        .order_by(*(column.desc() if is_descending else column for column in sort_key))
-        .limit(page_request.limit + 1),
-        parameters,
+    page_statement = build_page_statement(
+        statement,
+        tuple(sort_key),
+        page_request.limit + 1,
+        is_descending=is_descending,
+        has_cursor=bool(page_request.cursor),
     )
-    rows = result.all()
+    rows = (await db.execute(page_statement, all_parameters)).all()
     page_rows = rows[: page_request.limit]
     has_next_page = len(rows) > len(page_rows)
     return page_rows, encode_cursor(page_rows[-1][-len(sort_key) :]) if has_next_page else None
@@ -85,7 +108,7 @@ async def fetch_page_rows(
 
 async def fetch_page(
     db: AsyncSession,
-    statement: Select[*tuple[Any, ...]],
+    statement: RowStatement,
     page_request: PageRequest,
     *,
     item_schema: type[ItemT],
@@ -105,7 +128,7 @@ async def fetch_page(
         is_descending=is_descending,
         parameters=parameters,
     )
-    sources = [row[0] if len(row) == len(sort_key) + 1 else row for row in rows]
+    sources = [row[0] if len(row) == len(sort_key) + 1 else row._asdict() for row in rows]
     return Page(
         items=[item_schema.model_validate(source) for source in sources], next_cursor=next_cursor
     )

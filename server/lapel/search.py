@@ -4,9 +4,24 @@ The first migration defines the SQL functions `normalize_search_text`, `to_searc
 `to_search_query`.
 """
 
-from sqlalchemy import ColumnElement, Computed, SQLColumnExpression, func, true
-from sqlalchemy.dialects.postgresql import TSVECTOR
+from sqlalchemy import (
+    ColumnElement,
+    Computed,
+    SQLColumnExpression,
+    Text,
+    bindparam,
+    func,
+    select,
+    true,
+)
+from sqlalchemy.dialects.postgresql import TSQUERY, TSVECTOR
 from sqlalchemy.orm import MappedColumn, mapped_column
+
+# The parameter `query`, for a statement that is built once. As a subquery it is evaluated once,
+# also in a generic plan.
+SEARCH_QUERY = select(
+    func.to_search_query(bindparam("query", type_=Text), type_=TSQUERY)
+).scalar_subquery()
 
 
 def create_search_column(*text_expressions: str) -> MappedColumn[str]:

@@ -2,18 +2,16 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, bindparam, exists, or_, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.models import Block, User
 from lapel.connections.models import Connection
-from lapel.memberships.status import SELECT_MEMBER_IDS
+from lapel.memberships.status import SELECT_MEMBER_IDS, has_member_rights
 from lapel.registrations.holders import IS_VALID_TICKET
 from lapel.registrations.models import Ticket
 
 SELECT_DIRECTORY_IDS = SELECT_MEMBER_IDS.where(User.directory_visible, User.is_active)
-# Built once, because each keystroke of a directory search executes it.
-SELECT_MEMBER_ID = SELECT_MEMBER_IDS.where(User.id == bindparam("user_id"))
 
 
 def build_not_blocked_condition(viewer_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
@@ -34,7 +32,7 @@ async def is_in_directory(db: AsyncSession, user_id: UUID) -> bool:
 
 
 async def can_browse_directory(db: AsyncSession, user: User) -> bool:
-    return user.is_staff or await db.scalar(SELECT_MEMBER_ID, {"user_id": user.id}) is not None
+    return user.is_staff or await has_member_rights(db, user.id)
 
 
 async def can_see_user(db: AsyncSession, viewer: User, user_id: UUID) -> bool:

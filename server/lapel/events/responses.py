@@ -1,10 +1,10 @@
 """Events as one user sees them, with seat availability and that user's registration state."""
 
-from typing import Any
+from functools import cache
 from uuid import UUID
 
 from pydantic import computed_field
-from sqlalchemy import Select, bindparam, func, or_, select
+from sqlalchemy import bindparam, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.models import User
@@ -14,9 +14,9 @@ from lapel.events.models import Event, TicketType
 from lapel.events.schemas import EventPeriod, EventSummary, TicketOffer, TicketTypeAvailability
 from lapel.events.service import build_visible_condition
 from lapel.organization.service import CURRENT_TIME
-from lapel.pagination import Page, PageRequest, fetch_page
+from lapel.pagination import Page, PageRequest, RowStatement, fetch_page
 from lapel.registrations.availability import REMAINING_COUNT, ViewerState, build_viewer_state
-from lapel.search import match_search_query
+from lapel.search import SEARCH_QUERY
 
 
 class PersonalizedEvent(EventSummary):
@@ -75,8 +75,18 @@ SELECT_TICKET_TYPES = (
 )
 
 
-def bind_viewer(statement: Select[*tuple[Any, ...]], viewer: User) -> Select[*tuple[Any, ...]]:
-    return statement.params(viewer_id=viewer.id, interests=viewer.interests)
+def build_viewer_parameters(viewer: User) -> dict[str, object]:
+    return {"viewer_id": viewer.id, "interests": viewer.interests}
+
+
+@cache
+def select_listed_events(period: EventPeriod, *, has_query: bool, has_tag: bool) -> RowStatement:
+    statement = SELECT_LIST_ITEMS.where(PERIOD_CONDITIONS[period])
+    if has_query:
+        statement = statement.where(Event.search_vector.bool_op("@@")(SEARCH_QUERY))
+    if has_tag:
+        statement = statement.where(Event.tags.contains(bindparam("tags")))
+    return statement
 
 
 async def list_events(
@@ -88,25 +98,22 @@ async def list_events(
     query: str,
     tag: str,
 ) -> Page[EventListItem]:
-    statement = SELECT_LIST_ITEMS.where(
-        PERIOD_CONDITIONS[period], match_search_query(Event.search_vector, query)
-    )
-    if tag:
-        statement = statement.where(Event.tags.contains([tag.strip().lower()]))
+    filters = {"query": query, "tags": [tag.strip().lower()]}
     is_past = period == EventPeriod.PAST
     return await fetch_page(
         db,
-        bind_viewer(statement, viewer),
+        select_listed_events(period, has_query=bool(query.strip()), has_tag=bool(tag)),
         page_request,
         item_schema=EventListItem,
         sort_key=[Event.starts_at, Event.id] if is_past else RANKING_SORT_KEY,
         is_descending=is_past,
+        parameters=build_viewer_parameters(viewer) | filters,
     )
 
 
 async def build_event_detail(db: AsyncSession, viewer: User, event_id: UUID) -> EventDetail:
     statement = SELECT_DETAILS.where(Event.id == event_id, build_visible_condition(viewer))
-    event_row = (await db.execute(bind_viewer(statement, viewer))).first()
+    event_row = (await db.execute(statement, build_viewer_parameters(viewer))).first()
     if event_row is None:
         raise NotFoundError("event")
 

@@ -5,9 +5,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.models import User
 from lapel.connections.models import Connection
+from lapel.database import inline_constant
 from lapel.events.catalog import IS_UPCOMING, MATCH_COUNT, RANKING_SORT_KEY
 from lapel.events.models import Event
-from lapel.events.responses import SELECT_EVENT_SUMMARIES, SELECT_LIST_ITEMS
+from lapel.events.responses import (
+    SELECT_EVENT_SUMMARIES,
+    SELECT_LIST_ITEMS,
+    build_viewer_parameters,
+)
 from lapel.home.schemas import Home
 from lapel.news.models import PostKind
 from lapel.news.service import list_posts
@@ -31,7 +36,7 @@ SELECT_NEXT_EVENT = (
 SELECT_RECOMMENDED_EVENTS = (
     SELECT_LIST_ITEMS.where(IS_UPCOMING, ~IS_REGISTERED, MATCH_COUNT > 0)
     .order_by(*RANKING_SORT_KEY)
-    .limit(RECOMMENDATION_COUNT)
+    .limit(inline_constant(RECOMMENDATION_COUNT))
 )
 SELECT_RECENT_EVENT = (
     SELECT_EVENT_SUMMARIES.add_columns(func.count().label("contact_count"))
@@ -48,7 +53,7 @@ SELECT_RECENT_EVENT = (
 
 
 async def get_home(db: AsyncSession, user: User) -> Home:
-    parameters = {"viewer_id": user.id, "interests": user.interests}
+    parameters = build_viewer_parameters(user)
     announcements = await list_posts(
         db, user, PageRequest(limit=ANNOUNCEMENT_COUNT), PostKind.ANNOUNCEMENT
     )

@@ -4,7 +4,7 @@ from datetime import date, timedelta
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, or_, select, true
+from sqlalchemy import ColumnElement, and_, bindparam, case, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.models import User
@@ -58,10 +58,11 @@ HAS_MEMBER_RIGHTS: ColumnElement[bool] = and_(
 )
 
 SELECT_MEMBER_IDS = select(User.id).join(Membership).where(HAS_MEMBER_RIGHTS)
+SELECT_MEMBER_ID = SELECT_MEMBER_IDS.where(User.id == bindparam("user_id"))
 
 
 async def has_member_rights(db: AsyncSession, user_id: UUID) -> bool:
-    return await db.scalar(SELECT_MEMBER_IDS.where(User.id == user_id)) is not None
+    return await db.scalar(SELECT_MEMBER_ID, {"user_id": user_id}) is not None
 
 
 def is_awaiting_verification(membership: Membership, user: User) -> bool:

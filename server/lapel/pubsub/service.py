@@ -5,12 +5,14 @@ from enum import StrEnum
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import func, select
+from sqlalchemy import Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 CHANNEL = "lapel_events"
 # NOTIFY payloads are limited to 8,000 bytes.
 MAX_IDS_PER_PAYLOAD = 150
+
+NOTIFY = select(func.pg_notify(CHANNEL, bindparam("payload", type_=Text)))
 
 
 class Topic(StrEnum):
@@ -38,4 +40,4 @@ async def publish_event(db: AsyncSession, topic: Topic, ids: Sequence[UUID]) -> 
     """Deliver `ids` to the listeners of `topic` when the transaction commits."""
     for start in range(0, len(ids), MAX_IDS_PER_PAYLOAD):
         event = PublishedEvent(topic=topic, ids=ids[start : start + MAX_IDS_PER_PAYLOAD])
-        await db.execute(select(func.pg_notify(CHANNEL, event.model_dump_json())))
+        await db.execute(NOTIFY, {"payload": event.model_dump_json()})

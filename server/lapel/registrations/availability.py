@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import BindParameter, ColumnElement, and_, case, exists, func, select
 from sqlalchemy.orm import aliased
 
+from lapel.database import inline_constant
 from lapel.events.models import Event, TicketType
 from lapel.organization.service import CURRENT_TIME
 from lapel.payments.gateway import PaymentStatus
@@ -23,10 +24,12 @@ class ViewerState(StrEnum):
 
 
 HAS_PENDING_PAYMENT = exists().where(
-    Payment.purchase_id == Registration.id, Payment.status == PaymentStatus.PENDING
+    Payment.purchase_id == Registration.id, Payment.status == inline_constant(PaymentStatus.PENDING)
 )
-IS_EXPIRED_HOLD = and_(Registration.hold_expires_at <= CURRENT_TIME, ~HAS_PENDING_PAYMENT)
-IS_ACTIVE_HOLD = and_(Registration.hold_expires_at.is_not(None), ~IS_EXPIRED_HOLD)
+# Few registrations are holds. A generic plan can estimate that from this test, but not from a time.
+IS_HOLD = Registration.hold_expires_at.is_not(None)
+IS_EXPIRED_HOLD = and_(IS_HOLD, Registration.hold_expires_at <= CURRENT_TIME, ~HAS_PENDING_PAYMENT)
+IS_ACTIVE_HOLD = and_(IS_HOLD, ~IS_EXPIRED_HOLD)
 
 IS_WAITING = WaitlistEntry.offer_expires_at.is_(None)
 IS_ACTIVE_OFFER = WaitlistEntry.offer_expires_at > CURRENT_TIME
@@ -77,7 +80,9 @@ def build_viewer_state(user_id: UUID | BindParameter[UUID]) -> ColumnElement[str
     )
     conditions = {
         ViewerState.REGISTERED: has_ticket.where(IS_VALID_TICKET),
-        ViewerState.INVOICED: has_hold.where(Registration.status == RegistrationStatus.INVOICED),
+        ViewerState.INVOICED: has_hold.where(
+            Registration.status == inline_constant(RegistrationStatus.INVOICED)
+        ),
         ViewerState.HELD: has_hold,
         ViewerState.OFFERED: has_entry.where(IS_ACTIVE_OFFER),
         ViewerState.WAITLISTED: has_entry.where(IS_WAITING, Event.starts_at > CURRENT_TIME),

@@ -3,14 +3,24 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, select, update
+from sqlalchemy import Select, bindparam, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.models import User
+from lapel.database import inline_constant
 from lapel.pubsub.service import Topic, publish_event
 from lapel.registrations.models import Ticket, TicketStatus
 
-IS_VALID_TICKET = Ticket.status.in_([TicketStatus.CONFIRMED, TicketStatus.CHECKED_IN])
+IS_VALID_TICKET = Ticket.status.in_(
+    [inline_constant(TicketStatus.CONFIRMED), inline_constant(TicketStatus.CHECKED_IN)]
+)
+SELECT_HAS_VALID_TICKET = select(
+    exists().where(
+        Ticket.holder_user_id == bindparam("user_id"),
+        Ticket.event_id == bindparam("event_id"),
+        IS_VALID_TICKET,
+    )
+)
 
 
 def select_holder_ids(event_id: UUID) -> Select[UUID]:
@@ -22,7 +32,9 @@ def select_holder_ids(event_id: UUID) -> Select[UUID]:
 
 
 async def has_valid_ticket(db: AsyncSession, user_id: UUID, event_id: UUID) -> bool:
-    return await db.scalar(select_holder_ids(event_id).where(User.id == user_id)) is not None
+    return bool(
+        await db.scalar(SELECT_HAS_VALID_TICKET, {"user_id": user_id, "event_id": event_id})
+    )
 
 
 async def claim_assigned_tickets(db: AsyncSession, user: User) -> None:

@@ -11,7 +11,7 @@ from lapel.accounts.models import User
 from lapel.clock import get_current_time
 from lapel.errors import InvalidInputError, NotAllowedError, NotFoundError
 from lapel.events.models import Event, TicketType
-from lapel.memberships.status import SELECT_MEMBER_IDS
+from lapel.memberships.status import SELECT_MEMBER_ID
 from lapel.registrations.availability import IS_ACTIVE_OFFER
 from lapel.registrations.expiry import SELECT_EVENT_IDS_WITH_EXPIRED_SEATS, release_expired_seats
 from lapel.registrations.models import Registration, RegistrationStatus, WaitlistEntry
@@ -61,7 +61,7 @@ HAS_FREE_REGISTRATION = exists().where(
 SELECT_SALES = select(
     TicketType,
     Event,
-    SELECT_MEMBER_IDS.where(User.id == bindparam("user_id")).exists().label("is_member"),
+    SELECT_MEMBER_ID.exists().label("is_member"),
     IS_ON_WAITLIST.label("is_on_waitlist"),
     IS_ON_WAITLIST.where(IS_ACTIVE_OFFER).label("has_offer"),
     HAS_FREE_REGISTRATION.label("has_free_registration"),
