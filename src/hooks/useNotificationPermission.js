@@ -19,5 +19,5 @@ export function useNotificationPermission() {
     setStatus(await notifications.requestPermission());
   }
 
-  return {status, requestPermission};
+  return {status, isMissing: status !== null && status !== 'granted', requestPermission};
 }

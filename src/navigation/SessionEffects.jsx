@@ -3,6 +3,7 @@ import {useNetworkEffects} from '../screens/network/useNetworkEffects';
 import {useSessionReminders} from '../screens/events/agenda/useSessionReminders';
 import {useEventReminders} from '../screens/tickets/useEventReminders';
 import {useChatConnection} from '../screens/messages/useChatConnection';
+import {useNotificationEffects} from '../screens/notifications/useNotificationEffects';
 import {useGetAccountQuery, useGetOrganizationQuery} from '../services/api';
 
 /** Runs while a user is signed in, whichever screen is open. */
@@ -14,5 +15,6 @@ export default function SessionEffects() {
   useNetworkEffects();
   useSessionReminders();
   useChatConnection();
+  useNotificationEffects();
   return null;
 }

@@ -162,7 +162,11 @@
  *   Requests the permission if needed.
  */
 
-/** @typedef {{path: string}} NotificationData `path` is an app link path, such as `/events/<id>/view`. */
+/**
+ * @typedef {object} NotificationData
+ * @property {string} path The app link that a press opens, such as `/events/<id>/view`.
+ * @property {string} [notificationId] The inbox notification that a press marks as read.
+ */
 
 /** @typedef {{id: string, title: string, body: string, data: NotificationData}} Notification */
 
@@ -192,7 +196,8 @@
  * @typedef {object} PushService
  * @property {() => Promise<string>} getToken This installation's device token.
  * @property {(token: string) => Promise<void>} register Starts delivery to `token`.
- * @property {(callback: (notification: Notification) => void) => Unsubscribe} onMessage
+ * @property {(callback: (notification: Notification) => void) => Unsubscribe} onMessage Delivers
+ *   each `PushMessage` of the server unchanged.
  */
 
 export {};

@@ -1,6 +1,7 @@
 import {AppState} from 'react-native';
 
 import {api} from '../services/api';
+import {openNotification} from '../services/notifications/openNotification';
 import {getLinkPath} from '../utils/links';
 import {restoreCardLink} from './cardLinkPersistence';
 import {deviceConnectivityChanged} from './connectivitySlice';
@@ -11,12 +12,18 @@ import {restoreSession} from './sessionThunks';
 export function startApp() {
   return (dispatch, getState, {linking, network, notifications}) => {
     const openUrl = url => url && dispatch(linkOpened(getLinkPath(url)));
-    const openNotification = data => data?.path && dispatch(linkOpened(data.path));
+    const sessionRestoration = dispatch(restoreSession());
 
-    dispatch(restoreSession());
+    async function handleNotificationPress(data) {
+      if (data?.path) {
+        await sessionRestoration;
+        dispatch(openNotification(data));
+      }
+    }
+
     dispatch(restoreCardLink());
     linking.getInitialUrl().then(openUrl);
-    notifications.getInitialData().then(openNotification);
+    notifications.getInitialData().then(handleNotificationPress);
 
     const appStateSubscription = AppState.addEventListener('change', appState => {
       const {onFocus, onFocusLost} = api.internalActions;
@@ -25,7 +32,7 @@ export function startApp() {
     const unsubscribeFunctions = [
       network.subscribe(isOnline => dispatch(deviceConnectivityChanged(isOnline))),
       linking.subscribe(openUrl),
-      notifications.subscribeToPress(openNotification),
+      notifications.subscribeToPress(handleNotificationPress),
     ];
 
     return () => {

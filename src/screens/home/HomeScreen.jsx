@@ -10,6 +10,7 @@ import QueryBoundary from '../../components/QueryBoundary';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useUnreadNotificationCount} from '../../hooks/useUnreadNotificationCount';
 import {useGetHomeQuery, useGetOrganizationQuery} from '../../services/api';
 import Announcements from './Announcements';
 import HomeSkeleton from './HomeSkeleton';
@@ -21,6 +22,7 @@ export default function HomeScreen({navigation}) {
   const user = useCurrentUser();
   const {data: organization} = useGetOrganizationQuery();
   const homeQuery = useGetHomeQuery();
+  const unreadCount = useUnreadNotificationCount();
   const openEvents = () => navigation.navigate('Events');
 
   return (
@@ -39,6 +41,7 @@ export default function HomeScreen({navigation}) {
           <IconButton
             icon={BellIcon}
             label="Notifications"
+            badgeCount={unreadCount}
             onPress={() => navigation.navigate('NotificationList')}
           />
         </>

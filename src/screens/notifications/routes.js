@@ -1,1 +1,5 @@
-export const notificationsRoutes = {};
+import NotificationListScreen from './NotificationListScreen';
+
+export const notificationsRoutes = {
+  NotificationList: {component: NotificationListScreen, path: 'notifications'},
+};

@@ -1,6 +1,4 @@
-import BellSlashIcon from 'react-native-heroicons/outline/BellSlashIcon';
-
-import Banner from '../../components/Banner';
+import NotificationPermissionBanner from '../../components/NotificationPermissionBanner';
 import RowGroup from '../../components/RowGroup';
 import Section from '../../components/Section';
 import SwitchRow from '../../components/SwitchRow';
@@ -8,7 +6,6 @@ import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useNotificationPermission} from '../../hooks/useNotificationPermission';
 import {useUpdateNotificationPreferenceMutation} from '../../services/api';
-import {useServices} from '../../services/ServicesContext';
 
 const CATEGORY_ROWS = [
   {category: 'messages', title: 'Messages', subtitle: 'Alerts, and an email if they stay unread'},
@@ -18,9 +15,11 @@ const CATEGORY_ROWS = [
 ];
 
 export default function NotificationSection() {
+  const permission = useNotificationPermission();
+
   return (
     <Section title="Notifications">
-      <PermissionBanner />
+      {permission.isMissing && <NotificationPermissionBanner permission={permission} />}
       <RowGroup>
         {CATEGORY_ROWS.map(row => (
           <CategorySwitch key={row.category} {...row} />
@@ -28,26 +27,6 @@ export default function NotificationSection() {
       </RowGroup>
     </Section>
   );
-}
-
-function PermissionBanner() {
-  const {linking} = useServices();
-  const {status, requestPermission} = useNotificationPermission();
-  const actionsByStatus = {
-    undetermined: {label: 'Turn on alerts', onPress: requestPermission},
-    denied: {label: 'Open Settings', onPress: () => linking.openSettings()},
-  };
-  const action = actionsByStatus[status];
-
-  return action ? (
-    <Banner
-      tone="warning"
-      icon={BellSlashIcon}
-      title="Alerts are off on this phone."
-      message="Emails and in-app badges still work."
-      action={action}
-    />
-  ) : null;
 }
 
 function CategorySwitch({category, ...rowProps}) {

@@ -1,3 +1,4 @@
+import BlockListScreen from './BlockListScreen';
 import ChangeEmailScreen from './ChangeEmailScreen';
 import ChangePasswordScreen from './ChangePasswordScreen';
 import DeleteAccountScreen from './deletion/DeleteAccountScreen';
@@ -5,6 +6,7 @@ import SettingsScreen from './SettingsScreen';
 import VerifyEmailScreen from './VerifyEmailScreen';
 
 export const settingsRoutes = {
+  BlockList: {component: BlockListScreen, path: 'settings/blocked'},
   Settings: {component: SettingsScreen, path: 'settings'},
   DeleteAccount: {component: DeleteAccountScreen},
 };

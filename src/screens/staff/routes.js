@@ -3,6 +3,7 @@ import StaffToolsScreen from './dashboard/StaffToolsScreen';
 import {staffEventsRoutes} from './events/routes';
 import {staffNewsRoutes} from './news/routes';
 import {staffOrganizationRoutes} from './organization/routes';
+import {staffReportsRoutes} from './reports/routes';
 
 export const staffRoutes = {
   StaffTools: {component: StaffToolsScreen, path: 'staff'},
@@ -10,4 +11,5 @@ export const staffRoutes = {
   ...staffEventsRoutes,
   ...staffNewsRoutes,
   ...staffOrganizationRoutes,
+  ...staffReportsRoutes,
 };

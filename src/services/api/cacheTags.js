@@ -4,9 +4,11 @@
  */
 export const DEPENDENT_TAGS = {
   accounts: ['home', 'events', 'connections', 'directory', 'memberships'],
+  blocks: ['messaging'],
   checkin: ['dashboard', 'events', 'registrations'],
   events: ['agenda', 'audit', 'checkin', 'dashboard', 'registrations'],
   memberships: ['accounts', 'audit', 'dashboard', 'directory', 'home', 'news', 'payments'],
+  moderation: ['audit', 'directory', 'memberships'],
   news: ['home'],
   organization: ['audit', 'dashboard', 'events', 'memberships', 'registrations'],
   payments: ['accounts', 'audit', 'dashboard', 'events', 'memberships', 'registrations'],

@@ -10,6 +10,7 @@ import IconButton from '../../../components/IconButton';
 import ListRow from '../../../components/ListRow';
 import ProgressBar from '../../../components/ProgressBar';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useThunkResult} from '../../../hooks/useThunkResult';
 import {selectDownloadProgress} from '../../../store/eventDownloadSlice';
 import {formatFileSize, joinWithDot} from '../../../utils/text';
 import {
@@ -18,7 +19,6 @@ import {
   estimateDownloadSize,
   readDownloadStatus,
 } from './eventDownload';
-import {useThunkResult} from './useThunkResult';
 
 function describeContent(agenda, sizeBytes) {
   return agenda.presentations.length > 0

@@ -4,11 +4,11 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import ErrorState from '../../../components/ErrorState';
 import ProgressBar from '../../../components/ProgressBar';
+import {useThunkResult} from '../../../hooks/useThunkResult';
 import {useServices} from '../../../services/ServicesContext';
 import {spacing} from '../../../theme';
 import {listViewerFiles, loadFiles} from './eventFiles';
 import PageSkeleton from './PageSkeleton';
-import {useThunkResult} from './useThunkResult';
 
 /** Loads the presentation into the file cache, and displays it from there. */
 export default function PresentationContent({eventId, presentation}) {

@@ -1,9 +1,9 @@
 import {useCallback} from 'react';
 
 import Avatar from '../../../components/Avatar';
+import {useThunkResult} from '../../../hooks/useThunkResult';
 import {loadCachedFile} from '../../../services/api/transfers';
 import {getPhotoFile} from './eventFiles';
-import {useThunkResult} from './useThunkResult';
 
 function CachedAvatar({eventId, speaker: {id, name, thumbnailUrl}, size}) {
   const createThunk = useCallback(

@@ -7,6 +7,8 @@ import EllipsisHorizontalIcon from 'react-native-heroicons/outline/EllipsisHoriz
 
 import ActionSheet from '../../../components/ActionSheet';
 import IconButton from '../../../components/IconButton';
+import ModerationSheets from '../../../components/moderation/ModerationSheets';
+import {useModeration} from '../../../hooks/useModeration';
 import {getConversationTitle} from '../conversationText';
 import LeaveSheet from '../LeaveSheet';
 import {useMuteAction} from '../useMuteAction';
@@ -16,6 +18,7 @@ import {getDetailsLink} from './detailsLink';
 export default function ConversationMenu({conversation}) {
   const navigation = useNavigation();
   const [setMuted] = useMuteAction(conversation.id);
+  const moderation = useModeration(conversation.peer);
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const {routeName, params, ...detailsAction} = getDetailsLink(conversation);
@@ -26,6 +29,7 @@ export default function ConversationMenu({conversation}) {
     conversation.isMuted
       ? {label: 'Unmute', icon: BellIcon, onPress: () => setMuted(false)}
       : {label: 'Mute', icon: BellSlashIcon, onPress: () => setMuted(true)},
+    ...moderation.actions,
     canLeave && {
       label: conversation.type === 'group' ? 'Leave group' : 'Leave room',
       icon: ArrowRightStartOnRectangleIcon,
@@ -47,6 +51,7 @@ export default function ConversationMenu({conversation}) {
         actions={actions}
         onClose={closeSheet}
       />
+      <ModerationSheets {...moderation.sheetProps} />
       {canLeave && (
         <LeaveSheet
           conversation={conversation}

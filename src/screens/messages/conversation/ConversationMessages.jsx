@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import ChatBubbleLeftRightIcon from 'react-native-heroicons/outline/ChatBubbleLeftRightIcon';
+import EyeSlashIcon from 'react-native-heroicons/outline/EyeSlashIcon';
 import {useSelector} from 'react-redux';
 
 import EmptyState from '../../../components/EmptyState';
@@ -53,6 +54,9 @@ export default function ConversationMessages({conversation, sync}) {
         showsSenders={type !== 'direct'}
       />
     );
+  }
+  if (conversation.sendRestriction === 'peer_blocked') {
+    return <EmptyState icon={EyeSlashIcon} title="Their messages are hidden" />;
   }
   if (unreadRange) {
     return (

@@ -7,10 +7,12 @@ import {useDispatch} from 'react-redux';
 import ActionSheet from '../../../components/ActionSheet';
 import Banner from '../../../components/Banner';
 import ConfirmSheet from '../../../components/ConfirmSheet';
+import ModerationSheets from '../../../components/moderation/ModerationSheets';
 import Text from '../../../components/Text';
 import {showToast} from '../../../components/toast';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
+import {useModeration} from '../../../hooks/useModeration';
 import {useDeleteMessageMutation} from '../../../services/api';
 import {syncMessages} from '../../../services/chat/syncMessages';
 import {useServices} from '../../../services/ServicesContext';
@@ -24,6 +26,7 @@ export default function MessageMenu({message, isVisible, onClose}) {
   const isOwn = message.senderId === useCurrentUser().id;
   const isPending = Boolean(message.outboxStatus);
   const hasFailed = message.outboxStatus === 'failed';
+  const moderation = useModeration(message.sender, message.id);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
   const [requestDeletion] = useDeleteMessageMutation();
@@ -59,6 +62,7 @@ export default function MessageMenu({message, isVisible, onClose}) {
         isDestructive: true,
         onPress: () => setIsConfirmingDeletion(true),
       },
+    ...moderation.actions,
   ];
 
   return (
@@ -83,6 +87,7 @@ export default function MessageMenu({message, isVisible, onClose}) {
         onConfirm={deleteMessage}
         onClose={() => setIsConfirmingDeletion(false)}
       />
+      <ModerationSheets {...moderation.sheetProps} />
     </>
   );
 }

@@ -1,6 +1,8 @@
 import NoSymbolIcon from 'react-native-heroicons/outline/NoSymbolIcon';
 
 import Banner from '../../../components/Banner';
+import Button from '../../../components/Button';
+import {useUnblockAction} from '../../../hooks/useUnblockAction';
 
 const MESSAGES = {
   peer_blocked: 'You blocked this person. Unblock them to see and send messages.',
@@ -8,6 +10,15 @@ const MESSAGES = {
 };
 
 /** @param {{conversation: import('../../../services/api/generated/schema').ConversationDetail}} props */
-export default function SendRestrictionNotice({conversation}) {
-  return <Banner icon={NoSymbolIcon} message={MESSAGES[conversation.sendRestriction]} />;
+export default function SendRestrictionNotice({conversation: {peer, sendRestriction}}) {
+  const [unblockPeer, isUnblocking] = useUnblockAction(peer);
+
+  return (
+    <>
+      <Banner icon={NoSymbolIcon} message={MESSAGES[sendRestriction]} />
+      {sendRestriction === 'peer_blocked' && (
+        <Button label="Unblock" isBusy={isUnblocking} onPress={unblockPeer} />
+      )}
+    </>
+  );
 }

@@ -6,13 +6,16 @@ import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 import ActionSheet from '../../../components/ActionSheet';
 import ConfirmSheet from '../../../components/ConfirmSheet';
 import IconButton from '../../../components/IconButton';
+import ModerationSheets from '../../../components/moderation/ModerationSheets';
 import {showToast} from '../../../components/toast';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useModeration} from '../../../hooks/useModeration';
 import {useDeleteConnectionMutation} from '../../../services/api';
 
 export default function ContactMenu({connection}) {
   const {id: connectionId, contact} = connection;
   const navigation = useNavigation();
+  const moderation = useModeration(contact);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const [deleteConnection] = useDeleteConnectionMutation();
@@ -34,6 +37,7 @@ export default function ContactMenu({connection}) {
         isVisible={isMenuOpen}
         title={contact.name}
         actions={[
+          ...moderation.actions,
           {
             label: 'Delete contact',
             icon: TrashIcon,
@@ -53,6 +57,7 @@ export default function ContactMenu({connection}) {
         onConfirm={deleteContact}
         onClose={() => setIsConfirmingDeletion(false)}
       />
+      <ModerationSheets {...moderation.sheetProps} />
     </>
   );
 }

@@ -8,6 +8,7 @@ import AboutCard from '../AboutCard';
 import ContactDetails from '../ContactDetails';
 import PersonHeader from '../PersonHeader';
 import ProfileActions from './ProfileActions';
+import ProfileMenu from './ProfileMenu';
 
 export default function ProfileScreen({route}) {
   const profileQuery = useGetProfileQuery({userId: route.params.userId});
@@ -18,7 +19,7 @@ export default function ProfileScreen({route}) {
       title="Profile"
       header={
         loadedProfile && (
-          <PersonHeader person={loadedProfile}>
+          <PersonHeader person={loadedProfile} right={<ProfileMenu profile={loadedProfile} />}>
             <ProfileActions profile={loadedProfile} />
           </PersonHeader>
         )

@@ -3,6 +3,7 @@ import {useDispatch} from 'react-redux';
 import {object} from 'yup';
 
 import Field from '../../../components/Field';
+import FormSheet from '../../../components/form/FormSheet';
 import FormTextField from '../../../components/form/FormTextField';
 import ProgressBar from '../../../components/ProgressBar';
 import TextButton from '../../../components/TextButton';
@@ -11,7 +12,6 @@ import {invalidateTag} from '../../../services/api';
 import {uploadFile} from '../../../services/api/transfers';
 import {createTextSchema} from '../../../utils/forms';
 import {formatFileSize, joinWithDot} from '../../../utils/text';
-import FormSheet from '../shared/FormSheet';
 
 const uploadSchema = object({title: createTextSchema(200).required('Enter a title.')});
 

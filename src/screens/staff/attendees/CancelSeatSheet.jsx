@@ -1,11 +1,11 @@
 import {useFormikContext} from 'formik';
 
 import FormCheckbox from '../../../components/form/FormCheckbox';
+import FormSheet from '../../../components/form/FormSheet';
 import {showToast} from '../../../components/toast';
 import {useCancelTicketsAsStaffMutation} from '../../../services/api';
 import {formatMoney} from '../../../utils/money';
 import {formatCount} from '../../../utils/text';
-import FormSheet from '../shared/FormSheet';
 
 /** @param {{attendee: import('../../../services/api/generated/schema').StaffAttendee}} props */
 export default function CancelSeatSheet({attendee, ...sheetProps}) {

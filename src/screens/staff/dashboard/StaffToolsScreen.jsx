@@ -9,6 +9,7 @@ import NewspaperIcon from 'react-native-heroicons/outline/NewspaperIcon';
 import QrCodeIcon from 'react-native-heroicons/outline/QrCodeIcon';
 import RectangleStackIcon from 'react-native-heroicons/outline/RectangleStackIcon';
 
+import CountBadge from '../../../components/CountBadge';
 import ErrorState from '../../../components/ErrorState';
 import ListRow from '../../../components/ListRow';
 import QueryBoundary from '../../../components/QueryBoundary';
@@ -16,7 +17,8 @@ import RowGroup from '../../../components/RowGroup';
 import Screen from '../../../components/Screen';
 import ScrollContent from '../../../components/ScrollContent';
 import Section from '../../../components/Section';
-import {useGetDashboardQuery} from '../../../services/api';
+import {useRefetchOnFocus} from '../../../hooks/useRefetchOnFocus';
+import {useGetDashboardQuery, useGetReportSummaryQuery} from '../../../services/api';
 import CheckinCards from './CheckinCards';
 import CreateMenu from './CreateMenu';
 import DashboardSkeleton from './DashboardSkeleton';
@@ -28,6 +30,8 @@ import SetupChecklist from './SetupChecklist';
 export default function StaffToolsScreen() {
   const dashboardQuery = useGetDashboardQuery();
   const {currentData: dashboard, error, refetch} = dashboardQuery;
+  const reportsQuery = useGetReportSummaryQuery();
+  useRefetchOnFocus(reportsQuery);
 
   if (error?.status === 403) {
     return (
@@ -39,7 +43,7 @@ export default function StaffToolsScreen() {
   // The rows stay outside the QueryBoundary, because the scanner must open without a connection.
   return (
     <Screen title="Staff tools" headerRight={<CreateMenu />}>
-      <ScrollContent onRefresh={refetch}>
+      <ScrollContent onRefresh={() => Promise.all([refetch(), reportsQuery.refetch()])}>
         <QueryBoundary query={dashboardQuery} skeleton={<DashboardSkeleton />}>
           {({remainingSetupSteps, members, events}) => (
             <>
@@ -57,7 +61,12 @@ export default function StaffToolsScreen() {
           <AreaRow icon={NewspaperIcon} title="News" routeName="StaffNews" />
           <AreaRow icon={QrCodeIcon} title="Check-in scanner" routeName="CheckinEvents" />
           <AreaRow icon={BanknotesIcon} title="Payments" routeName="StaffPayments" />
-          <AreaRow icon={FlagIcon} title="Reports" routeName="StaffReports" />
+          <AreaRow
+            icon={FlagIcon}
+            title="Reports"
+            routeName="StaffReports"
+            trailing={<CountBadge count={reportsQuery.data?.openCount} />}
+          />
         </RowGroup>
         {dashboard?.revenue.map(revenue => (
           <RevenueChart key={revenue.currency} revenue={revenue} />

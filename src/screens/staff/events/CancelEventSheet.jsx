@@ -1,11 +1,11 @@
 import {object} from 'yup';
 
+import FormSheet from '../../../components/form/FormSheet';
 import FormTextField from '../../../components/form/FormTextField';
 import {showToast} from '../../../components/toast';
 import {useCancelEventMutation} from '../../../services/api';
 import {createTextSchema} from '../../../utils/forms';
 import {formatCount} from '../../../utils/text';
-import FormSheet from '../shared/FormSheet';
 
 const cancellationSchema = object({reason: createTextSchema(1000)});
 

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 
 import FormDateTimeField from '../../../components/form/FormDateTimeField';
+import FormSheet from '../../../components/form/FormSheet';
 import FormTextField from '../../../components/form/FormTextField';
 import {showToast} from '../../../components/toast';
 import {useDuplicateEventMutation} from '../../../services/api';
-import FormSheet from '../shared/FormSheet';
 import {eventSchema} from './eventForm';
 
 const duplicationSchema = eventSchema.pick(['title', 'startsAt']);

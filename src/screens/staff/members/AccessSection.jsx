@@ -12,6 +12,7 @@ import {
   useRevokeStaffRoleMutation,
 } from '../../../services/api';
 import ConfirmedActionRow from './ConfirmedActionRow';
+import SuspensionRow from './SuspensionRow';
 
 const GRANT_CONFIRMATION = {
   title: 'Give this person the staff role?',
@@ -76,6 +77,7 @@ export default function AccessSection({member}) {
             successMessage="Staff role granted"
           />
         )}
+        {!isOwnAccount && <SuspensionRow member={member} />}
       </RowGroup>
     </Section>
   );

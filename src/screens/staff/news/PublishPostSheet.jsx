@@ -4,11 +4,11 @@ import {object, string} from 'yup';
 import Banner from '../../../components/Banner';
 import FormCheckbox from '../../../components/form/FormCheckbox';
 import FormDateTimeField from '../../../components/form/FormDateTimeField';
+import FormSheet from '../../../components/form/FormSheet';
 import {useFormField} from '../../../components/form/useFormField';
 import SegmentedControl from '../../../components/SegmentedControl';
 import {useGetOrganizationQuery} from '../../../services/api';
 import {formatCount} from '../../../utils/text';
-import FormSheet from '../shared/FormSheet';
 
 const AUDIENCE_MESSAGES = {
   everyone: 'Everyone can read it. Readers are notified the first time it’s published.',

@@ -1,9 +1,9 @@
 import {Formik} from 'formik';
 import {useState} from 'react';
 
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import FormError from '../../../components/form/FormError';
-import {createSubmitHandler} from '../../../utils/forms';
+import {createSubmitHandler} from '../../utils/forms';
+import ConfirmSheet from '../ConfirmSheet';
+import FormError from './FormError';
 
 /**
  * A ConfirmSheet that is one form. `onSuccess` receives the result of `onSubmit(values)` once the

@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent, useReducer, useState} from 'react';
 import {useDispatch} from 'react-redux';
 
-import {useIsOnline} from '../../../hooks/useIsOnline';
+import {useIsOnline} from './useIsOnline';
 
 /**
  * Dispatches `createThunk(abortSignal)`, which must be memoized, and returns `{data, error, reload}`.

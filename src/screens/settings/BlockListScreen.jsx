@@ -1,0 +1,58 @@
+import NoSymbolIcon from 'react-native-heroicons/outline/NoSymbolIcon';
+
+import Banner from '../../components/Banner';
+import EmptyState from '../../components/EmptyState';
+import PagedList from '../../components/PagedList';
+import PersonRow from '../../components/PersonRow';
+import Screen from '../../components/Screen';
+import TextButton from '../../components/TextButton';
+import {useUnblockAction} from '../../hooks/useUnblockAction';
+import {useListBlockedUsersInfiniteQuery} from '../../services/api';
+
+export default function BlockListScreen({navigation}) {
+  const blockedUsersQuery = useListBlockedUsersInfiniteQuery({});
+  const hasBlockedUsers = blockedUsersQuery.data?.pages[0].items.length > 0;
+
+  return (
+    <Screen title="Blocked users">
+      <PagedList
+        query={blockedUsersQuery}
+        header={
+          hasBlockedUsers && (
+            <Banner message="These people can’t message you or find you in the directory, and their messages are hidden from you." />
+          )
+        }
+        // The key keeps a recycled row from inheriting another person's busy state.
+        renderItem={person => <BlockedPersonRow key={person.id} person={person} />}
+        emptyState={
+          <EmptyState
+            icon={NoSymbolIcon}
+            title="You haven’t blocked anyone"
+            message="To block someone, open the menu on their profile or in your conversation."
+            action={{label: 'Done', onPress: () => navigation.goBack()}}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+/** @param {{person: import('../../services/api/generated/schema').PersonSummary}} props */
+function BlockedPersonRow({person}) {
+  const [unblockPerson, isUnblocking] = useUnblockAction(person);
+
+  return (
+    <PersonRow
+      person={person}
+      accessory={
+        <TextButton
+          label="Unblock"
+          aria-label={`Unblock ${person.name}`}
+          size="compact"
+          isBusy={isUnblocking}
+          onPress={unblockPerson}
+        />
+      }
+    />
+  );
+}

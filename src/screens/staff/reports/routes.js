@@ -1,0 +1,5 @@
+import ReportListScreen from './ReportListScreen';
+
+export const staffReportsRoutes = {
+  StaffReports: {component: ReportListScreen, path: 'staff/reports'},
+};
