@@ -24,6 +24,7 @@ MAX_UNCOMPRESSED_MEGABYTES = 500
 MAX_LINE_LENGTH = 1_000_000
 XLSX_SIGNATURE = b"PK\x03\x04"
 XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"
+TEXT_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 CSV_DELIMITERS = ",;\t|"
 UNREADABLE_MESSAGE = "This file can’t be read. Save it as CSV UTF-8 or XLSX, without a password."
 
@@ -43,7 +44,8 @@ def read_content(source: BinaryIO) -> bytes:
         raise TooLargeError("too_large", f"That’s too large. The limit is {MAX_FILE_MEGABYTES} MB.")
     if content.startswith((XLSX_SIGNATURE, XLS_SIGNATURE)):
         return content
-    text = charset_normalizer.from_bytes(content, cp_isolation=["utf_8", "utf_16", "cp1252"]).best()
+    # The default threshold rejects a list of names that has many accented capitals.
+    text = charset_normalizer.from_bytes(content, cp_isolation=TEXT_ENCODINGS, threshold=1).best()
     if text is None:
         raise InvalidFileError(UNREADABLE_MESSAGE)
     return text.output()

@@ -17,7 +17,8 @@ from lapel.imports.text import clean_line, clean_paragraphs, quote_text
 from lapel.imports.times import build_instant, parse_duration
 from lapel.schemas import TIME_ZONE_NAMES
 
-JSON_START = re.compile(rb"\s*(?:\[\s*)?\{")
+OBJECT_START = re.compile(rb'^[\s\[]*\{\s*"[^"]', re.MULTILINE)
+PREFIX_BYTES = 256
 # pretalx writes a duration of a day or more as D:HH:MM.
 DURATION_WITH_DAYS = re.compile(r"([1-9]):(\d\d:\d\d)")
 
@@ -67,6 +68,11 @@ class Conference(BaseModel):
 
 class Schedule(BaseModel):
     conference: Conference = Field(validation_alias=AliasPath("schedule", "conference"))
+
+
+def is_json(content: bytes) -> bool:
+    """Also match JSON below a comment, so that its error is about JSON and not about columns."""
+    return OBJECT_START.search(content[:PREFIX_BYTES]) is not None
 
 
 def read_conference(content: bytes) -> Conference:

@@ -11,7 +11,7 @@ from lapel.event_editing.service import lock_event
 from lapel.events.models import Event
 from lapel.imports.agenda.planning import AgendaPlan, plan_changes
 from lapel.imports.agenda.records import SessionRecord
-from lapel.imports.agenda.schedule_json import JSON_START, parse_schedule
+from lapel.imports.agenda.schedule_json import is_json, parse_schedule
 from lapel.imports.agenda.spreadsheet import parse_spreadsheet
 from lapel.imports.agenda.storage import load_stored_state, save_plan
 from lapel.imports.parsing import ParsedFile, run_in_import_thread
@@ -24,7 +24,7 @@ def parse_agenda_file(
     source: BinaryIO, event: Event, options: ImportOptions
 ) -> ParsedFile[SessionRecord]:
     content = read_content(source)
-    if JSON_START.match(content):
+    if is_json(content):
         return parse_schedule(content, ZoneInfo(event.timezone))
     return parse_spreadsheet(content, event, options)
 

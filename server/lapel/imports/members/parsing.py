@@ -2,9 +2,9 @@
 
 import re
 from datetime import date
-from functools import lru_cache
 from typing import BinaryIO, NamedTuple
 
+from email_validator import SPECIAL_USE_DOMAIN_NAMES
 from pydantic import validate_email
 
 from lapel.imports.dates import parse_date
@@ -25,7 +25,10 @@ NON_MEMBER_STATUSES = {
     *["suspended", "pendingnew", "pending", "cancelled", "canceled", "deceased"],
     *["archive", "archived", "disapproved"],
 }
-PLAIN_EMAIL = re.compile(r"([\w+-]+(?:\.[\w+-]+)*)@([\w.-]+)", re.ASCII)
+PLAIN_EMAIL = re.compile(
+    r"[\w+-]+(\.[\w+-]+)*@([a-z\d]+(-[a-z\d]+)*\.)+(?P<top_level_domain>[a-z]{2,})",
+    re.ASCII | re.IGNORECASE,
+)
 MAX_PLAIN_EMAIL_LENGTH = 64
 
 
@@ -49,24 +52,19 @@ class MembershipRecord(NamedTuple):
 class MemberRecord(NamedTuple):
     row_number: int
     profile: Profile
+    has_full_name: bool
     membership: MembershipRecord | None
 
 
-@lru_cache(maxsize=10_000)
-def normalize_domain(domain: str) -> str:
-    _, email = validate_email(f"user@{domain}")
-    return email.removeprefix("user@")
-
-
 def parse_email(text: str) -> str:
-    """Return what `EmailAddress` would. Validating the domain is the slow part, so it is cached."""
+    """Return what `EmailAddress` would. A plain address skips its slow IDNA validation."""
     if not text:
         raise InvalidRowError("The email address is missing")
+    match = len(text) <= MAX_PLAIN_EMAIL_LENGTH and PLAIN_EMAIL.fullmatch(text)
+    if match and match["top_level_domain"].lower() not in SPECIAL_USE_DOMAIN_NAMES:
+        return text.lower()
     try:
-        if len(text) <= MAX_PLAIN_EMAIL_LENGTH and (match := PLAIN_EMAIL.fullmatch(text)):
-            email = f"{match[1]}@{normalize_domain(match[2])}"
-        else:
-            _, email = validate_email(validate_length(text, "email address", 320))
+        _, email = validate_email(validate_length(text, "email address", 320))
     except ValueError:
         raise InvalidRowError(f"{quote_text(text)} isn’t an email address") from None
     return email.lower()
@@ -108,9 +106,12 @@ def parse_membership(
 
 
 def parse_row(row: TableRow, start_order: DateOrder, expiry_order: DateOrder) -> MemberRecord:
-    profile = parse_profile(row.values)
+    values = row.values
     return MemberRecord(
-        row.number, profile, parse_membership(row.values, start_order, expiry_order)
+        row_number=row.number,
+        profile=parse_profile(values),
+        has_full_name=bool(values["name"] or (values["firstName"] and values["lastName"])),
+        membership=parse_membership(values, start_order, expiry_order),
     )
 
 

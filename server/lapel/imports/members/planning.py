@@ -54,12 +54,13 @@ def merge_text(stored_text: str | None, imported_text: str | None) -> str | None
     return imported_text if is_different else stored_text
 
 
-def merge_profile(person: StoredPerson, imported: Profile) -> Profile:
-    stored = person.profile
+def merge_profile(person: StoredPerson, record: MemberRecord) -> Profile:
+    stored, imported = person.profile, record.profile
     if person.is_claimed or stored == imported:
         return stored
+    full_name = imported.name if record.has_full_name else None
     return stored._replace(
-        name=merge_text(stored.name, imported.name) or "",
+        name=merge_text(stored.name, full_name) or imported.name,
         title=merge_text(stored.title, imported.title),
         company=merge_text(stored.company, imported.company),
         phone=merge_text(stored.phone, imported.phone),
@@ -124,7 +125,7 @@ def plan_membership(plan: MemberPlan, person: StoredPerson | None, record: Membe
 
 def plan_profile(plan: MemberPlan, person: StoredPerson | None, record: MemberRecord) -> bool:
     """Add the record's profile change to `plan`, and return whether there is one."""
-    profile = merge_profile(person, record.profile) if person else record.profile
+    profile = merge_profile(person, record) if person else record.profile
     if person and profile == person.profile:
         return False
     plan.profiles.append(profile)

@@ -25,13 +25,24 @@ FUNCTIONS = [
         normalize_search_text(source), '[^[:alnum:][:space:]]', punctuation_replacement, 'g'
     )))
     """,
-    # "O'Brien" is indexed and queried both as "o brien" and as "obrien".
+    # "O'Brien" is indexed and queried both as "o brien" and as "obrien". This yields the words of
+    # both `split_search_words` calls in one pass, and uses only built-in functions.
+    """
+    CREATE FUNCTION build_word_vector(source text) RETURNS tsvector
+    LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
+    BEGIN
+        source := regexp_replace(source, '[^[:alnum:][:space:]]', '.', 'g');
+        IF strpos(source, '.') > 0 THEN
+            source := replace(source, '.', ' ') || ' ' || replace(source, '.', '');
+        END IF;
+        RETURN strip(to_tsvector('simple', source));
+    END $$
+    """,
+    # A second use of `sources` would prevent inlining, and each row would plan the inner calls.
     """
     CREATE FUNCTION to_search_vector(VARIADIC sources text[]) RETURNS tsvector
     LANGUAGE sql IMMUTABLE PARALLEL SAFE
-    RETURN array_to_tsvector(
-        split_search_words(join_words(sources), ' ') || split_search_words(join_words(sources), '')
-    )
+    RETURN build_word_vector(normalize_search_text(join_words(sources)))
     """,
     """
     CREATE FUNCTION to_prefix_query(words text[]) RETURNS tsquery
@@ -81,5 +92,6 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.execute(
         "DROP FUNCTION to_exact_query, expand_prefixes, to_search_query, to_prefix_query,"
-        " to_search_vector, split_search_words, normalize_search_text, join_words"
+        " to_search_vector, build_word_vector, split_search_words, normalize_search_text,"
+        " join_words"
     )
