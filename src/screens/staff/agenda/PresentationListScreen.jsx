@@ -14,18 +14,15 @@ import RowGroup from '../../../components/RowGroup';
 import Screen from '../../../components/Screen';
 import ScrollContent from '../../../components/ScrollContent';
 import Section from '../../../components/Section';
-import {showToast} from '../../../components/toast';
-import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useDeletePresentationMutation, useGetAgendaQuery} from '../../../services/api';
-import {useServices} from '../../../services/ServicesContext';
 import ConfirmRequestSheet from '../shared/ConfirmRequestSheet';
+import {useDocumentPicker} from '../shared/useDocumentPicker';
 import PresentationUploadSheet from './PresentationUploadSheet';
 
 const MAX_FILE_MEGABYTES = 100;
 
 export default function PresentationListScreen({route}) {
   const {eventId, sessionId} = route.params;
-  const {documentPicker} = useServices();
   const agendaQuery = useGetAgendaQuery({eventId});
   const [deletePresentation] = useDeletePresentationMutation();
   const [pickedFile, setPickedFile] = useState(null);
@@ -33,18 +30,10 @@ export default function PresentationListScreen({route}) {
   const {title, presentations = []} =
     agendaQuery.currentData?.sessions.find(({id}) => id === sessionId) ?? {};
 
-  const [pickFile, isPicking] = useAsyncAction(async () => {
-    const {status, file} = await documentPicker.pickDocument('presentation');
-    if (file?.size > MAX_FILE_MEGABYTES * 2 ** 20) {
-      showToast({
-        message: `That’s too large. The limit is ${MAX_FILE_MEGABYTES} MB.`,
-        tone: 'danger',
-      });
-    } else if (file) {
-      setPickedFile(file);
-    } else if (status !== 'cancelled') {
-      showToast({message: 'That file couldn’t be opened. Try another one.', tone: 'danger'});
-    }
+  const [pickFile, isPicking] = useDocumentPicker({
+    kind: 'presentation',
+    maxMegabytes: MAX_FILE_MEGABYTES,
+    onPick: setPickedFile,
   });
 
   function renderPresentation(presentation) {

@@ -1,0 +1,30 @@
+import Banner from '../../../components/Banner';
+import RadioCard from '../../../components/RadioCard';
+import Section from '../../../components/Section';
+import SegmentedControl from '../../../components/SegmentedControl';
+
+const DATE_ORDERS = [
+  {value: 'day_first', label: 'Day first', example: 'December 31 is written 31/12'},
+  {value: 'month_first', label: 'Month first', example: 'December 31 is written 12/31'},
+];
+
+/** Asks `question` or, once it is answered, lets staff change the answer `value`. */
+export default function DateOrderSection({question, value, onChange}) {
+  if (value) {
+    return <SegmentedControl options={DATE_ORDERS} value={value} onChange={onChange} />;
+  }
+  return (
+    <Section title="How are dates written?">
+      <Banner tone="warning" message={question} />
+      {DATE_ORDERS.map(option => (
+        <RadioCard
+          key={option.value}
+          title={option.label}
+          subtitle={option.example}
+          isSelected={false}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Section>
+  );
+}

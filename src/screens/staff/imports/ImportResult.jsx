@@ -1,0 +1,36 @@
+import {StyleSheet} from 'react-native';
+import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
+
+import Banner from '../../../components/Banner';
+import Card from '../../../components/Card';
+import EmptyState from '../../../components/EmptyState';
+import {spacing} from '../../../theme';
+import {formatCount} from '../../../utils/text';
+import CountChips from './CountChips';
+import {countChanges} from './importReport';
+import RowErrorSection from './RowErrorSection';
+
+/** @param {{report: import('../../../services/api/generated/schema').ImportReport}} props */
+export default function ImportResult({report, noun, message}) {
+  return (
+    <>
+      <Card style={styles.card}>
+        <EmptyState
+          icon={CheckIcon}
+          tone="success"
+          title={`${formatCount(countChanges(report), noun)} imported`}
+          message={message}
+          style={styles.summary}
+        />
+        <CountChips report={report} isCentered />
+      </Card>
+      {report.notes.length > 0 && <Banner message={report.notes.join('\n')} />}
+      <RowErrorSection report={report} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {paddingVertical: spacing.xxl},
+  summary: {paddingHorizontal: 0, paddingVertical: 0},
+});

@@ -1,0 +1,109 @@
+import {screen, waitFor} from '@testing-library/react-native';
+
+import {PICKED_DOCUMENT} from '../../standIns/createTestServices';
+import {pressControl} from '../../support/formActions';
+import {renderApp} from '../../support/renderApp';
+import {setUpTestEnvironment} from '../../support/setUpTestEnvironment';
+import {waitForRequestBody} from '../../support/waitForRequestBody';
+
+const ROUTE = 'POST /staff/member-imports';
+const REPORT = {
+  createdCount: 4702,
+  updatedCount: 213,
+  unchangedCount: 0,
+  rowErrors: [{rowNumber: 2040, message: '“31/02/2027” isn’t a date'}],
+  notes: [],
+  layout: {
+    columns: [
+      {name: 'E-Mail', sampleValue: 'zoe@example.org'},
+      {name: 'company', sampleValue: 'yes'},
+    ],
+    fields: [
+      {name: 'email', label: 'Email', isRequired: true, columnName: 'E-Mail'},
+      {name: 'company', label: 'Company', isRequired: false, columnName: 'company'},
+    ],
+  },
+};
+const environment = setUpTestEnvironment();
+
+async function chooseFile() {
+  await renderApp(environment, {path: '/staff/member-import'});
+  await pressControl('Choose a file');
+}
+
+async function previewFile(overrides) {
+  environment.server.setResponse(ROUTE, {...REPORT, ...overrides});
+  await chooseFile();
+  await screen.findByText('Columns');
+}
+
+test('a chosen file is previewed with a dry run', async () => {
+  await previewFile();
+
+  expect(screen.getByText('4,916 rows · Nothing is saved yet')).toBeOnTheScreen();
+  expect(screen.getByText('Row 2,040')).toBeOnTheScreen();
+  expect(await waitForRequestBody(environment.server, ROUTE)).toContain('dryRun');
+});
+
+test('the import uses the corrected mapping', async () => {
+  await previewFile();
+
+  await pressControl('Edit');
+  await pressControl('Company, company');
+  await pressControl('Don’t import', 'radio');
+  await pressControl('Apply');
+  await pressControl('Import 4,915 members');
+
+  await screen.findByText('4,915 members imported');
+  const body = await waitForRequestBody(environment.server, ROUTE, 2);
+  expect(body).toContain('{"email":"E-Mail","company":""}');
+  expect(body).not.toContain('dryRun');
+});
+
+test('Download shares every row that needs a fix, also those not listed', async () => {
+  const rowErrors = Array.from({length: 25}, (_, index) => ({
+    rowNumber: index + 2,
+    message: 'A "B"',
+  }));
+  const {fileSystem, share} = environment.services;
+  await previewFile({rowErrors});
+
+  await pressControl('Download');
+
+  await waitFor(() => expect(share.shareFile).toHaveBeenCalled());
+  expect(fileSystem.writeTextFile).toHaveBeenCalledWith(
+    expect.stringContaining('rows-to-fix.csv'),
+    expect.stringContaining('26,"A ""B"""\r\n'),
+  );
+});
+
+test('a failed import keeps the preview for another try', async () => {
+  await previewFile();
+  environment.server.setError(ROUTE, 503, {message: 'The server is busy.'});
+
+  await pressControl('Import 4,915 members');
+
+  expect(await screen.findByText('The server is busy.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Import 4,915 members'})).toBeEnabled();
+});
+
+test('a failed preview is retried without choosing the file again', async () => {
+  environment.server.setError(ROUTE, 503);
+  await chooseFile();
+  await screen.findByText('Retry');
+  environment.server.setResponse(ROUTE, REPORT);
+
+  await pressControl('Retry');
+
+  expect(await screen.findByText('4,702 new')).toBeOnTheScreen();
+});
+
+test('a file over the limit is not uploaded', async () => {
+  const file = {...PICKED_DOCUMENT, size: 51 * 2 ** 20};
+  environment.services.documentPicker.pickDocument.mockResolvedValue({status: 'picked', file});
+
+  await chooseFile();
+
+  expect(await screen.findByText('That’s too large. The limit is 50 MB.')).toBeOnTheScreen();
+  expect(environment.server.getRequests(ROUTE)).toEqual([]);
+});
