@@ -30,7 +30,8 @@ def create_temporary_database(
 ) -> Iterator[str]:
     """Yield the URL of a new, migrated database, and drop the database afterwards."""
     name = f"{name_prefix}_{secrets.token_hex(4)}"
-    template_clause = f'TEMPLATE "{template_name}"' if template_name else ""
+    # The default strategy writes the copy to the WAL, and checkpoints then slow later commits.
+    template_clause = f'TEMPLATE "{template_name}" STRATEGY FILE_COPY' if template_name else ""
     asyncio.run(execute_on_server(server_url, f"CREATE DATABASE {name} {template_clause}"))
     try:
         database_url = replace_database_name(server_url, name)
