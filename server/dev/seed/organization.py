@@ -25,6 +25,6 @@ async def seed_organization(seed: SeedContext) -> None:
     organization.privacy_url = "https://example.org/privacy"
     organization.payment_instructions = (
         "Pay by bank transfer to Keel Bank, account 0048 2215 90, or mail a check to "
-        "48 Exchange Place, Boston, MA 02109. Quote your invoice number."
+        "48 Exchange Place, Boston, MA 02109. Quote your reference."
     )
     organization.interest_tags = INTEREST_TAGS

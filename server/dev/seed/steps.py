@@ -9,6 +9,7 @@ from dev.seed.connections import seed_connections
 from dev.seed.context import SeedContext
 from dev.seed.dues import seed_audit_entries, seed_dues
 from dev.seed.events import seed_events
+from dev.seed.images import seed_images
 from dev.seed.memberships import seed_memberships, seed_tiers
 from dev.seed.messaging import seed_conversations
 from dev.seed.moderation import seed_reports
@@ -25,6 +26,7 @@ STEPS: list[Callable[[SeedContext], Awaitable[None]]] = [
     seed_memberships,
     seed_events,
     seed_agendas,
+    seed_images,
     seed_registrations,
     seed_ticket_payments,
     seed_waitlist,

@@ -87,6 +87,7 @@ header {
 }
 
 header img {
+  flex: none;
   border-radius: 50%;
   object-fit: cover;
 }
@@ -103,6 +104,11 @@ h1 {
   font-size: 26px;
   line-height: 32px;
   letter-spacing: -0.4px;
+}
+
+h2 {
+  font-size: 20px;
+  line-height: 26px;
 }
 
 a {
@@ -142,6 +148,7 @@ input:not([type='checkbox']) {
 
 .centered {
   text-align: center;
+  text-wrap: balance;
 }
 
 .secondary {

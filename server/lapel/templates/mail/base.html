@@ -10,6 +10,9 @@
     <table role="presentation" align="center" width="100%" cellpadding="0" cellspacing="0" style="max-width: 560px; table-layout: fixed; overflow-wrap: anywhere;">
       <tr>
         <td style="padding: 22px 28px; background: #24375C; border-bottom: 4px solid #F2C14E; border-radius: 20px 20px 0 0; color: #FFFFFF; font-size: 17px; font-weight: 700;">
+          {% if organization.logo_url %}
+          <img src="{{ public_url }}{{ organization.logo_url }}" alt="" width="36" height="36" style="display: block; margin-bottom: 10px; border-radius: 50%;">
+          {% endif %}
           {{ organization.name }}
         </td>
       </tr>

@@ -4,6 +4,10 @@
 </p>
 {% endmacro %}
 
+{% macro render_subheading(text) %}
+<h2 style="margin: 24px 0 0; font-size: 17px;">{{ text }}</h2>
+{% endmacro %}
+
 {# `rows` is a list of (label, value) pairs. #}
 {% macro render_details(rows) %}
 <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="margin: 16px 0; padding: 10px 16px; background: #F4F6FA; border-radius: 14px;">

@@ -1,5 +1,5 @@
 {% extends "mail/base.html" %}
-{% from "mail/macros.html" import render_button, render_details %}
+{% from "mail/macros.html" import render_button, render_details, render_subheading %}
 {% block content %}
 <p>
   {% if sender %}
@@ -7,7 +7,7 @@
   {% else %}
   You’re registered.
   {% endif %}
-  Show {{ "this code" if tickets | length == 1 else "one code per person" }} at the door, from this mail or in the app.
+  Show {{ "this code" if tickets | length == 1 else "one code per person" }} at the door, from this email or in the app.
 </p>
 {{ render_details(event_rows) }}
 {% for ticket in tickets %}
@@ -18,7 +18,7 @@
 </div>
 {% endfor %}
 {% if receipt_rows %}
-<h2 style="margin: 24px 0 0; font-size: 17px;">Receipt</h2>
+{{ render_subheading("Receipt") }}
 {{ render_details(receipt_rows) }}
 {% endif %}
 {{ render_button("View event", public_url ~ "/events/" ~ event_id ~ "/view") }}
