@@ -4,6 +4,7 @@ const brandColors = {
   onHeader: '#FFFFFF',
   onHeaderSecondary: '#C5D0E6',
   headerControl: 'rgba(255, 255, 255, 0.12)',
+  coverControl: 'rgba(11, 18, 32, 0.3)',
   qrForeground: '#0B1220',
   qrBackground: '#FFFFFF',
   badge: '#D6362F',
@@ -82,6 +83,7 @@ export const tones = {
   warning: {background: 'warningSurface', foreground: 'warning'},
   danger: {background: 'dangerSurface', foreground: 'danger'},
   header: {background: 'headerControl', foreground: 'onHeader'},
+  cover: {background: 'coverControl', foreground: 'onHeader'},
   inverse: {background: 'onAccent', foreground: 'onHeader'},
 };
 
@@ -111,6 +113,9 @@ export const fonts = {
 };
 
 export const MAX_FONT_SCALE = 2;
+
+// As on iOS and Android, large type scales less than body text, so that its words still fit a line.
+export const maxFontScalesByVariant = {display: 1.4, title: 1.6, heading: 1.8};
 
 export const typography = {
   display: {fontFamily: fonts.extraBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5},

@@ -1,5 +1,6 @@
 import {deviceLog} from './deviceLog';
 import {setHasCamera, setPermission} from './deviceSettings';
+import {setFontScale} from './fontScale';
 import {openLink} from './standIns/linking';
 import {setIsOnline} from './standIns/network';
 import {getScheduledNotifications, pressNotification} from './standIns/notifications';
@@ -9,6 +10,7 @@ import {pushService} from './standIns/pushService';
 export const deviceControls = {
   setPermission,
   setHasCamera,
+  setFontScale,
   setIsOnline,
   openLink,
   pressNotification,

@@ -98,12 +98,8 @@ test('my agenda without stars', async ({db, openApp}) => {
   await captureScreen(page, 'events/my-agenda-empty');
 });
 
-test('public event and post pages', async ({db, page}) => {
-  const event = await findEvent(db, SUMMIT_TITLE);
-  await page.goto(`/events/${event.id}/view`);
-  await captureScreen(page, 'events/public-page');
-
-  const [post] = await db.query("SELECT id FROM posts WHERE title LIKE '%guide to the Summit'");
-  await page.goto(`/posts/${post.id}/view`);
-  await captureScreen(page, 'news/public-page');
+test('event that the user cannot see', async ({db, openApp}) => {
+  const page = await openEvent({db, openApp}, 'Noor Haddad', 'Finance Technology Forum');
+  await page.getByText('Not found').waitFor();
+  await captureScreen(page, 'events/detail-not-found');
 });

@@ -81,3 +81,27 @@ test('no tickets', async ({db, openApp}) => {
   const page = await openApp(await findUser(db, 'Noor Haddad'), {path: '/tickets'});
   await captureWithText(page, 'No upcoming tickets', 'my-tickets-empty');
 });
+
+test('seat hold and its expiry', async ({db, openApp}) => {
+  const page = await openEventScreen({db, openApp}, 'Amara Okafor', WORKSHOP, 'register');
+  await pressButton(page, 'Continue to payment');
+  await pressButton(page, 'Close');
+  await captureWithText(page, 'Resume payment', 'hold');
+
+  await db.query(
+    "UPDATE registrations SET hold_expires_at = now() WHERE status = 'pending_payment'",
+  );
+  await captureWithText(page, 'Your hold ended.', 'hold-ended');
+});
+
+test('registration while offline', async ({db, openApp}) => {
+  const page = await openEventScreen(
+    {db, openApp},
+    'Noor Haddad',
+    'Early Careers Night',
+    'register',
+  );
+  await page.getByText('Confirm registration').waitFor();
+  await goOffline(page);
+  await captureWithText(page, 'Reconnect to register', 'register-offline');
+});

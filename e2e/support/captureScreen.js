@@ -15,6 +15,12 @@ async function saveScreenshot(page, fileName) {
   await page.screenshot({path: `${OUTPUT_DIRECTORY}/${fileName}.png`, animations: 'disabled'});
 }
 
+async function setFontScale(page, fontScale) {
+  // A public page has no simulated device.
+  await page.evaluate(scale => window.lapelDevice?.setFontScale(scale), fontScale);
+  await page.evaluate(waitForStableDocument);
+}
+
 async function checkAccessibility(page, description) {
   const {violations} = await new AxeBuilder({page})
     .setLegacyMode()
@@ -47,8 +53,16 @@ export async function captureScreen(page, name, {isLoading = false} = {}) {
   const originalViewport = page.viewportSize();
   await page.setViewportSize(NARROW_VIEWPORT);
   await saveScreenshot(page, `${name}.narrow`);
+  await setFontScale(page, LARGE_FONT_SCALE);
   const restoreTextHandle = await page.evaluateHandle(scaleText, LARGE_FONT_SCALE);
   await saveScreenshot(page, `${name}.large-text`);
   await restoreTextHandle.evaluate(restoreText => restoreText());
   await page.setViewportSize(originalViewport);
+  await setFontScale(page, 1);
+}
+
+/** Saves a whole document that has no variants, such as a mail, and checks its accessibility. */
+export async function captureDocument(page, name) {
+  await page.screenshot({path: `${OUTPUT_DIRECTORY}/${name}.png`, fullPage: true});
+  await checkAccessibility(page, name);
 }

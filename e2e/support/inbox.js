@@ -18,5 +18,5 @@ export async function createInbox(inboxUrl) {
     return findMail();
   }
 
-  return {listMail, waitForMail};
+  return {listMail, waitForMail, getHtmlUrl: mail => `${inboxUrl}/${mail.id}/html`};
 }

@@ -12,31 +12,42 @@ export async function waitForStableDocument() {
     previousHtml = document.body.innerHTML;
     await new Promise(resolve => setTimeout(() => requestAnimationFrame(resolve), IDLE_MS));
     await Promise.allSettled([...document.images].map(image => image.decode()));
-    await document.fonts.ready;
+    await Promise.allSettled([...document.fonts].map(font => font.load()));
   }
 }
 
 /** Imitates the system's text size setting, and returns a function that undoes the change. */
 export function scaleText(fontScale) {
-  // react-native-web discards `maxFontSizeMultiplier`, so it is read from React's tree.
-  function getMaxFontScale(element) {
+  // react-native-web discards the props for text scaling, so they are read from React's tree.
+  function getTextProps(element) {
     let fiber = element[Object.keys(element).find(key => key.startsWith('__reactFiber'))];
     while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) {
       fiber = fiber.return;
     }
-    return fiber?.memoizedProps.maxFontSizeMultiplier ?? Infinity;
+    return fiber?.memoizedProps ?? {};
+  }
+
+  function getFittingFontSize(element) {
+    const widthRatio = (element.clientWidth - 2) / element.scrollWidth;
+    return `${parseFloat(element.style.fontSize) * widthRatio}px`;
   }
 
   const changes = [...document.querySelectorAll('[dir], [dir] span, [dir] a')].map(element => {
-    const scale = Math.min(fontScale, getMaxFontScale(element));
+    const {allowFontScaling = true, maxFontSizeMultiplier = Infinity} = getTextProps(element);
+    const scale = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier) : 1;
     const scaleLength = length => (length === 'normal' ? '' : `${parseFloat(length) * scale}px`);
     const {fontSize, lineHeight} = getComputedStyle(element);
     return {
+      element,
       style: element.style,
       original: {fontSize: element.style.fontSize, lineHeight: element.style.lineHeight},
       scaled: {fontSize: scaleLength(fontSize), lineHeight: scaleLength(lineHeight)},
     };
   });
   changes.forEach(({style, scaled}) => Object.assign(style, scaled));
+  changes
+    .filter(({element}) => getTextProps(element).adjustsFontSizeToFit)
+    .map(({element, style}) => ({style, fontSize: getFittingFontSize(element)}))
+    .forEach(({style, fontSize}) => Object.assign(style, {fontSize}));
   return () => changes.forEach(({style, original}) => Object.assign(style, original));
 }

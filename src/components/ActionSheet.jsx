@@ -11,7 +11,14 @@ import ListRow from './ListRow';
  * chosen `onPress` runs after the sheet is dismissed, because iOS cannot present a picker, a share
  * sheet or another modal during dismissal. Keep the component mounted while it closes.
  */
-export default function ActionSheet({isVisible, title, actions, onClose, children}) {
+export default function ActionSheet({
+  isVisible,
+  title,
+  actions,
+  closeLabel = 'Cancel',
+  onClose,
+  children,
+}) {
   const selectedActionRef = useRef(null);
 
   function selectAction(action) {
@@ -47,7 +54,7 @@ export default function ActionSheet({isVisible, title, actions, onClose, childre
           />
         ))}
       </View>
-      <Button label="Cancel" variant="secondary" onPress={onClose} />
+      <Button label={closeLabel} variant="secondary" onPress={onClose} />
     </BottomSheet>
   );
 }

@@ -4,6 +4,7 @@ import ExclamationCircleIcon from 'react-native-heroicons/outline/ExclamationCir
 import ExclamationTriangleIcon from 'react-native-heroicons/outline/ExclamationTriangleIcon';
 import InformationCircleIcon from 'react-native-heroicons/outline/InformationCircleIcon';
 
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {radii, spacing, tones} from '../theme';
 import {useTheme} from '../ThemeContext';
 import Icon from './Icon';
@@ -20,6 +21,8 @@ const TONE_ICONS = {
 export default function Banner({tone = 'neutral', icon, title, message, action, style}) {
   const {colors} = useTheme();
   const {background, foreground} = tones[tone];
+
+  useAnnouncement(tone === 'danger' && [title, message].filter(Boolean).join(' '));
 
   return (
     <View style={[styles.banner, {backgroundColor: colors[background]}, style]}>

@@ -1,7 +1,9 @@
-import {memo, useCallback, useEffect, useRef, useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {memo, useCallback, useEffect, useLayoutEffect, useRef, useState} from 'react';
 import {
   Animated,
   Easing,
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Platform,
@@ -13,10 +15,12 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useReduceMotion} from '../hooks/useReduceMotion';
-import {radii, sizes, spacing} from '../theme';
+import {MAX_FONT_SCALE, radii, sizes, spacing} from '../theme';
 import {useTheme} from '../ThemeContext';
+import FontScaleLimit from './FontScaleLimit';
 import {SurfaceContext} from './SurfaceContext';
 import Text from './Text';
+import ToastHost from './ToastHost';
 
 // Modal calls `onDismiss` on iOS only. The timeout covers Android, and a dismissal that iOS omits
 // because the modal was never presented.
@@ -26,7 +30,11 @@ const SLIDE_DURATION_MS = 240;
 
 // Parents often clear a sheet's data as they close it, so the content is frozen while it fades out.
 const SheetContent = memo(
-  ({children}) => <SurfaceContext value="surface">{children}</SurfaceContext>,
+  ({children}) => (
+    <SurfaceContext value="surface">
+      <FontScaleLimit maxScale={MAX_FONT_SCALE}>{children}</FontScaleLimit>
+    </SurfaceContext>
+  ),
   (previousProps, nextProps) => !nextProps.isVisible,
 );
 
@@ -49,6 +57,14 @@ export default function BottomSheet({
   const isMotionReduced = useReduceMotion();
   const translateY = useSlideAnimation(isVisible, isMotionReduced);
   const handleDismiss = useDismissHandler(isVisible, onDismiss);
+  useCloseOnBlur(isVisible, onClose);
+
+  // KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+  useLayoutEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+    }
+  }, [isVisible]);
 
   return (
     <Modal
@@ -106,8 +122,19 @@ export default function BottomSheet({
             {footer && <View style={styles.content}>{footer}</View>}
           </SheetContent>
         </Animated.View>
+        {isVisible && <ToastHost />}
       </KeyboardAvoidingView>
     </Modal>
+  );
+}
+
+/** A link or a notification can open another screen, which the sheet would otherwise cover. */
+function useCloseOnBlur(isVisible, onClose) {
+  const navigation = useNavigation();
+
+  useEffect(
+    () => (isVisible ? navigation.addListener('blur', () => onClose()) : undefined),
+    [isVisible, navigation, onClose],
   );
 }
 

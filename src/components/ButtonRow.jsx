@@ -2,12 +2,13 @@ import {Children} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {spacing} from '../theme';
+import {useMaxFontScale} from './FontScaleLimit';
 
 const MIN_BUTTON_WIDTH = 132;
 
 /** Gives its children equal widths, and stacks them when they do not fit side by side. */
 export default function ButtonRow({style, children}) {
-  const {fontScale} = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, useMaxFontScale('label'));
 
   return (
     <View style={[styles.row, style]}>

@@ -7,6 +7,8 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 const HIT_SLOP = {top: 9, bottom: 9};
+// The label has one line, so larger text would be truncated.
+const MAX_LABEL_SCALE = 1.6;
 
 /** `tone` is a key of `tones`. With `onPress` the chip is a button. */
 export default function Chip({label, icon, tone = 'neutral', onPress, style, ...pressableProps}) {
@@ -17,7 +19,12 @@ export default function Chip({label, icon, tone = 'neutral', onPress, style, ...
   const content = (
     <>
       {icon && <Icon icon={icon} size={14} color={foreground} />}
-      <Text variant="chip" color={foreground} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="chip"
+        color={foreground}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        style={styles.label}>
         {label}
       </Text>
     </>

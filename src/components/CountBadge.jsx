@@ -2,10 +2,10 @@ import {StyleSheet, View} from 'react-native';
 
 import {fonts, radii} from '../theme';
 import {useTheme} from '../ThemeContext';
+import FontScaleLimit from './FontScaleLimit';
 import Text from './Text';
 
 const MAX_COUNT = 99;
-const MAX_LABEL_SCALE = 1.3;
 
 const TONE_COLORS = {
   danger: {background: 'badge', foreground: 'onBadge'},
@@ -22,11 +22,13 @@ export default function CountBadge({count, tone = 'danger', style}) {
     return null;
   }
   return (
-    <View style={[styles.badge, {backgroundColor: colors[background]}, style]}>
-      <Text color={foreground} maxFontSizeMultiplier={MAX_LABEL_SCALE} style={styles.label}>
-        {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
-      </Text>
-    </View>
+    <FontScaleLimit>
+      <View style={[styles.badge, {backgroundColor: colors[background]}, style]}>
+        <Text color={foreground} style={styles.label}>
+          {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
+        </Text>
+      </View>
+    </FontScaleLimit>
   );
 }
 

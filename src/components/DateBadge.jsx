@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {radii} from '../theme';
 import {useTheme} from '../ThemeContext';
 import {formatDayOfMonth, formatMonth} from '../utils/dates';
+import FontScaleLimit from './FontScaleLimit';
 import Text from './Text';
 
 /** `background` is a key of `colors`: 'surface' on a cover, 'surfaceMuted' on a card. */
@@ -10,14 +11,14 @@ export default function DateBadge({instant, timeZone, background = 'surfaceMuted
   const {colors} = useTheme();
 
   return (
-    <View style={[styles.badge, {backgroundColor: colors[background]}, style]}>
-      <Text variant="overline" color="textSecondary" maxFontSizeMultiplier={1.3}>
-        {formatMonth(instant, timeZone)}
-      </Text>
-      <Text variant="title" maxFontSizeMultiplier={1.3}>
-        {formatDayOfMonth(instant, timeZone)}
-      </Text>
-    </View>
+    <FontScaleLimit>
+      <View style={[styles.badge, {backgroundColor: colors[background]}, style]}>
+        <Text variant="overline" color="textSecondary">
+          {formatMonth(instant, timeZone)}
+        </Text>
+        <Text variant="title">{formatDayOfMonth(instant, timeZone)}</Text>
+      </View>
+    </FontScaleLimit>
   );
 }
 

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
+import {useIsTextLarge} from '../hooks/useIsTextLarge';
 import {radii, spacing} from '../theme';
 import {useTheme} from '../ThemeContext';
 import Button from './Button';
@@ -18,10 +19,11 @@ export default function EmptyState({
   style,
 }) {
   const {colors} = useTheme();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <View style={[styles.container, style]}>
-      {icon && (
+      {icon && !isTextLarge && (
         <View style={[styles.ring, {borderColor: colors.border}]}>
           <IconCircle icon={icon} tone={tone} size={88} />
         </View>
@@ -53,5 +55,5 @@ const styles = StyleSheet.create({
   },
   ring: {padding: 14, borderWidth: 1, borderRadius: radii.pill},
   text: {maxWidth: 320, textAlign: 'center'},
-  action: {marginTop: spacing.xs, paddingHorizontal: spacing.xl},
+  action: {minWidth: 132, marginTop: spacing.xs, paddingHorizontal: spacing.xl},
 });

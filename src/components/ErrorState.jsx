@@ -3,7 +3,7 @@ import LockClosedIcon from 'react-native-heroicons/outline/LockClosedIcon';
 import MagnifyingGlassIcon from 'react-native-heroicons/outline/MagnifyingGlassIcon';
 import SignalSlashIcon from 'react-native-heroicons/outline/SignalSlashIcon';
 
-import {getErrorMessage, OFFLINE_ERROR} from '../utils/errors';
+import {getErrorMessage, isInaccessible, OFFLINE_ERROR} from '../utils/errors';
 import EmptyState from './EmptyState';
 
 function describeError(error) {
@@ -26,10 +26,7 @@ function describeError(error) {
 
 /** @param {{error: import('../utils/errors').ApiError, onRetry: () => void}} props */
 export default function ErrorState({error, isRetrying, onRetry}) {
-  return (
-    <EmptyState
-      {...describeError(error)}
-      action={{label: 'Retry', isBusy: isRetrying, onPress: () => onRetry()}}
-    />
-  );
+  const retryAction = {label: 'Retry', isBusy: isRetrying, onPress: () => onRetry()};
+
+  return <EmptyState {...describeError(error)} action={!isInaccessible(error) && retryAction} />;
 }

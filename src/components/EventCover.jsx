@@ -24,6 +24,11 @@ export default function EventCover({
     ? (event.coverThumbnailUrl ?? event.coverUrl)
     : (event.coverUrl ?? event.coverThumbnailUrl);
 
+  // A photo can be white anywhere. The gradient needs only more of its own darker color.
+  const scrim = url
+    ? {startColor: colors.scrim, startOpacity: 0.45, endOpacity: 0.72}
+    : {startColor, startOpacity: 0.1, endOpacity: 0.5};
+
   return (
     <View style={[styles.cover, {backgroundColor: startColor}, style]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -41,14 +46,7 @@ export default function EventCover({
           </G>
         </Svg>
         {Boolean(url) && <RemoteImage url={url} style={StyleSheet.absoluteFill} />}
-        {hasScrim && (
-          <Gradient
-            direction="vertical"
-            startColor={colors.scrim}
-            startOpacity={url ? 0.55 : 0.25}
-            endOpacity={url ? 0.75 : 0.5}
-          />
-        )}
+        {hasScrim && <Gradient direction="vertical" {...scrim} />}
       </View>
       {children}
     </View>

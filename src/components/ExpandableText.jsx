@@ -1,7 +1,8 @@
 import {useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 
-import {MAX_FONT_SCALE, spacing, typography} from '../theme';
+import {spacing, typography} from '../theme';
+import {useMaxFontScale} from './FontScaleLimit';
 import Text from './Text';
 import TextButton from './TextButton';
 
@@ -14,11 +15,18 @@ export default function ExpandableText({
 }) {
   const {fontScale} = useWindowDimensions();
   const [isExpanded, setIsExpanded] = useState(false);
-  const [textHeight, setTextHeight] = useState(0);
+  const [overflowingText, setOverflowingText] = useState(null);
+  const maxFontScale = useMaxFontScale('body');
 
-  const lineHeight = typography.body.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+  const lineHeight = typography.body.lineHeight * Math.min(fontScale, maxFontScale);
   const collapsedHeight = lineHeight * numberOfLines;
-  const isOverflowing = textHeight > collapsedHeight + lineHeight / 2;
+  const isOverflowing = overflowingText === children;
+
+  function detectOverflow({nativeEvent}) {
+    if (nativeEvent.layout.height > collapsedHeight + lineHeight / 2) {
+      setOverflowingText(children);
+    }
+  }
 
   return (
     <View style={style}>
@@ -27,7 +35,10 @@ export default function ExpandableText({
         scrollEnabled={false}
         showsVerticalScrollIndicator={false}
         style={[styles.viewport, !isExpanded && {maxHeight: collapsedHeight}]}>
-        <Text color={color} onLayout={event => setTextHeight(event.nativeEvent.layout.height)}>
+        <Text
+          color={color}
+          numberOfLines={isOverflowing && !isExpanded ? numberOfLines : undefined}
+          onLayout={detectOverflow}>
           {children}
         </Text>
       </ScrollView>

@@ -1,11 +1,13 @@
 import {StyleSheet, View} from 'react-native';
 
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {spacing} from '../theme';
 import Text from './Text';
 
 /** Puts `label` above a control, and `error` (or else `hint`) and `counter` below it. */
 export default function Field({label, error, hint, counter, style, children}) {
   const message = error || hint;
+  useAnnouncement(error);
 
   return (
     <View style={[styles.field, style]}>

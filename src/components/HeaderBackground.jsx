@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {radii, spacing} from '../theme';
 import {useTheme} from '../ThemeContext';
+import FontScaleLimit from './FontScaleLimit';
 import RingPattern from './RingPattern';
 import {ScreenContext} from './ScreenContext';
 
@@ -39,7 +40,7 @@ export default function HeaderBackground({extension = 0, style, children}) {
         ]}>
         <RingPattern />
       </Animated.View>
-      {children}
+      <FontScaleLimit>{children}</FontScaleLimit>
     </View>
   );
 }

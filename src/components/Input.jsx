@@ -1,7 +1,8 @@
 import {StyleSheet, TextInput} from 'react-native';
 
-import {fonts, MAX_FONT_SCALE, typography} from '../theme';
+import {fonts, typography} from '../theme';
 import {useTheme} from '../ThemeContext';
+import {useMaxFontScale} from './FontScaleLimit';
 
 /** An unframed TextInput in the theme's font. Its container draws the frame and the focus state. */
 export default function Input({
@@ -11,10 +12,11 @@ export default function Input({
   ...inputProps
 }) {
   const {colors, isDark} = useTheme();
+  const maxFontScale = useMaxFontScale('body');
 
   return (
     <TextInput
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       placeholderTextColor={colors[placeholderColor]}
       cursorColor={colors[color]}
       keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -1,6 +1,7 @@
 import {Pressable, StyleSheet, View} from 'react-native';
 import ChevronRightIcon from 'react-native-heroicons/outline/ChevronRightIcon';
 
+import {useIsTextLarge} from '../hooks/useIsTextLarge';
 import {opacities, spacing} from '../theme';
 import {useTheme} from '../ThemeContext';
 import Icon from './Icon';
@@ -11,6 +12,7 @@ import Text from './Text';
  * `icon` is drawn in a circle when the row has a subtitle, unless `hasIconCircle` says otherwise.
  * `trailing` is static content, such as a Chip. `accessory` is a separate control, such as an
  * IconButton, and stays outside the row's own touch target. `tone` is a key of `tones`.
+ * Large text takes the width of the icon and the chevron, and has `value` and `trailing` below it.
  */
 export default function ListRow({
   icon,
@@ -31,6 +33,8 @@ export default function ListRow({
   ...pressableProps
 }) {
   const {colors} = useTheme();
+  const isTextLarge = useIsTextLarge();
+  const maxLineCount = isTextLarge && numberOfLines ? 2 * numberOfLines : numberOfLines;
   const titleColor = tone === 'danger' ? 'danger' : 'text';
   const rowStyle = [
     styles.row,
@@ -39,33 +43,44 @@ export default function ListRow({
     style,
   ];
 
+  // The indicator of a switch, a radio or a checkbox does not grow with the text.
+  const isStacked = isTextLarge && pressableProps['aria-checked'] === undefined;
+  const valueAndTrailing = (
+    <>
+      {(Boolean(value) || value === 0) && (
+        <Text variant="label" style={!isStacked && styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing && (
+        <View style={isStacked ? styles.stackedTrailing : styles.trailing}>{trailing}</View>
+      )}
+    </>
+  );
   const content = (
     <>
       {leading}
       {icon &&
+        !isTextLarge &&
         (hasIconCircle ? (
           <IconCircle icon={icon} tone={tone} />
         ) : (
           <Icon icon={icon} size={22} color={titleColor} />
         ))}
       <View style={styles.texts}>
-        <Text variant="label" color={titleColor} numberOfLines={numberOfLines}>
+        <Text variant="label" color={titleColor} numberOfLines={maxLineCount}>
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" color="textSecondary" numberOfLines={numberOfLines}>
+          <Text variant="caption" color="textSecondary" numberOfLines={maxLineCount}>
             {subtitle}
           </Text>
         )}
         {children && <View style={styles.details}>{children}</View>}
+        {isStacked && valueAndTrailing}
       </View>
-      {(Boolean(value) || value === 0) && (
-        <Text variant="label" style={styles.value}>
-          {value}
-        </Text>
-      )}
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
-      {chevron && <Icon icon={ChevronRightIcon} size={18} color="textSecondary" />}
+      {!isStacked && valueAndTrailing}
+      {chevron && !isTextLarge && <Icon icon={ChevronRightIcon} size={18} color="textSecondary" />}
     </>
   );
 
@@ -105,6 +120,7 @@ const styles = StyleSheet.create({
   details: {gap: spacing.xs, paddingTop: spacing.xs},
   value: {maxWidth: '50%', textAlign: 'right'},
   trailing: {maxWidth: '45%', alignItems: 'flex-end', gap: spacing.xs},
+  stackedTrailing: {alignItems: 'flex-start', gap: spacing.xs, paddingTop: spacing.xs},
   accessory: {
     flexDirection: 'row',
     alignItems: 'center',

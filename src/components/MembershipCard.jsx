@@ -3,7 +3,9 @@ import {StyleSheet, View} from 'react-native';
 import {radii, shadows, spacing} from '../theme';
 import {useTheme} from '../ThemeContext';
 import {formatValidity, hasMemberRights} from '../utils/membership';
+import FontScaleLimit from './FontScaleLimit';
 import Gradient from './Gradient';
+import Logo from './Logo';
 import MembershipStatusChip from './MembershipStatusChip';
 import QrCode from './QrCode';
 import RingPattern from './RingPattern';
@@ -20,7 +22,13 @@ const INVALID_PALETTE = {start: 'fieldBorder', end: 'border', text: 'text'};
  *
  * @param {{membership: import('../utils/membership').Membership}} props
  */
-export default function MembershipCard({membership, variant = 'full', onPress, ...touchableProps}) {
+export default function MembershipCard({
+  membership,
+  logoUrl,
+  variant = 'full',
+  onPress,
+  ...touchableProps
+}) {
   const {colors} = useTheme();
   const palette = hasMemberRights(membership) ? VALID_PALETTE : INVALID_PALETTE;
   const isCompact = variant === 'compact';
@@ -34,19 +42,24 @@ export default function MembershipCard({membership, variant = 'full', onPress, .
       <View style={styles.face}>
         <Gradient startColor={colors[palette.start]} endColor={colors[palette.end]} />
         <RingPattern centerX="88%" centerY="100%" color={palette.text} />
-        <Content membership={membership} color={palette.text} />
+        <FontScaleLimit>
+          <Content membership={membership} logoUrl={logoUrl} color={palette.text} />
+        </FontScaleLimit>
       </View>
     </Touchable>
   );
 }
 
-function FullContent({membership, color}) {
+function FullContent({membership, logoUrl, color}) {
   return (
     <>
       <View style={styles.topRow}>
-        <Text variant="label" color={color} style={styles.organization}>
-          {membership.organizationName}
-        </Text>
+        <View style={styles.organization}>
+          {Boolean(logoUrl) && <Logo size={40} url={logoUrl} />}
+          <Text variant="label" color={color} style={styles.organizationName}>
+            {membership.organizationName}
+          </Text>
+        </View>
         <CardStatusChip membership={membership} />
       </View>
       <View style={styles.bottomRow}>
@@ -104,7 +117,15 @@ const styles = StyleSheet.create({
   face: {gap: spacing.xxl, padding: spacing.xl, borderRadius: radii.card, overflow: 'hidden'},
   topRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.md},
   bottomRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.md},
-  organization: {flexGrow: 1, flexShrink: 1, flexBasis: 150},
+  organization: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 180,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  organizationName: {flex: 1},
   // With no flex basis, a long name or large text moves the QR code to the next line.
   texts: {flexGrow: 1, flexShrink: 1, gap: 2},
   qrCode: {alignSelf: 'flex-end'},

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 
-import {useMembership} from '../hooks/useMembership';
 import {formatExpiryCountdown, isRenewalOpen} from '../utils/membership';
 import {formatMoney} from '../utils/money';
 import {joinWithDot} from '../utils/text';
@@ -30,10 +29,12 @@ function getMemberTexts(membership) {
     : null;
 }
 
-/** Links to the Membership screen when the user can join, renew or pay. Otherwise renders null. */
-export default function MembershipPrompt() {
+/**
+ * Links to the Membership screen when the user can join, renew or pay. Otherwise renders null.
+ * The props are the result of `useMembership`.
+ */
+export default function MembershipPrompt({membership, query}) {
   const navigation = useNavigation();
-  const {membership, query} = useMembership();
   const nonMemberTexts = query.data?.needsVerification ? VERIFICATION_TEXTS : JOIN_TEXTS;
   const texts = membership ? getMemberTexts(membership) : nonMemberTexts;
 

@@ -5,11 +5,13 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsOnline} from '../hooks/useIsOnline';
 import {spacing} from '../theme';
 import {useTheme} from '../ThemeContext';
+import FontScaleLimit from './FontScaleLimit';
 import OfflineBanner from './OfflineBanner';
 import {ScreenContext} from './ScreenContext';
 import ScreenHeader from './ScreenHeader';
 
 const DEFAULT_OVERLAP = 64;
+const MAX_FOOTER_FONT_SCALE = 1.4;
 
 /**
  * The frame of every screen: header, Offline banner, content and footer. It does not scroll.
@@ -84,7 +86,7 @@ export default function Screen({
                 ? {borderColor: colors.header}
                 : {backgroundColor: colors.surface, borderColor: colors.border},
             ]}>
-            {footer}
+            <FontScaleLimit maxScale={MAX_FOOTER_FONT_SCALE}>{footer}</FontScaleLimit>
           </View>
         )}
       </KeyboardAvoidingView>

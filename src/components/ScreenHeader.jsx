@@ -5,8 +5,7 @@ import BackButton from './BackButton';
 import HeaderBackground from './HeaderBackground';
 import Text from './Text';
 
-// The header does not scroll, so its text scales less than the content's.
-const MAX_TITLE_SCALE = 1.3;
+const MAX_LARGE_TITLE_SCALE = 1.1;
 
 /** `left` replaces the back button of the 'standard' variant. `children` go below the title. */
 export default function ScreenHeader({
@@ -29,8 +28,7 @@ export default function ScreenHeader({
             <Text
               variant="caption"
               color="onHeaderSecondary"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_TITLE_SCALE}
+              numberOfLines={isLarge ? 2 : 1}
               style={!isLarge && styles.centered}>
               {overline}
             </Text>
@@ -40,8 +38,8 @@ export default function ScreenHeader({
               role="heading"
               variant={isLarge ? 'display' : 'heading'}
               color="onHeader"
-              numberOfLines={isLarge ? 1 : 2}
-              maxFontSizeMultiplier={MAX_TITLE_SCALE}
+              numberOfLines={2}
+              {...(isLarge && {maxFontSizeMultiplier: MAX_LARGE_TITLE_SCALE})}
               style={!isLarge && styles.centered}>
               {title}
             </Text>
@@ -56,7 +54,7 @@ export default function ScreenHeader({
 
 const styles = StyleSheet.create({
   row: {minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  actions: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  actions: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   rightActions: {justifyContent: 'flex-end'},
   side: {minWidth: sizes.touchTarget},
   largeTitles: {flex: 1},

@@ -30,13 +30,14 @@ export default function Section({title, action, count, style, children}) {
 const styles = StyleSheet.create({
   section: {gap: spacing.sm},
   header: {
-    minHeight: 31,
+    paddingVertical: spacing.xs,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     paddingHorizontal: spacing.xs,
   },
-  title: {flex: 1},
+  title: {flexGrow: 1, flexShrink: 1},
   // The negative margin keeps the 44-point touch target from increasing the header's height.
   action: {marginVertical: -spacing.sm},
 });

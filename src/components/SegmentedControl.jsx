@@ -2,10 +2,9 @@ import {StyleSheet, View} from 'react-native';
 
 import {radii, spacing} from '../theme';
 import {useTheme} from '../ThemeContext';
+import FontScaleLimit from './FontScaleLimit';
 import Text from './Text';
 import Touchable from './Touchable';
-
-const MAX_LABEL_SCALE = 1.3;
 
 /** Two to four tabs. `options` are `{value, label}`. */
 export default function SegmentedControl({options, value, onChange, style}) {
@@ -27,14 +26,15 @@ export default function SegmentedControl({options, value, onChange, style}) {
                 styles.segment,
                 {backgroundColor: isSelected ? colors.primary : colors.surfaceMuted},
               ]}>
-              <Text
-                variant="captionStrong"
-                color={isSelected ? 'onPrimary' : 'textSecondary'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={MAX_LABEL_SCALE}>
-                {option.label}
-              </Text>
+              <FontScaleLimit>
+                <Text
+                  variant="captionStrong"
+                  color={isSelected ? 'onPrimary' : 'textSecondary'}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit>
+                  {option.label}
+                </Text>
+              </FontScaleLimit>
             </View>
           </Touchable>
         );

@@ -1,6 +1,7 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 
 import {useAsyncAction} from '../hooks/useAsyncAction';
+import {useCurrentTime} from '../hooks/useCurrentTime';
 import {SECOND_MS} from '../utils/dates';
 import TextButton from './TextButton';
 import {showToast} from './toast';
@@ -9,19 +10,16 @@ const COOLDOWN_SECONDS = 30;
 
 /** Calls the async `onSend`, and then stays disabled while the mail is likely to be in transit. */
 export default function SendCodeButton({label = 'Send a new code', wasJustSent = false, onSend}) {
-  const [remainingSeconds, setRemainingSeconds] = useState(wasJustSent ? COOLDOWN_SECONDS : 0);
+  const currentTime = useCurrentTime(SECOND_MS);
+  const [sentAt, setSentAt] = useState(wasJustSent ? currentTime : 0);
   const [sendCode, isSending] = useAsyncAction(async () => {
     await onSend();
-    setRemainingSeconds(COOLDOWN_SECONDS);
+    setSentAt(Date.now());
     showToast({message: 'Code sent. Check your email.'});
   });
 
-  useEffect(() => {
-    if (remainingSeconds > 0) {
-      const timer = setTimeout(() => setRemainingSeconds(remainingSeconds - 1), SECOND_MS);
-      return () => clearTimeout(timer);
-    }
-  }, [remainingSeconds]);
+  const elapsedSeconds = Math.max(0, Math.floor((currentTime - sentAt) / SECOND_MS));
+  const remainingSeconds = COOLDOWN_SECONDS - elapsedSeconds;
 
   return (
     <TextButton

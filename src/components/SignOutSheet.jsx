@@ -1,22 +1,18 @@
 import {useRef} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
 
 import {useAsyncAction} from '../hooks/useAsyncAction';
-import {selectOutboxCount} from '../store/outboxSlice';
-import {signOut} from '../store/sessionThunks';
 import {formatCount} from '../utils/text';
 import Banner from './Banner';
 import ConfirmSheet from './ConfirmSheet';
 
-/** Confirms a sign-out and names what is unsent. A rejection of `onBeforeSignOut` cancels it. */
+/** Confirms a sign-out and names what is unsent. `onSignOut` runs after the dismissal. */
 export default function SignOutSheet({
   label = 'Sign out',
-  onBeforeSignOut,
+  unsentCount,
+  onSignOut,
   onClose,
   ...sheetProps
 }) {
-  const dispatch = useDispatch();
-  const unsentCount = useSelector(selectOutboxCount);
   const isConfirmedRef = useRef(false);
 
   function confirmSignOut() {
@@ -28,8 +24,7 @@ export default function SignOutSheet({
   const [handleDismiss] = useAsyncAction(async () => {
     if (isConfirmedRef.current) {
       isConfirmedRef.current = false;
-      await onBeforeSignOut?.();
-      await dispatch(signOut());
+      await onSignOut();
     }
   });
 

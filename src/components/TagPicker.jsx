@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 
@@ -49,6 +49,10 @@ export default function TagPicker({
     }
     setDraft('');
   }
+
+  // Android sends no blur event to an input that is removed, as when its sheet closes.
+  const handleUnmount = useEffectEvent(addDraft);
+  useEffect(() => () => handleUnmount(), []);
 
   return (
     <Field label={label} error={error} hint={hint}>

@@ -1,3 +1,4 @@
+import {resolveTimeZone} from './resolveTimeZone';
 import {formatCount, LOCALE} from './text';
 
 // An `instant` is an ISO string, a Date or epoch milliseconds. `timeZone` is an IANA name, and
@@ -27,7 +28,10 @@ function formatInstant(formatName, instant, timeZone) {
   // The phone's UTC offset is part of the key because its time zone can change while the app runs.
   const cacheKey = `${formatName}:${timeZone ?? new Date().getTimezoneOffset()}`;
   if (!formatterCache.has(cacheKey)) {
-    const options = {...FORMAT_OPTIONS[formatName], ...(timeZone && {timeZone})};
+    const options = {
+      ...FORMAT_OPTIONS[formatName],
+      ...(timeZone && {timeZone: resolveTimeZone(timeZone)}),
+    };
     formatterCache.set(cacheKey, new Intl.DateTimeFormat(LOCALE, options));
   }
   // ICU versions differ in the space character before AM and PM.

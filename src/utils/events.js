@@ -1,4 +1,4 @@
-import {formatTime, formatTimeZoneSuffix} from './dates';
+import {formatTime, formatTimeRange, formatTimeZoneSuffix} from './dates';
 import {formatPrice} from './money';
 
 /**
@@ -16,6 +16,11 @@ export function getPhase({startsAt, endsAt}, now) {
 /** "9:00 AM", or "9:00 AM EDT" when the phone is in another time zone. */
 export function formatZonedTime(instant, timeZone) {
   return formatTime(instant, timeZone) + formatTimeZoneSuffix(instant, timeZone);
+}
+
+/** "9:00 AM – 9:45 AM", with the time zone under the same condition. */
+export function formatZonedTimeRange({startsAt, endsAt}, timeZone) {
+  return formatTimeRange(startsAt, endsAt, timeZone) + formatTimeZoneSuffix(endsAt, timeZone);
 }
 
 /**

@@ -19,9 +19,9 @@ function ShareSheet({onShare}) {
   );
 }
 
-function pressSheetButton(name) {
+async function pressSheetButton(name) {
   const onShare = jest.fn();
-  renderComponent(<ShareSheet onShare={onShare} />);
+  await renderComponent(<ShareSheet onShare={onShare} />);
   fireEvent.press(screen.getByRole('button', {name}));
   return {onShare};
 }
@@ -30,30 +30,30 @@ function emitModalDismiss() {
   act(() => screen.UNSAFE_getByType(Modal).props.onDismiss());
 }
 
-test('does not run the action while the modal is closing', () => {
-  const {onShare} = pressSheetButton('Share');
+test('does not run the action while the modal is closing', async () => {
+  const {onShare} = await pressSheetButton('Share');
 
   expect(onShare).not.toHaveBeenCalled();
 });
 
-test('runs the action when the modal reports its dismissal', () => {
-  const {onShare} = pressSheetButton('Share');
+test('runs the action when the modal reports its dismissal', async () => {
+  const {onShare} = await pressSheetButton('Share');
 
   emitModalDismiss();
 
   expect(onShare).toHaveBeenCalled();
 });
 
-test('runs the action after a timeout if the modal reports no dismissal', () => {
-  const {onShare} = pressSheetButton('Share');
+test('runs the action after a timeout if the modal reports no dismissal', async () => {
+  const {onShare} = await pressSheetButton('Share');
 
   act(() => jest.runAllTimers());
 
   expect(onShare).toHaveBeenCalled();
 });
 
-test('runs the action once when both the dismissal and the timeout occur', () => {
-  const {onShare} = pressSheetButton('Share');
+test('runs the action once when both the dismissal and the timeout occur', async () => {
+  const {onShare} = await pressSheetButton('Share');
 
   emitModalDismiss();
   act(() => jest.runAllTimers());
@@ -61,8 +61,8 @@ test('runs the action once when both the dismissal and the timeout occur', () =>
   expect(onShare).toHaveBeenCalledTimes(1);
 });
 
-test('runs no action after Cancel', () => {
-  const {onShare} = pressSheetButton('Cancel');
+test('runs no action after Cancel', async () => {
+  const {onShare} = await pressSheetButton('Cancel');
 
   act(() => jest.runAllTimers());
 

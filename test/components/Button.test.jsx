@@ -3,9 +3,9 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import Button from '../../src/components/Button';
 import {renderComponent} from './renderComponent';
 
-test('a busy button ignores presses', () => {
+test('a busy button ignores presses', async () => {
   const onPress = jest.fn();
-  renderComponent(<Button label="Pay" isBusy onPress={onPress} />);
+  await renderComponent(<Button label="Pay" isBusy onPress={onPress} />);
 
   fireEvent.press(screen.getByRole('button', {name: 'Pay'}));
 

@@ -3,12 +3,12 @@ import {AppState} from 'react-native';
 
 import CameraGate from '../../src/components/CameraGate';
 import {createTestServices} from '../standIns/createTestServices';
-import {renderWithServices} from './renderWithServices';
+import {renderComponent} from './renderComponent';
 
 function renderGate(permission, props) {
   const services = createTestServices();
   services.camera.setPermission(permission);
-  return renderWithServices(<CameraGate purpose="scan cards" {...props} />, services);
+  return renderComponent(<CameraGate purpose="scan cards" {...props} />, {services});
 }
 
 async function setAppState(state) {
@@ -53,7 +53,7 @@ test('starts the scanner after the permission is granted in the settings', async
 test('does not prompt again on returning to the foreground', async () => {
   const services = createTestServices();
   services.camera.requestPermission.mockResolvedValue('denied');
-  await renderWithServices(<CameraGate purpose="scan cards" />, services);
+  await renderComponent(<CameraGate purpose="scan cards" />, {services});
 
   await setAppState('background');
   await setAppState('active');

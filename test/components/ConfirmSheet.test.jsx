@@ -5,9 +5,9 @@ import {renderComponent} from './renderComponent';
 
 jest.useFakeTimers();
 
-function renderSheet({isBusy}) {
+async function renderSheet({isBusy}) {
   const onClose = jest.fn();
-  renderComponent(
+  await renderComponent(
     <ConfirmSheet
       isVisible
       title="Delete contact?"
@@ -19,16 +19,16 @@ function renderSheet({isBusy}) {
   return {onClose};
 }
 
-test("Android's Back closes the sheet", () => {
-  const {onClose} = renderSheet({isBusy: false});
+test("Android's Back closes the sheet", async () => {
+  const {onClose} = await renderSheet({isBusy: false});
 
   fireEvent(screen.getByText('Delete contact?'), 'requestClose');
 
   expect(onClose).toHaveBeenCalled();
 });
 
-test('a busy sheet ignores a press on the backdrop', () => {
-  const {onClose} = renderSheet({isBusy: true});
+test('a busy sheet ignores a press on the backdrop', async () => {
+  const {onClose} = await renderSheet({isBusy: true});
 
   fireEvent.press(screen.getByRole('button', {name: 'Close'}));
 

@@ -1,11 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import DateTimeField from '../../src/components/DateTimeField';
-import {renderWithServices} from './renderWithServices';
+import {renderComponent} from './renderComponent';
 
 async function renderField(props) {
   const onChange = jest.fn();
-  await renderWithServices(<DateTimeField label="Starts" onChange={onChange} {...props} />);
+  await renderComponent(<DateTimeField label="Starts" onChange={onChange} {...props} />);
   return onChange;
 }
 

@@ -6,12 +6,12 @@ import {renderComponent} from './renderComponent';
 
 afterEach(() => jest.restoreAllMocks());
 
-test('"Try again" renders the children again after a rendering error', () => {
+test('"Try again" renders the children again after a rendering error', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const Content = jest.fn(() => {
     throw new Error('Rendering failed');
   });
-  renderComponent(
+  await renderComponent(
     <ErrorBoundary>
       <Content />
     </ErrorBoundary>,

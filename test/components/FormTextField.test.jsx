@@ -5,8 +5,8 @@ import {TextInput} from 'react-native';
 import FormTextField from '../../src/components/form/FormTextField';
 import {renderComponent} from './renderComponent';
 
-function renderForm(formikProps) {
-  renderComponent(
+async function renderForm(formikProps) {
+  await renderComponent(
     <Formik initialValues={{email: '', password: ''}} {...formikProps}>
       <>
         <FormTextField name="email" label="Email" nextName="password" />
@@ -16,23 +16,23 @@ function renderForm(formikProps) {
   );
 }
 
-test('hides the error of an untouched field', () => {
-  renderForm({initialErrors: {email: 'Enter your email.'}});
+test('hides the error of an untouched field', async () => {
+  await renderForm({initialErrors: {email: 'Enter your email.'}});
 
   expect(screen.queryByText('Enter your email.')).toBeNull();
 });
 
 test('shows the error after the field loses focus', async () => {
-  renderForm({validate: () => ({email: 'Enter your email.'})});
+  await renderForm({validate: () => ({email: 'Enter your email.'})});
 
   fireEvent(screen.getByLabelText('Email'), 'blur');
 
   expect(await screen.findByRole('alert')).toHaveTextContent('Enter your email.');
 });
 
-test('the return key focuses the field nextName', () => {
+test('the return key focuses the field nextName', async () => {
   const focus = jest.spyOn(TextInput.prototype, 'focus');
-  renderForm();
+  await renderForm();
 
   fireEvent(screen.getByLabelText('Email'), 'submitEditing');
 
@@ -41,7 +41,7 @@ test('the return key focuses the field nextName', () => {
 
 test('the return key submits the form from a field with submitsForm', async () => {
   const onSubmit = jest.fn();
-  renderForm({onSubmit});
+  await renderForm({onSubmit});
 
   fireEvent(screen.getByLabelText('Password'), 'submitEditing');
 

@@ -3,7 +3,7 @@ import {useState} from 'react';
 
 import ImageSourceSheet from '../../src/components/ImageSourceSheet';
 import {createTestServices, PICKED_IMAGE} from '../standIns/createTestServices';
-import {renderWithServices} from './renderWithServices';
+import {renderComponent} from './renderComponent';
 
 function OpenSheet({onPick}) {
   const [isVisible, setIsVisible] = useState(true);
@@ -14,7 +14,7 @@ function OpenSheet({onPick}) {
 
 test('passes the picked file to onPick', async () => {
   const onPick = jest.fn();
-  await renderWithServices(<OpenSheet onPick={onPick} />);
+  await renderComponent(<OpenSheet onPick={onPick} />);
 
   fireEvent.press(screen.getByText('Choose from library'));
 
@@ -25,13 +25,13 @@ test('hides the camera when its permission is already denied', async () => {
   const services = createTestServices();
   services.camera.setPermission('denied');
 
-  await renderWithServices(<OpenSheet />, services);
+  await renderComponent(<OpenSheet />, {services});
 
   expect(screen.queryByText('Take a photo')).toBeNull();
 });
 
 test('replaces a source with an explanation after it is denied', async () => {
-  const {imagePicker} = await renderWithServices(<OpenSheet />);
+  const {imagePicker} = await renderComponent(<OpenSheet />);
   imagePicker.pickImage.mockResolvedValue({status: 'denied'});
 
   fireEvent.press(screen.getByText('Choose from library'));

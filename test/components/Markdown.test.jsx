@@ -3,16 +3,16 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import Markdown from '../../src/components/Markdown';
 import {renderComponent} from './renderComponent';
 
-test.each(['https://example.org/news', 'mailto:office@example.org'])('opens %s', url => {
-  const {services} = renderComponent(<Markdown>{`[Details](${url})`}</Markdown>);
+test.each(['https://example.org/news', 'mailto:office@example.org'])('opens %s', async url => {
+  const services = await renderComponent(<Markdown>{`[Details](${url})`}</Markdown>);
 
   fireEvent.press(screen.getByRole('link', {name: 'Details'}));
 
   expect(services.linking.openUrl).toHaveBeenCalledWith(url);
 });
 
-test('does not open a link with another scheme', () => {
-  const {services} = renderComponent(<Markdown>[Call](tel:5550100)</Markdown>);
+test('does not open a link with another scheme', async () => {
+  const services = await renderComponent(<Markdown>[Call](tel:5550100)</Markdown>);
 
   fireEvent.press(screen.getByRole('link', {name: 'Call'}));
 
@@ -20,7 +20,7 @@ test('does not open a link with another scheme', () => {
 });
 
 test('loads a server-relative image from the server', async () => {
-  const {services} = renderComponent(<Markdown>![The board](/images/1)</Markdown>);
+  const services = await renderComponent(<Markdown>![The board](/images/1)</Markdown>);
 
   const image = await screen.findByLabelText('The board');
 

@@ -10,9 +10,9 @@ const TIME_ZONE_OPTIONS = Intl.supportedValuesOf('timeZone').map(timeZone => ({
   label: timeZone,
 }));
 
-test('selects an option that was found by search', () => {
+test('selects an option that was found by search', async () => {
   const onChange = jest.fn();
-  renderComponent(
+  await renderComponent(
     <SelectField label="Time zone" options={TIME_ZONE_OPTIONS} onChange={onChange} />,
   );
 

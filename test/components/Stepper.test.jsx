@@ -6,8 +6,8 @@ import {renderComponent} from './renderComponent';
 test.each([
   ['Decrease quantity', 1],
   ['Increase quantity', 5],
-])('"%s" is disabled at %d', (name, value) => {
-  renderComponent(<Stepper value={value} min={1} max={5} />);
+])('"%s" is disabled at %d', async (name, value) => {
+  await renderComponent(<Stepper value={value} min={1} max={5} />);
 
   expect(screen.getByRole('button', {name})).toBeDisabled();
 });

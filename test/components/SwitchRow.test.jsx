@@ -3,9 +3,9 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import SwitchRow from '../../src/components/SwitchRow';
 import {renderComponent} from './renderComponent';
 
-test('pressing the title toggles the switch', () => {
+test('pressing the title toggles the switch', async () => {
   const onChange = jest.fn();
-  renderComponent(<SwitchRow title="Event reminders" value={false} onChange={onChange} />);
+  await renderComponent(<SwitchRow title="Event reminders" value={false} onChange={onChange} />);
 
   fireEvent.press(screen.getByText('Event reminders'));
 

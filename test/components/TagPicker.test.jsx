@@ -3,9 +3,9 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import TagPicker from '../../src/components/TagPicker';
 import {renderComponent} from './renderComponent';
 
-function renderPicker(pickerProps) {
+async function renderPicker(pickerProps) {
   const onChange = jest.fn();
-  renderComponent(
+  await renderComponent(
     <TagPicker
       value={['risk']}
       suggestions={['finance', 'risk']}
@@ -25,32 +25,32 @@ function submitTag(text) {
 test.each([
   ['Finance', ['risk', 'finance']],
   ['Risk', []],
-])('pressing %s changes the value to %j', (name, expected) => {
-  const {onChange} = renderPicker();
+])('pressing %s changes the value to %j', async (name, expected) => {
+  const {onChange} = await renderPicker();
 
   fireEvent.press(screen.getByRole('checkbox', {name}));
 
   expect(onChange).toHaveBeenCalledWith(expected);
 });
 
-test('adds a typed tag without its surrounding spaces', () => {
-  const {onChange} = renderPicker();
+test('adds a typed tag without its surrounding spaces', async () => {
+  const {onChange} = await renderPicker();
 
   submitTag(' Hiring ');
 
   expect(onChange).toHaveBeenCalledWith(['risk', 'Hiring']);
 });
 
-test('ignores a typed duplicate in another letter case', () => {
-  const {onChange} = renderPicker();
+test('ignores a typed duplicate in another letter case', async () => {
+  const {onChange} = await renderPicker();
 
   submitTag('RISK');
 
   expect(onChange).not.toHaveBeenCalled();
 });
 
-test('disables unselected tags at maxCount', () => {
-  renderPicker({maxCount: 1});
+test('disables unselected tags at maxCount', async () => {
+  await renderPicker({maxCount: 1});
 
   expect(screen.getByRole('checkbox', {name: 'Finance'})).toBeDisabled();
 });

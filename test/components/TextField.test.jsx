@@ -3,14 +3,14 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import TextField from '../../src/components/TextField';
 import {renderComponent} from './renderComponent';
 
-test('the counter counts code points', () => {
-  renderComponent(<TextField label="Bio" value="Hi 😀" characterLimit={500} />);
+test('the counter counts code points', async () => {
+  await renderComponent(<TextField label="Bio" value="Hi 😀" characterLimit={500} />);
 
   expect(screen.getByText('4 / 500')).toBeOnTheScreen();
 });
 
-test('"Show password" reveals the text', () => {
-  renderComponent(<TextField label="Password" value="secret" secureTextEntry />);
+test('"Show password" reveals the text', async () => {
+  await renderComponent(<TextField label="Password" value="secret" secureTextEntry />);
 
   fireEvent.press(screen.getByRole('button', {name: 'Show password'}));
 

@@ -1,5 +1,6 @@
+import {NavigationContainer} from '@react-navigation/native';
 import {configureStore} from '@reduxjs/toolkit';
-import {render} from '@testing-library/react-native';
+import {renderAsync} from '@testing-library/react-native';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 
@@ -9,20 +10,24 @@ import {createTestServices} from '../standIns/createTestServices';
 const INSETS = {top: 47, right: 0, bottom: 34, left: 0};
 
 /** Renders `element` with only the providers that the design system reads. */
-export function renderComponent(element, {isOnline = true} = {}) {
-  const services = createTestServices();
+export async function renderComponent(
+  element,
+  {isOnline = true, services = createTestServices()} = {},
+) {
   const store = configureStore({reducer: {connectivity: (state = {isOnline}) => state}});
 
   function Providers({children}) {
     return (
       <Provider store={store}>
         <ServicesContext value={services}>
-          <SafeAreaInsetsContext value={INSETS}>{children}</SafeAreaInsetsContext>
+          <SafeAreaInsetsContext value={INSETS}>
+            <NavigationContainer>{children}</NavigationContainer>
+          </SafeAreaInsetsContext>
         </ServicesContext>
       </Provider>
     );
   }
 
-  render(element, {wrapper: Providers});
-  return {services};
+  await renderAsync(element, {wrapper: Providers});
+  return services;
 }

@@ -24,6 +24,7 @@ export default function FormScreen({
       onSubmit={createSubmitHandler(onSubmit)}>
       {({handleSubmit, isSubmitting, isValid, submitCount}) => (
         <Screen
+          offlineMessage="Connect to save changes"
           footer={
             <>
               <FormError />

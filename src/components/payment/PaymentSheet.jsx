@@ -3,7 +3,6 @@ import {useState} from 'react';
 import DocumentTextIcon from 'react-native-heroicons/outline/DocumentTextIcon';
 import LockClosedIcon from 'react-native-heroicons/outline/LockClosedIcon';
 
-import {useAcceptsCards} from '../../hooks/useAcceptsCards';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useServices} from '../../services/ServicesContext';
 import {formatMoney} from '../../utils/money';
@@ -26,6 +25,7 @@ export default function PaymentSheet({
   amountCents,
   currency,
   note,
+  acceptsCards,
   onPay,
   onRequestInvoice,
   onClose,
@@ -33,7 +33,6 @@ export default function PaymentSheet({
   ...sheetProps
 }) {
   const {tokenizeCard} = useServices();
-  const acceptsCards = useAcceptsCards();
   const isOnline = useIsOnline();
   const [busyMethod, setBusyMethod] = useState(null);
   const [error, setError] = useState(null);

@@ -3,6 +3,7 @@ import {KeyboardAvoidingView, ScrollView, StatusBar, StyleSheet, View} from 'rea
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import BackButton from '../../components/BackButton';
+import FontScaleLimit from '../../components/FontScaleLimit';
 import Logo from '../../components/Logo';
 import OfflineBanner from '../../components/OfflineBanner';
 import RingPattern from '../../components/RingPattern';
@@ -14,6 +15,7 @@ import {useTheme} from '../../ThemeContext';
 
 const APP_NAME = 'Lapel';
 const LOGO_SIZE = 72;
+const ORGANIZATION_LOGO_SIZE = 24;
 
 /** The brand on navy, above a sheet with the form. Both scroll when the keyboard opens. */
 export default function AuthLayout({title, subtitle, hasBackButton = false, children}) {
@@ -34,7 +36,9 @@ export default function AuthLayout({title, subtitle, hasBackButton = false, chil
         style={{marginTop: insets.top}}
         contentContainerStyle={styles.content}>
         <View style={styles.header}>
-          <Brand onLayout={event => setBrandTop(event.nativeEvent.layout.y)} />
+          <FontScaleLimit>
+            <Brand onLayout={event => setBrandTop(event.nativeEvent.layout.y)} />
+          </FontScaleLimit>
           {hasBackButton && <BackButton style={styles.backButton} />}
         </View>
         <View
@@ -57,7 +61,7 @@ export default function AuthLayout({title, subtitle, hasBackButton = false, chil
 }
 
 function Brand({onLayout}) {
-  const organizationName = useGetOrganizationQuery().data?.name;
+  const {name, logoUrl} = useGetOrganizationQuery().data ?? {};
 
   return (
     <View style={styles.brand} onLayout={onLayout}>
@@ -65,9 +69,12 @@ function Brand({onLayout}) {
       <Text variant="display" color="onHeader" style={styles.appName}>
         {APP_NAME}
       </Text>
-      <Text color="onHeaderSecondary" style={styles.organizationName}>
-        {organizationName !== APP_NAME && organizationName}
-      </Text>
+      <View style={styles.organization}>
+        {Boolean(logoUrl) && <Logo size={ORGANIZATION_LOGO_SIZE} url={logoUrl} />}
+        <Text color="onHeaderSecondary" style={styles.organizationName}>
+          {name !== APP_NAME && name}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -80,7 +87,14 @@ const styles = StyleSheet.create({
   brand: {alignItems: 'center', gap: spacing.xs},
   appName: {marginTop: spacing.sm},
   // Reserving the line keeps the logo still while the name loads.
-  organizationName: {minHeight: 21, textAlign: 'center'},
+  organization: {
+    minHeight: ORGANIZATION_LOGO_SIZE,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  organizationName: {flexShrink: 1},
   sheet: {
     gap: spacing.md,
     paddingHorizontal: spacing.xl,

@@ -14,12 +14,8 @@ import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import Section from '../../components/Section';
 import Text from '../../components/Text';
-import {
-  formatDayLabel,
-  formatDuration,
-  formatTimeRange,
-  formatTimeZoneSuffix,
-} from '../../utils/dates';
+import {formatDayLabel, formatDuration} from '../../utils/dates';
+import {formatZonedTimeRange} from '../../utils/events';
 import {joinWithDot} from '../../utils/text';
 import AgendaItemBoundary from './agenda/AgendaItemBoundary';
 import SpeakerRow from './agenda/SpeakerRow';
@@ -40,9 +36,7 @@ function TimeAndRoom({event: {timezone, venueName}, session: {startsAt, endsAt, 
     <RowGroup>
       <ListRow
         icon={ClockIcon}
-        title={
-          formatTimeRange(startsAt, endsAt, timezone) + formatTimeZoneSuffix(startsAt, timezone)
-        }
+        title={formatZonedTimeRange({startsAt, endsAt}, timezone)}
         subtitle={joinWithDot(formatDayLabel(startsAt, timezone), formatDuration(startsAt, endsAt))}
       />
       {Boolean(room) && <ListRow icon={MapPinIcon} title={room} subtitle={venueName} />}

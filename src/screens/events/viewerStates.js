@@ -4,6 +4,7 @@ import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
 export const VIEWER_STATES = {
   registered: {
     chip: {label: 'Registered', tone: 'success', icon: CheckIcon},
+    headline: 'You’re going',
     action: {label: 'Show ticket', routeName: 'Ticket'},
   },
   held: {

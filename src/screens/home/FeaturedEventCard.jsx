@@ -6,11 +6,13 @@ import Chip from '../../components/Chip';
 import DateBadge from '../../components/DateBadge';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {spacing} from '../../theme';
 
 /** The frame of Home's event cards. `chip` holds Chip's props, and `children` are the actions. */
 export default function FeaturedEventCard({event, overline, chip, subtitle, children}) {
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <Card>
@@ -22,7 +24,7 @@ export default function FeaturedEventCard({event, overline, chip, subtitle, chil
       </View>
       <Touchable
         onPress={() => navigation.navigate('EventDetail', {eventId: event.id})}
-        style={styles.event}>
+        style={[styles.event, isTextLarge && styles.stackedEvent]}>
         <DateBadge instant={event.startsAt} timeZone={event.timezone} />
         <View style={styles.texts}>
           <Text variant="heading" numberOfLines={3}>
@@ -47,5 +49,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   event: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  texts: {flex: 1},
+  stackedEvent: {flexDirection: 'column', alignItems: 'stretch'},
+  texts: {flexShrink: 1},
 });

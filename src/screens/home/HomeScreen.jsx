@@ -10,8 +10,10 @@ import QueryBoundary from '../../components/QueryBoundary';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useMembership} from '../../hooks/useMembership';
 import {useUnreadNotificationCount} from '../../hooks/useUnreadNotificationCount';
 import {useGetHomeQuery, useGetOrganizationQuery} from '../../services/api';
+import {hasBlockingError} from '../../utils/errors';
 import Announcements from './Announcements';
 import HomeSkeleton from './HomeSkeleton';
 import NextEventCard from './NextEventCard';
@@ -23,6 +25,7 @@ export default function HomeScreen({navigation}) {
   const {data: organization} = useGetOrganizationQuery();
   const homeQuery = useGetHomeQuery();
   const unreadCount = useUnreadNotificationCount();
+  const {membership, query: membershipQuery} = useMembership();
   const openEvents = () => navigation.navigate('Events');
 
   return (
@@ -30,7 +33,7 @@ export default function HomeScreen({navigation}) {
       variant="large"
       overline={organization?.name}
       title={`Hello, ${user.name.split(' ')[0]}`}
-      overlap
+      overlap={!hasBlockingError(homeQuery)}
       headerRight={
         <>
           <IconButton
@@ -48,7 +51,8 @@ export default function HomeScreen({navigation}) {
       }>
       <QueryBoundary query={homeQuery} skeleton={<HomeSkeleton />}>
         {({nextEvent, recentEvent, announcements, recommendedEvents}) => (
-          <ScrollContent onRefresh={homeQuery.refetch}>
+          <ScrollContent
+            onRefresh={() => Promise.all([homeQuery.refetch(), membershipQuery.refetch()])}>
             {nextEvent && <NextEventCard event={nextEvent} />}
             {recentEvent && <RecentEventCard event={recentEvent} />}
             {!nextEvent && !recentEvent && (
@@ -60,7 +64,7 @@ export default function HomeScreen({navigation}) {
                 />
               </Card>
             )}
-            <MembershipPrompt />
+            <MembershipPrompt membership={membership} query={membershipQuery} />
             {announcements.length > 0 && <Announcements posts={announcements} />}
             {recommendedEvents.length > 0 && (
               <RecommendedEvents events={recommendedEvents} onSeeAll={openEvents} />

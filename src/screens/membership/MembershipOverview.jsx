@@ -12,6 +12,7 @@ import RowGroup from '../../components/RowGroup';
 import ScrollContent from '../../components/ScrollContent';
 import Section from '../../components/Section';
 import Text from '../../components/Text';
+import {useGetOrganizationQuery} from '../../services/api';
 import {formatCalendarDate} from '../../utils/dates';
 import {hasMemberRights} from '../../utils/membership';
 import DuesInvoice from './DuesInvoice';
@@ -19,6 +20,7 @@ import RenewalCard from './RenewalCard';
 
 /** @param {{membership: import('../../utils/membership').Membership}} props */
 export default function MembershipOverview({membership, checkout, onRefresh}) {
+  const {data: organization} = useGetOrganizationQuery();
   const [isQrCodeVisible, setIsQrCodeVisible] = useState(false);
   const {benefits, graceEndDate, invoice, payments, status, verificationUrl} = membership;
   const isPaymentPending = payments.some(payment => payment.status === 'pending');
@@ -27,6 +29,7 @@ export default function MembershipOverview({membership, checkout, onRefresh}) {
     <ScrollContent onRefresh={onRefresh}>
       <MembershipCard
         membership={membership}
+        logoUrl={organization?.logoUrl}
         accessibilityHint="Enlarges the QR code"
         onPress={() => setIsQrCodeVisible(true)}
       />
@@ -42,7 +45,7 @@ export default function MembershipOverview({membership, checkout, onRefresh}) {
       {!isPaymentPending && !invoice && <RenewalCard membership={membership} checkout={checkout} />}
       {!isPaymentPending && invoice && <DuesInvoice membership={membership} checkout={checkout} />}
       {benefits.length > 0 && (
-        <Section title={hasMemberRights(membership) ? 'Your benefits' : 'Benefits once you pay'}>
+        <Section title={hasMemberRights(membership) ? 'Your benefits' : 'Member benefits'}>
           <RowGroup>
             {benefits.map(({id, icon, title, description}) => (
               <ListRow

@@ -1,6 +1,7 @@
 import {useRef, useState} from 'react';
 
 import {showToast} from '../../components/toast';
+import {useAcceptsCards} from '../../hooks/useAcceptsCards';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {
   useGetOrganizationQuery,
@@ -34,6 +35,7 @@ function showPaymentResult({expiryDate, payments}) {
  */
 export function useDuesCheckout({onComplete} = {}) {
   const {data: organization} = useGetOrganizationQuery();
+  const acceptsCards = useAcceptsCards();
   const [payMembership] = usePayMembershipMutation();
   const [requestDuesInvoice] = useRequestDuesInvoiceMutation();
   const [startFreeTerm] = useStartFreeTermMutation();
@@ -75,6 +77,7 @@ export function useDuesCheckout({onComplete} = {}) {
     note: `Valid through ${formatCalendarDate(offer.nextExpiryDate)}`,
     amountCents: offer.priceCents,
     currency: offer.currency,
+    acceptsCards,
     onPay: payByCard,
     onRequestInvoice:
       organization?.acceptsInvoices && !offer.isInvoiced ? requestInvoice : undefined,

@@ -54,7 +54,7 @@ export default function MeScreen({navigation}) {
             onPress={() => navigation.navigate('Membership')}
           />
         ) : (
-          <MembershipPrompt />
+          <MembershipPrompt query={membershipQuery} />
         )}
         <RowGroup>
           {renderLinkRow(QrCodeIcon, 'My card', 'MyCard')}

@@ -1,20 +1,17 @@
-import {Formik} from 'formik';
 import {useState} from 'react';
 import ArrowRightStartOnRectangleIcon from 'react-native-heroicons/outline/ArrowRightStartOnRectangleIcon';
 
 import Card from '../../components/Card';
+import FormScreen from '../../components/form/FormScreen';
 import FormTermsCheckbox from '../../components/form/FormTermsCheckbox';
 import IconButton from '../../components/IconButton';
-import Screen from '../../components/Screen';
-import ScrollContent from '../../components/ScrollContent';
 import SignOutSheet from '../../components/SignOutSheet';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useSignOut} from '../../hooks/useSignOut';
 import {useGetOrganizationQuery, useUpdateProfileMutation} from '../../services/api';
 import {termsSchema} from '../../utils/accountSchemas';
-import {createSubmitHandler} from '../../utils/forms';
 import ProfileFields from './ProfileFields';
 import {getProfileValues, profileSchema} from './profileForm';
-import ProfileFormFooter from './ProfileFormFooter';
 
 const setupSchema = profileSchema.shape({acceptsTerms: termsSchema});
 
@@ -24,30 +21,27 @@ export default function ProfileSetupScreen() {
   const [updateProfile] = useUpdateProfileMutation();
 
   return (
-    <Formik
+    <FormScreen
+      variant="large"
+      overline="For your business card"
+      title="Your profile"
+      headerRight={<LeaveSetupButton />}
+      submitLabel="Continue"
       initialValues={{...getProfileValues(user), acceptsTerms: user.hasAcceptedTerms}}
       validationSchema={setupSchema}
-      onSubmit={createSubmitHandler(profileUpdate => updateProfile({profileUpdate}).unwrap())}>
-      <Screen
-        variant="large"
-        overline="For your business card"
-        title="Your profile"
-        headerRight={<LeaveSetupButton />}
-        footer={<ProfileFormFooter submitLabel="Continue" />}>
-        <ScrollContent>
-          {!user.hasAcceptedTerms && (
-            <Card>
-              <FormTermsCheckbox organization={organization} />
-            </Card>
-          )}
-          <ProfileFields />
-        </ScrollContent>
-      </Screen>
-    </Formik>
+      onSubmit={profileUpdate => updateProfile({profileUpdate}).unwrap()}>
+      {!user.hasAcceptedTerms && (
+        <Card>
+          <FormTermsCheckbox organization={organization} />
+        </Card>
+      )}
+      <ProfileFields />
+    </FormScreen>
   );
 }
 
 function LeaveSetupButton() {
+  const {unsentCount, signOut} = useSignOut();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   return (
@@ -60,6 +54,8 @@ function LeaveSetupButton() {
       <SignOutSheet
         isVisible={isSheetVisible}
         message="What you entered here won’t be saved. You can finish your profile next time."
+        unsentCount={unsentCount}
+        onSignOut={signOut}
         onClose={() => setIsSheetVisible(false)}
       />
     </>

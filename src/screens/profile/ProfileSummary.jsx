@@ -12,16 +12,18 @@ import Divider from '../../components/Divider';
 import ExpandableText from '../../components/ExpandableText';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {spacing} from '../../theme';
 import {formatTag, joinWithDot} from '../../utils/text';
 
 /** @param {{user: import('../../services/api/generated/schema').Account}} props */
 export default function ProfileSummary({user}) {
+  const isTextLarge = useIsTextLarge();
   const position = joinWithDot(user.title, user.company);
 
   return (
     <Card>
-      <View style={styles.identity}>
+      <View style={[styles.identity, isTextLarge && styles.stackedIdentity]}>
         <Avatar person={user} size={64} />
         <View style={styles.texts}>
           <Text role="heading" variant="title">
@@ -70,7 +72,8 @@ function Detail({icon, text}) {
 
 const styles = StyleSheet.create({
   identity: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  texts: {flex: 1, gap: 2},
+  stackedIdentity: {flexDirection: 'column', alignItems: 'stretch'},
+  texts: {flexShrink: 1, gap: 2},
   details: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: 6},
   detail: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6},
   detailText: {flexShrink: 1},

@@ -6,12 +6,19 @@ import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import Section from '../../components/Section';
 import SignOutSheet from '../../components/SignOutSheet';
+import {useSignOut} from '../../hooks/useSignOut';
 import {useSignOutEverywhereMutation} from '../../services/api';
 
 export default function SignOutSection() {
   const [requestedScope, setRequestedScope] = useState(null);
   const [signOutEverywhere, {isLoading}] = useSignOutEverywhereMutation();
-  const closeSheet = () => setRequestedScope(null);
+  const {unsentCount, signOut} = useSignOut();
+  const sheetProps = {unsentCount, onClose: () => setRequestedScope(null)};
+
+  async function signOutAllDevices() {
+    await signOutEverywhere().unwrap();
+    await signOut();
+  }
 
   return (
     <Section title="Devices">
@@ -33,14 +40,15 @@ export default function SignOutSection() {
       <SignOutSheet
         isVisible={requestedScope === 'device'}
         message="Your tickets, cards and messages leave this phone until you sign in again."
-        onClose={closeSheet}
+        onSignOut={signOut}
+        {...sheetProps}
       />
       <SignOutSheet
         isVisible={requestedScope === 'everywhere'}
         label="Sign out everywhere"
         message="You’ll need to sign in again on every device, including this one."
-        onBeforeSignOut={() => signOutEverywhere().unwrap()}
-        onClose={closeSheet}
+        onSignOut={signOutAllDevices}
+        {...sheetProps}
       />
     </Section>
   );

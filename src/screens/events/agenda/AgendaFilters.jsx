@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import StarIcon from 'react-native-heroicons/outline/StarIcon';
 
 import FilterChips from '../../../components/FilterChips';
+import FontScaleLimit from '../../../components/FontScaleLimit';
 import SearchField from '../../../components/SearchField';
 import Text from '../../../components/Text';
 import TextButton from '../../../components/TextButton';
@@ -17,7 +18,7 @@ export default function AgendaFilters({event, filters, onSearchFocus}) {
   const {sessions, dayOptions, rooms, room} = filters;
 
   return (
-    <>
+    <FontScaleLimit maxScale={1.5}>
       {dayOptions.length > 1 && (
         <FilterChips
           label="Day"
@@ -52,7 +53,7 @@ export default function AgendaFilters({event, filters, onSearchFocus}) {
           onPress={() => navigation.navigate('MyAgenda', {eventId: event.id})}
         />
       </View>
-    </>
+    </FontScaleLimit>
   );
 }
 

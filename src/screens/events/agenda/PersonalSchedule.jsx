@@ -8,6 +8,7 @@ import SegmentedControl from '../../../components/SegmentedControl';
 import {useCurrentTime} from '../../../hooks/useCurrentTime';
 import {formatTime, getDayKey, SECOND_MS} from '../../../utils/dates';
 import {getPhase} from '../../../utils/events';
+import {formatCount} from '../../../utils/text';
 import CurrentSessionCard from './CurrentSessionCard';
 import SessionRow from './SessionRow';
 import TimeZoneNote from './TimeZoneNote';
@@ -29,7 +30,9 @@ export default function PersonalSchedule({sessions, timeZone}) {
   const {dayOptions, dayKey, setDayKey} = useSelectedDay(sessions, timeZone);
 
   const daySessions = sessions.filter(session => session.dayKey === dayKey);
-  const dayLabel = dayOptions.find(option => option.value === dayKey).label;
+  // With several days, the selected tab already shows the date.
+  const dayTitle =
+    dayOptions.length > 1 ? formatCount(daySessions.length, 'session') : dayOptions[0].label;
   const DayTabs = dayOptions.length > MAX_SEGMENT_COUNT ? FilterChips : SegmentedControl;
   const filterByPhase = phase => daySessions.filter(session => getPhase(session, now) === phase);
 
@@ -67,8 +70,8 @@ export default function PersonalSchedule({sessions, timeZone}) {
       {filterByPhase('inProgress').map(session => (
         <CurrentSessionCard key={session.id} session={session} now={now} />
       ))}
-      {renderSection(isToday ? 'Up next' : dayLabel, filterByPhase('upcoming'))}
-      {renderSection(isToday ? 'Earlier today' : dayLabel, filterByPhase('ended'))}
+      {renderSection(isToday ? 'Up next' : dayTitle, filterByPhase('upcoming'))}
+      {renderSection(isToday ? 'Earlier today' : dayTitle, filterByPhase('ended'))}
       <TimeZoneNote sessions={daySessions} timeZone={timeZone} />
     </>
   );

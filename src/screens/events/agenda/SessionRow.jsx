@@ -2,14 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import FontScaleLimit from '../../../components/FontScaleLimit';
 import ListRow from '../../../components/ListRow';
 import Text from '../../../components/Text';
 import {formatDuration, formatMonthDay, formatTime} from '../../../utils/dates';
 import {formatRoomAndSpeakers} from './sessionText';
 import StarButton from './StarButton';
-
-// At 200% text, an unlimited time column would leave no width for the title.
-const MAX_TIME_SCALE = 1.3;
 
 /** With `showsDay` the date replaces the duration. `children` go below the subtitle. */
 function SessionRow({session, timeZone, showsDay = false, children}) {
@@ -20,17 +18,19 @@ function SessionRow({session, timeZone, showsDay = false, children}) {
   return (
     <ListRow
       leading={
-        <View style={styles.time}>
-          <Text variant="label" maxFontSizeMultiplier={MAX_TIME_SCALE}>
-            {clockTime}{' '}
-            <Text variant="chip" maxFontSizeMultiplier={MAX_TIME_SCALE} style={styles.dayPeriod}>
-              {dayPeriod}
+        <FontScaleLimit>
+          <View style={styles.time}>
+            <Text variant="label">
+              {clockTime}{' '}
+              <Text variant="chip" style={styles.dayPeriod}>
+                {dayPeriod}
+              </Text>
             </Text>
-          </Text>
-          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_TIME_SCALE}>
-            {showsDay ? formatMonthDay(startsAt, timeZone) : formatDuration(startsAt, endsAt)}
-          </Text>
-        </View>
+            <Text variant="caption" color="textSecondary">
+              {showsDay ? formatMonthDay(startsAt, timeZone) : formatDuration(startsAt, endsAt)}
+            </Text>
+          </View>
+        </FontScaleLimit>
       }
       title={session.title}
       subtitle={formatRoomAndSpeakers(session)}

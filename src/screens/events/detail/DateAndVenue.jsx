@@ -3,15 +3,12 @@ import MapPinIcon from 'react-native-heroicons/outline/MapPinIcon';
 
 import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
+import Text from '../../../components/Text';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useServices} from '../../../services/ServicesContext';
 import {formatDateRange, getDayKey} from '../../../utils/dates';
-import {formatZonedTime, getPhase} from '../../../utils/events';
-import {joinWithDot} from '../../../utils/text';
+import {formatZonedTime, formatZonedTimeRange, getPhase} from '../../../utils/events';
 import {useCalendarExport} from '../files/useCalendarExport';
-
-// No-break spaces keep the label on one line after a long address.
-const MAP_LABEL = 'Open\u00a0in\u00a0Maps';
 
 /** Appends the year unless it is the current one. */
 function formatEventDates({startsAt, endsAt, timezone}) {
@@ -20,8 +17,23 @@ function formatEventDates({startsAt, endsAt, timezone}) {
   return getYear(endsAt) === getYear(Date.now()) ? dateRange : `${dateRange}, ${getYear(endsAt)}`;
 }
 
+function formatEventTimes(event) {
+  const {startsAt, endsAt, timezone} = event;
+  return getDayKey(startsAt, timezone) === getDayKey(endsAt, timezone)
+    ? formatZonedTimeRange(event, timezone)
+    : `Starts at ${formatZonedTime(startsAt, timezone)}`;
+}
+
+function ActionLabel({children}) {
+  return (
+    <Text variant="captionStrong" color="primary">
+      {children}
+    </Text>
+  );
+}
+
 export default function DateAndVenue({event}) {
-  const {startsAt, timezone, venueName, venueAddress, lat, lng} = event;
+  const {venueName, venueAddress, lat, lng} = event;
   const {linking} = useServices();
   const [exportCalendar, isExporting] = useCalendarExport(event.id, 'calendar.ics');
   const [openMap] = useAsyncAction(() =>
@@ -35,19 +47,19 @@ export default function DateAndVenue({event}) {
       <ListRow
         icon={CalendarDaysIcon}
         title={formatEventDates(event)}
-        subtitle={joinWithDot(
-          formatZonedTime(startsAt, timezone),
-          canAddToCalendar && 'Add to calendar',
-        )}
+        subtitle={formatEventTimes(event)}
         disabled={isExporting}
-        onPress={canAddToCalendar ? exportCalendar : undefined}
-      />
+        onPress={canAddToCalendar ? exportCalendar : undefined}>
+        {canAddToCalendar && <ActionLabel>Add to calendar</ActionLabel>}
+      </ListRow>
       <ListRow
         icon={MapPinIcon}
+        hasIconCircle
         title={venueName}
-        subtitle={joinWithDot(venueAddress, MAP_LABEL)}
-        onPress={openMap}
-      />
+        subtitle={venueAddress}
+        onPress={openMap}>
+        <ActionLabel>Open in Maps</ActionLabel>
+      </ListRow>
     </RowGroup>
   );
 }

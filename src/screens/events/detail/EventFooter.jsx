@@ -24,12 +24,10 @@ export default function EventFooter({event}) {
   return (
     <View style={styles.footer}>
       <View style={styles.summary}>
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" color="textSecondary">
           {caption}
         </Text>
-        <Text variant="title" maxFontSizeMultiplier={1.3}>
-          {value}
-        </Text>
+        <Text variant="title">{value}</Text>
       </View>
       <Button
         label={action.label}

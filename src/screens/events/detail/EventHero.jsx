@@ -4,6 +4,7 @@ import SparklesIcon from 'react-native-heroicons/outline/SparklesIcon';
 import Chip from '../../../components/Chip';
 import ChipRow from '../../../components/ChipRow';
 import EventCover from '../../../components/EventCover';
+import FontScaleLimit from '../../../components/FontScaleLimit';
 import Text from '../../../components/Text';
 import {radii, spacing} from '../../../theme';
 import {formatTag} from '../../../utils/text';
@@ -16,15 +17,17 @@ export default function EventHero({event}) {
 
   return (
     <EventCover event={event} hasScrim style={[styles.cover, {paddingTop}]}>
-      <ChipRow>
-        {event.isRecommended && <Chip icon={SparklesIcon} label="Recommended" tone="accent" />}
-        {event.tags.slice(0, MAX_TAG_COUNT).map(tag => (
-          <Chip key={tag} label={formatTag(tag)} tone="inverse" />
-        ))}
-      </ChipRow>
-      <Text role="heading" variant="display" color="onHeader" maxFontSizeMultiplier={1.5}>
-        {event.title}
-      </Text>
+      <FontScaleLimit>
+        <ChipRow>
+          {event.isRecommended && <Chip icon={SparklesIcon} label="Recommended" tone="accent" />}
+          {event.tags.slice(0, MAX_TAG_COUNT).map(tag => (
+            <Chip key={tag} label={formatTag(tag)} tone="cover" />
+          ))}
+        </ChipRow>
+        <Text role="heading" variant="display" color="onHeader">
+          {event.title}
+        </Text>
+      </FontScaleLimit>
     </EventCover>
   );
 }

@@ -5,6 +5,7 @@ import OfflineBanner from '../../../components/OfflineBanner';
 import RowGroup from '../../../components/RowGroup';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {spacing} from '../../../theme';
+import {getPhase} from '../../../utils/events';
 import AttendeeActions from './AttendeeActions';
 import DateAndVenue from './DateAndVenue';
 import EventHero from './EventHero';
@@ -17,6 +18,7 @@ import TicketTypeRow from './TicketTypeRow';
  */
 export default function EventOverview({event, agenda, onLayout}) {
   const isOnline = useIsOnline();
+  const isClosed = Boolean(event.cancelledAt) || getPhase(event, Date.now()) === 'ended';
 
   return (
     <View style={styles.overview} onLayout={onLayout}>
@@ -27,7 +29,7 @@ export default function EventOverview({event, agenda, onLayout}) {
         <ExpandableText style={styles.description}>{event.description}</ExpandableText>
       )}
       <AttendeeActions event={event} agenda={agenda} />
-      {event.ticketTypes.length > 0 && (
+      {!isClosed && event.ticketTypes.length > 0 && (
         <RowGroup>
           {event.ticketTypes.map(ticketType => (
             <TicketTypeRow key={ticketType.id} event={event} ticketType={ticketType} />

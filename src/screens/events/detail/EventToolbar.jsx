@@ -3,6 +3,7 @@ import {Animated, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import BackButton from '../../../components/BackButton';
+import FontScaleLimit from '../../../components/FontScaleLimit';
 import RingPattern from '../../../components/RingPattern';
 import {ScreenContext} from '../../../components/ScreenContext';
 import ShareButton from '../../../components/ShareButton';
@@ -41,9 +42,11 @@ export default function EventToolbar({event}) {
       </Animated.View>
       <BackButton />
       <Animated.View aria-hidden style={[styles.title, getFadeStyle(TITLE_FADE_RANGE)]}>
-        <Text variant="heading" color="onHeader" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-          {event.title}
-        </Text>
+        <FontScaleLimit>
+          <Text variant="heading" color="onHeader" numberOfLines={1}>
+            {event.title}
+          </Text>
+        </FontScaleLimit>
       </Animated.View>
       <View style={styles.action}>
         {event.published && <ShareButton title={event.title} path={`/events/${event.id}/view`} />}

@@ -1,4 +1,4 @@
-import {formatMonthDay} from '../../../utils/dates';
+import {formatDayLabel, formatMonthDay} from '../../../utils/dates';
 import {formatZonedTime, getPhase, summarizeOffers} from '../../../utils/events';
 import {VIEWER_STATES} from '../viewerStates';
 import {getSaleStatus} from './getSaleStatus';
@@ -37,7 +37,7 @@ function describeSales(event, now) {
       ? {caption: 'Tickets', value: 'Sold out', action: WAITLIST_ACTION}
       : {banner: {title: 'This event is sold out.'}};
   }
-  const caption = summary.isStartingPrice ? 'From' : 'Price';
+  const caption = summary.isStartingPrice ? 'From' : 'Tickets';
   return {caption, value: summary.lowestPrice, action: REGISTER_ACTION};
 }
 
@@ -50,14 +50,15 @@ export function describeFooter(event, now) {
     const message = 'Only staff can see this event until it’s published.';
     return {banner: {tone: 'warning', title: 'Draft preview.', message}};
   }
+  const caption = formatDayLabel(event.startsAt, event.timezone);
   if (getPhase(event, now) === 'ended') {
     return event.viewerState === 'registered'
-      ? {caption: 'Status', value: 'Ended', action: CONTACTS_ACTION}
+      ? {caption, value: 'Event ended', action: CONTACTS_ACTION}
       : {banner: {title: 'This event has ended.'}};
   }
   if (event.viewerState) {
-    const {chip, action} = VIEWER_STATES[event.viewerState];
-    return {caption: 'Status', value: chip.label, action};
+    const {chip, headline = chip.label, action} = VIEWER_STATES[event.viewerState];
+    return {caption, value: headline, action};
   }
   return describeSales(event, now);
 }

@@ -1,4 +1,5 @@
 import PaymentSheet from '../../../components/payment/PaymentSheet';
+import {useAcceptsCards} from '../../../hooks/useAcceptsCards';
 import {usePayRegistrationMutation, useRequestTicketInvoiceMutation} from '../../../services/api';
 import HoldCountdown from '../HoldCountdown';
 
@@ -10,6 +11,7 @@ export default function OrderPaymentSheet({
   onClose,
   ...sheetProps
 }) {
+  const acceptsCards = useAcceptsCards();
   const [payRegistration] = usePayRegistrationMutation();
   const [requestTicketInvoice] = useRequestTicketInvoiceMutation();
   const registrationId = order.id;
@@ -28,6 +30,7 @@ export default function OrderPaymentSheet({
       description={`${order.quantity} × ${order.ticketTypeName}`}
       amountCents={order.totalCents}
       currency={order.currency}
+      acceptsCards={acceptsCards}
       headerRight={<HoldCountdown registration={order} />}
       onPay={payOrder}
       onRequestInvoice={acceptsInvoice && !order.invoice ? requestInvoice : undefined}

@@ -22,7 +22,7 @@ import HoldCountdown from '../HoldCountdown';
 /** @param {{order: import('../../../services/api/generated/schema').RegistrationDetail}} props */
 export default function UnpaidOrder({order, onPay, onCancelled}) {
   const acceptsCards = useAcceptsCards();
-  const isLocked = !useIsOnline() || order.isPaymentPending;
+  const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
   const [cancelHold] = useCancelHoldMutation();
   const [cancelOrder, isCancelling] = useAsyncAction(async () => {
@@ -31,16 +31,17 @@ export default function UnpaidOrder({order, onPay, onCancelled}) {
     onCancelled();
   });
   const total = formatMoney(order.totalCents, order.currency);
+  const canPay = !order.isPaymentPending && (acceptsCards || !order.invoice);
 
   return (
     <Screen
       title="Register"
       offlineMessage="Reconnect to pay"
       footer={
-        (acceptsCards || !order.invoice) && (
+        canPay && (
           <Button
             label={order.invoice ? 'Pay by card instead' : 'Resume payment'}
-            disabled={isLocked || isCancelling}
+            disabled={!isOnline || isCancelling}
             onPress={onPay}
           />
         )
@@ -75,13 +76,15 @@ export default function UnpaidOrder({order, onPay, onCancelled}) {
             />
           </Card>
         </Section>
-        <Button
-          label="Cancel order"
-          variant="danger"
-          isBusy={isCancelling}
-          disabled={isLocked}
-          onPress={() => setIsConfirming(true)}
-        />
+        {!order.isPaymentPending && (
+          <Button
+            label="Cancel order"
+            variant="danger"
+            isBusy={isCancelling}
+            disabled={!isOnline}
+            onPress={() => setIsConfirming(true)}
+          />
+        )}
       </ScrollContent>
       <ConfirmSheet
         isVisible={isConfirming}

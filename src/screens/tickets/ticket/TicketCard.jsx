@@ -4,6 +4,7 @@ import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
 import Card from '../../../components/Card';
 import Chip from '../../../components/Chip';
 import EventCover from '../../../components/EventCover';
+import FontScaleLimit from '../../../components/FontScaleLimit';
 import QrCode from '../../../components/QrCode';
 import Text from '../../../components/Text';
 import {spacing} from '../../../theme';
@@ -11,7 +12,7 @@ import {formatEventInstant} from '../eventTimes';
 import Perforation from './Perforation';
 
 // Larger text would push the QR code off the screen and break words in the two columns.
-const TEXT_PROPS = {maxFontSizeMultiplier: 1.4};
+const MAX_TICKET_FONT_SCALE = 1.3;
 
 function formatTicketCode(ticketCode) {
   return ticketCode.match(/.{4}/g).join('-');
@@ -24,52 +25,52 @@ export default function TicketCard({event, ticket, seatLabel}) {
     : 'Confirmed';
 
   return (
-    <Card isPadded={false}>
-      <EventCover event={event} isThumbnail hasScrim style={styles.cover}>
-        <Text role="heading" variant="title" color="onHeader" {...TEXT_PROPS}>
-          {event.title}
-        </Text>
-        <Text variant="caption" color="onHeader" {...TEXT_PROPS}>
-          {event.venueName}
-        </Text>
-      </EventCover>
-      <View style={styles.fieldRow}>
-        <TicketField label="Attendee" value={ticket.holderName} style={styles.wideField} />
-        <TicketField label="Ticket" value={ticket.ticketTypeName} style={styles.narrowField} />
-      </View>
-      <View style={styles.fieldRow}>
-        <TicketField
-          label="Starts"
-          value={formatEventInstant(event.startsAt, event)}
-          style={styles.wideField}
-        />
-        <TicketField label="Seat" value={seatLabel} style={styles.narrowField} />
-      </View>
-      <Perforation />
-      <View style={styles.codeSection}>
-        <QrCode
-          value={ticket.ticketCode}
-          size={244}
-          label={`Ticket QR code for ${ticket.holderName}`}
-        />
-        <Text selectable variant="heading" style={styles.code} {...TEXT_PROPS}>
-          {formatTicketCode(ticket.ticketCode)}
-        </Text>
-        <Chip label={statusLabel} icon={CheckIcon} tone="success" />
-      </View>
-    </Card>
+    <FontScaleLimit maxScale={MAX_TICKET_FONT_SCALE}>
+      <Card isPadded={false}>
+        <EventCover event={event} isThumbnail hasScrim style={styles.cover}>
+          <Text role="heading" variant="title" color="onHeader">
+            {event.title}
+          </Text>
+          <Text variant="caption" color="onHeader">
+            {event.venueName}
+          </Text>
+        </EventCover>
+        <View style={styles.fieldRow}>
+          <TicketField label="Attendee" value={ticket.holderName} style={styles.wideField} />
+          <TicketField label="Ticket" value={ticket.ticketTypeName} style={styles.narrowField} />
+        </View>
+        <View style={styles.fieldRow}>
+          <TicketField
+            label="Starts"
+            value={formatEventInstant(event.startsAt, event)}
+            style={styles.wideField}
+          />
+          <TicketField label="Seat" value={seatLabel} style={styles.narrowField} />
+        </View>
+        <Perforation />
+        <View style={styles.codeSection}>
+          <QrCode
+            value={ticket.ticketCode}
+            size={244}
+            label={`Ticket QR code for ${ticket.holderName}`}
+          />
+          <Text selectable variant="heading" style={styles.code}>
+            {formatTicketCode(ticket.ticketCode)}
+          </Text>
+          <Chip label={statusLabel} icon={CheckIcon} tone="success" />
+        </View>
+      </Card>
+    </FontScaleLimit>
   );
 }
 
 function TicketField({label, value, style}) {
   return (
     <View accessible style={style}>
-      <Text variant="overline" color="textSecondary" {...TEXT_PROPS}>
+      <Text variant="overline" color="textSecondary">
         {label}
       </Text>
-      <Text variant="label" {...TEXT_PROPS}>
-        {value}
-      </Text>
+      <Text variant="label">{value}</Text>
     </View>
   );
 }

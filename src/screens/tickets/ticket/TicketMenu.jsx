@@ -76,6 +76,7 @@ export default function TicketMenu({isVisible, event, ticket, paymentId, onClose
         isVisible={isVisible}
         title={ticket.holderName}
         actions={actions}
+        closeLabel="Done"
         onClose={onClose}>
         <Text variant="caption" color="textSecondary">
           {describeChangePolicy(ticket, event)}
