@@ -7,7 +7,6 @@ import {SECOND_MS} from '../utils/dates';
 import {isRefusal} from '../utils/errors';
 import {selectIsOnline} from './connectivitySlice';
 import {entriesRemoved, entryQueued, selectOutboxEntries} from './outboxSlice';
-import {selectCurrentUser} from './sessionSlice';
 
 // Two people are waiting on a scan, so a slow network queues it instead.
 const CARD_SCAN_TIMEOUT_MS = 4 * SECOND_MS;
@@ -56,10 +55,6 @@ export function submitCardScan(cardToken) {
 /** Queues `value` for `field`, which is 'notes', 'tags', 'metAtEvent' or 'followUpAt'. */
 export function editConnection({id: connectionId, contact}, field, value) {
   return (dispatch, getState) => {
-    // Ending the session unmounts the notes, whose last save must not reach the next user's outbox.
-    if (!selectCurrentUser(getState())) {
-      return;
-    }
     const supersededIds = selectConnectionEdits(getState())
       .filter(({payload}) => payload.connectionId === connectionId && payload.field === field)
       .map(entry => entry.id);

@@ -6,7 +6,7 @@ import connectivitySlice from './connectivitySlice';
 import eventDownloadSlice from './eventDownloadSlice';
 import linkSlice from './linkSlice';
 import messageHistorySlice from './messageHistorySlice';
-import outboxSlice from './outboxSlice';
+import outboxSlice, {entryQueued} from './outboxSlice';
 import sessionSlice, {sessionEnded} from './sessionSlice';
 import ticketListSlice from './ticketListSlice';
 
@@ -27,6 +27,10 @@ export function rootReducer(state, action) {
   if (sessionEnded.match(action)) {
     const {connectivity, pendingLinkPaths} = state;
     return reduceSlices({api: state.api, connectivity, pendingLinkPaths}, action);
+  }
+  // A save or scan that finishes after the session ended must not reach the next user's outbox.
+  if (entryQueued.match(action) && !state.session.user) {
+    return state;
   }
   return reduceSlices(state, action);
 }

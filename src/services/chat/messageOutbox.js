@@ -9,7 +9,12 @@ import {
 } from '../../store/chatSlice';
 import {deviceConnectivityChanged} from '../../store/connectivitySlice';
 import {changesLoaded, latestPageLoaded, messageReceived} from '../../store/messageHistorySlice';
-import {entriesRemoved, entryQueued, selectOutboxEntry} from '../../store/outboxSlice';
+import {
+  entriesRemoved,
+  entryQueued,
+  selectOutboxEntries,
+  selectOutboxEntry,
+} from '../../store/outboxSlice';
 import {selectOutboxDirectory} from '../../store/sessionSlice';
 import {SECOND_MS} from '../../utils/dates';
 import {OFFLINE_ERROR, TIMEOUT_ERROR} from '../../utils/errors';
@@ -18,6 +23,13 @@ import {matchFrames, sendFrame, socketClosed} from './socketActions';
 
 // Longer than the socket's response timeout, so that a dead connection counts as time offline.
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 15 * SECOND_MS;
+
+const getQueueKey = conversationId => `message/${conversationId}`;
+
+export function selectMessageEntries(state, conversationId) {
+  const queueKey = getQueueKey(conversationId);
+  return selectOutboxEntries(state).filter(entry => entry.queueKey === queueKey);
+}
 
 /** `imageFile` is an optional, compressed LocalFile. */
 export function queueMessage({conversationId, body, imageFile}) {
@@ -31,7 +43,7 @@ export function queueMessage({conversationId, body, imageFile}) {
       image = {outboxPath, name, type, width, height};
     }
     const payload = {conversationId, body, image};
-    dispatch(entryQueued({id, type: 'message', queueKey: `message/${conversationId}`, payload}));
+    dispatch(entryQueued({id, type: 'message', queueKey: getQueueKey(conversationId), payload}));
   };
 }
 
@@ -50,6 +62,30 @@ function waitForAction(predicate) {
     });
 }
 
+/**
+ * Rejects with OFFLINE_ERROR once the entry is discarded or the device goes offline, because a
+ * stalled `upload` would block the conversation's queue until its timeout.
+ */
+function uploadEntryFile(entryId, upload) {
+  return async dispatch => {
+    const controller = new AbortController();
+    const unsubscribe = dispatch(
+      addListener({
+        predicate: (action, state) =>
+          !selectOutboxEntry(state, entryId) || !state.connectivity.isDeviceOnline,
+        effect: () => controller.abort(),
+      }),
+    );
+    try {
+      return await dispatch(uploadFile({...upload, signal: controller.signal}));
+    } catch (error) {
+      throw controller.signal.aborted ? OFFLINE_ERROR : error;
+    } finally {
+      unsubscribe();
+    }
+  };
+}
+
 /** Resolves with the image's id. A retry reuses an upload that succeeded. */
 function uploadImage({id: entryId, payload: {conversationId, image}}) {
   return async (dispatch, getState, {fileSystem}) => {
@@ -58,7 +94,7 @@ function uploadImage({id: entryId, payload: {conversationId, image}}) {
       return uploadedId;
     }
     const {id: imageId} = await dispatch(
-      uploadFile({
+      uploadEntryFile(entryId, {
         url: `/conversations/${conversationId}/images`,
         file: {...image, uri: await fileSystem.getFileUri(image.outboxPath)},
         onProgress: progress => dispatch(uploadUpdated({entryId, upload: {progress}})),
@@ -73,7 +109,7 @@ function uploadImage({id: entryId, payload: {conversationId, image}}) {
 function sendAcknowledgedFrame(frame) {
   const isReply = action =>
     matchFrames('message:new', 'error')(action) &&
-    (action.payload.clientMessageId ?? action.payload.message.clientMessageId) ===
+    (action.payload.clientMessageId ?? action.payload.message?.clientMessageId) ===
       frame.clientMessageId;
 
   return async dispatch => {

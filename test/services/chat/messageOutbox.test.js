@@ -3,8 +3,11 @@ import {waitFor} from '@testing-library/react-native';
 import {queueMessage} from '../../../src/services/chat/messageOutbox';
 import {deviceConnectivityChanged} from '../../../src/store/connectivitySlice';
 import {entriesRemoved, selectOutboxEntries} from '../../../src/store/outboxSlice';
+import {sessionEnded} from '../../../src/store/sessionSlice';
 import {PICKED_IMAGE} from '../../standIns/createTestServices';
 import {setUpChatStore} from './setUpChatStore';
+
+const UPLOAD_ROUTE = 'POST /conversations/conversation-1/images';
 
 const environment = setUpChatStore();
 
@@ -15,6 +18,12 @@ function queueText(body, imageFile) {
   return environment.store.dispatch(
     queueMessage({conversationId: 'conversation-1', body, imageFile}),
   );
+}
+
+async function queueStalledPhoto() {
+  environment.server.setUnresponsive(UPLOAD_ROUTE);
+  await queueText('Chart', PICKED_IMAGE);
+  await waitFor(() => expect(environment.server.getRequests(UPLOAD_ROUTE)).toHaveLength(1));
 }
 
 function waitUntilDelivered() {
@@ -64,7 +73,7 @@ test('a failed message does not block the next one', async () => {
 });
 
 test('a queued photo survives a restart', async () => {
-  environment.server.setResponse('POST /conversations/conversation-1/images', {id: 'image-1'});
+  environment.server.setResponse(UPLOAD_ROUTE, {id: 'image-1'});
   setIsOnline(false);
   await queueText('Chart', PICKED_IMAGE);
   await waitFor(() => expect(environment.services.storage.setItem).toHaveBeenCalled());
@@ -86,4 +95,32 @@ test('discarding a photo deletes its file', async () => {
   environment.store.dispatch(entriesRemoved([id]));
 
   expect(environment.services.fileSystem.deletePath).toHaveBeenCalledWith(payload.image.outboxPath);
+});
+
+test('discarding a stalled photo releases the next message', async () => {
+  await queueStalledPhoto();
+  await queueText('Next');
+
+  environment.store.dispatch(entriesRemoved([getEntries()[0].id]));
+
+  await waitFor(() => expect(environment.chatServer.getBodies()).toEqual(['Next']));
+});
+
+test('an upload that stalled on a lost network restarts on the next one', async () => {
+  await queueStalledPhoto();
+  setIsOnline(false);
+  environment.server.setResponse(UPLOAD_ROUTE, {id: 'image-1'});
+
+  setIsOnline(true);
+
+  await waitFor(() => expect(environment.chatServer.getBodies()).toEqual(['Chart']));
+});
+
+test('a photo that is queued as the session ends stays out of the next outbox', async () => {
+  const pendingEntry = queueText('Chart', PICKED_IMAGE);
+
+  environment.store.dispatch(sessionEnded());
+
+  await pendingEntry;
+  expect(getEntries()).toEqual([]);
 });

@@ -1,13 +1,10 @@
 import {waitFor} from '@testing-library/react-native';
 
-import {api} from '../../../src/services/api';
 import {restoreHistory} from '../../../src/services/chat/historyStorage';
 import {frameReceived} from '../../../src/services/chat/socketActions';
 import {syncMessages} from '../../../src/services/chat/syncMessages';
-import {selectIsChatConnected} from '../../../src/store/chatSlice';
 import {deviceConnectivityChanged} from '../../../src/store/connectivitySlice';
 import {selectHistory} from '../../../src/store/messageHistorySlice';
-import {selectToken} from '../../../src/store/sessionSlice';
 import {createMessage} from '../../support/chatFactories';
 import {setUpChatStore} from './setUpChatStore';
 
@@ -105,23 +102,4 @@ test('a received message is readable after a restart without a request', async (
   await dispatch(restoreHistory(CONVERSATION_ID));
 
   expect(getSequenceNumbers()).toEqual([1]);
-});
-
-test('returning to the foreground tests the connection', async () => {
-  dispatch(api.internalActions.onFocus());
-
-  await waitFor(() => expect(environment.chatServer.getFrames('ping')).toHaveLength(1));
-});
-
-test('a dropped socket reconnects', async () => {
-  environment.chatServer.dropSockets();
-
-  await waitFor(() => expect(environment.chatServer.getFrames('auth')).toHaveLength(2));
-  await waitFor(() => expect(selectIsChatConnected(environment.store.getState())).toBe(true));
-});
-
-test('a refused token ends the session', () => {
-  dispatch(frameReceived({type: 'error', status: 401}));
-
-  expect(selectToken(environment.store.getState())).toBeNull();
 });

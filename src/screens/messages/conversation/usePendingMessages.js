@@ -1,8 +1,8 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {shallowEqual, useSelector} from 'react-redux';
 
+import {selectMessageEntries} from '../../../services/chat/messageOutbox';
 import {selectIsChatConnected} from '../../../store/chatSlice';
-import {selectOutboxEntries} from '../../../store/outboxSlice';
 
 // Memoized, so that an unchanged entry does not re-render its row.
 const convertEntryToMessage = weakMapMemoize((entry, senderId, outboxStatus) => ({
@@ -20,8 +20,8 @@ export function usePendingMessages(conversationId, senderId) {
     const getStatus = ({status}) =>
       status === 'sending' && !selectIsChatConnected(state) ? 'queued' : status;
 
-    return selectOutboxEntries(state)
-      .filter(entry => entry.type === 'message' && entry.payload.conversationId === conversationId)
-      .map(entry => convertEntryToMessage(entry, senderId, getStatus(entry)));
+    return selectMessageEntries(state, conversationId).map(entry =>
+      convertEntryToMessage(entry, senderId, getStatus(entry)),
+    );
   }, shallowEqual);
 }
