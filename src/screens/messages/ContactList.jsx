@@ -4,12 +4,12 @@ import UserPlusIcon from 'react-native-heroicons/outline/UserPlusIcon';
 
 import EmptyState from '../../components/EmptyState';
 import PagedList from '../../components/PagedList';
-import {useListConnectionsInfiniteQuery} from '../../services/api';
+import {useContactList} from '../../hooks/useContactList';
 
 /** The user's contacts that match `query`, each as the row that `renderContact(contact)` returns. */
 export default function ContactList({query, header, renderContact}) {
   const navigation = useNavigation();
-  const connectionsQuery = useListConnectionsInfiniteQuery({query});
+  const connectionsQuery = useContactList({query});
 
   return (
     <PagedList
@@ -28,10 +28,7 @@ export default function ContactList({query, header, renderContact}) {
             icon={UserPlusIcon}
             title="No contacts yet"
             message="Scan someone’s card, or connect with members in the directory."
-            action={{
-              label: 'Open Network',
-              onPress: () => navigation.popTo('Tabs', {screen: 'Network'}),
-            }}
+            action={{label: 'Scan a card', onPress: () => navigation.navigate('ScanCard')}}
           />
         )
       }

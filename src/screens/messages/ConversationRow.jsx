@@ -9,23 +9,22 @@ import Touchable from '../../components/Touchable';
 import {fonts, spacing} from '../../theme';
 import {formatShortTimestamp} from '../../utils/dates';
 import ConversationAvatar from './ConversationAvatar';
-import {formatPreview, getConversationTitle} from './conversationText';
-import {useTypingText} from './useTypingText';
+import {getConversationTitle} from './conversationText';
+import {useConversationPreview} from './useConversationPreview';
 
 const MAX_TIMESTAMP_SCALE = 1.3;
 
 /** @param {{conversation: import('./conversationText').Conversation}} props */
 function ConversationRow({conversation, currentUserId, onPress}) {
-  const {isMuted, lastMessage, unreadCount} = conversation;
-  const typingText = useTypingText(conversation);
+  const {isMuted, unreadCount} = conversation;
   const title = getConversationTitle(conversation);
-  const preview = typingText ?? formatPreview(conversation, currentUserId);
+  const preview = useConversationPreview(conversation, currentUserId);
   const timestamp = formatShortTimestamp(conversation.lastMessageAt);
   const unreadLabel = unreadCount > 0 && `${unreadCount} unread`;
 
   return (
     <Touchable
-      aria-label={[title, unreadLabel, isMuted && 'muted', preview, timestamp]
+      aria-label={[title, unreadLabel, isMuted && 'muted', preview.text, timestamp]
         .filter(Boolean)
         .join(', ')}
       onPress={() => onPress(conversation.id)}
@@ -43,10 +42,10 @@ function ConversationRow({conversation, currentUserId, onPress}) {
         <View style={styles.line}>
           <Text
             variant="caption"
-            color={unreadCount > 0 && !isMuted ? 'text' : 'textSecondary'}
+            color={preview.color}
             numberOfLines={1}
-            style={[styles.text, lastMessage?.deleted && !typingText && styles.deleted]}>
-            {preview}
+            style={[styles.text, preview.isDeleted && styles.deleted]}>
+            {preview.text}
           </Text>
           {isMuted && <Icon icon={BellSlashIcon} size={16} color="textSecondary" />}
           <CountBadge count={unreadCount} tone={isMuted ? 'neutral' : 'primary'} />

@@ -1,8 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useRef} from 'react';
 import {useDispatch} from 'react-redux';
 
-import ConfirmSheet from '../../components/ConfirmSheet';
+import DeferredConfirmSheet from '../../components/DeferredConfirmSheet';
 import {showToast} from '../../components/toast';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
@@ -25,7 +24,6 @@ export default function LeaveSheet({conversation, isVisible, onClose}) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const userId = useCurrentUser().id;
-  const isConfirmedRef = useRef(false);
   const [removeMember] = useRemoveConversationMemberMutation();
 
   // The screens close first, because they would show "Not found" once the request succeeds.
@@ -36,20 +34,14 @@ export default function LeaveSheet({conversation, isVisible, onClose}) {
     showToast({message: `You left ${conversation.name}`});
   });
 
-  function confirmLeave() {
-    isConfirmedRef.current = true;
-    onClose();
-  }
-
   return (
-    <ConfirmSheet
+    <DeferredConfirmSheet
       {...TEXTS_BY_TYPE[conversation.type]}
       isVisible={isVisible}
       title={`Leave ${conversation.name}?`}
       isDestructive
-      onConfirm={confirmLeave}
+      onConfirm={leaveConversation}
       onClose={onClose}
-      onDismiss={() => isConfirmedRef.current && leaveConversation()}
     />
   );
 }

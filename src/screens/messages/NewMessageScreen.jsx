@@ -1,3 +1,4 @@
+import MagnifyingGlassIcon from 'react-native-heroicons/outline/MagnifyingGlassIcon';
 import UserGroupIcon from 'react-native-heroicons/outline/UserGroupIcon';
 
 import ListRow from '../../components/ListRow';
@@ -11,6 +12,10 @@ import ContactList from './ContactList';
 
 export default function NewMessageScreen({navigation}) {
   const search = useSearchText();
+
+  function openDirectory() {
+    navigation.popTo('Tabs', {screen: 'Network', params: {tab: 'directory'}});
+  }
 
   return (
     <Screen
@@ -32,8 +37,14 @@ export default function NewMessageScreen({navigation}) {
                   icon={UserGroupIcon}
                   tone="primary"
                   title="New group"
-                  subtitle="Write to several contacts at once"
+                  subtitle="Write to several contacts"
                   onPress={() => navigation.navigate('NewGroup')}
+                />
+                <ListRow
+                  icon={MagnifyingGlassIcon}
+                  title="Find a member"
+                  subtitle="Look them up in the directory"
+                  onPress={openDirectory}
                 />
               </RowGroup>
               <Section title="Contacts" />

@@ -4,6 +4,10 @@ function getFirstName(name) {
   return name.split(' ')[0];
 }
 
+function formatBody(body) {
+  return body.replace(/\s+/g, ' ') || 'Photo';
+}
+
 /** @param {Conversation} conversation */
 export function getConversationTitle(conversation) {
   return conversation.peer?.name ?? conversation.name;
@@ -17,11 +21,16 @@ export function formatPreview({type, lastMessage}, currentUserId) {
   if (lastMessage.deleted) {
     return 'Message deleted';
   }
-  const content = lastMessage.body.replace(/\s+/g, ' ') || 'Photo';
+  const content = formatBody(lastMessage.body);
   if (lastMessage.senderId === currentUserId) {
     return `You: ${content}`;
   }
   return type === 'direct' ? content : `${getFirstName(lastMessage.senderName)}: ${content}`;
+}
+
+/** @param {import('../../store/outboxSlice').OutboxEntry} entry */
+export function formatUnsentPreview({status, payload}) {
+  return `${status === 'failed' ? 'Not sent' : 'Queued'}: ${formatBody(payload.body)}`;
 }
 
 export function formatTyping(conversationType, names) {

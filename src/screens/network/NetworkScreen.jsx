@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import IdentificationIcon from 'react-native-heroicons/outline/IdentificationIcon';
 import ViewfinderCircleIcon from 'react-native-heroicons/outline/ViewfinderCircleIcon';
@@ -22,8 +21,9 @@ const SEARCH_PLACEHOLDERS = {
   directory: 'Name, company or interest',
 };
 
-export default function NetworkScreen({navigation}) {
-  const [tab, setTab] = useState('contacts');
+export default function NetworkScreen({navigation, route}) {
+  const tab = route.params?.tab ?? 'contacts';
+  const setTab = newTab => navigation.setParams({tab: newTab});
   const {text, setText, query} = useSearchText();
   const clearSearch = () => setText('');
 

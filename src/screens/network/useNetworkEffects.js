@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {shallowEqual, useSelector} from 'react-redux';
 
+import {useContactList} from '../../hooks/useContactList';
 import {useScheduledReminders} from '../../hooks/useScheduledReminders';
 import {useGetCardQuery, useGetContactOverviewQuery} from '../../services/api';
 import {selectConnectionEdits} from '../../store/connectionOutbox';
@@ -27,9 +28,10 @@ function buildReminders(followUps, edits) {
   return [...followUpsById.values()].filter(({followUpAt}) => followUpAt).map(createReminder);
 }
 
-/** Caches the business card for offline use, and keeps the follow-up reminders scheduled. */
+/** Caches the card and the contacts for offline use, and schedules the follow-up reminders. */
 export function useNetworkEffects() {
   useGetCardQuery();
+  useContactList();
   const followUps = useGetContactOverviewQuery().data?.followUps;
   const edits = useSelector(selectConnectionEdits, shallowEqual);
 

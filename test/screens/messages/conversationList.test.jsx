@@ -1,8 +1,9 @@
-import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
 
 import ConversationAvatar from '../../../src/screens/messages/ConversationAvatar';
 import {createConversation, createGroup, createMessage} from '../../support/chatFactories';
 import {createPage} from '../../support/factories';
+import {fillField} from '../../support/formActions';
 import {renderConversationList} from '../../support/renderChat';
 import {setUpTestEnvironment} from '../../support/setUpTestEnvironment';
 
@@ -79,6 +80,28 @@ test('the filter and the search are sent to the server', async () => {
   fireEvent.changeText(screen.getByPlaceholderText('Search conversations'), 'mentor');
 
   await waitFor(() => expect(getLastListParams()).toEqual({type: 'group', query: 'mentor'}));
+});
+
+test('offline, the filter applies to the cached list', async () => {
+  await renderConversationList(environment, [direct, group]);
+  await act(async () => environment.services.network.setIsOnline(false));
+
+  await userEvent.press(screen.getByText('Groups'));
+
+  expect(screen.getByText(group.name)).toBeOnTheScreen();
+  expect(screen.queryByText(direct.peer.name)).not.toBeOnTheScreen();
+});
+
+test('a failed message shows in its conversation’s row', async () => {
+  const chatServer = await renderConversationList(environment, [direct]);
+  chatServer.setSendError({status: 403, code: 'refused', message: 'Refused.'});
+  await userEvent.press(await screen.findByText(direct.peer.name));
+  await fillField('Message', 'Hello');
+
+  await userEvent.press(screen.getByLabelText('Send'));
+  await userEvent.press(screen.getByLabelText('Back'));
+
+  expect(await screen.findByText('Not sent: Hello')).toBeOnTheScreen();
 });
 
 test('Mark all read clears the counts', async () => {

@@ -1,5 +1,6 @@
 import {act, fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
 
+import {fillField, pressControl} from '../../support/formActions';
 import {renderApp} from '../../support/renderApp';
 import {setUpTestEnvironment} from '../../support/setUpTestEnvironment';
 import {createContact, setNetworkResponses} from './networkFactories';
@@ -25,6 +26,21 @@ test('leaving the screen saves the notes', async () => {
   await userEvent.press(screen.getByLabelText('Back'));
 
   await waitFor(() => expect(getSentEdits()).toEqual([{notes: 'Send the policy'}]));
+});
+
+test('notes edited higher in the stack replace the earlier draft', async () => {
+  const profile = createContact({connectionId: 'connection-1'});
+  environment.server.setResponse(`GET /profiles/${profile.id}`, profile);
+  await openContact();
+  await fillField('Notes', 'First draft');
+  await act(async () => environment.services.linking.emitUrl(`lapel://profiles/${profile.id}`));
+  await pressText('View contact');
+
+  await fillField('Notes', 'Second draft');
+  await pressControl('Back');
+  await pressControl('Back');
+
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Second draft');
 });
 
 test('only the last offline edit of a field is sent', async () => {

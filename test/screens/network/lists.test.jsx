@@ -1,9 +1,16 @@
-import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 
 import {createAccount, createPage} from '../../support/factories';
 import {renderApp} from '../../support/renderApp';
 import {setUpTestEnvironment} from '../../support/setUpTestEnvironment';
-import {setNetworkResponses} from './networkFactories';
+import {createConnection, createContact, setNetworkResponses} from './networkFactories';
 
 const environment = setUpTestEnvironment();
 
@@ -31,6 +38,24 @@ test('a tag chip filters the contacts', async () => {
   await userEvent.press(await screen.findByRole('radio', {name: 'Mentor'}));
 
   await waitFor(() => expect(getLastParams('GET /connections').tag).toBe('mentor'));
+});
+
+test('an offline search filters the cached contacts', async () => {
+  const contact = createContact({id: 'user-3', name: 'Aiko Tanaka'});
+  const connections = [
+    createConnection({notes: 'Hedging'}),
+    createConnection({id: 'connection-2', contact}),
+  ];
+  setNetworkResponses(environment.server);
+  environment.server.setResponse('GET /connections', createPage(connections));
+  await openNetworkTab();
+  await screen.findByText(contact.name);
+  await act(async () => environment.services.network.setIsOnline(false));
+
+  fireEvent.changeText(screen.getByRole('searchbox'), 'hedg');
+
+  await waitForElementToBeRemoved(() => screen.getByText(contact.name));
+  expect(screen.getByText('Tomás Reyes')).toBeOnTheScreen();
 });
 
 test('the directory combines the typed text with the interest', async () => {

@@ -123,6 +123,21 @@ test('a chosen speaker is saved with the session', async () => {
   expect(body.speakerIds).toEqual([speaker.id]);
 });
 
+test('a speaker created from a session joins that session', async () => {
+  const speaker = createPerson();
+  environment.server.setResponse(`POST ${EVENT_PATH}/speakers`, speaker);
+  serveEvent(environment.server, {sessions: [createSession()]});
+  await renderEvent('/sessions/session-1');
+
+  await pressControl('New speaker');
+  await fillField('Name', speaker.name);
+  await pressControl('Save speaker');
+  await pressControl('Save session');
+
+  const body = await waitForRequestBody(environment.server, 'PUT /staff/sessions/session-1');
+  expect(body.speakerIds).toEqual([speaker.id]);
+});
+
 test('an oversized presentation is refused before its upload', async () => {
   const file = {uri: 'file:///talk.pdf', name: 'talk.pdf', size: 200_000_000};
   environment.services.documentPicker.pickDocument.mockResolvedValue({status: 'picked', file});

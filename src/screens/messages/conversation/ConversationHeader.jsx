@@ -16,7 +16,9 @@ import {getDetailsLink} from './detailsLink';
 const MAX_TEXT_SCALE = 1.3;
 
 function formatSubtitle({peer, memberCount, isMuted}) {
-  const description = peer ? peer.company : memberCount && formatCount(memberCount, 'member');
+  const description = peer
+    ? peer.company
+    : memberCount && formatCount(memberCount, 'person', 'people');
   return joinWithDot(description, isMuted && 'Muted');
 }
 
@@ -60,13 +62,13 @@ export default function ConversationHeader({conversation}) {
 }
 
 const styles = StyleSheet.create({
-  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingBottom: spacing.lg},
+  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.lg},
   identity: {
     flex: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
   },
   texts: {flex: 1},
 });

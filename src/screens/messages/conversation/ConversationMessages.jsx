@@ -5,6 +5,7 @@ import {useSelector} from 'react-redux';
 
 import EmptyState from '../../../components/EmptyState';
 import ErrorState from '../../../components/ErrorState';
+import ScrollContent from '../../../components/ScrollContent';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {selectHistory} from '../../../store/messageHistorySlice';
 import MessageList from './MessageList';
@@ -60,11 +61,14 @@ export default function ConversationMessages({conversation, sync}) {
   }
   if (unreadRange) {
     return (
-      <EmptyState
-        icon={ChatBubbleLeftRightIcon}
-        title="No messages yet"
-        message={EMPTY_MESSAGES[type]}
-      />
+      // iOS has no key that closes a multiline input's keyboard, and a scroll view closes it.
+      <ScrollContent keyboardDismissMode="on-drag">
+        <EmptyState
+          icon={ChatBubbleLeftRightIcon}
+          title="No messages yet"
+          message={EMPTY_MESSAGES[type]}
+        />
+      </ScrollContent>
     );
   }
   return error ? <ErrorState error={error} onRetry={synchronize} /> : <MessageSkeleton />;

@@ -35,7 +35,7 @@ export default function ConversationView({conversationId}) {
   return (
     <Screen
       header={<ConversationHeader conversation={conversation} />}
-      offlineMessage="Messages send when you reconnect."
+      offlineMessage="Messages will send later"
       footer={
         conversation.sendRestriction ? (
           <SendRestrictionNotice conversation={conversation} />

@@ -48,7 +48,7 @@ export default function MessageBubble({message, isOwn, onOpenMenu}) {
 }
 
 const styles = StyleSheet.create({
-  bubble: {maxWidth: '80%', borderRadius: radii.card},
+  bubble: {maxWidth: '85%', borderRadius: radii.card},
   ownBubble: {borderBottomRightRadius: TAIL_RADIUS},
   otherBubble: {borderBottomLeftRadius: TAIL_RADIUS},
   imageBubble: {width: 228},

@@ -46,6 +46,6 @@ export default function MessageStatus({message, status, readAt}) {
 }
 
 const styles = StyleSheet.create({
-  status: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-  label: {fontFamily: fonts.medium},
+  status: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginBottom: spacing.xs},
+  label: {flexShrink: 1, fontFamily: fonts.medium},
 });

@@ -10,6 +10,7 @@ import Text from '../../../components/Text';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useServices} from '../../../services/ServicesContext';
 import {spacing} from '../../../theme';
+import {useTheme} from '../../../ThemeContext';
 import {formatMessageTime} from './messageRows';
 import {useMessageImage} from './useMessageImage';
 import ZoomableImage from './ZoomableImage';
@@ -17,6 +18,7 @@ import ZoomableImage from './ZoomableImage';
 /** Shows the thumbnail, which the conversation has cached, until the full image loads. */
 export default function PhotoViewerScreen({navigation, route}) {
   const {message} = route.params;
+  const {colors} = useTheme();
   const {share} = useServices();
   const insets = useSafeAreaInsets();
   const thumbnail = useMessageImage(message, 'thumbnail');
@@ -29,7 +31,7 @@ export default function PhotoViewerScreen({navigation, route}) {
   const placeholder = fullImage.hasFailed ? (
     <Banner tone="warning" title="This photo didn’t load." message="Check your connection." />
   ) : (
-    <ActivityIndicator aria-label="Loading" size="large" />
+    <ActivityIndicator aria-label="Loading" size="large" color={colors.onHeader} />
   );
 
   return (

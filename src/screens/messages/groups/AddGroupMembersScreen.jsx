@@ -1,17 +1,13 @@
 import {useState} from 'react';
 
 import Button from '../../../components/Button';
-import ListSkeleton from '../../../components/ListSkeleton';
-import QueryBoundary from '../../../components/QueryBoundary';
-import Screen from '../../../components/Screen';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
-import {useAddGroupMembersMutation, useGetConversationQuery} from '../../../services/api';
+import {useAddGroupMembersMutation} from '../../../services/api';
 import {MAX_GROUP_SIZE} from './groupRules';
 import MemberPicker from './MemberPicker';
 
 export default function AddGroupMembersScreen({navigation, route}) {
-  const {conversationId} = route.params;
-  const groupQuery = useGetConversationQuery({conversationId});
+  const {conversationId, memberIds} = route.params;
   const [contacts, setContacts] = useState([]);
 
   const [addGroupMembers] = useAddGroupMembersMutation();
@@ -22,8 +18,12 @@ export default function AddGroupMembersScreen({navigation, route}) {
   });
 
   return (
-    <Screen
+    <MemberPicker
       title="Add members"
+      value={contacts}
+      maxCount={MAX_GROUP_SIZE - memberIds.length}
+      existingIds={memberIds}
+      onChange={setContacts}
       footer={
         <Button
           label="Add to group"
@@ -31,17 +31,7 @@ export default function AddGroupMembersScreen({navigation, route}) {
           isBusy={isAdding}
           onPress={addContacts}
         />
-      }>
-      <QueryBoundary query={groupQuery} skeleton={<ListSkeleton />}>
-        {group => (
-          <MemberPicker
-            value={contacts}
-            maxCount={MAX_GROUP_SIZE - group.memberCount}
-            existingIds={group.memberIds}
-            onChange={setContacts}
-          />
-        )}
-      </QueryBoundary>
-    </Screen>
+      }
+    />
   );
 }

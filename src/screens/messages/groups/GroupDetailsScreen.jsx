@@ -50,7 +50,7 @@ export default function GroupDetailsScreen({route}) {
               <SwitchRow
                 icon={BellSlashIcon}
                 title="Mute"
-                subtitle="No alerts, emails or tab badge"
+                subtitle="No alerts or emails"
                 value={group.isMuted}
                 disabled={isSavingMute}
                 onChange={setMuted}

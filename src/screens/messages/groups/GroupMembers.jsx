@@ -61,7 +61,12 @@ export default function GroupMembers({group}) {
             icon={UserPlusIcon}
             hasIconCircle
             title="Add members"
-            onPress={() => navigation.navigate('AddGroupMembers', {conversationId: group.id})}
+            onPress={() =>
+              navigation.navigate('AddGroupMembers', {
+                conversationId: group.id,
+                memberIds: group.memberIds,
+              })
+            }
           />
         )}
         {group.members.map(renderMember)}

@@ -1,6 +1,7 @@
 import {ScrollView, StyleSheet} from 'react-native';
 
 import PersonRow from '../../../components/PersonRow';
+import Screen from '../../../components/Screen';
 import SearchField from '../../../components/SearchField';
 import SelectableChip from '../../../components/SelectableChip';
 import SelectionMark from '../../../components/SelectionMark';
@@ -9,13 +10,24 @@ import {useSearchText} from '../../../hooks/useSearchText';
 import {sizes, spacing} from '../../../theme';
 import ContactList from '../ContactList';
 
-/** Selects up to `maxCount` contacts. Those in `existingIds` are in the group already. */
-export default function MemberPicker({value, maxCount, existingIds = [], onChange}) {
+/**
+ * A Screen that selects up to `maxCount` contacts. Those in `existingIds` are in the group already.
+ * `children` go above the list, except during a search, whose results must clear the keyboard.
+ */
+export default function MemberPicker({
+  value,
+  maxCount,
+  existingIds = [],
+  onChange,
+  children,
+  ...screenProps
+}) {
   const search = useSearchText();
   const isSelected = contact => value.some(({id}) => id === contact.id);
 
   function toggleContact(contact) {
     onChange(isSelected(contact) ? value.filter(({id}) => id !== contact.id) : [contact, ...value]);
+    search.setText('');
   }
 
   function renderContact(contact) {
@@ -34,38 +46,48 @@ export default function MemberPicker({value, maxCount, existingIds = [], onChang
     );
   }
 
+  const selectionRow = (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.selection}>
+      {value.length === 0 && <Text color="textSecondary">Choose who to add.</Text>}
+      {value.map(contact => (
+        <SelectableChip
+          key={contact.id}
+          label={contact.name}
+          isSelected
+          onPress={() => toggleContact(contact)}
+        />
+      ))}
+    </ScrollView>
+  );
+
   return (
-    <ContactList
-      query={search.query}
-      renderContact={renderContact}
-      header={
-        <>
-          <SearchField
-            variant="surface"
-            placeholder="Search contacts"
-            value={search.text}
-            onChangeText={search.setText}
-          />
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.selection}>
-            <Text aria-live="polite" variant="captionStrong" color="textSecondary">
-              {`${value.length} of ${maxCount} selected`}
-            </Text>
-            {value.map(contact => (
-              <SelectableChip
-                key={contact.id}
-                label={contact.name}
-                isSelected
-                onPress={() => toggleContact(contact)}
-              />
-            ))}
-          </ScrollView>
-        </>
+    <Screen
+      overline={`${value.length} of ${maxCount} selected`}
+      headerContent={
+        <SearchField
+          placeholder="Search contacts"
+          value={search.text}
+          onChangeText={search.setText}
+        />
       }
-    />
+      {...screenProps}>
+      <ContactList
+        query={search.query}
+        renderContact={renderContact}
+        header={
+          !search.query && (
+            <>
+              {children}
+              {selectionRow}
+            </>
+          )
+        }
+      />
+    </Screen>
   );
 }
 

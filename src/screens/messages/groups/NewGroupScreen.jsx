@@ -1,15 +1,12 @@
 import {Formik} from 'formik';
-import {StyleSheet, View} from 'react-native';
 
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
-import Divider from '../../../components/Divider';
+import Card from '../../../components/Card';
 import DiscardEditsGuard from '../../../components/form/DiscardEditsGuard';
 import FormError from '../../../components/form/FormError';
 import FormTextField from '../../../components/form/FormTextField';
-import Screen from '../../../components/Screen';
 import {useOpenConversationMutation} from '../../../services/api';
-import {spacing} from '../../../theme';
 import {createSubmitHandler} from '../../../utils/forms';
 import {MAX_INVITEE_COUNT, newGroupSchema} from './groupRules';
 import MemberPicker from './MemberPicker';
@@ -30,34 +27,27 @@ export default function NewGroupScreen({navigation}) {
       initialValues={{name: '', members: []}}
       validationSchema={newGroupSchema}
       onSubmit={createSubmitHandler(createGroup)}>
-      {({values, errors, submitCount, isSubmitting, setFieldValue, submitForm}) => (
-        <Screen
+      {({values, errors, submitCount, isSubmitting, isValid, setFieldValue, submitForm}) => (
+        <MemberPicker
           title="New group"
+          value={values.members}
+          maxCount={MAX_INVITEE_COUNT}
+          onChange={members => setFieldValue('members', members)}
           footer={
             <>
               <FormError />
-              {submitCount > 0 && errors.members && (
-                <Banner tone="danger" message={errors.members} />
+              {submitCount > 0 && !isValid && (
+                <Banner tone="danger" message={errors.members ?? 'Check the group name.'} />
               )}
               <Button label="Create group" isBusy={isSubmitting} onPress={submitForm} />
+              <DiscardEditsGuard />
             </>
           }>
-          <View style={styles.nameField}>
+          <Card>
             <FormTextField name="name" label="Group name" returnKeyType="done" />
-          </View>
-          <Divider />
-          <MemberPicker
-            value={values.members}
-            maxCount={MAX_INVITEE_COUNT}
-            onChange={members => setFieldValue('members', members)}
-          />
-          <DiscardEditsGuard />
-        </Screen>
+          </Card>
+        </MemberPicker>
       )}
     </Formik>
   );
 }
-
-const styles = StyleSheet.create({
-  nameField: {padding: spacing.lg},
-});

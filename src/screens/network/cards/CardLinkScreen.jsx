@@ -3,6 +3,7 @@ import {useEffect, useState} from 'react';
 import EmptyState from '../../../components/EmptyState';
 import ProfileSkeleton from '../../../components/ProfileSkeleton';
 import Screen from '../../../components/Screen';
+import ScrollContent from '../../../components/ScrollContent';
 import {SCAN_NOTICES} from './scanNotices';
 import {useOpenCard} from './useOpenCard';
 
@@ -16,15 +17,21 @@ export default function CardLinkScreen({navigation, route}) {
     openCard(cardToken);
   }, [cardToken, openCard]);
 
+  function openContacts() {
+    navigation.popTo('Tabs', {screen: 'Network', params: {tab: 'contacts'}});
+  }
+
   const action =
     noticeKey === 'ownCard'
       ? {label: 'Show my card', onPress: () => navigation.popTo('MyCard')}
-      : {label: 'Go to contacts', onPress: () => navigation.popTo('Tabs', {screen: 'Network'})};
+      : {label: 'Go to contacts', onPress: openContacts};
 
   return (
-    <Screen title="Business card">
+    <Screen title="Business card" offlineMessage={null}>
       {noticeKey ? (
-        <EmptyState {...SCAN_NOTICES[noticeKey]} action={action} />
+        <ScrollContent>
+          <EmptyState {...SCAN_NOTICES[noticeKey]} action={action} />
+        </ScrollContent>
       ) : (
         <ProfileSkeleton />
       )}

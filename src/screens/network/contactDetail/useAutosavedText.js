@@ -1,11 +1,13 @@
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useRef, useState} from 'react';
 import {AppState} from 'react-native';
 
 const AUTOSAVE_DELAY_MS = 1000;
 
 /**
- * Returns `[text, changeText]`. Calls `onSave(text)` after a pause in typing, when the app leaves
- * the foreground and on unmount. Once the user has typed, `savedText` no longer replaces `text`.
+ * Returns `[text, changeText]`. Calls `onSave(text)` after a pause in typing, and when the app or
+ * the screen loses focus. From the first keystroke until the screen loses focus, `savedText` does
+ * not replace `text`.
  */
 export function useAutosavedText(savedText, onSave) {
   const [draft, setDraft] = useState(null);
@@ -20,13 +22,17 @@ export function useAutosavedText(savedText, onSave) {
     }
   }, []);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', flushSave);
-    return () => {
-      subscription.remove();
-      flushSave();
-    };
-  }, [flushSave]);
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = AppState.addEventListener('change', flushSave);
+      return () => {
+        subscription.remove();
+        flushSave();
+        // A screen higher in the stack can edit the same text.
+        setDraft(null);
+      };
+    }, [flushSave]),
+  );
 
   function changeText(text) {
     setDraft(text);

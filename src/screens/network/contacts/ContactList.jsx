@@ -5,8 +5,9 @@ import UserGroupIcon from 'react-native-heroicons/outline/UserGroupIcon';
 import EmptyState from '../../../components/EmptyState';
 import FilterChips from '../../../components/FilterChips';
 import PagedList from '../../../components/PagedList';
+import {useContactList} from '../../../hooks/useContactList';
 import {useRefetchOnFocus} from '../../../hooks/useRefetchOnFocus';
-import {useGetContactOverviewQuery, useListConnectionsInfiniteQuery} from '../../../services/api';
+import {useGetContactOverviewQuery} from '../../../services/api';
 import {formatTag} from '../../../utils/text';
 import NoMatchesState from '../NoMatchesState';
 import AllContactsHeading from './AllContactsHeading';
@@ -14,8 +15,6 @@ import ContactRow from './ContactRow';
 import FollowUpSection from './FollowUpSection';
 import QueuedScansBanner from './QueuedScansBanner';
 
-// The offline cache holds the first page, so it has the largest size that the server allows.
-const PAGE_SIZE = 100;
 const NO_FILTER = {value: null, label: 'All', params: {}};
 const EMPTY_OVERVIEW = {contactCount: 0, tags: [], events: [], followUps: []};
 
@@ -37,11 +36,7 @@ export default function ContactList({query, onClearSearch, onBrowseDirectory}) {
   const filters = buildFilters(overview);
   // The selected tag disappears when its last contact loses it.
   const filter = filters.find(({value}) => value === filterValue) ?? NO_FILTER;
-  const connectionsQuery = useListConnectionsInfiniteQuery({
-    query,
-    limit: PAGE_SIZE,
-    ...filter.params,
-  });
+  const connectionsQuery = useContactList({query, ...filter.params});
 
   function resetFilters() {
     setFilterValue(null);

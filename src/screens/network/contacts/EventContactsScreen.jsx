@@ -5,15 +5,15 @@ import ListRow from '../../../components/ListRow';
 import PagedList from '../../../components/PagedList';
 import RowGroup from '../../../components/RowGroup';
 import Screen from '../../../components/Screen';
-import {useListConnectionsInfiniteQuery} from '../../../services/api';
+import {useContactList} from '../../../hooks/useContactList';
 import EventThumbnail from '../EventThumbnail';
 import ContactRow from './ContactRow';
 import QueuedScansBanner from './QueuedScansBanner';
 
 export default function EventContactsScreen({navigation, route}) {
   const {eventId} = route.params;
-  const connectionsQuery = useListConnectionsInfiniteQuery({eventId});
-  const event = connectionsQuery.currentData?.pages[0].items[0]?.metAtEvent;
+  const connectionsQuery = useContactList({eventId});
+  const event = connectionsQuery.data?.pages[0].items[0]?.metAtEvent;
 
   return (
     <Screen title="People you met">

@@ -1,5 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useNavigation, useRoute} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
 import PlusCircleIcon from 'react-native-heroicons/outline/PlusCircleIcon';
 import UserPlusIcon from 'react-native-heroicons/outline/UserPlusIcon';
 import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
@@ -15,12 +15,20 @@ import RowGroup from '../../../components/RowGroup';
 import Section from '../../../components/Section';
 import {useGetAgendaQuery} from '../../../services/api';
 
-/** Edits the ordered list `speakerIds`. */
+/** Edits the ordered list `speakerIds`, and appends the speaker that SpeakerForm just created. */
 export default function SessionSpeakersField({eventId}) {
   const navigation = useNavigation();
   const {value: speakerIds, error, onChange} = useFormField('speakerIds');
   const speakers = useGetAgendaQuery({eventId}).data?.speakers ?? [];
   const [isChoosing, setIsChoosing] = useState(false);
+  const {createdSpeakerId} = useRoute().params;
+
+  useEffect(() => {
+    if (createdSpeakerId) {
+      navigation.setParams({createdSpeakerId: undefined});
+      onChange([...new Set([...speakerIds, createdSpeakerId])]);
+    }
+  }, [createdSpeakerId, navigation, onChange, speakerIds]);
 
   const selectedSpeakers = speakerIds.flatMap(id => speakers.filter(speaker => speaker.id === id));
   const options = speakers
@@ -64,7 +72,7 @@ export default function SessionSpeakersField({eventId}) {
           <ListRow
             icon={UserPlusIcon}
             title="New speaker"
-            onPress={() => navigation.navigate('SpeakerForm', {eventId})}
+            onPress={() => navigation.navigate('SpeakerForm', {eventId, isForSession: true})}
           />
         </RowGroup>
       </Field>

@@ -27,14 +27,14 @@ const speakerSchema = object({
 });
 
 export default function SpeakerFormScreen({route}) {
-  const {eventId, speakerId} = route.params;
+  const {eventId, speakerId, isForSession} = route.params;
   const speakerQuery = useGetStaffSpeakerQuery(
     {speakerId},
     {...FORM_QUERY_OPTIONS, skip: !speakerId},
   );
 
   if (!speakerId) {
-    return <SpeakerForm title="New speaker" eventId={eventId} />;
+    return <SpeakerForm title="New speaker" eventId={eventId} isForSession={isForSession} />;
   }
   return (
     <FormBoundary title="Edit speaker" query={speakerQuery}>
@@ -43,7 +43,7 @@ export default function SpeakerFormScreen({route}) {
   );
 }
 
-function SpeakerForm({title, eventId, speaker}) {
+function SpeakerForm({title, eventId, speaker, isForSession}) {
   const navigation = useNavigation();
   const [createSpeaker] = useCreateSpeakerMutation();
   const [updateSpeaker] = useUpdateSpeakerMutation();
@@ -52,9 +52,13 @@ function SpeakerForm({title, eventId, speaker}) {
 
   async function saveSpeaker(speakerInput) {
     const sendRequest = speaker ? updateSpeaker : createSpeaker;
-    await sendRequest({eventId, speakerId, speakerInput}).unwrap();
+    const {id} = await sendRequest({eventId, speakerId, speakerInput}).unwrap();
     showToast({message: 'Speaker saved'});
-    navigation.goBack();
+    if (isForSession) {
+      navigation.popTo('SessionForm', {createdSpeakerId: id}, {merge: true});
+    } else {
+      navigation.goBack();
+    }
   }
 
   return (

@@ -4,7 +4,7 @@ import DateBadge from '../../../components/DateBadge';
 import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
 import Section from '../../../components/Section';
-import SalesProgress from '../shared/SalesProgress';
+import SalesProgress from './SalesProgress';
 
 /** @param {{events: import('../../../services/api/generated/schema').EventSales[]}} props */
 export default function EventSalesSection({events}) {

@@ -1,7 +1,7 @@
 import Field from '../../../components/Field';
 import ProgressBar from '../../../components/ProgressBar';
 import {getPhase} from '../../../utils/events';
-import {describeCheckIns, describeSales} from './eventFigures';
+import {describeCheckIns, describeSales} from '../shared/eventFigures';
 
 /**
  * Check-ins from the first scan or the start of the event, and seats sold before that.

@@ -25,7 +25,7 @@ import PublishPostSheet from './PublishPostSheet';
 
 const EMPTY_POST = {kind: 'announcement', audience: 'everyone', title: '', body: ''};
 const SUCCESS_MESSAGES = {
-  draft: 'Draft saved',
+  draft: 'Saved to drafts',
   scheduled: 'Post scheduled',
   published: 'Post published',
 };

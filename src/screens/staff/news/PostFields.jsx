@@ -1,6 +1,6 @@
 import {useFormikContext} from 'formik';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import Card from '../../../components/Card';
 import FormSelect from '../../../components/form/FormSelect';
@@ -31,29 +31,27 @@ export default function PostFields({publishedAt}) {
   return (
     <ScrollContent>
       <SegmentedControl options={MODE_OPTIONS} value={mode} onChange={setMode} />
-      {mode === 'preview' ? (
+      {mode === 'preview' && (
         <PostArticle post={{...values, title: values.title || 'Untitled', publishedAt}} />
-      ) : (
-        <>
-          <Card style={styles.card}>
-            <FormTextField name="title" label="Title" />
-            <FormMarkdownField
-              name="body"
-              label="Text"
-              placeholder="What would you like to share?"
-            />
-          </Card>
-          <Card style={styles.card}>
-            <FormSelect name="kind" label="Kind" options={KIND_OPTIONS} />
-            <FormSelect name="audience" label="Audience" options={AUDIENCE_OPTIONS} />
-          </Card>
-        </>
       )}
+      {/* The fields stay mounted, because an image upload can outlast the preview. */}
+      <View style={mode === 'write' ? styles.fields : styles.hidden}>
+        <Card style={styles.card}>
+          <FormTextField name="title" label="Title" />
+          <FormMarkdownField name="body" label="Text" placeholder="What would you like to share?" />
+        </Card>
+        <Card style={styles.card}>
+          <FormSelect name="kind" label="Kind" options={KIND_OPTIONS} />
+          <FormSelect name="audience" label="Audience" options={AUDIENCE_OPTIONS} />
+        </Card>
+      </View>
     </ScrollContent>
   );
 }
 
 const styles = StyleSheet.create({
+  fields: {gap: spacing.md},
+  hidden: {display: 'none'},
   // The toolbar's six touch targets need this width on a 320-point screen.
   card: {paddingHorizontal: spacing.md},
 });

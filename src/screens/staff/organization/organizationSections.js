@@ -1,5 +1,5 @@
 import BanknotesIcon from 'react-native-heroicons/outline/BanknotesIcon';
-import GlobeAltIcon from 'react-native-heroicons/outline/GlobeAltIcon';
+import BuildingLibraryIcon from 'react-native-heroicons/outline/BuildingLibraryIcon';
 import LifebuoyIcon from 'react-native-heroicons/outline/LifebuoyIcon';
 import TagIcon from 'react-native-heroicons/outline/TagIcon';
 import {array, object, string} from 'yup';
@@ -24,7 +24,7 @@ const webUrlSchema = createTextSchema(2000)
 export const ORGANIZATION_SECTIONS = {
   profile: {
     title: 'Name and region',
-    icon: GlobeAltIcon,
+    icon: BuildingLibraryIcon,
     Fields: ProfileFields,
     validationSchema: object({
       name: createTextSchema(100).required('Enter your organization’s name.'),
