@@ -1,4 +1,6 @@
+import gc
 import logging
+import sys
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -23,10 +25,21 @@ from lapel.settings import Settings, load_settings
 
 logger = logging.getLogger(__name__)
 
+THREAD_SWITCH_INTERVAL_SECONDS = 0.0005
+
+
+def tune_interpreter() -> None:
+    # A full collection pauses every request, so it skips the objects of the imported modules.
+    gc.freeze()
+    # While a thread renders mail or parses an import, the event loop waits this long after each of
+    # its system calls. The default is 5 ms.
+    sys.setswitchinterval(THREAD_SWITCH_INTERVAL_SECONDS)
+
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
+    tune_interpreter()
     async with (
         run_push_listeners(context),
         run_scheduler(context),
