@@ -1,45 +1,87 @@
 """An event's opt-in attendee list, which only its ticket holders can read."""
 
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Integer, Select, any_, func, literal, select, update
+from sqlalchemy import (
+    ColumnElement,
+    Grouping,
+    Integer,
+    and_,
+    any_,
+    bindparam,
+    cast,
+    func,
+    literal,
+    select,
+    update,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.models import User
+from lapel.accounts.schemas import PersonSummary
 from lapel.connections.models import Connection
 from lapel.connections.schemas import AttendeeListing, ListedAttendee
 from lapel.connections.visibility import build_not_blocked_condition
 from lapel.errors import NotAllowedError
-from lapel.pagination import Page, PageRequest, fetch_page
+from lapel.pagination import Page, PageRequest, RowStatement, fetch_page
 from lapel.registrations.holders import IS_VALID_TICKET, has_valid_ticket
 from lapel.registrations.models import Ticket
-from lapel.search import match_search_query
+from lapel.search import SEARCH_QUERY
+
+VIEWER_ID = bindparam("viewer_id", type_=User.id.type)
+VIEWER_INTERESTS = bindparam("interests", type_=User.interests.type)
+SELECT_LISTED_HOLDER_IDS = select(Ticket.holder_user_id).where(
+    Ticket.event_id == bindparam("event_id"), Ticket.is_listed, IS_VALID_TICKET
+)
+# With an array, PostgreSQL reads the users in one pass over their primary key.
+IS_FELLOW_ATTENDEE = and_(
+    User.id == any_(func.array(SELECT_LISTED_HOLDER_IDS.scalar_subquery())),
+    User.id != VIEWER_ID,
+    User.is_active,
+    build_not_blocked_condition(VIEWER_ID),
+)
+IS_OWN_CONNECTION = Connection.owner_id == VIEWER_ID
+IS_CONTACT = User.id.in_(select(Connection.contact_user_id).where(IS_OWN_CONNECTION))
+INTEREST = func.unnest(User.interests).column_valued("interest")
+SHARED_INTERESTS = func.array(
+    select(INTEREST).where(any_(VIEWER_INTERESTS) == INTEREST).scalar_subquery()
+)
+SELECT_ATTENDEES = select(
+    *(getattr(User, name) for name in PersonSummary.model_fields),
+    SHARED_INTERESTS.label("shared_interests"),
+    select(Connection.id)
+    .where(IS_OWN_CONNECTION, Connection.contact_user_id == User.id)
+    .label("connection_id"),
+).where(IS_FELLOW_ATTENDEE)
+SELECT_LISTING = select(
+    SELECT_LISTED_HOLDER_IDS.where(Ticket.holder_user_id == VIEWER_ID).exists().label("is_listed"),
+    func.count().label("attendee_count"),
+    func.count().filter(IS_CONTACT).label("contact_count"),
+).where(IS_FELLOW_ATTENDEE)
+
+
+@cache
+def select_attendees(*, has_query: bool, contacts_only: bool) -> RowStatement:
+    statement = SELECT_ATTENDEES
+    if has_query:
+        statement = statement.where(User.search_vector.bool_op("@@")(SEARCH_QUERY))
+    return statement.where(IS_CONTACT) if contacts_only else statement
+
+
+@cache
+def build_rank(interest_count: int) -> ColumnElement[int]:
+    """Negate the number of shared interests. A subquery for each attendee is far slower."""
+    rank: ColumnElement[int] = literal(0)
+    for position in range(1, interest_count + 1):
+        interest = Grouping(VIEWER_INTERESTS)[position]
+        rank -= cast(interest == any_(User.interests), Integer)
+    return rank
 
 
 async def require_ticket(db: AsyncSession, viewer: User, event_id: UUID) -> None:
     if not await has_valid_ticket(db, viewer.id, event_id):
         raise NotAllowedError("ticket_required", "Register for this event to see who’s going.")
-
-
-def select_listed_holder_ids(event_id: UUID) -> Select[UUID | None]:
-    return select(Ticket.holder_user_id).where(
-        Ticket.event_id == event_id, Ticket.is_listed, IS_VALID_TICKET
-    )
-
-
-def select_attendee_ids(viewer: User, event_id: UUID) -> Select[UUID]:
-    """Select the other listed attendees, outer-joined to the connections of `viewer`."""
-    is_own_connection = (Connection.owner_id == viewer.id) & (Connection.contact_user_id == User.id)
-    return (
-        select(User.id)
-        .outerjoin(Connection, is_own_connection)
-        .where(
-            User.id.in_(select_listed_holder_ids(event_id)),
-            User.id != viewer.id,
-            User.is_active,
-            build_not_blocked_condition(viewer.id),
-        )
-    )
 
 
 async def list_attendees(
@@ -53,40 +95,24 @@ async def list_attendees(
 ) -> Page[ListedAttendee]:
     """Return a page ordered by the number of interests shared with `viewer`, then by name."""
     await require_ticket(db, viewer, event_id)
-    interest = func.unnest(User.interests).column_valued("interest")
-    viewer_interests = literal(viewer.interests, User.interests.type)
-    shared_interests = func.array(
-        select(interest).where(interest == any_(viewer_interests)).scalar_subquery()
-    )
-    statement = (
-        select_attendee_ids(viewer, event_id)
-        .add_columns(User.name, User.title, User.company, User.photo_image_id)
-        .add_columns(shared_interests.label("shared_interests"))
-        .add_columns(Connection.id.label("connection_id"))
-        .where(match_search_query(User.search_vector, query))
-    )
-    if contacts_only:
-        statement = statement.where(Connection.id.is_not(None))
-    rank = -func.cardinality(shared_interests, type_=Integer)
     return await fetch_page(
         db,
-        statement,
+        select_attendees(has_query=bool(query.strip()), contacts_only=contacts_only),
         page_request,
         item_schema=ListedAttendee,
-        sort_key=[rank, User.sort_name, User.id],
+        sort_key=[build_rank(len(viewer.interests)), User.sort_name, User.id],
+        parameters={
+            "viewer_id": viewer.id,
+            "interests": viewer.interests,
+            "event_id": event_id,
+            "query": query,
+        },
     )
 
 
 async def get_listing(db: AsyncSession, viewer: User, event_id: UUID) -> AttendeeListing:
     await require_ticket(db, viewer, event_id)
-    own_listing = select_listed_holder_ids(event_id).where(Ticket.holder_user_id == viewer.id)
-    result = await db.execute(
-        select_attendee_ids(viewer, event_id).with_only_columns(
-            own_listing.exists().label("is_listed"),
-            func.count(User.id).label("attendee_count"),
-            func.count(Connection.id).label("contact_count"),
-        )
-    )
+    result = await db.execute(SELECT_LISTING, {"viewer_id": viewer.id, "event_id": event_id})
     return AttendeeListing.model_validate(result.one())
 
 
