@@ -1,11 +1,17 @@
 from collections import defaultdict
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Executable, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.models import User
-from lapel.events.agenda_schemas import Agenda, AgendaSessionDetail, SpeakerDetail
+from lapel.events.agenda_schemas import (
+    Agenda,
+    AgendaSessionDetail,
+    PresentationDetail,
+    SpeakerDetail,
+)
 from lapel.events.models import AgendaSession, Presentation, SessionSpeaker, Speaker
 from lapel.events.schemas import EventSummary
 from lapel.events.service import get_event
@@ -25,34 +31,39 @@ SPEAKER_IDS = func.array(
     .order_by(SessionSpeaker.position)
     .scalar_subquery()
 ).label("speaker_ids")
+# An agenda has hundreds of rows, and loading them as entities would double its response time.
+SELECT_PRESENTATIONS = (
+    select(*(getattr(Presentation, name) for name in PresentationDetail.model_fields))
+    .join(AgendaSession)
+    .order_by(Presentation.created_at)
+)
+SELECT_SPEAKERS = select(*(getattr(Speaker, name) for name in SpeakerDetail.model_fields)).order_by(
+    func.normalize_search_text(Speaker.name), Speaker.id
+)
+SELECT_SESSIONS = SELECT_SESSION_SUMMARIES.add_columns(AgendaSession.description, SPEAKER_IDS)
+
+
+async def fetch_dicts(db: AsyncSession, statement: Executable) -> list[dict[str, Any]]:
+    result = await db.execute(statement)
+    column_names = list(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
 
 async def list_sessions(db: AsyncSession, event_id: UUID) -> list[AgendaSessionDetail]:
     is_in_event = AgendaSession.event_id == event_id
-    presentations = await db.scalars(
-        select(Presentation)
-        .join(AgendaSession)
-        .where(is_in_event)
-        .order_by(Presentation.created_at)
-    )
     presentations_by_session_id = defaultdict(list)
-    for presentation in presentations:
-        presentations_by_session_id[presentation.session_id].append(presentation)
+    for presentation in await fetch_dicts(db, SELECT_PRESENTATIONS.where(is_in_event)):
+        presentations_by_session_id[presentation["session_id"]].append(presentation)
 
-    statement = SELECT_SESSION_SUMMARIES.add_columns(AgendaSession.description, SPEAKER_IDS)
     return [
-        AgendaSessionDetail.build_from(row, presentations=presentations_by_session_id[row.id])
-        for row in await db.execute(statement.where(is_in_event))
+        AgendaSessionDetail(**session, presentations=presentations_by_session_id[session["id"]])
+        for session in await fetch_dicts(db, SELECT_SESSIONS.where(is_in_event))
     ]
 
 
 async def list_speakers(db: AsyncSession, event_id: UUID) -> list[SpeakerDetail]:
-    speakers = await db.scalars(
-        select(Speaker)
-        .where(Speaker.event_id == event_id)
-        .order_by(func.normalize_search_text(Speaker.name), Speaker.id)
-    )
-    return [SpeakerDetail.model_validate(speaker) for speaker in speakers]
+    speakers = await fetch_dicts(db, SELECT_SPEAKERS.where(Speaker.event_id == event_id))
+    return [SpeakerDetail(**speaker) for speaker in speakers]
 
 
 async def get_agenda(db: AsyncSession, viewer: User, event_id: UUID) -> Agenda:
