@@ -26,9 +26,13 @@ class ViewerState(StrEnum):
 HAS_PENDING_PAYMENT = exists().where(
     Payment.purchase_id == Registration.id, Payment.status == inline_constant(PaymentStatus.PENDING)
 )
-# Few registrations are holds. A generic plan can estimate that from this test, but not from a time.
 IS_HOLD = Registration.hold_expires_at.is_not(None)
-IS_EXPIRED_HOLD = and_(IS_HOLD, Registration.hold_expires_at <= CURRENT_TIME, ~HAS_PENDING_PAYMENT)
+# The subquery hides the time from the planner, which would otherwise plan each execution anew.
+IS_EXPIRED_HOLD = and_(
+    IS_HOLD,
+    Registration.hold_expires_at <= select(CURRENT_TIME).scalar_subquery(),
+    ~HAS_PENDING_PAYMENT,
+)
 IS_ACTIVE_HOLD = and_(IS_HOLD, ~IS_EXPIRED_HOLD)
 
 IS_WAITING = WaitlistEntry.offer_expires_at.is_(None)
