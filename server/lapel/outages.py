@@ -2,6 +2,7 @@
 
 import logging
 
+import asyncpg
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
@@ -23,6 +24,9 @@ def get_sqlstate(error: DBAPIError) -> str:
 
 
 def is_outage(error: Exception) -> bool:
+    # A LISTEN connection uses asyncpg without SQLAlchemy.
+    if isinstance(error, asyncpg.PostgresError):
+        return str(error.sqlstate).startswith(OUTAGE_SQLSTATE_PREFIXES)
     if not isinstance(error, DBAPIError):
         return isinstance(error, OSError | PoolTimeoutError)
     sqlstate = get_sqlstate(error)
