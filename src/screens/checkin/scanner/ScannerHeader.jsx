@@ -10,6 +10,7 @@ import {sizes, spacing} from '../../../theme';
 import {useTheme} from '../../../ThemeContext';
 import {formatNumber} from '../../../utils/text';
 
+const FADE_HEIGHT = 64;
 const MAX_TITLE_SCALE = 1.3;
 
 function describeProgress({checked_in: checkedInCount, confirmed: remainingCount}) {
@@ -49,13 +50,16 @@ function CameraScrim({children}) {
 
   return (
     <View style={[styles.scrim, {paddingTop: insets.top + spacing.md}]}>
-      <View style={styles.gradient}>
-        <Gradient
-          startColor={colors.scrim}
-          endColor={colors.scrim}
-          endOpacity={0}
-          direction="vertical"
-        />
+      <View style={styles.backdrop}>
+        <View style={[styles.shade, {backgroundColor: colors.scrim}]} />
+        <View style={styles.fade}>
+          <Gradient
+            startColor={colors.scrim}
+            endColor={colors.scrim}
+            endOpacity={0}
+            direction="vertical"
+          />
+        </View>
       </View>
       {children}
     </View>
@@ -71,8 +75,17 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.xl,
   },
-  // It extends below the header, so that the titles stay readable over a bright scene.
-  gradient: {position: 'absolute', top: 0, left: 0, right: 0, height: 320, pointerEvents: 'none'},
+  backdrop: {
+    position: 'absolute',
+    top: 0,
+    bottom: -FADE_HEIGHT,
+    left: 0,
+    right: 0,
+    opacity: 0.75,
+    pointerEvents: 'none',
+  },
+  shade: {flex: 1},
+  fade: {height: FADE_HEIGHT},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   titles: {flex: 1},
   text: {textAlign: 'center'},

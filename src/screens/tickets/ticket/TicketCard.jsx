@@ -8,15 +8,12 @@ import FontScaleLimit from '../../../components/FontScaleLimit';
 import QrCode from '../../../components/QrCode';
 import Text from '../../../components/Text';
 import {spacing} from '../../../theme';
+import {formatTicketCode} from '../../../utils/ticketCodes';
 import {formatEventInstant} from '../eventTimes';
 import Perforation from './Perforation';
 
 // Larger text would push the QR code off the screen and break words in the two columns.
 const MAX_TICKET_FONT_SCALE = 1.3;
-
-function formatTicketCode(ticketCode) {
-  return ticketCode.match(/.{4}/g).join('-');
-}
 
 /** @param {{ticket: import('../../../services/api/generated/schema').TicketDetail}} props */
 export default function TicketCard({event, ticket, seatLabel}) {
