@@ -11,35 +11,36 @@ from lapel.events.models import Event
 from lapel.pagination import Page, PageRequest, fetch_page
 from lapel.registrations.models import Ticket
 
+FIRST_SCAN = aliased(Scan)
+FIRST_STAFF_NAME = select(select_display_name(FIRST_SCAN.staff_user_id)).where(
+    FIRST_SCAN.event_id == Scan.event_id,
+    FIRST_SCAN.ticket_code == Scan.ticket_code,
+    FIRST_SCAN.admission == Admission.FIRST,
+)
+SELECT_CONFLICTS = (
+    select(
+        Scan.id,
+        Scan.ticket_code,
+        Scan.reason,
+        Scan.scanned_at,
+        select_display_name(Scan.staff_user_id).label("staff_name"),
+        FIRST_STAFF_NAME.label("first_staff_name"),
+        Ticket.holder_name.label("attendee_name"),
+        Ticket.checked_in_at,
+        Event.timezone,
+    )
+    .join_from(Scan, Event)
+    .outerjoin(Ticket, Ticket.ticket_code == Scan.ticket_code)
+    .where(IS_CONFLICT)
+)
+
 
 async def list_conflicts(
     db: AsyncSession, event_id: UUID, page_request: PageRequest
 ) -> Page[CheckinConflict]:
-    first_scan = aliased(Scan)
-    first_staff_name = select(select_display_name(first_scan.staff_user_id)).where(
-        first_scan.event_id == Scan.event_id,
-        first_scan.ticket_code == Scan.ticket_code,
-        first_scan.admission == Admission.FIRST,
-    )
-    statement = (
-        select(
-            Scan.id,
-            Scan.ticket_code,
-            Scan.reason,
-            Scan.scanned_at,
-            select_display_name(Scan.staff_user_id).label("staff_name"),
-            first_staff_name.label("first_staff_name"),
-            Ticket.holder_name.label("attendee_name"),
-            Ticket.checked_in_at,
-            Event.timezone,
-        )
-        .join_from(Scan, Event)
-        .outerjoin(Ticket, Ticket.ticket_code == Scan.ticket_code)
-        .where(Scan.event_id == event_id, IS_CONFLICT)
-    )
     return await fetch_page(
         db,
-        statement,
+        SELECT_CONFLICTS.where(Scan.event_id == event_id),
         page_request,
         item_schema=CheckinConflict,
         sort_key=[Scan.scanned_at, Scan.id],

@@ -131,7 +131,7 @@ async def list_open_invoices(
 ) -> Page[OpenInvoice]:
     """`query` matches part of the reference, or words of the payer's name, company or email."""
     statements = [
-        statement.where(build_invoice_condition(statement, query))
+        statement.where(build_invoice_condition(statement, query)) if query else statement
         for statement in (SELECT_TICKET_INVOICES, SELECT_DUES_INVOICES)
     ]
     return await fetch_merged_page(db, statements, page_request, OpenInvoice)

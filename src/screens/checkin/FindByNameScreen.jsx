@@ -26,7 +26,7 @@ export default function FindByNameScreen({navigation, route}) {
   function renderTicket({item, index}) {
     return (
       <CardListItem isFirst={index === 0} isLast={index === tickets.length - 1}>
-        <TicketHolderRow event={list.event} ticket={item} />
+        <TicketHolderRow key={item.id} event={list.event} ticket={item} />
       </CardListItem>
     );
   }

@@ -1,13 +1,14 @@
+import {StyleSheet, View} from 'react-native';
 import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
 import {useDispatch} from 'react-redux';
 
 import Button from '../../components/Button';
 import Chip from '../../components/Chip';
-import ListRow from '../../components/ListRow';
 import Text from '../../components/Text';
 import {showToast} from '../../components/toast';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {undoCheckin} from '../../services/checkin/scanning';
+import {spacing} from '../../theme';
 import {describeOutcome, describeSeat, formatScanTime} from './scanText';
 import {useCheckIn} from './useCheckIn';
 
@@ -34,33 +35,48 @@ export default function TicketHolderRow({event, ticket}) {
   const action = actionsByStatus[status];
 
   return (
-    <ListRow
-      title={holderName}
-      subtitle={describeSeat(ticket)}
-      accessory={
-        action && (
-          <Button
-            size="compact"
-            aria-label={`${action.label}, ${holderName}`}
-            isBusy={isCheckingIn || isUndoing}
-            {...action}
-          />
-        )
-      }>
-      {holderEmail && (
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {holderEmail}
+    <View style={styles.row}>
+      <View style={styles.details}>
+        <Text variant="label">{holderName}</Text>
+        <Text variant="caption" color="textSecondary">
+          {describeSeat(ticket)}
         </Text>
-      )}
-      {status === 'checked_in' && (
-        <Chip
-          icon={CheckIcon}
-          tone="success"
-          label={`Checked in at ${formatScanTime(checkedInAt, event.timezone)}`}
+        {holderEmail && (
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {holderEmail}
+          </Text>
+        )}
+        {status === 'checked_in' && (
+          <Chip
+            icon={CheckIcon}
+            tone="success"
+            label={`Checked in at ${formatScanTime(checkedInAt, event.timezone)}`}
+          />
+        )}
+        {status === 'held' && <Chip label="Unpaid" tone="warning" />}
+        {status === 'cancelled' && <Chip label="Cancelled" tone="danger" />}
+      </View>
+      {action && (
+        <Button
+          size="compact"
+          aria-label={`${action.label}, ${holderName}`}
+          isBusy={isCheckingIn || isUndoing}
+          {...action}
         />
       )}
-      {status === 'held' && <Chip label="Unpaid" tone="warning" />}
-      {status === 'cancelled' && <Chip label="Cancelled" tone="danger" />}
-    </ListRow>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // With large text, the button wraps below the details.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  details: {flexGrow: 1, flexShrink: 1, flexBasis: 152, gap: 2},
+});

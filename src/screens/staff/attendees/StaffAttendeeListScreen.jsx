@@ -1,9 +1,11 @@
 import {useState} from 'react';
 import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
+import TicketIcon from 'react-native-heroicons/outline/TicketIcon';
 import UsersIcon from 'react-native-heroicons/outline/UsersIcon';
 
 import Button from '../../../components/Button';
 import Chip from '../../../components/Chip';
+import ChipRow from '../../../components/ChipRow';
 import EmptyState from '../../../components/EmptyState';
 import FilterChips from '../../../components/FilterChips';
 import PagedList from '../../../components/PagedList';
@@ -41,10 +43,12 @@ export default function StaffAttendeeListScreen({navigation, route}) {
     return (
       <PersonRow
         person={{id: attendee.id, name: attendee.holderName}}
-        subtitle={attendee.ticketTypeName}
-        trailing={<Chip {...TICKET_STATUSES[attendee.status]} />}
-        onPress={() => setSelection({attendee, sheetName: 'menu'})}
-      />
+        onPress={() => setSelection({attendee, sheetName: 'menu'})}>
+        <ChipRow>
+          <Chip {...TICKET_STATUSES[attendee.status]} />
+          <Chip icon={TicketIcon} label={attendee.ticketTypeName} />
+        </ChipRow>
+      </PersonRow>
     );
   }
 

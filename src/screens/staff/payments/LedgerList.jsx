@@ -1,17 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import BanknotesIcon from 'react-native-heroicons/outline/BanknotesIcon';
 
 import Chip from '../../../components/Chip';
 import EmptyState from '../../../components/EmptyState';
 import FilterChips from '../../../components/FilterChips';
-import ListRow from '../../../components/ListRow';
 import PagedList from '../../../components/PagedList';
 import Text from '../../../components/Text';
+import Touchable from '../../../components/Touchable';
 import {useListLedgerEntriesInfiniteQuery} from '../../../services/api';
+import {spacing} from '../../../theme';
 import {formatDate} from '../../../utils/dates';
-import {formatMoney} from '../../../utils/money';
 import {joinWithDot} from '../../../utils/text';
+import RecordSummary from './RecordSummary';
 
 const KIND_OPTIONS = [
   {value: null, label: 'All'},
@@ -54,24 +56,20 @@ function getStatusChip({isRefund, method, status}) {
 function LedgerRow({entry}) {
   const navigation = useNavigation();
   const statusChip = getStatusChip(entry);
-  const amount = formatMoney(entry.amountCents, entry.currency);
   const hasReceipt = entry.isRefund || entry.status === 'succeeded';
   const openReceipt = () => navigation.navigate('Receipt', {paymentId: entry.paymentId});
 
   return (
-    <ListRow
-      title={entry.payerName}
-      subtitle={entry.description}
-      trailing={
-        <>
-          <Text variant="label">{entry.isRefund ? `−${amount}` : amount}</Text>
-          {statusChip && <Chip {...statusChip} />}
-        </>
-      }
-      onPress={hasReceipt ? openReceipt : undefined}>
+    <Touchable disabled={!hasReceipt} isDimmed={false} onPress={openReceipt} style={styles.row}>
+      <RecordSummary record={entry} isNegative={entry.isRefund} />
       <Text variant="caption" color="textSecondary">
         {joinWithDot(formatDate(entry.createdAt), METHOD_LABELS[entry.method])}
       </Text>
-    </ListRow>
+      {statusChip && <Chip {...statusChip} />}
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
+});

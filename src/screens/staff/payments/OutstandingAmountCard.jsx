@@ -1,27 +1,13 @@
-import {StyleSheet, View} from 'react-native';
-
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import ChipRow from '../../../components/ChipRow';
-import Text from '../../../components/Text';
-import {spacing} from '../../../theme';
-import {formatMoney} from '../../../utils/money';
+import RecordSummary from './RecordSummary';
 
 /** An open invoice or a manual refund, with the action that settles it. `children` are chips. */
 export default function OutstandingAmountCard({record, actionLabel, onAction, children}) {
   return (
     <Card>
-      <View>
-        <View style={styles.header}>
-          <Text variant="heading" style={styles.name}>
-            {record.payerName}
-          </Text>
-          <Text variant="heading">{formatMoney(record.amountCents, record.currency)}</Text>
-        </View>
-        <Text variant="caption" color="textSecondary">
-          {record.description}
-        </Text>
-      </View>
+      <RecordSummary record={record} />
       <ChipRow>{children}</ChipRow>
       <Button
         label={actionLabel}
@@ -33,8 +19,3 @@ export default function OutstandingAmountCard({record, actionLabel, onAction, ch
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md},
-  name: {flexGrow: 1, flexShrink: 1},
-});
