@@ -39,6 +39,11 @@ test('failed and queued messages', async ({db, openApp}) => {
 
   await openMessageMenu(page, 'You’re welcome. How did it go?');
   await captureScreen(page, 'messages/message-menu');
+
+  await page.getByRole('button', {name: 'Cancel'}).click();
+  await page.getByRole('button', {name: 'Back'}).click();
+  await page.getByText('Not sent:').waitFor();
+  await captureScreen(page, 'messages/list-offline');
 });
 
 test('event room while loading and when loaded', async ({db, openApp}) => {
@@ -61,6 +66,14 @@ test('group and its details', async ({db, openApp}) => {
   await page.getByRole('heading', {name: 'Mentoring committee'}).click();
   await page.getByRole('button', {name: 'Add members'}).waitFor();
   await captureScreen(page, 'messages/group-details');
+
+  await page.getByRole('button', {name: 'Rename'}).click();
+  await captureScreen(page, 'messages/rename-group');
+
+  await page.getByRole('button', {name: 'Cancel'}).click();
+  await page.getByRole('button', {name: 'Add members'}).click();
+  await page.getByText('Already in this group').first().waitFor();
+  await captureScreen(page, 'messages/add-members');
 });
 
 test('new message and new group', async ({db, openApp}) => {
@@ -70,7 +83,7 @@ test('new message and new group', async ({db, openApp}) => {
 
   await page.getByRole('button', {name: 'New group'}).click();
   await page.getByRole('textbox', {name: 'Group name'}).fill('Treasury circle');
-  await page.getByRole('checkbox', {name: 'Tomás Reyes'}).click();
+  await page.getByRole('checkbox', {name: 'Aiko Tanaka'}).click();
   await captureScreen(page, 'messages/new-group');
 });
 

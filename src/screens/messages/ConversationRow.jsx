@@ -6,21 +6,27 @@ import CountBadge from '../../components/CountBadge';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {fonts, spacing} from '../../theme';
 import {formatShortTimestamp} from '../../utils/dates';
 import ConversationAvatar from './ConversationAvatar';
 import {getConversationTitle} from './conversationText';
 import {useConversationPreview} from './useConversationPreview';
 
-const MAX_TIMESTAMP_SCALE = 1.3;
-
 /** @param {{conversation: import('./conversationText').Conversation}} props */
 function ConversationRow({conversation, currentUserId, onPress}) {
   const {isMuted, unreadCount} = conversation;
+  const isTextLarge = useIsTextLarge();
+  const lineCount = isTextLarge ? 2 : 1;
   const title = getConversationTitle(conversation);
   const preview = useConversationPreview(conversation, currentUserId);
   const timestamp = formatShortTimestamp(conversation.lastMessageAt);
   const unreadLabel = unreadCount > 0 && `${unreadCount} unread`;
+  const timestampText = (
+    <Text variant="caption" color="textSecondary">
+      {timestamp}
+    </Text>
+  );
 
   return (
     <Touchable
@@ -32,24 +38,23 @@ function ConversationRow({conversation, currentUserId, onPress}) {
       <ConversationAvatar conversation={conversation} size={50} />
       <View style={styles.lines}>
         <View style={styles.line}>
-          <Text variant="label" numberOfLines={1} style={styles.text}>
+          <Text variant="label" numberOfLines={lineCount} style={styles.text}>
             {title}
           </Text>
-          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_TIMESTAMP_SCALE}>
-            {timestamp}
-          </Text>
+          {!isTextLarge && timestampText}
         </View>
         <View style={styles.line}>
           <Text
             variant="caption"
             color={preview.color}
-            numberOfLines={1}
+            numberOfLines={lineCount}
             style={[styles.text, preview.isDeleted && styles.deleted]}>
             {preview.text}
           </Text>
           {isMuted && <Icon icon={BellSlashIcon} size={16} color="textSecondary" />}
           <CountBadge count={unreadCount} tone={isMuted ? 'neutral' : 'primary'} />
         </View>
+        {isTextLarge && timestampText}
       </View>
     </Touchable>
   );

@@ -1,4 +1,4 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import Avatar from '../../components/Avatar';
 import ScreenHeader from '../../components/ScreenHeader';
@@ -6,17 +6,15 @@ import Text from '../../components/Text';
 import {spacing} from '../../theme';
 import {joinWithDot} from '../../utils/text';
 import {useIsKeyboardVisible} from './useIsKeyboardVisible';
-
-// The header does not scroll, so it shrinks on short screens and limits its text scale.
-const MIN_TALL_WINDOW_HEIGHT = 700;
-const MAX_TEXT_SCALE = 1.3;
+import {useIsWindowTall} from './useIsWindowTall';
 
 /** The header of a profile or contact. `children` are its buttons, hidden while typing. */
 export default function PersonHeader({person, right, children}) {
   const isCollapsed = useIsKeyboardVisible();
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  // The header does not scroll, so it shrinks on a short screen.
+  const isTall = useIsWindowTall();
   const position = joinWithDot(person.title, person.company);
-  const textProps = {numberOfLines: 2, maxFontSizeMultiplier: MAX_TEXT_SCALE, style: styles.text};
+  const textProps = {numberOfLines: 2, style: styles.text};
 
   return (
     <ScreenHeader title={isCollapsed && person.name} right={right}>

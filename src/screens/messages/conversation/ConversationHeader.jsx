@@ -5,6 +5,7 @@ import BackButton from '../../../components/BackButton';
 import HeaderBackground from '../../../components/HeaderBackground';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
+import {useIsTextLarge} from '../../../hooks/useIsTextLarge';
 import {sizes, spacing} from '../../../theme';
 import {formatCount, joinWithDot} from '../../../utils/text';
 import ConversationAvatar from '../ConversationAvatar';
@@ -12,8 +13,6 @@ import {getConversationTitle} from '../conversationText';
 import {useTypingText} from '../useTypingText';
 import ConversationMenu from './ConversationMenu';
 import {getDetailsLink} from './detailsLink';
-
-const MAX_TEXT_SCALE = 1.3;
 
 function formatSubtitle({peer, memberCount, isMuted}) {
   const description = peer
@@ -25,6 +24,7 @@ function formatSubtitle({peer, memberCount, isMuted}) {
 /** @param {{conversation: import('../conversationText').Conversation}} props */
 export default function ConversationHeader({conversation}) {
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const subtitle = useTypingText(conversation) ?? formatSubtitle(conversation);
   const detailsLink = getDetailsLink(conversation);
 
@@ -35,22 +35,13 @@ export default function ConversationHeader({conversation}) {
         accessibilityHint={detailsLink.label}
         onPress={() => navigation.navigate(detailsLink.routeName, detailsLink.params)}
         style={styles.identity}>
-        <ConversationAvatar conversation={conversation} size={42} />
+        {!isTextLarge && <ConversationAvatar conversation={conversation} size={42} />}
         <View style={styles.texts}>
-          <Text
-            role="heading"
-            variant="heading"
-            color="onHeader"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          <Text role="heading" variant="heading" color="onHeader" numberOfLines={1}>
             {getConversationTitle(conversation)}
           </Text>
           {Boolean(subtitle) && (
-            <Text
-              variant="caption"
-              color="onHeaderSecondary"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            <Text variant="caption" color="onHeaderSecondary" numberOfLines={1}>
               {subtitle}
             </Text>
           )}

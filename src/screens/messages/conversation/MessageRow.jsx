@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 
 import Avatar from '../../../components/Avatar';
 import Chip from '../../../components/Chip';
+import FontScaleLimit from '../../../components/FontScaleLimit';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {sizes, spacing} from '../../../theme';
@@ -30,7 +31,11 @@ function MessageRow({
 
   return (
     <View style={isFirstOfSender ? styles.firstRow : styles.followingRow}>
-      {hasSeparator && <Chip label={formatMessageTime(message.sentAt)} style={styles.separator} />}
+      {hasSeparator && (
+        <FontScaleLimit maxScale={1.6}>
+          <Chip label={formatMessageTime(message.sentAt)} style={styles.separator} />
+        </FontScaleLimit>
+      )}
       {isFirstUnread && <UnreadMarker />}
       <View style={styles.columns}>
         {hasAvatarColumn && (

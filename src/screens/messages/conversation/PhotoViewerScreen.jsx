@@ -4,6 +4,7 @@ import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import Banner from '../../../components/Banner';
+import FontScaleLimit from '../../../components/FontScaleLimit';
 import IconButton from '../../../components/IconButton';
 import Screen from '../../../components/Screen';
 import Text from '../../../components/Text';
@@ -41,12 +42,14 @@ export default function PhotoViewerScreen({navigation, route}) {
         <View style={[styles.header, {paddingTop: insets.top + spacing.md}]}>
           <IconButton icon={XMarkIcon} label="Close photo" onPress={() => navigation.goBack()} />
           <View style={styles.titles}>
-            <Text role="heading" variant="label" color="onHeader" numberOfLines={1}>
-              {message.sender?.name ?? 'You'}
-            </Text>
-            <Text variant="caption" color="onHeaderSecondary" numberOfLines={1}>
-              {formatMessageTime(message.sentAt)}
-            </Text>
+            <FontScaleLimit>
+              <Text role="heading" variant="label" color="onHeader" numberOfLines={1}>
+                {message.sender?.name ?? 'You'}
+              </Text>
+              <Text variant="caption" color="onHeaderSecondary" numberOfLines={1}>
+                {formatMessageTime(message.sentAt)}
+              </Text>
+            </FontScaleLimit>
           </View>
           <IconButton icon={ArrowUpTrayIcon} label="Share" disabled={!uri} onPress={sharePhoto} />
         </View>

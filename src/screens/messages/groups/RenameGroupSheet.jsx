@@ -1,35 +1,22 @@
-import {Formik} from 'formik';
-
-import BottomSheet from '../../../components/BottomSheet';
-import Button from '../../../components/Button';
-import FormError from '../../../components/form/FormError';
+import FormSheet from '../../../components/form/FormSheet';
 import FormTextField from '../../../components/form/FormTextField';
 import {useRenameGroupMutation} from '../../../services/api';
-import {createSubmitHandler} from '../../../utils/forms';
 import {groupNameSchema} from './groupRules';
 
-export default function RenameGroupSheet({group, isVisible, onClose}) {
+export default function RenameGroupSheet({group, ...sheetProps}) {
   const [renameGroup] = useRenameGroupMutation();
 
-  async function saveName(groupNameRequest) {
-    await renameGroup({conversationId: group.id, groupNameRequest}).unwrap();
-    onClose();
-  }
-
   return (
-    <BottomSheet isVisible={isVisible} title="Rename group" onClose={onClose}>
-      <Formik
-        initialValues={{name: group.name}}
-        validationSchema={groupNameSchema}
-        onSubmit={createSubmitHandler(saveName)}>
-        {({isSubmitting, submitForm}) => (
-          <>
-            <FormTextField name="name" label="Group name" autoFocus submitsForm />
-            <FormError />
-            <Button label="Save" isBusy={isSubmitting} onPress={submitForm} />
-          </>
-        )}
-      </Formik>
-    </BottomSheet>
+    <FormSheet
+      title="Rename group"
+      confirmLabel="Save"
+      initialValues={{name: group.name}}
+      validationSchema={groupNameSchema}
+      onSubmit={groupNameRequest =>
+        renameGroup({conversationId: group.id, groupNameRequest}).unwrap()
+      }
+      {...sheetProps}>
+      <FormTextField name="name" label="Group name" autoFocus submitsForm />
+    </FormSheet>
   );
 }

@@ -48,6 +48,7 @@ export default function AttendeeListScreen({route}) {
             <>
               <ListingSwitch eventId={eventId} isListed={listing.isListed} />
               <FilterChips
+                label="Attendees"
                 options={buildFilterOptions(listing)}
                 value={contactsOnly}
                 onChange={setContactsOnly}

@@ -8,6 +8,7 @@ import {radii, spacing} from '../../../theme';
 import {useTheme} from '../../../ThemeContext';
 import {joinWithDot} from '../../../utils/text';
 import TagChips from '../TagChips';
+import {useIsWindowTall} from '../useIsWindowTall';
 
 const AVATAR_SIZE = 88;
 const AVATAR_BORDER_WIDTH = 4;
@@ -18,6 +19,8 @@ const MAX_INTEREST_COUNT = 3;
 export default function BusinessCard({user, url}) {
   const {colors} = useTheme();
   const position = joinWithDot(user.title, user.company);
+  // On a short screen, the interests would push the QR code out of view.
+  const showsInterests = useIsWindowTall() && user.interests.length > 0;
 
   return (
     <View>
@@ -35,7 +38,7 @@ export default function BusinessCard({user, url}) {
             </Text>
           )}
         </View>
-        {user.interests.length > 0 && (
+        {showsInterests && (
           <TagChips isCentered tags={user.interests.slice(0, MAX_INTEREST_COUNT)} />
         )}
         <QrCode

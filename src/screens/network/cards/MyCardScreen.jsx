@@ -5,6 +5,7 @@ import ViewfinderCircleIcon from 'react-native-heroicons/outline/ViewfinderCircl
 
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
+import FontScaleLimit from '../../../components/FontScaleLimit';
 import IconButton from '../../../components/IconButton';
 import ProfileSkeleton from '../../../components/ProfileSkeleton';
 import QueryBoundary from '../../../components/QueryBoundary';
@@ -37,7 +38,7 @@ export default function MyCardScreen({navigation}) {
     <Screen
       title="My card"
       overlap={cardQuery.currentData ? HEADER_OVERLAP : 0}
-      offlineMessage="Your card can still be scanned"
+      offlineMessage="Your card still works"
       headerRight={
         <IconButton
           icon={PencilSquareIcon}
@@ -55,7 +56,9 @@ export default function MyCardScreen({navigation}) {
       <QueryBoundary query={cardQuery} skeleton={<ProfileSkeleton />}>
         {({url}) => (
           <ScrollContent>
-            <BusinessCard user={user} url={url} />
+            <FontScaleLimit>
+              <BusinessCard user={user} url={url} />
+            </FontScaleLimit>
             <ButtonRow>
               <Button
                 label="Share"

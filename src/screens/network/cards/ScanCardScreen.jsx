@@ -5,8 +5,10 @@ import ViewfinderCircleIcon from 'react-native-heroicons/outline/ViewfinderCircl
 import Button from '../../../components/Button';
 import CameraGate from '../../../components/CameraGate';
 import Card from '../../../components/Card';
+import FontScaleLimit from '../../../components/FontScaleLimit';
 import ListRow from '../../../components/ListRow';
 import Screen from '../../../components/Screen';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useContentBottomInset} from '../../../hooks/useContentBottomInset';
 import {radii, spacing} from '../../../theme';
 import {useCardScanner} from './useCardScanner';
@@ -20,6 +22,7 @@ const INSTRUCTION = {
 
 export default function ScanCardScreen({navigation}) {
   const {notice = INSTRUCTION, handleCodeScanned} = useCardScanner();
+  useAnnouncement(`${notice.title}. ${notice.message}`);
   const bottom = useContentBottomInset();
   const openMyCard = () => navigation.popTo('MyCard');
 
@@ -30,19 +33,21 @@ export default function ScanCardScreen({navigation}) {
         onCodeScanned={handleCodeScanned}
         secondaryAction={{label: 'Share my card by link instead', onPress: openMyCard}}
         style={[styles.camera, {marginBottom: bottom}]}>
-        <View style={styles.overlay}>
-          <Card isPadded={false}>
-            <View role="alert" aria-live="polite">
-              <ListRow
-                icon={notice.icon}
-                tone={notice.tone}
-                title={notice.title}
-                subtitle={notice.message}
-              />
-            </View>
-          </Card>
-          <Button label="Show my card" icon={QrCodeIcon} variant="accent" onPress={openMyCard} />
-        </View>
+        <FontScaleLimit>
+          <View style={styles.overlay}>
+            <Card isPadded={false}>
+              <View role="alert" aria-live="polite">
+                <ListRow
+                  icon={notice.icon}
+                  tone={notice.tone}
+                  title={notice.title}
+                  subtitle={notice.message}
+                />
+              </View>
+            </Card>
+            <Button label="Show my card" icon={QrCodeIcon} variant="accent" onPress={openMyCard} />
+          </View>
+        </FontScaleLimit>
       </CameraGate>
     </Screen>
   );

@@ -33,7 +33,7 @@ export default function ContactDetail({connection, onRefresh}) {
 
   return (
     <Screen
-      offlineMessage="Your changes are saved for later"
+      offlineMessage="Edits are saved for later"
       header={
         <PersonHeader person={contact} right={<ContactMenu connection={connection} />}>
           {!contact.isDeleted && (

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useWindowDimensions} from 'react-native';
 import BellIcon from 'react-native-heroicons/outline/BellIcon';
 
 import Chip from '../../../components/Chip';
@@ -8,11 +7,8 @@ import {formatTag, joinWithDot} from '../../../utils/text';
 import {countDaysUntil, formatFollowUpDay} from '../followUpDates';
 import {useEditedConnection} from '../useEditedConnection';
 
-const MAX_SINGLE_LINE_FONT_SCALE = 1.3;
-
 /** @param {{connection: import('../../../services/api/generated/schema').ConnectionDetail}} props */
 export default function ContactRow({connection, isFollowUp = false}) {
-  const isTextLarge = useWindowDimensions().fontScale > MAX_SINGLE_LINE_FONT_SCALE;
   const navigation = useNavigation();
   const {contact, notes, tags, followUpAt} = useEditedConnection(connection);
 
@@ -30,15 +26,14 @@ export default function ContactRow({connection, isFollowUp = false}) {
     <PersonRow
       person={contact}
       subtitle={firstNoteLine || joinWithDot(contact.title, contact.company)}
-      numberOfLines={isTextLarge ? 2 : 1}
-      trailing={!isTextLarge && renderChip()}
+      numberOfLines={1}
+      trailing={renderChip()}
       onPress={() =>
         navigation.navigate('ContactDetail', {
           connectionId: connection.id,
           listedConnection: connection,
         })
-      }>
-      {isTextLarge && renderChip()}
-    </PersonRow>
+      }
+    />
   );
 }

@@ -25,9 +25,7 @@ export default function RevenueChart({revenue}) {
       describeValue={amountCents => formatMoney(amountCents, currency)}
       onPress={() => navigation.navigate('StaffPayments')}>
       <View>
-        <Text variant="display" maxFontSizeMultiplier={1.3}>
-          {formatMoney(duesCents + ticketCents, currency)}
-        </Text>
+        <Text variant="display">{formatMoney(duesCents + ticketCents, currency)}</Text>
         <Text variant="caption" color="textSecondary">
           After refunds
         </Text>
