@@ -1,4 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 
 import {showToast} from '../components/toast';
 import {api, invalidateTag} from '../services/api';
@@ -11,8 +12,29 @@ import {entriesRemoved, entryQueued, selectOutboxEntries} from './outboxSlice';
 // Two people are waiting on a scan, so a slow network queues it instead.
 const CARD_SCAN_TIMEOUT_MS = 4 * SECOND_MS;
 
-export const selectConnectionEdits = createSelector(selectOutboxEntries, entries =>
-  entries.filter(entry => entry.type === 'connectionEdit'),
+export const selectConnectionEdits = createSelector(
+  selectOutboxEntries,
+  entries => entries.filter(entry => entry.type === 'connectionEdit'),
+  {memoizeOptions: {resultEqualityCheck: shallowEqual}},
+);
+
+function applyFollowUp(followUps, connection) {
+  return [...followUps.filter(({id}) => id !== connection.id), connection]
+    .filter(({contact, followUpAt}) => followUpAt && !contact.isDeleted)
+    .sort((left, right) => Date.parse(left.followUpAt) - Date.parse(right.followUpAt));
+}
+
+const selectOverviewResult = api.endpoints.getContactOverview.select();
+
+/** The connections with a follow-up, including the edits in the outbox. Undefined until loaded. */
+export const selectFollowUps = createSelector(
+  [state => selectOverviewResult(state).data?.followUps, selectConnectionEdits],
+  (followUps, edits) =>
+    followUps &&
+    edits
+      .filter(({payload}) => payload.field === 'followUpAt')
+      .map(({payload}) => ({...payload.connection, followUpAt: payload.value}))
+      .reduce(applyFollowUp, followUps),
 );
 
 export function selectQueuedScanCount(state) {
@@ -25,6 +47,12 @@ function saveConnection(request) {
     // This also replaces the offline copy, so that a later offline edit starts from these notes.
     await dispatch(
       api.util.upsertQueryData('getConnection', {connectionId: connection.id}, connection),
+    );
+    // The entry leaves the outbox before the refetch finishes.
+    dispatch(
+      api.util.updateQueryData('getContactOverview', undefined, overview => {
+        overview.followUps = applyFollowUp(overview.followUps, connection);
+      }),
     );
     dispatch(invalidateTag('connections'));
     return connection;
@@ -53,14 +81,13 @@ export function submitCardScan(cardToken) {
 }
 
 /** Queues `value` for `field`, which is 'notes', 'tags', 'metAtEvent' or 'followUpAt'. */
-export function editConnection({id: connectionId, contact}, field, value) {
+export function editConnection(connection, field, value) {
   return (dispatch, getState) => {
     const supersededIds = selectConnectionEdits(getState())
-      .filter(({payload}) => payload.connectionId === connectionId && payload.field === field)
+      .filter(({payload}) => payload.connection.id === connection.id && payload.field === field)
       .map(entry => entry.id);
-    const payload = {connectionId, contactName: contact.name, field, value};
 
-    dispatch(entryQueued({type: 'connectionEdit', payload}));
+    dispatch(entryQueued({type: 'connectionEdit', payload: {connection, field, value}}));
     dispatch(entriesRemoved(supersededIds));
   };
 }
@@ -75,12 +102,12 @@ export const cardScanHandler = {
 /** @type {import('./outboxHandlers').OutboxHandler} */
 export const connectionEditHandler = {
   sendEntries([{payload}]) {
-    const {connectionId, field, value} = payload;
+    const {connection, field, value} = payload;
     const body = field === 'metAtEvent' ? {metAtEventId: value?.id ?? null} : {[field]: value};
-    return saveConnection({url: `/connections/${connectionId}`, method: 'PATCH', body});
+    return saveConnection({url: `/connections/${connection.id}`, method: 'PATCH', body});
   },
   reportRefusal([{payload}], error) {
-    const message = `Your change to ${payload.contactName} wasn’t saved. ${error.message}`;
+    const message = `Your change to ${payload.connection.contact.name} wasn’t saved. ${error.message}`;
     return () => showToast({message, tone: 'danger'});
   },
 };

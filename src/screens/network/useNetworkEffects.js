@@ -1,43 +1,28 @@
 import {useMemo} from 'react';
-import {shallowEqual, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 
 import {useContactList} from '../../hooks/useContactList';
 import {useScheduledReminders} from '../../hooks/useScheduledReminders';
 import {useGetCardQuery, useGetContactOverviewQuery} from '../../services/api';
-import {selectConnectionEdits} from '../../store/connectionOutbox';
+import {selectFollowUps} from '../../store/connectionOutbox';
 
-function createReminder({connectionId, contactName, followUpAt}) {
+function createReminder({id, contact, followUpAt}) {
   return {
-    id: connectionId,
-    title: `Follow up with ${contactName}`,
+    id,
+    title: `Follow up with ${contact.name}`,
     body: 'Open your notes and get in touch.',
     timestamp: Date.parse(followUpAt),
-    data: {path: `/contacts/${connectionId}`},
+    data: {path: `/contacts/${id}`},
   };
-}
-
-/** Returns the reminders of the saved `followUps`, overridden by the unsent `edits`. */
-function buildReminders(followUps, edits) {
-  const followUpsById = new Map();
-  for (const {id, contact, followUpAt} of followUps) {
-    followUpsById.set(id, {connectionId: id, contactName: contact.name, followUpAt});
-  }
-  for (const {payload} of edits.filter(edit => edit.payload.field === 'followUpAt')) {
-    followUpsById.set(payload.connectionId, {...payload, followUpAt: payload.value});
-  }
-  return [...followUpsById.values()].filter(({followUpAt}) => followUpAt).map(createReminder);
 }
 
 /** Caches the card and the contacts for offline use, and schedules the follow-up reminders. */
 export function useNetworkEffects() {
   useGetCardQuery();
   useContactList();
-  const followUps = useGetContactOverviewQuery().data?.followUps;
-  const edits = useSelector(selectConnectionEdits, shallowEqual);
+  useGetContactOverviewQuery();
 
-  const reminders = useMemo(
-    () => followUps && buildReminders(followUps, edits),
-    [edits, followUps],
-  );
+  const followUps = useSelector(selectFollowUps);
+  const reminders = useMemo(() => followUps?.map(createReminder), [followUps]);
   useScheduledReminders('follow-up', reminders);
 }

@@ -69,6 +69,18 @@ test('a follow-up set offline schedules its reminder', async () => {
   );
 });
 
+test('a reminder opens its contact without the server', async () => {
+  setNetworkResponses(environment.server, {
+    notes: 'Send the policy',
+    followUpAt: '2099-03-01T15:00:00Z',
+  });
+  environment.server.setUnresponsive('GET /connections/connection-1');
+
+  await renderApp(environment, {path: '/contacts/connection-1'});
+
+  expect(await screen.findByDisplayValue('Send the policy')).toBeOnTheScreen();
+});
+
 test('Mark as done cancels the reminder', async () => {
   await openContact({followUpAt: '2099-03-01T15:00:00Z'});
   await waitFor(() => expect(getReminders()).toHaveLength(1));

@@ -32,6 +32,18 @@ test('a follow-up that is due shows Today', async () => {
   expect(await screen.findByText('Today')).toBeOnTheScreen();
 });
 
+test('a follow-up that is marked as done offline leaves the list', async () => {
+  await openNetworkTab();
+  await userEvent.press(await screen.findByText('Today'));
+  await act(async () => environment.services.network.setIsOnline(false));
+
+  await userEvent.press(await screen.findByText('Follow up'));
+  await userEvent.press(screen.getByText('Mark as done'));
+  await userEvent.press(screen.getByLabelText('Back'));
+
+  expect(screen.queryByText('Follow up')).not.toBeOnTheScreen();
+});
+
 test('a tag chip filters the contacts', async () => {
   await openNetworkTab();
 

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import QrCodeIcon from 'react-native-heroicons/outline/QrCodeIcon';
 import ViewfinderCircleIcon from 'react-native-heroicons/outline/ViewfinderCircleIcon';
+import {useSelector} from 'react-redux';
 
 import Button from '../../../components/Button';
 import CameraGate from '../../../components/CameraGate';
@@ -10,7 +11,9 @@ import ListRow from '../../../components/ListRow';
 import Screen from '../../../components/Screen';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useContentBottomInset} from '../../../hooks/useContentBottomInset';
+import {selectQueuedScanCount} from '../../../store/connectionOutbox';
 import {radii, spacing} from '../../../theme';
+import {formatCount} from '../../../utils/text';
 import {useCardScanner} from './useCardScanner';
 
 const INSTRUCTION = {
@@ -23,11 +26,14 @@ const INSTRUCTION = {
 export default function ScanCardScreen({navigation}) {
   const {notice = INSTRUCTION, handleCodeScanned} = useCardScanner();
   useAnnouncement(`${notice.title}. ${notice.message}`);
+  const queuedCount = useSelector(selectQueuedScanCount);
   const bottom = useContentBottomInset();
   const openMyCard = () => navigation.popTo('MyCard');
 
   return (
-    <Screen title="Scan a card" offlineMessage="Scans are saved for later">
+    <Screen
+      title="Scan a card"
+      offlineMessage={`${queuedCount > 0 ? formatCount(queuedCount, 'scan') : 'Scans are'} saved for later`}>
       <CameraGate
         purpose="scan cards"
         onCodeScanned={handleCodeScanned}

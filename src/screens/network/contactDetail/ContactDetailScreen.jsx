@@ -1,7 +1,10 @@
+import {useSelector} from 'react-redux';
+
 import ErrorState from '../../../components/ErrorState';
 import ProfileSkeleton from '../../../components/ProfileSkeleton';
 import Screen from '../../../components/Screen';
 import {useGetConnectionQuery} from '../../../services/api';
+import {selectFollowUps} from '../../../store/connectionOutbox';
 import {isInaccessible} from '../../../utils/errors';
 import {useEditedConnection} from '../useEditedConnection';
 import ContactDetail from './ContactDetail';
@@ -9,8 +12,11 @@ import ContactDetail from './ContactDetail';
 export default function ContactDetailScreen({route}) {
   const {connectionId, listedConnection} = route.params;
   const {currentData, error, isFetching, refetch} = useGetConnectionQuery({connectionId});
-  // The list's copy lets a contact that was never opened show offline.
-  const fallbackConnection = listedConnection?.id === connectionId ? listedConnection : undefined;
+  const followUps = useSelector(selectFollowUps) ?? [];
+  // These copies let a contact that was never opened show offline, from its row or its reminder.
+  const fallbackConnection = [listedConnection, ...followUps].find(
+    copy => copy?.id === connectionId,
+  );
   const connection = useEditedConnection(currentData ?? fallbackConnection);
 
   if (connection && !isInaccessible(error)) {

@@ -16,7 +16,7 @@ import FollowUpSection from './FollowUpSection';
 import QueuedScansBanner from './QueuedScansBanner';
 
 const NO_FILTER = {value: null, label: 'All', params: {}};
-const EMPTY_OVERVIEW = {contactCount: 0, tags: [], events: [], followUps: []};
+const EMPTY_OVERVIEW = {contactCount: 0, tags: [], events: []};
 
 function buildFilters({events, tags}) {
   return [
@@ -49,9 +49,7 @@ export default function ContactList({query, onClearSearch, onBrowseDirectory}) {
       header={
         <>
           <QueuedScansBanner />
-          {!query && overview.followUps.length > 0 && (
-            <FollowUpSection connections={overview.followUps} />
-          )}
+          {!query && <FollowUpSection />}
           {!query && overview.contactCount > 0 && (
             <AllContactsHeading count={overview.contactCount} />
           )}

@@ -1,12 +1,15 @@
 import {useState} from 'react';
+import {useSelector} from 'react-redux';
 
 import RowGroup from '../../../components/RowGroup';
 import Section from '../../../components/Section';
+import {selectFollowUps} from '../../../store/connectionOutbox';
 import ContactRow from './ContactRow';
 
 const COLLAPSED_ROW_COUNT = 3;
 
-export default function FollowUpSection({connections}) {
+export default function FollowUpSection() {
+  const connections = useSelector(selectFollowUps) ?? [];
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleConnections = isExpanded ? connections : connections.slice(0, COLLAPSED_ROW_COUNT);
   const toggleAction = {
@@ -14,6 +17,9 @@ export default function FollowUpSection({connections}) {
     onPress: () => setIsExpanded(!isExpanded),
   };
 
+  if (connections.length === 0) {
+    return null;
+  }
   return (
     <Section title="Follow up" action={connections.length > COLLAPSED_ROW_COUNT && toggleAction}>
       <RowGroup>
