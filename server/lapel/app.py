@@ -8,6 +8,7 @@ from fastapi import FastAPI
 from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
 
+from lapel.accounts.upload_authorization import UploadAuthorizationMiddleware
 from lapel.context import AppContext
 from lapel.database import create_database_engine, create_session_factory
 from lapel.http.body_limit import BodyLimitMiddleware
@@ -70,6 +71,7 @@ def create_app(
     app.state.socket_registry = SocketRegistry()
     install_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(UploadAuthorizationMiddleware)
     app.add_middleware(RequestLogMiddleware)
     for router in ROUTERS:
         app.include_router(router)

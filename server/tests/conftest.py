@@ -1,10 +1,13 @@
+import asyncio
+import socket
 from contextlib import contextmanager
 from dataclasses import replace
 from datetime import timedelta
 
 import httpx2
 import pytest
-from sqlalchemy import event, text
+import uvicorn
+from sqlalchemy import event
 
 from dev.databases import create_temporary_database
 from dev.fake_gateway import FakePaymentGateway
@@ -13,10 +16,12 @@ from lapel.accounts import passwords
 from lapel.accounts.sessions import create_bearer_token
 from lapel.app import create_app
 from lapel.clock import get_current_time
-from lapel.metadata import metadata
+from lapel.messaging.sockets.dispatcher import run_dispatcher
 from lapel.settings import Settings
+from tests.support.database import clear_database
 from tests.support.factories import create_membership, create_user
 from tests.support.smtp import Inbox, run_smtp_server
+from tests.support.sockets import connect_socket
 
 
 @pytest.fixture(scope="session")
@@ -66,10 +71,7 @@ async def context(app, gateway, push_sender, monkeypatch):
     """The app's context on an empty database. Override `gateway` or `push_sender` to vary it."""
     monkeypatch.setattr(passwords, "BCRYPT_ROUNDS", 4)
     app.state.context = replace(app.state.context, payment_gateway=gateway, push_sender=push_sender)
-    deletions = "".join(f"DELETE FROM {table.name};" for table in reversed(metadata.sorted_tables))
-    async with app.state.context.engine.begin() as connection:
-        await connection.execute(text(f"DO $$ BEGIN {deletions} END $$"))
-        await connection.execute(text("INSERT INTO organization (id) VALUES (1)"))
+    await clear_database(app.state.context.engine)
     return app.state.context
 
 
@@ -163,3 +165,33 @@ def record_statements(context):
 def advance_clock(time_machine):
     """Returns a function that moves the clock forward by the keyword arguments of `timedelta`."""
     return lambda **duration: time_machine.move_to(get_current_time() + timedelta(**duration))
+
+
+@pytest.fixture(scope="module")
+async def socket_port(app):
+    """Serves the test app in this process, with its dispatcher and without its jobs."""
+    server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
+    with socket.socket(proto=socket.IPPROTO_TCP) as listener:
+        listener.bind(("127.0.0.1", 0))
+        listener.listen()
+        async with run_dispatcher(app.state.context, app.state.socket_registry):
+            server_task = asyncio.create_task(server.serve([listener]))
+            yield listener.getsockname()[1]
+            server.should_exit = True
+            await server_task
+
+
+@pytest.fixture
+async def open_socket(db, settings, socket_port):
+    """Returns an async function that opens a socket, authenticated as `user` or by `token`."""
+    clients = []
+
+    async def open_socket(user=None, *, token=None, port=socket_port):
+        if user:
+            token = await create_bearer_token(db, settings.secret_key, user.id)
+            await db.commit()
+        clients.append(await connect_socket(port, token))
+        return clients[-1]
+
+    yield open_socket
+    await asyncio.gather(*(client.connection.close() for client in clients))

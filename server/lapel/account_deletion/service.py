@@ -1,6 +1,6 @@
 """Deletes an account. Its `User` row stays, without a profile, for messages and payments."""
 
-from sqlalchemy import delete
+from sqlalchemy import delete, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.challenges import delete_challenges
@@ -15,7 +15,9 @@ from lapel.events.models import SessionStar
 from lapel.mail.models import OutgoingMail
 from lapel.memberships.service import require_verified_assignments
 from lapel.memberships.terms import end_membership
+from lapel.messaging.digests import delete_queued_digests
 from lapel.messaging.erasure import anonymize_user_messages
+from lapel.moderation.models import Report
 from lapel.notifications.models import Notification
 from lapel.registrations.holders import claim_assigned_tickets
 from lapel.registrations.notices import anonymize_queued_ticket_mail
@@ -32,6 +34,14 @@ async def delete_queued_mail(db: AsyncSession, user: User) -> None:
     await db.execute(
         delete(OutgoingMail).where(has_own_address | (has_pending_address & is_challenge))
     )
+
+
+async def clear_report_details(db: AsyncSession, user: User, *, erases_messages: bool) -> None:
+    """Clear what others wrote about `user`. What `user` wrote to staff counts as a message."""
+    is_cleared = Report.reported_user_id == user.id
+    if erases_messages:
+        is_cleared |= Report.reporter_id == user.id
+    await db.execute(update(Report).where(is_cleared).values(details=""))
 
 
 def clear_profile(user: User) -> None:
@@ -56,8 +66,10 @@ async def delete_account(db: AsyncSession, user: User, *, erases_messages: bool)
 
     await withdraw_user(db, user)
     await end_membership(db, user.id)
+    await clear_report_details(db, user, erases_messages=erases_messages)
     await anonymize_user_messages(db, user.id, erases_messages=erases_messages)
     await anonymize_queued_ticket_mail(db, user)
+    await delete_queued_digests(db, user.id)
     await delete_queued_mail(db, user)
     for column in OWNER_COLUMNS:
         await db.execute(delete(column.class_).where(column == user.id))

@@ -9,7 +9,8 @@ from lapel.events.models import AgendaSession, Event, SessionStar, TicketType
 from lapel.memberships.models import Membership, MembershipTerm, MembershipTier
 from lapel.messaging.models import Conversation, ConversationMember, Message
 from lapel.messaging.summaries import CONVERSATION_NAME
-from lapel.notifications.models import Notification
+from lapel.moderation.models import Report
+from lapel.notifications.models import DeviceToken, Notification
 from lapel.payments.models import Payment, Refund
 from lapel.registrations.locking import build_buyer_condition
 from lapel.registrations.models import Registration, Ticket, WaitlistEntry
@@ -95,5 +96,9 @@ SECTION_STATEMENTS: dict[str, Select[*tuple[Any, ...]]] = {
     "blockedUsers": select(User.name, Block.created_at)
     .join(Block, Block.blocked_id == User.id)
     .where(Block.blocker_id == USER_ID),
+    "sentReports": select(Report.reason, Report.details, Report.created_at)
+    .where(Report.reporter_id == USER_ID)
+    .order_by(Report.created_at),
+    "devices": select(DeviceToken.platform).where(DeviceToken.user_id == USER_ID),
     "signIns": select(AuthSession.last_used_at).where(AuthSession.user_id == USER_ID),
 }

@@ -1,25 +1,32 @@
 """Refuses an oversized request body before it is buffered."""
 
+import re
+
 from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 MEGABYTE = 1024 * 1024
 JSON_LIMIT_MEGABYTES = 1
-UPLOAD_LIMIT_MEGABYTES_BY_PATH_SUFFIX = {
-    "/images": 20,
-    "/photo": 20,
-    "-imports": 50,
-    "/presentations": 100,
+# Each pattern matches a whole path, so that no path parameter can imitate an upload route.
+UPLOAD_LIMIT_MEGABYTES_BY_PATH = {
+    re.compile("/conversations/[^/]+/images"): 20,
+    re.compile("/me/photo"): 20,
+    re.compile("/staff/events/[^/]+/agenda-imports"): 50,
+    re.compile("/staff/images"): 20,
+    re.compile("/staff/member-imports"): 50,
+    re.compile("/staff/sessions/[^/]+/presentations"): 100,
 }
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
 
-def get_body_limit_bytes(path: str) -> int:
-    for suffix, megabytes in UPLOAD_LIMIT_MEGABYTES_BY_PATH_SUFFIX.items():
-        if path.endswith(suffix):
-            return megabytes * MEGABYTE + MULTIPART_OVERHEAD_BYTES
-    return JSON_LIMIT_MEGABYTES * MEGABYTE
+def find_upload_limit_bytes(scope: Scope) -> int | None:
+    """Return the body limit of an upload, or None if `scope` is any other request."""
+    if scope.get("method") == "POST":
+        for pattern, megabytes in UPLOAD_LIMIT_MEGABYTES_BY_PATH.items():
+            if pattern.fullmatch(scope["path"]):
+                return megabytes * MEGABYTE + MULTIPART_OVERHEAD_BYTES
+    return None
 
 
 class BodyLimitMiddleware:
@@ -31,7 +38,7 @@ class BodyLimitMiddleware:
             await self.app(scope, receive, send)
             return
 
-        limit_bytes = get_body_limit_bytes(scope["path"])
+        limit_bytes = find_upload_limit_bytes(scope) or JSON_LIMIT_MEGABYTES * MEGABYTE
         declared_bytes = int(Headers(scope=scope).get("content-length", 0))
         received_bytes = 0
 

@@ -8,7 +8,7 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.models import NotificationCategory, User
@@ -16,6 +16,7 @@ from lapel.accounts.preferences import build_unsubscribe_path
 from lapel.accounts.service import get_email
 from lapel.clock import get_current_time
 from lapel.context import AppContext
+from lapel.mail.models import OutgoingMail
 from lapel.mail.service import enqueue_mail
 from lapel.messaging.alerts import IS_ALERTED_MEMBER, SELECT_ALERTING_MESSAGES, format_preview
 from lapel.messaging.models import Conversation, ConversationMember, Message
@@ -79,7 +80,11 @@ def summarize_conversation(messages: list[Message]) -> dict[str, object]:
         "group_name": latest_message.conversation.name,
         "message_count": len(messages),
         "previews": [
-            {"sender_name": message.sender.name, "text": format_preview(message)}
+            {
+                "sender_id": message.sender_id,
+                "sender_name": message.sender.name,
+                "text": format_preview(message),
+            }
             for message in messages[-MAX_PREVIEW_COUNT:]
         ],
     }
@@ -103,6 +108,12 @@ def enqueue_digest(db: AsyncSession, user: User, message_lists: list[list[Messag
             user.unsubscribe_token, NotificationCategory.MESSAGES
         ),
     )
+
+
+async def delete_queued_digests(db: AsyncSession, sender_id: UUID) -> None:
+    """Delete the unsent digests that quote `sender_id`."""
+    quotation = {"conversations": [{"previews": [{"sender_id": str(sender_id)}]}]}
+    await db.execute(delete(OutgoingMail).where(OutgoingMail.variables.contains(quotation)))
 
 
 async def send_digest(db: AsyncSession, user_id: UUID, cutoff_time: datetime) -> None:

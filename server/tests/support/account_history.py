@@ -7,12 +7,20 @@ from httpx2 import AsyncClient
 from dev.fake_gateway import APPROVED_TOKEN
 from lapel.accounts.models import User
 from lapel.accounts.passwords import hash_password
+from lapel.clock import get_current_time
+from lapel.messaging.digests import send_digest
 from lapel.messaging.schemas import MessageRequest
 from lapel.messaging.sending import send_message
 from tests.support.accounts import PASSWORD
 from tests.support.agenda import create_session
 from tests.support.checkout import buy_tickets, create_refundable_ticket_type, create_registration
-from tests.support.factories import create_connection, create_ticket_type, create_tier, create_user
+from tests.support.factories import (
+    create_connection,
+    create_ticket,
+    create_ticket_type,
+    create_tier,
+    create_user,
+)
 from tests.support.images import create_image_bytes
 from tests.support.messaging_factories import create_block, create_room
 from tests.support.responses import read_json
@@ -103,8 +111,20 @@ async def add_network_history(db, person, colleague):
     await create_block(db, person.user, blocked_user)
 
 
+async def add_alert_history(db, person, colleague):
+    await send_digest(db, colleague.user.id, cutoff_time=get_current_time())
+    await db.commit()
+    await read_json(person.client.post("/devices", json={"token": MARKER, "platform": "ios"}))
+    for reporter, subject in [(person, colleague), (colleague, person)]:
+        report = {"userId": str(subject.user.id), "reason": "other", "details": MARKER}
+        await read_json(reporter.client.post("/reports", json=report))
+
+
 async def add_staff_history(db, person, staff_client):
     await read_json(staff_client.put(f"/staff/members/{person.user.id}/staff-role"))
+    ticket = await create_ticket(db, person.user)
+    scan = {"eventId": str(ticket.event_id), "ticketCode": ticket.ticket_code}
+    await read_json(person.client.post("/checkin", json=scan))
     await read_json(staff_client.delete(f"/staff/members/{person.user.id}/staff-role"))
 
 
@@ -112,6 +132,7 @@ async def create_account_history(db, create_client, colleague):
     person = await create_profile(db, create_client)
     await add_ticket_history(db, person, colleague)
     await add_network_history(db, person, colleague)
+    await add_alert_history(db, person, colleague)
     await add_staff_history(
         db, person, await create_client(await create_user(db, has_staff_role=True))
     )

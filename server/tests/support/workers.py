@@ -29,7 +29,8 @@ def build_environment(settings):
 
 
 class Worker:
-    def __init__(self, settings):
+    def __init__(self, settings, module_arguments=("lapel", "serve")):
+        self.command = [sys.executable, "-m", *module_arguments]
         self.environment = os.environ | build_environment(settings)
         self.port = find_free_port()
         self.process = None
@@ -37,7 +38,7 @@ class Worker:
     async def start_process(self, log_file=None):
         """Start the process unless it is running, and wait until it accepts connections."""
         if self.process is None:
-            command = [sys.executable, "-m", "lapel", "serve", "--workers=1", f"--port={self.port}"]
+            command = [*self.command, "--workers=1", f"--port={self.port}"]
             self.process = await asyncio.create_subprocess_exec(
                 *command, env=self.environment, stdout=log_file, stderr=log_file
             )
