@@ -64,10 +64,10 @@ async def test_no_column_holds_personal_data(db, person):
     assert await find_personal_data(db) == set()
 
 
-async def test_messages_stay_by_default(db, person):
+async def test_sent_messages_and_reports_stay_by_default(db, person):
     await read_json(person.client.delete("/me"))
 
-    assert await find_personal_data(db) == {"messages.body"}
+    assert await find_personal_data(db) == {"messages.body", "reports.details"}
 
 
 async def test_no_uploaded_file_remains(context, person, list_new_files):
