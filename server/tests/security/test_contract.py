@@ -29,7 +29,7 @@ TICKET_TYPE = {
     "capacity": 2,
     "memberOnly": False,
 }
-MEMBERS_CSV = b"Name,Email,Company,Member number,Tier,Expiry date\nZed,zed@example.org,Keel,007,Gold,2099-01-31\n"
+MEMBERS_CSV = b"Name,Email,Tier,Expiry date\nZed,zed@example.org,Gold,2099-01-31\n"
 AGENDA_CSV = b"Title,Date,Start,End,Room,Speakers\nKeynote,2099-01-31,9:00,10:00,Hall,Helen Varga\n"
 
 
@@ -242,7 +242,7 @@ async def test_new_member_is_in_the_directory(staff, user):
     ]
 
 
-async def test_card_connection(worker, staff, user):
+async def test_card_connection(staff, user):
     card = await staff.get_json("/me/card")
 
     first = await user.post("/connections", json={"cardToken": card["cardToken"]})

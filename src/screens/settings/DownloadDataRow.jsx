@@ -23,7 +23,7 @@ export default function DownloadDataRow() {
       icon={ArrowDownTrayIcon}
       hasIconCircle={false}
       title={isDownloading ? 'Preparing your data…' : 'Download my data'}
-      subtitle="Profile, contacts, tickets, messages and photos"
+      subtitle="Profile, contacts, messages and more"
       chevron={false}
       disabled={isDownloading}
       onPress={downloadData}

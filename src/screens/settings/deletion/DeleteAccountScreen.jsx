@@ -36,7 +36,7 @@ export default function DeleteAccountScreen() {
             {Boolean(preview.refusalMessage) && (
               <Banner
                 tone="warning"
-                title="You can’t delete it yet"
+                title="You can’t delete it yet."
                 message={preview.refusalMessage}
               />
             )}

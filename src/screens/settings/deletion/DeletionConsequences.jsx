@@ -31,12 +31,14 @@ export default function DeletionConsequences({preview}) {
         <RowGroup>
           <ListRow
             icon={UserIcon}
+            tone="warning"
             title="Profile and contacts"
             subtitle="Including your photo, card and notes."
           />
           {Boolean(membershipTier) && (
             <ListRow
               icon={IdentificationIcon}
+              tone="warning"
               title={`${membershipTier} membership`}
               subtitle="It ends now. Dues aren’t refunded."
             />
@@ -45,6 +47,7 @@ export default function DeletionConsequences({preview}) {
             <ListRow
               key={seat.ticketId}
               icon={TicketIcon}
+              tone="warning"
               title={seat.eventTitle}
               subtitle={describeCancellation(seat)}
             />
@@ -52,6 +55,7 @@ export default function DeletionConsequences({preview}) {
           {waitlistEntryCount > 0 && (
             <ListRow
               icon={ClockIcon}
+              tone="warning"
               title={formatCount(waitlistEntryCount, 'waitlist place')}
               subtitle="The next person moves up."
             />
