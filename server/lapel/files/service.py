@@ -17,7 +17,6 @@ from lapel.errors import InvalidInputError, NotFoundError
 from lapel.files.encoding import ImageVariant, reencode_image
 from lapel.files.models import FileDeletion, Image
 
-# Decoding a 64-megapixel image takes 256 MB, so the thread count bounds the worker's memory.
 image_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image")
 
 

@@ -17,10 +17,9 @@ from openpyxl.worksheet.worksheet import Worksheet
 
 from lapel.errors import LapelError, TooLargeError
 from lapel.imports.errors import InvalidFileError
+from lapel.imports.xlsx_limits import MEGABYTE, check_archive_limits
 
-MEGABYTE = 1024 * 1024
 MAX_FILE_MEGABYTES = 50
-MAX_UNCOMPRESSED_MEGABYTES = 500
 MAX_LINE_LENGTH = 1_000_000
 XLSX_SIGNATURE = b"PK\x03\x04"
 XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"
@@ -62,6 +61,11 @@ def translate_workbook_errors() -> Iterator[None]:
         raise InvalidFileError(UNREADABLE_MESSAGE) from error
 
 
+def check_row_length(length: int) -> None:
+    if length > MAX_LINE_LENGTH:
+        raise InvalidFileError(f"A row is too long. The limit is {MAX_LINE_LENGTH:,} characters.")
+
+
 def format_value(value: object) -> str:
     if isinstance(value, float) and value.is_integer():
         return str(int(value))
@@ -85,15 +89,14 @@ def read_xlsx_rows(worksheet: Worksheet) -> Iterator[list[str]]:
         # Some exporters declare the dimensions A1:A1, which would hide every other cell.
         worksheet.reset_dimensions()
         for cells in worksheet.iter_rows():
-            yield [format_xlsx_cell(cell) for cell in cells]
+            texts = [format_xlsx_cell(cell) for cell in cells]
+            check_row_length(sum(map(len, texts)))
+            yield texts
 
 
 def open_xlsx_sheets(content: bytes) -> list[Sheet]:
     with ZipFile(io.BytesIO(content)) as archive:
-        uncompressed_bytes = sum(entry.file_size for entry in archive.infolist())
-    if uncompressed_bytes > MAX_UNCOMPRESSED_MEGABYTES * MEGABYTE:
-        message = f"That’s too large. The limit is {MAX_UNCOMPRESSED_MEGABYTES} MB uncompressed."
-        raise TooLargeError("too_large", message)
+        check_archive_limits(archive)
     workbook = openpyxl.load_workbook(
         io.BytesIO(content), read_only=True, data_only=True, keep_links=False
     )
@@ -133,9 +136,7 @@ def open_xls_sheets(content: bytes) -> list[Sheet]:
 
 def read_lines(content: bytes) -> Iterator[str]:
     for line in io.TextIOWrapper(io.BytesIO(content), encoding="utf-8", newline=""):
-        if len(line) > MAX_LINE_LENGTH:
-            message = f"A row is too long. The limit is {MAX_LINE_LENGTH:,} characters."
-            raise InvalidFileError(message)
+        check_row_length(len(line))
         yield line
 
 

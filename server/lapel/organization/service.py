@@ -25,6 +25,8 @@ async def update_organization(
 ) -> None:
     await lock_public_image(db, patch.logo_image_id, field="logoImageId")
     assign_columns(organization, patch.model_dump(exclude_unset=True))
+    # Fails for a time zone that PostgreSQL lacks, which would break every membership query.
+    await get_current_date(db)
 
 
 async def get_current_date(db: AsyncSession) -> date:

@@ -42,16 +42,19 @@ async def test_oversized_file_names_the_limit(staff_client):
     assert "50 MB" in response.json()["message"]
 
 
-async def test_workbook_that_expands_too_far_names_the_limit(staff_client):
+@pytest.mark.parametrize(
+    ("megabytes", "limit_text"), [(501, "500 MB uncompressed"), (101, "100 MB of text")]
+)
+async def test_workbook_that_expands_too_far_names_the_limit(staff_client, megabytes, limit_text):
     output = io.BytesIO()
     with ZipFile(output, "w") as archive:
         archive.writestr("xl/sharedStrings.xml", "")
-        archive.infolist()[0].file_size = 501 * MEGABYTE
+        archive.infolist()[0].file_size = megabytes * MEGABYTE
 
     response = await post_members(staff_client, output.getvalue())
 
     assert response.status_code == 413
-    assert "500 MB uncompressed" in response.json()["message"]
+    assert limit_text in response.json()["message"]
 
 
 async def test_schedule_with_too_many_sessions_names_the_limit(staff_client, event):
@@ -83,3 +86,18 @@ def test_corrupted_file_raises_only_a_refusal(create_file):
             corrupted_content[index] = generator.randrange(256)
         with suppress(InvalidInputError, TooLargeError):
             parse_member_file(io.BytesIO(corrupted_content), ImportOptions())
+
+
+@pytest.mark.parametrize(
+    ("limit_name", "expected_text"),
+    [
+        ("sheets.MAX_LINE_LENGTH", "A row is too long"),
+        ("tables.MAX_TEXT_LENGTH", "too much text"),
+    ],
+)
+async def test_text_of_a_workbook_is_limited(staff_client, monkeypatch, limit_name, expected_text):
+    monkeypatch.setattr(f"lapel.imports.{limit_name}", 10)
+
+    response = await post_members(staff_client, create_xlsx_bytes(ROWS))
+
+    assert expected_text in response.json()["message"]

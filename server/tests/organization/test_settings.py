@@ -69,3 +69,11 @@ async def test_only_current_currencies_are_offered(staff_client):
 
     codes = {option["value"] for option in response.json()["currencies"]}
     assert codes & {"EUR", "DEM"} == {"EUR"}
+
+
+async def test_time_zone_unknown_to_postgresql_is_refused(staff_client, monkeypatch):
+    monkeypatch.setattr("lapel.schemas.TIME_ZONE_NAMES", {"Europe/Newtown"})
+
+    response = await staff_client.patch("/staff/organization", json={"timezone": "Europe/Newtown"})
+
+    assert response.status_code == 422

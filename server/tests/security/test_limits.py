@@ -74,6 +74,11 @@ def create_expanding_workbook(megabytes):
     return buffer.getvalue()
 
 
+def create_large_image(size, image_format):
+    fast_encoder_options = {"compress_level": 1, "lossless": True, "method": 0}
+    return create_image_bytes(size, image_format, "RGBA", **fast_encoder_options)
+
+
 def create_schedule(entry_count):
     template = {"schedule": {"conference": {"days": [{"rooms": {"Hall": [None]}}]}}}
     return json.dumps(template).encode().replace(b"null", b"{}," * (entry_count - 1) + b"{}")
@@ -89,12 +94,14 @@ def assert_refusal(response, limit_text):
     [
         (IMAGES, lambda: bytes(21 * MEGABYTE), "20 MB"),
         (IMAGES, lambda: create_image_bytes((8001, 8000), "PNG", "1"), "64 megapixels"),
+        (IMAGES, lambda: create_large_image((6001, 4000), "WEBP"), "24 megapixels"),
+        (IMAGES, lambda: create_image_bytes((65_536, 1), "PNG"), "65,535 pixels"),
         (PRESENTATIONS, lambda: bytes(101 * MEGABYTE), "100 MB"),
         (PRESENTATIONS, lambda: create_pdf_bytes(page_count=501), "500 pages"),
         (MEMBER_IMPORTS, lambda: bytes(51 * MEGABYTE), "50 MB"),
         (MEMBER_IMPORTS, lambda: b"Email\n" + b"a@example.org\n" * 100_001, "100,000 rows"),
         (MEMBER_IMPORTS, lambda: create_expanding_workbook(501), "500 MB uncompressed"),
-        (MEMBER_IMPORTS, lambda: create_expanding_workbook(499), "characters"),
+        (MEMBER_IMPORTS, lambda: create_expanding_workbook(499), "8 MB for one row"),
         (AGENDA_IMPORTS, lambda: create_schedule(entry_count=17_000_000), "100,000 rows"),
     ],
 )
@@ -113,11 +120,9 @@ async def test_upload_at_the_size_limit_is_accepted(upload_file, path, create_co
     assert (await upload_file(path, create_content())).status_code == 201
 
 
-@pytest.mark.parametrize("image_format", ["PNG", "WEBP"])
-async def test_simultaneous_images_at_the_pixel_limit_are_accepted(upload_file, image_format):
-    content = create_image_bytes(
-        (8000, 8000), image_format, "RGBA", compress_level=1, lossless=True, method=0
-    )
+@pytest.mark.parametrize(("size", "image_format"), [((8000, 8000), "PNG"), ((6000, 4000), "WEBP")])
+async def test_simultaneous_images_at_the_pixel_limit_are_accepted(upload_file, size, image_format):
+    content = create_large_image(size, image_format)
 
     responses = await asyncio.gather(
         upload_file(IMAGES, content), upload_file(PRESENTATIONS, content)

@@ -19,6 +19,8 @@ from lapel.schemas import TIME_ZONE_NAMES
 
 OBJECT_START = re.compile(rb'^[\s\[]*\{\s*"[^"]', re.MULTILINE)
 PREFIX_BYTES = 256
+# A parsed value takes up to 100 times the bytes of its text.
+MAX_VALUE_COUNT = 40 * MAX_ROW_COUNT
 # pretalx writes a duration of a day or more as D:HH:MM.
 DURATION_WITH_DAYS = re.compile(r"([1-9]):(\d\d:\d\d)")
 
@@ -76,6 +78,9 @@ def is_json(content: bytes) -> bool:
 
 
 def read_conference(content: bytes) -> Conference:
+    # One of these bytes precedes each nested value.
+    if sum(map(content.count, b",[{")) > MAX_VALUE_COUNT:
+        raise TooManyRowsError
     try:
         return Schedule.model_validate_json(content).conference
     except ValidationError as error:
