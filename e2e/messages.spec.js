@@ -70,7 +70,7 @@ test('a queued photo survives a restart and opens full screen for the recipient'
   await senderPage.getByRole('button', {name: 'Add a photo'}).click();
   await senderPage.getByRole('button', {name: 'Choose from library'}).click();
   await senderPage.getByRole('button', {name: 'Send', exact: true}).click();
-  await senderPage.getByText('Queued').waitFor();
+  await getMessageList(senderPage).getByText('Queued').waitFor();
 
   await launchApp(senderPage);
   await senderPage.getByRole('tab', {name: 'Messages'}).waitFor();

@@ -32,7 +32,7 @@ test('failed and queued messages', async ({db, openApp}) => {
   await db.query("UPDATE users SET suspended_at = now() WHERE name = 'Ben Adeyemi'");
   await holdRequests(page, '/conversations/*');
   await sendMessage(page, 'You’re welcome. How did it go?');
-  await page.getByText('Not sent').waitFor();
+  await page.getByText('Tap to retry').waitFor();
   await goOffline(page);
   await sendMessage(page, 'Coffee afterwards?');
   await captureScreen(page, 'messages/unsent');

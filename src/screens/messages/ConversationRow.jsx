@@ -27,6 +27,12 @@ function ConversationRow({conversation, currentUserId, onPress}) {
       {timestamp}
     </Text>
   );
+  const indicators = (
+    <>
+      {isMuted && <Icon icon={BellSlashIcon} size={16} color="textSecondary" />}
+      <CountBadge count={unreadCount} tone={isMuted ? 'neutral' : 'primary'} />
+    </>
+  );
 
   return (
     <Touchable
@@ -51,10 +57,14 @@ function ConversationRow({conversation, currentUserId, onPress}) {
             style={[styles.text, preview.isDeleted && styles.deleted]}>
             {preview.text}
           </Text>
-          {isMuted && <Icon icon={BellSlashIcon} size={16} color="textSecondary" />}
-          <CountBadge count={unreadCount} tone={isMuted ? 'neutral' : 'primary'} />
+          {!isTextLarge && indicators}
         </View>
-        {isTextLarge && timestampText}
+        {isTextLarge && (
+          <View style={styles.line}>
+            {timestampText}
+            {indicators}
+          </View>
+        )}
       </View>
     </Touchable>
   );

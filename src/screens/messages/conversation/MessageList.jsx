@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import ChevronDownIcon from 'react-native-heroicons/outline/ChevronDownIcon';
 
 import IconButton from '../../../components/IconButton';
+import ListCell from '../../../components/ListCell';
 import TextButton from '../../../components/TextButton';
 import {shadows, sizes, spacing} from '../../../theme';
 import MessageMenu from './MessageMenu';
@@ -50,6 +51,7 @@ export default function MessageList({
         keyExtractor={getRowKey}
         getItemType={getRowType}
         renderItem={renderRow}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={
           <View style={styles.header}>
             {Boolean(olderCursor) && (

@@ -52,7 +52,7 @@ export default function MemberPicker({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.selection}>
-      {value.length === 0 && <Text color="textSecondary">Choose who to add.</Text>}
+      {value.length === 0 && <Text color="textSecondary">Choose people</Text>}
       {value.map(contact => (
         <SelectableChip
           key={contact.id}
