@@ -163,5 +163,5 @@ test('a registrant joins the event room, which starts muted', async ({db, openAp
 
   await page.getByRole('button', {name: 'Join event room'}).click();
 
-  await expect(page.getByText('1 member · Muted')).toBeVisible();
+  await expect(page.getByText('1 person · Muted')).toBeVisible();
 });
