@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, and_, any_, bindparam, select
+from sqlalchemy import and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, joinedload
 
@@ -37,7 +37,7 @@ SELECT_ALERTING_MESSAGES = (
 SELECT_MESSAGE_DEVICES = (
     SELECT_ALERTING_MESSAGES.add_columns(DeviceToken)
     .join(DeviceToken, DeviceToken.user_id == User.id)
-    .where(Message.id == any_(bindparam("message_ids", type_=ARRAY(Uuid))))
+    .where(Message.id == bindparam("message_id"))
 )
 
 
@@ -58,5 +58,9 @@ def build_push_message(message: Message) -> PushMessage:
 
 
 async def list_message_pushes(db: AsyncSession, message_ids: Sequence[UUID]) -> list[PendingPush]:
-    rows = await db.execute(SELECT_MESSAGE_DEVICES, {"message_ids": message_ids})
-    return [PendingPush(row.DeviceToken, build_push_message(row.Message)) for row in rows]
+    # An event names one message, and an array parameter would make PostgreSQL plan each execution.
+    return [
+        PendingPush(row.DeviceToken, build_push_message(row.Message))
+        for message_id in message_ids
+        for row in await db.execute(SELECT_MESSAGE_DEVICES, {"message_id": message_id})
+    ]

@@ -134,5 +134,7 @@ async def send_message_digests(context: AppContext) -> None:
     async with context.session_factory() as db:
         user_ids = await list_due_user_ids(db, cutoff_time)
     for user_id in user_ids:
+        if context.shutdown_event.is_set():
+            return
         async with context.session_factory.begin() as db:
             await send_digest(db, user_id, cutoff_time)

@@ -8,7 +8,7 @@ from lapel.notifications.models import Notification
 from lapel.notifications.schemas import InboxNotification
 from lapel.pagination import Page, PageRequest, fetch_page
 
-# Built once, because each client executes it after every reconnection.
+SELECT_NOTIFICATIONS = select(Notification).where(Notification.user_id == bindparam("user_id"))
 SELECT_UNREAD_COUNT = select(func.count()).where(
     Notification.user_id == bindparam("user_id"), ~Notification.is_read
 )
@@ -19,11 +19,12 @@ async def list_notifications(
 ) -> Page[InboxNotification]:
     return await fetch_page(
         db,
-        select(Notification).where(Notification.user_id == user_id),
+        SELECT_NOTIFICATIONS,
         page_request,
         item_schema=InboxNotification,
         sort_key=[Notification.created_at, Notification.id],
         is_descending=True,
+        parameters={"user_id": user_id},
     )
 
 

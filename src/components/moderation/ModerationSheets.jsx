@@ -1,4 +1,4 @@
-import BlockSheet from './BlockSheet';
+import DeferredConfirmSheet from '../DeferredConfirmSheet';
 import ReportSheet from './ReportSheet';
 
 /** Takes the `sheetProps` of `useModeration`. */
@@ -25,10 +25,13 @@ export default function ModerationSheets({
         onBlock={isBlocked ? undefined : onBlock}
         onClose={onClose}
       />
-      <BlockSheet
+      <DeferredConfirmSheet
         isVisible={openSheet === 'block'}
-        person={person}
-        onBlock={onBlock}
+        title={`Block ${person.name}?`}
+        message="They can’t message you or find you in the directory, and you won’t see their messages in groups or event rooms. We don’t notify them. You can unblock them in Settings."
+        confirmLabel="Block"
+        isDestructive
+        onConfirm={onBlock}
         onClose={onClose}
       />
     </>

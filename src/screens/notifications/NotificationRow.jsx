@@ -31,7 +31,8 @@ export default function NotificationRow({notification, onPress}) {
       tone={isRead ? 'neutral' : 'accent'}
       title={title}
       subtitle={body}
-      trailing={<View style={[styles.unreadDot, !isRead && {backgroundColor: colors.badge}]} />}
+      trailing={!isRead && <View style={[styles.unreadDot, {backgroundColor: colors.badge}]} />}
+      chevron={false}
       onPress={onPress}>
       <Text variant="chip" color={isRead ? 'textSecondary' : 'text'}>
         {timeText}

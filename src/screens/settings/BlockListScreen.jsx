@@ -1,11 +1,12 @@
 import NoSymbolIcon from 'react-native-heroicons/outline/NoSymbolIcon';
 
 import Banner from '../../components/Banner';
+import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import PagedList from '../../components/PagedList';
 import PersonRow from '../../components/PersonRow';
 import Screen from '../../components/Screen';
-import TextButton from '../../components/TextButton';
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {useUnblockAction} from '../../hooks/useUnblockAction';
 import {useListBlockedUsersInfiniteQuery} from '../../services/api';
 
@@ -19,7 +20,7 @@ export default function BlockListScreen({navigation}) {
         query={blockedUsersQuery}
         header={
           hasBlockedUsers && (
-            <Banner message="These people can’t message you or find you in the directory, and their messages are hidden from you." />
+            <Banner message="They can’t message you or find you in the directory." />
           )
         }
         // The key keeps a recycled row from inheriting another person's busy state.
@@ -40,19 +41,21 @@ export default function BlockListScreen({navigation}) {
 /** @param {{person: import('../../services/api/generated/schema').PersonSummary}} props */
 function BlockedPersonRow({person}) {
   const [unblockPerson, isUnblocking] = useUnblockAction(person);
-
-  return (
-    <PersonRow
-      person={person}
-      accessory={
-        <TextButton
-          label="Unblock"
-          aria-label={`Unblock ${person.name}`}
-          size="compact"
-          isBusy={isUnblocking}
-          onPress={unblockPerson}
-        />
-      }
+  const isTextLarge = useIsTextLarge();
+  const button = (
+    <Button
+      label="Unblock"
+      aria-label={`Unblock ${person.name}`}
+      variant="secondary"
+      size="compact"
+      isBusy={isUnblocking}
+      onPress={unblockPerson}
     />
+  );
+
+  return isTextLarge ? (
+    <PersonRow person={person}>{button}</PersonRow>
+  ) : (
+    <PersonRow person={person} accessory={button} />
   );
 }

@@ -4,7 +4,7 @@ import EllipsisHorizontalIcon from 'react-native-heroicons/outline/EllipsisHoriz
 import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 
 import ActionSheet from '../../../components/ActionSheet';
-import ConfirmSheet from '../../../components/ConfirmSheet';
+import DeferredConfirmSheet from '../../../components/DeferredConfirmSheet';
 import IconButton from '../../../components/IconButton';
 import ModerationSheets from '../../../components/moderation/ModerationSheets';
 import {showToast} from '../../../components/toast';
@@ -31,6 +31,7 @@ export default function ContactMenu({connection}) {
       <IconButton
         icon={EllipsisHorizontalIcon}
         label="More options"
+        isBusy={isDeleting}
         onPress={() => setIsMenuOpen(true)}
       />
       <ActionSheet
@@ -47,13 +48,12 @@ export default function ContactMenu({connection}) {
         ]}
         onClose={() => setIsMenuOpen(false)}
       />
-      <ConfirmSheet
+      <DeferredConfirmSheet
         isVisible={isConfirmingDeletion}
         title={`Delete ${contact.name}?`}
         message="Your notes, tags and follow-up are deleted too. They won’t be told."
         confirmLabel="Delete"
         isDestructive
-        isBusy={isDeleting}
         onConfirm={deleteContact}
         onClose={() => setIsConfirmingDeletion(false)}
       />
