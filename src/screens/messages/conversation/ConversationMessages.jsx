@@ -24,7 +24,8 @@ const EMPTY_MESSAGES = {
 export default function ConversationMessages({conversation, sync}) {
   const {id: conversationId, type, peerReadMarker} = conversation;
   const currentUserId = useCurrentUser().id;
-  const {messages, olderCursor} = useSelector(state => selectHistory(state, conversationId)) ?? {};
+  const {hiddenSenderIds, messages, olderCursor} =
+    useSelector(state => selectHistory(state, conversationId)) ?? {};
   const pendingMessages = usePendingMessages(conversationId, currentUserId);
   const {unreadRange, error, synchronize} = sync;
   const isSynchronized = unreadRange !== null && !error;
@@ -48,6 +49,8 @@ export default function ConversationMessages({conversation, sync}) {
   if (rows.length > 0) {
     return (
       <MessageList
+        // A block or unblock replaces the history, which invalidates the list's row indices.
+        key={hiddenSenderIds.join()}
         conversationId={conversationId}
         rows={rows}
         olderCursor={olderCursor}
