@@ -5,7 +5,6 @@ from typing import Any, TypeVar
 
 from sqlalchemy import ColumnElement, Select, false, func, literal, null, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
 from lapel.accounts.models import User
 from lapel.audit.service import select_display_name
@@ -22,10 +21,10 @@ from lapel.search import match_search_query
 RecordT = TypeVar("RecordT", bound=MoneyRecord)
 RecordSelect = Select[*tuple[Any, ...]]
 
-PAYER = aliased(User)
 SELECT_TICKET_INVOICES = (
     select(
         Registration.id,
+        Registration.user_id,
         Registration.created_at,
         select_display_name(Registration.user_id).label("payer_name"),
         func.concat(Registration.quantity, " × ", TicketType.name, ", ", Event.title).label(
@@ -39,28 +38,24 @@ SELECT_TICKET_INVOICES = (
     )
     .join(Registration.event)
     .join(Registration.ticket_type)
-    .join(PAYER, PAYER.id == Registration.user_id)
     # The first condition selects the partial index of unpaid registrations.
     .where(
         Registration.hold_expires_at.is_not(None),
         Registration.status == RegistrationStatus.INVOICED,
     )
 )
-SELECT_DUES_INVOICES = (
-    select(
-        MembershipTerm.id,
-        MembershipTerm.invoiced_at.label("created_at"),
-        select_display_name(MembershipTerm.user_id).label("payer_name"),
-        MembershipTerm.description,
-        MembershipTerm.amount_cents,
-        MembershipTerm.currency,
-        literal(PurchaseType.MEMBERSHIP_TERM.value).label("purchase_type"),
-        MembershipTerm.invoice_reference.label("reference"),
-        null().label("due_date"),
-    )
-    .join(PAYER, PAYER.id == MembershipTerm.user_id)
-    .where(IS_OPEN_INVOICE)
-)
+SELECT_DUES_INVOICES = select(
+    MembershipTerm.id,
+    MembershipTerm.user_id,
+    MembershipTerm.invoiced_at.label("created_at"),
+    select_display_name(MembershipTerm.user_id).label("payer_name"),
+    MembershipTerm.description,
+    MembershipTerm.amount_cents,
+    MembershipTerm.currency,
+    literal(PurchaseType.MEMBERSHIP_TERM.value).label("purchase_type"),
+    MembershipTerm.invoice_reference.label("reference"),
+    null().label("due_date"),
+).where(IS_OPEN_INVOICE)
 
 PURCHASE_COLUMNS = (
     Payment.id.label("payment_id"),
@@ -121,8 +116,13 @@ def build_invoice_condition(statement: RecordSelect, query: str) -> ColumnElemen
     # Bank statements often drop the hyphen of a reference, or replace it with a space.
     typed_reference = "".join(filter(str.isalnum, query)).upper()
     reference = func.replace(statement.selected_columns.reference, "-", "")
+    # A join would let the planner scan every user instead of looking up each payer.
+    payer_vector = select(User.staff_search_vector).where(
+        User.id == statement.selected_columns.user_id
+    )
     return or_(
-        match_search_query(PAYER.staff_search_vector, query), reference.contains(typed_reference)
+        match_search_query(payer_vector.scalar_subquery(), query),
+        reference.contains(typed_reference),
     )
 
 
