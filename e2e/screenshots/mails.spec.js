@@ -27,7 +27,7 @@ const SAMPLE_MAILS = {
   tickets: {
     ...EVENT_VARIABLES,
     subject: 'Your ticket for Annual Finance Summit',
-    body: 'You’re registered.',
+    sender: null,
     ticket_type_name: 'Member pass',
     tickets: [{holder_name: 'Amara Okafor', code: '7KQ2M9XD4TVB', grouped_code: '7KQ2-M9XD-4TVB'}],
     receipt_rows: ORDER_ROWS,

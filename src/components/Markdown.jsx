@@ -2,11 +2,10 @@ import {useCallback, useMemo} from 'react';
 import {Text} from 'react-native';
 import MarkdownDisplay, {MarkdownIt} from 'react-native-markdown-display';
 
-import {useServices} from '../services/ServicesContext';
+import {useOpenUrl} from '../hooks/useOpenUrl';
 import {fonts, spacing, typography} from '../theme';
 import {useTheme} from '../ThemeContext';
 import MarkdownImage from './MarkdownImage';
-import {showToast} from './toast';
 
 const ALLOWED_LINK = /^(https?:\/\/|mailto:)/i;
 const ALLOWED_IMAGE = /^(https?:\/\/|\/)/i;
@@ -37,22 +36,10 @@ const RULES = {image: renderImage, link: renderLink};
 /** Renders the Markdown string `children`. Only http, https and mailto links open. */
 export default function Markdown({children}) {
   const {colors} = useTheme();
-  const {linking} = useServices();
+  const openUrl = useOpenUrl();
   const markdownStyles = useMemo(() => createMarkdownStyles(colors), [colors]);
 
-  const openLink = useCallback(
-    async url => {
-      if (!ALLOWED_LINK.test(url)) {
-        return;
-      }
-      try {
-        await linking.openUrl(url);
-      } catch {
-        showToast({message: "Couldn't open that link.", tone: 'danger'});
-      }
-    },
-    [linking],
-  );
+  const openLink = useCallback(url => ALLOWED_LINK.test(url) && openUrl(url), [openUrl]);
 
   return (
     <MarkdownDisplay

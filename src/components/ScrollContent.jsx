@@ -45,7 +45,7 @@ export default function ScrollContent({
   return (
     <Animated.ScrollView
       keyboardShouldPersistTaps="handled"
-      tabIndex={0}
+
       scrollEventThrottle={16}
       onScroll={handleScroll}
       refreshControl={

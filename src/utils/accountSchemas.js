@@ -1,9 +1,10 @@
-import {boolean, string} from 'yup';
+import {boolean, object, string} from 'yup';
 
 import {countCodePoints} from './text';
 
 export const CODE_LENGTH = 6;
 export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_NAME_LENGTH = 100;
 const MAX_PASSWORD_LENGTH = 256;
 
 // yup's own rule rejects internationalized addresses, which the server accepts.
@@ -27,5 +28,7 @@ export const newPasswordSchema = string()
 export const verificationCodeSchema = string()
   .required('Enter the code from the email.')
   .length(CODE_LENGTH, `The code has ${CODE_LENGTH} digits.`);
+
+export const codeFormSchema = object({verificationCode: verificationCodeSchema});
 
 export const termsSchema = boolean().isTrue('Agree to the terms to continue.');

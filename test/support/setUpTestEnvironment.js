@@ -7,6 +7,8 @@ export function setUpTestEnvironment() {
   const environment = {};
 
   beforeEach(async () => {
+    // Real HTTP responses and timers update the app outside of `act`, as in an end-to-end test.
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     environment.server = await startApiServer();
     environment.server.setResponse('GET /organization', createOrganization());
     environment.services = createTestServices({serverUrl: environment.server.url});

@@ -1,5 +1,5 @@
 import {
-  CARD_SCHEMA,
+  cardSchema,
   formatCardExpiry,
   formatCardNumber,
   parseCardValues,
@@ -30,7 +30,7 @@ test.each([
   [{expiry: '13 / 99'}, false],
   [{securityCode: '12'}, false],
 ])('the validity of a card with %j is %p', (overrides, isValid) => {
-  expect(CARD_SCHEMA.isValidSync({...CARD_VALUES, ...overrides})).toBe(isValid);
+  expect(cardSchema.isValidSync({...CARD_VALUES, ...overrides})).toBe(isValid);
 });
 
 test('the tokenizer receives digits and a four-digit year', () => {

@@ -1,4 +1,4 @@
-import {Formik} from 'formik';
+import {FormikProvider, useFormik} from 'formik';
 import {useState} from 'react';
 
 import {createSubmitHandler} from '../../utils/forms';
@@ -8,6 +8,7 @@ import FormError from './FormError';
 /**
  * A ConfirmSheet that is one form. `onSuccess` receives the result of `onSubmit(values)` once the
  * sheet has left the screen, so it can navigate. `confirmLabel` can be a function of the values.
+ * The values outlive a closing of the sheet, until they are submitted.
  */
 export default function FormSheet({
   initialValues,
@@ -26,31 +27,35 @@ export default function FormSheet({
     onClose();
   }
 
+  const formik = useFormik({
+    enableReinitialize: true,
+    initialValues,
+    validationSchema,
+    onSubmit: createSubmitHandler(submitValues),
+  });
+
   function handleDismiss() {
-    setSubmission(null);
     if (submission) {
+      setSubmission(null);
+      formik.resetForm();
       onSuccess?.(submission.result);
     }
   }
 
   return (
-    <Formik
-      enableReinitialize
-      initialValues={initialValues}
-      validationSchema={validationSchema}
-      onSubmit={createSubmitHandler(submitValues)}>
-      {({handleSubmit, isSubmitting, values}) => (
-        <ConfirmSheet
-          confirmLabel={typeof confirmLabel === 'function' ? confirmLabel(values) : confirmLabel}
-          isBusy={isSubmitting}
-          onConfirm={handleSubmit}
-          onClose={onClose}
-          onDismiss={handleDismiss}
-          {...sheetProps}>
-          {children}
-          <FormError />
-        </ConfirmSheet>
-      )}
-    </Formik>
+    <FormikProvider value={formik}>
+      <ConfirmSheet
+        confirmLabel={
+          typeof confirmLabel === 'function' ? confirmLabel(formik.values) : confirmLabel
+        }
+        isBusy={formik.isSubmitting}
+        onConfirm={formik.handleSubmit}
+        onClose={onClose}
+        onDismiss={handleDismiss}
+        {...sheetProps}>
+        {children}
+        <FormError />
+      </ConfirmSheet>
+    </FormikProvider>
   );
 }

@@ -1,8 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import ArrowTopRightOnSquareIcon from 'react-native-heroicons/outline/ArrowTopRightOnSquareIcon';
 
-import {useAsyncAction} from '../../hooks/useAsyncAction';
-import {useServices} from '../../services/ServicesContext';
+import {useOpenUrl} from '../../hooks/useOpenUrl';
 import {spacing} from '../../theme';
 import TextButton from '../TextButton';
 import FormCheckbox from './FormCheckbox';
@@ -25,8 +24,7 @@ export default function FormTermsCheckbox({organization}) {
 }
 
 function DocumentLink({label, url}) {
-  const {linking} = useServices();
-  const [openDocument] = useAsyncAction(() => linking.openUrl(url));
+  const openUrl = useOpenUrl();
 
   return url ? (
     <TextButton
@@ -34,7 +32,7 @@ function DocumentLink({label, url}) {
       size="compact"
       icon={ArrowTopRightOnSquareIcon}
       label={label}
-      onPress={openDocument}
+      onPress={() => openUrl(url)}
     />
   ) : null;
 }

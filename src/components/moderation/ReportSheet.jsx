@@ -1,4 +1,3 @@
-import {useReducer} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {object, string} from 'yup';
 
@@ -23,7 +22,6 @@ const reportSchema = object({
 
 /** With `onBlock`, the sheet also offers to block `person`. */
 export default function ReportSheet({person, isAboutMessage, onReport, onBlock, ...sheetProps}) {
-  const [formKey, resetForm] = useReducer(key => key + 1, 0);
   const visibleContent = isAboutMessage
     ? 'this message, but not the rest of the conversation'
     : 'their profile, but none of your messages';
@@ -34,7 +32,6 @@ export default function ReportSheet({person, isAboutMessage, onReport, onBlock, 
   }
 
   function finishReport({blocksPerson}) {
-    resetForm();
     if (blocksPerson) {
       onBlock?.();
     }
@@ -42,7 +39,6 @@ export default function ReportSheet({person, isAboutMessage, onReport, onBlock, 
 
   return (
     <FormSheet
-      key={formKey}
       title={isAboutMessage ? 'Report this message' : `Report ${person.name}`}
       message={`Staff see ${visibleContent}. We don’t tell this person who reported them.`}
       confirmLabel="Send report"

@@ -6,7 +6,7 @@ import LockClosedIcon from 'react-native-heroicons/outline/LockClosedIcon';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useServices} from '../../services/ServicesContext';
 import {formatMoney} from '../../utils/money';
-import {CARD_SCHEMA, EMPTY_CARD_VALUES, parseCardValues} from '../../utils/paymentCards';
+import {cardSchema, EMPTY_CARD_VALUES, parseCardValues} from '../../utils/paymentCards';
 import Banner from '../Banner';
 import BottomSheet from '../BottomSheet';
 import Button from '../Button';
@@ -47,7 +47,7 @@ export default function PaymentSheet({
 
   const formik = useFormik({
     initialValues: EMPTY_CARD_VALUES,
-    validationSchema: CARD_SCHEMA,
+    validationSchema: cardSchema,
     onSubmit: values =>
       submitPayment('card', async () => onPay(await tokenizeCard(parseCardValues(values)))),
   });

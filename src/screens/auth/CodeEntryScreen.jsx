@@ -1,6 +1,5 @@
 import {Formik} from 'formik';
 import {useDispatch} from 'react-redux';
-import {object} from 'yup';
 
 import Button from '../../components/Button';
 import FormCodeField from '../../components/form/FormCodeField';
@@ -9,12 +8,10 @@ import SendCodeButton from '../../components/SendCodeButton';
 import Text from '../../components/Text';
 import {useRequestLinkMutation, useVerifyLinkMutation} from '../../services/api';
 import {startSession} from '../../store/sessionThunks';
-import {verificationCodeSchema} from '../../utils/accountSchemas';
+import {codeFormSchema} from '../../utils/accountSchemas';
 import {createSubmitHandler} from '../../utils/forms';
 import AuthLayout from './AuthLayout';
 import {openPasswordForm} from './openPasswordForm';
-
-const codeSchema = object({verificationCode: verificationCodeSchema});
 
 export default function CodeEntryScreen({route}) {
   const {email, resetsPassword} = route.params;
@@ -40,7 +37,7 @@ export default function CodeEntryScreen({route}) {
   return (
     <Formik
       initialValues={{verificationCode: ''}}
-      validationSchema={codeSchema}
+      validationSchema={codeFormSchema}
       validateOnBlur={false}
       onSubmit={submitCode}>
       {({isSubmitting, submitForm}) => (

@@ -1,12 +1,13 @@
 import {object} from 'yup';
 
+import {MAX_NAME_LENGTH} from '../../utils/accountSchemas';
 import {createTextSchema} from '../../utils/forms';
 
 export const MAX_BIO_LENGTH = 500;
 export const MAX_INTEREST_COUNT = 50;
 
 export const profileSchema = object({
-  name: createTextSchema(100).required('Enter your name.'),
+  name: createTextSchema(MAX_NAME_LENGTH).required('Enter your name.'),
   title: createTextSchema(200),
   company: createTextSchema(200),
   bio: createTextSchema(MAX_BIO_LENGTH),

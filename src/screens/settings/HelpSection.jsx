@@ -7,9 +7,8 @@ import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import Section from '../../components/Section';
-import {showToast} from '../../components/toast';
+import {useOpenUrl} from '../../hooks/useOpenUrl';
 import {useGetOrganizationQuery} from '../../services/api';
-import {useServices} from '../../services/ServicesContext';
 
 export default function HelpSection() {
   const {supportEmail, termsUrl, privacyUrl} = useGetOrganizationQuery().data ?? {};
@@ -40,22 +39,14 @@ export default function HelpSection() {
 }
 
 function ExternalLinkRow({url, ...rowProps}) {
-  const {linking} = useServices();
-
-  async function openLink() {
-    try {
-      await linking.openUrl(url);
-    } catch {
-      showToast({message: 'No app on this phone can open that.', tone: 'warning'});
-    }
-  }
+  const openUrl = useOpenUrl();
 
   return (
     <ListRow
       role="link"
       hasIconCircle={false}
       trailing={<Icon icon={ArrowTopRightOnSquareIcon} size={18} color="textSecondary" />}
-      onPress={openLink}
+      onPress={() => openUrl(url)}
       {...rowProps}
     />
   );

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {Formik} from 'formik';
 import {useDispatch} from 'react-redux';
-import {object} from 'yup';
 
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -20,10 +19,8 @@ import {
   useVerifyLinkMutation,
 } from '../../services/api';
 import {startSession} from '../../store/sessionThunks';
-import {verificationCodeSchema} from '../../utils/accountSchemas';
+import {codeFormSchema} from '../../utils/accountSchemas';
 import {createSubmitHandler} from '../../utils/forms';
-
-const codeSchema = object({verificationCode: verificationCodeSchema});
 
 /** Verifies the pending address of `user` if there is one, and otherwise the current address. */
 export default function VerificationForm({user, wasJustSent}) {
@@ -52,7 +49,7 @@ export default function VerificationForm({user, wasJustSent}) {
   return (
     <Formik
       initialValues={{verificationCode: ''}}
-      validationSchema={codeSchema}
+      validationSchema={codeFormSchema}
       validateOnBlur={false}
       onSubmit={submitCode}>
       {({isSubmitting, submitForm}) => (

@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
 
 import {useCurrentUser} from '../../hooks/useCurrentUser';
-import {useMyTickets} from '../../hooks/useMyTickets';
 import {useScheduledReminders} from '../../hooks/useScheduledReminders';
+import {useGetMyTicketsQuery} from '../../services/api';
 import {DAY_MS, HOUR_MS} from '../../utils/dates';
 import {formatZonedTime} from '../../utils/events';
 import {joinWithDot} from '../../utils/text';
@@ -25,7 +25,7 @@ function createReminders({event}) {
 /** Schedules reminders for the user's events. Its subscription also keeps the tickets cached. */
 export function useEventReminders() {
   const isMuted = useCurrentUser()?.mutedCategories.includes('events');
-  const events = useMyTickets().data?.events;
+  const events = useGetMyTicketsQuery().data?.events;
   const reminders = useMemo(
     () => (isMuted ? [] : events?.flatMap(createReminders)),
     [events, isMuted],

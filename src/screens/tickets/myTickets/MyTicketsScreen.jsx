@@ -8,8 +8,7 @@ import QueryBoundary from '../../../components/QueryBoundary';
 import Screen from '../../../components/Screen';
 import ScrollContent from '../../../components/ScrollContent';
 import SegmentedControl from '../../../components/SegmentedControl';
-import {useMyTickets} from '../../../hooks/useMyTickets';
-import {useListPastTicketEventsInfiniteQuery} from '../../../services/api';
+import {useGetMyTicketsQuery, useListPastTicketEventsInfiniteQuery} from '../../../services/api';
 import {formatDate} from '../../../utils/dates';
 import {joinWithDot} from '../../../utils/text';
 import EventRow from '../EventRow';
@@ -22,7 +21,7 @@ const PERIOD_OPTIONS = [
 
 export default function MyTicketsScreen({navigation}) {
   const [period, setPeriod] = useState('upcoming');
-  const ticketsQuery = useMyTickets();
+  const ticketsQuery = useGetMyTicketsQuery();
   const pastEventsQuery = useListPastTicketEventsInfiniteQuery({}, {skip: period !== 'past'});
 
   const periodControl = (

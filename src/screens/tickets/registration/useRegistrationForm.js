@@ -5,12 +5,12 @@ import {array, object} from 'yup';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useCreateRegistrationMutation} from '../../../services/api';
 import {createSubmitHandler} from '../../../utils/forms';
-import {HOLDER_EMAIL_SCHEMA, HOLDER_NAME_SCHEMA} from '../holderSchemas';
+import {holderEmailSchema, holderNameSchema} from '../holderSchemas';
 import {getMaxQuantity, isAvailable, selectTicketType} from './ticketTypes';
 
 const EMPTY_ATTENDEE = {name: '', email: ''};
-const REGISTRATION_SCHEMA = object({
-  attendees: array(object({name: HOLDER_NAME_SCHEMA, email: HOLDER_EMAIL_SCHEMA})),
+const registrationSchema = object({
+  attendees: array(object({name: holderNameSchema, email: holderEmailSchema})),
 });
 
 /** The selected ticket type, and a Formik form with one entry of `attendees` for each seat. */
@@ -44,7 +44,7 @@ export function useRegistrationForm({ticketTypes, hasTicket}, initialTicketTypeI
       attendees: [hasTicket ? EMPTY_ATTENDEE : {name: user.name, email: user.email}],
       isListed: false,
     },
-    validationSchema: REGISTRATION_SCHEMA,
+    validationSchema: registrationSchema,
     onSubmit: createSubmitHandler(submitRegistration),
   });
 

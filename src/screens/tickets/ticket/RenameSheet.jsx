@@ -1,25 +1,25 @@
 import {object} from 'yup';
 
+import FormSheet from '../../../components/form/FormSheet';
 import FormTextField from '../../../components/form/FormTextField';
 import {useRenameTicketHolderMutation} from '../../../services/api';
-import {HOLDER_NAME_SCHEMA} from '../holderSchemas';
-import HolderSheet from './HolderSheet';
+import {holderNameSchema} from '../holderSchemas';
 
-const RENAME_SCHEMA = object({name: HOLDER_NAME_SCHEMA});
+const renameSchema = object({name: holderNameSchema});
 
 export default function RenameSheet({ticket, ...sheetProps}) {
   const [renameTicketHolder] = useRenameTicketHolderMutation();
 
   return (
-    <HolderSheet
+    <FormSheet
       title="Change name"
       message="Staff see this name at the door. The ticket’s code stays the same."
-      submitLabel="Save name"
+      confirmLabel="Save name"
       initialValues={{name: ticket.holderName}}
-      validationSchema={RENAME_SCHEMA}
+      validationSchema={renameSchema}
       onSubmit={holderName => renameTicketHolder({ticketId: ticket.id, holderName}).unwrap()}
       {...sheetProps}>
       <FormTextField name="name" label="Name on ticket" autoCapitalize="words" submitsForm />
-    </HolderSheet>
+    </FormSheet>
   );
 }

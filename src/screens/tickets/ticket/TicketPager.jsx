@@ -29,7 +29,7 @@ export default function TicketPager({event, tickets, index, onIndexChange}) {
         ref={scrollViewRef}
         horizontal
         pagingEnabled
-        tabIndex={0}
+
         scrollEnabled={tickets.length > 1}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}

@@ -1,15 +1,15 @@
 import {object} from 'yup';
 
 import FormEmailField from '../../../components/form/FormEmailField';
+import FormSheet from '../../../components/form/FormSheet';
 import FormTextField from '../../../components/form/FormTextField';
 import {showToast} from '../../../components/toast';
 import {useTransferTicketMutation} from '../../../services/api';
-import {HOLDER_EMAIL_SCHEMA, HOLDER_NAME_SCHEMA} from '../holderSchemas';
-import HolderSheet from './HolderSheet';
+import {holderEmailSchema, holderNameSchema} from '../holderSchemas';
 
-const TRANSFER_SCHEMA = object({
-  name: HOLDER_NAME_SCHEMA,
-  email: HOLDER_EMAIL_SCHEMA.required('Enter their email address.'),
+const transferSchema = object({
+  name: holderNameSchema,
+  email: holderEmailSchema.required('Enter their email address.'),
 });
 
 export default function TransferSheet({ticket, ...sheetProps}) {
@@ -21,16 +21,16 @@ export default function TransferSheet({ticket, ...sheetProps}) {
   }
 
   return (
-    <HolderSheet
+    <FormSheet
       title="Transfer ticket"
       message="They get a new code by email, and this one stops working. You can’t undo this."
-      submitLabel="Send ticket"
+      confirmLabel="Send ticket"
       initialValues={{name: '', email: ''}}
-      validationSchema={TRANSFER_SCHEMA}
+      validationSchema={transferSchema}
       onSubmit={submitTransfer}
       {...sheetProps}>
       <FormTextField name="name" nextName="email" label="Their name" autoCapitalize="words" />
       <FormEmailField label="Their email" autoComplete="off" submitsForm />
-    </HolderSheet>
+    </FormSheet>
   );
 }

@@ -1,9 +1,8 @@
-import {useMyTickets} from '../../../hooks/useMyTickets';
-import {useGetEventTicketsQuery} from '../../../services/api';
+import {useGetEventTicketsQuery, useGetMyTicketsQuery} from '../../../services/api';
 
 /** Returns a query result for one event. It needs no request if My tickets has the event. */
 export function useEventTickets(eventId) {
-  const myTicketsQuery = useMyTickets();
+  const myTicketsQuery = useGetMyTicketsQuery();
   const cachedTickets = myTicketsQuery.data?.events.find(({event}) => event.id === eventId);
   const eventTicketsQuery = useGetEventTicketsQuery(
     {eventId},
