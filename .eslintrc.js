@@ -21,7 +21,7 @@ const layerZones = [
     target: ['./src/components', './src/hooks', './src/services', './src/store', './src/utils'],
     from: './src/screens',
   },
-  {target: ['./src/components', './src/utils'], from: './src/services/api'},
+  {target: ['./src/components', './src/utils'], from: ['./src/services/api', './src/store']},
 ];
 
 module.exports = {

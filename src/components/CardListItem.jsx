@@ -5,7 +5,7 @@ import {useTheme} from '../ThemeContext';
 import Divider from './Divider';
 
 /** Wraps a row of a virtualized list, so that consecutive rows look like one RowGroup. */
-export default function CardListItem({isFirst, isLast, style, children}) {
+export default function CardListItem({isFirst, isLast, children}) {
   const {colors} = useTheme();
 
   return (
@@ -15,7 +15,6 @@ export default function CardListItem({isFirst, isLast, style, children}) {
         isFirst && styles.first,
         isLast && styles.last,
         {backgroundColor: colors.surface},
-        style,
       ]}>
       {!isFirst && <Divider />}
       {children}

@@ -6,14 +6,14 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 /** Has no horizontal padding, for use among form fields. */
-export default function CheckboxRow({title, subtitle, value, onChange, disabled, style}) {
+export default function CheckboxRow({title, subtitle, value, onChange, disabled}) {
   return (
     <Touchable
       role="checkbox"
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={[styles.row, style]}>
+      style={styles.row}>
       <SelectionMark shape="square" isSelected={value} />
       <View style={styles.texts}>
         <Text>{title}</Text>

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
-export default function ChipRow({isCentered = false, style, children}) {
-  return <View style={[styles.row, isCentered && styles.centered, style]}>{children}</View>;
+export default function ChipRow({isCentered = false, children}) {
+  return <View style={[styles.row, isCentered && styles.centered]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

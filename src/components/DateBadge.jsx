@@ -7,12 +7,12 @@ import FontScaleLimit from './FontScaleLimit';
 import Text from './Text';
 
 /** `background` is a key of `colors`: 'surface' on a cover, 'surfaceMuted' on a card. */
-export default function DateBadge({instant, timeZone, background = 'surfaceMuted', style}) {
+export default function DateBadge({instant, timeZone, background = 'surfaceMuted'}) {
   const {colors} = useTheme();
 
   return (
     <FontScaleLimit>
-      <View style={[styles.badge, {backgroundColor: colors[background]}, style]}>
+      <View style={[styles.badge, {backgroundColor: colors[background]}]}>
         <Text variant="overline" color="textSecondary">
           {formatMonth(instant, timeZone)}
         </Text>

@@ -2,10 +2,10 @@ import {StyleSheet, View} from 'react-native';
 
 import {useTheme} from '../ThemeContext';
 
-export default function Divider({style}) {
+export default function Divider() {
   const {colors} = useTheme();
 
-  return <View style={[styles.divider, {backgroundColor: colors.border}, style]} />;
+  return <View style={[styles.divider, {backgroundColor: colors.border}]} />;
 }
 
 const styles = StyleSheet.create({

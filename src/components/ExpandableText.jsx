@@ -9,7 +9,7 @@ import TextButton from './TextButton';
 /** Truncates the string `children` to `numberOfLines`, with "Read more" if that hides any of it. */
 export default function ExpandableText({
   numberOfLines = 3,
-  color = 'textSecondary',
+
   style,
   children,
 }) {
@@ -36,7 +36,7 @@ export default function ExpandableText({
         showsVerticalScrollIndicator={false}
         style={[styles.viewport, !isExpanded && {maxHeight: collapsedHeight}]}>
         <Text
-          color={color}
+          color="textSecondary"
           numberOfLines={isOverflowing && !isExpanded ? numberOfLines : undefined}
           onLayout={detectOverflow}>
           {children}

@@ -7,9 +7,9 @@ import SelectableChip from './SelectableChip';
  * One choice of `options`, which are `{value, label}`. The row expects a parent with the standard
  * 16-point horizontal padding, and scrolls across that padding to the screen's edges.
  */
-export default function FilterChips({options, value, onChange, label = 'Filter', style}) {
+export default function FilterChips({options, value, onChange, label = 'Filter'}) {
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.container, style]}>
+    <View role="radiogroup" aria-label={label} style={styles.container}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

@@ -63,20 +63,14 @@ function FullContent({membership, logoUrl, color}) {
         <CardStatusChip membership={membership} />
       </View>
       <View style={styles.bottomRow}>
-        <View style={styles.texts}>
-          <Text variant="overline" color={color}>
-            {membership.tier}
-          </Text>
+        <CardDetails membership={membership} color={color}>
           <Text variant="title" color={color}>
             {membership.name}
           </Text>
           <Text variant="captionStrong" color={color}>
             No. {membership.memberNumber}
           </Text>
-          <Text variant="captionStrong" color={color}>
-            {formatValidity(membership)}
-          </Text>
-        </View>
+        </CardDetails>
         <QrCode
           value={membership.verificationUrl}
           size={QR_CODE_SIZE}
@@ -91,18 +85,27 @@ function FullContent({membership, logoUrl, color}) {
 function CompactContent({membership, color}) {
   return (
     <View style={styles.topRow}>
-      <View style={styles.texts}>
-        <Text variant="overline" color={color}>
-          {membership.tier}
-        </Text>
+      <CardDetails membership={membership} color={color}>
         <Text variant="title" color={color}>
           No. {membership.memberNumber}
         </Text>
-        <Text variant="captionStrong" color={color}>
-          {formatValidity(membership)}
-        </Text>
-      </View>
+      </CardDetails>
       <CardStatusChip membership={membership} />
+    </View>
+  );
+}
+
+/** `children` go between the tier and the validity. */
+function CardDetails({membership, color, children}) {
+  return (
+    <View style={styles.texts}>
+      <Text variant="overline" color={color}>
+        {membership.tier}
+      </Text>
+      {children}
+      <Text variant="captionStrong" color={color}>
+        {formatValidity(membership)}
+      </Text>
     </View>
   );
 }

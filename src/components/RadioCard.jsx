@@ -7,13 +7,13 @@ import ListRow from './ListRow';
 import SelectionMark from './SelectionMark';
 
 /** One choice of several. Other props, such as `title`, `subtitle` and `value`, go to ListRow. */
-export default function RadioCard({isSelected, style, ...rowProps}) {
+export default function RadioCard({isSelected, ...rowProps}) {
   const {colors} = useTheme();
 
   return (
     <Card
       isPadded={false}
-      style={[styles.card, {borderColor: isSelected ? colors.primary : colors.border}, style]}>
+      style={[styles.card, {borderColor: isSelected ? colors.primary : colors.border}]}>
       <ListRow
         role="radio"
         aria-checked={isSelected}

@@ -4,9 +4,9 @@ import Card from './Card';
 import Divider from './Divider';
 
 /** A card with a divider between each two children. */
-export default function RowGroup({style, children}) {
+export default function RowGroup({children}) {
   return (
-    <Card isPadded={false} style={style}>
+    <Card isPadded={false}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}

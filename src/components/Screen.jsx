@@ -25,7 +25,6 @@ export default function Screen({
   title,
   overline,
   variant,
-  headerLeft,
   headerRight,
   headerContent,
   header,
@@ -62,7 +61,7 @@ export default function Screen({
             title={title}
             overline={overline}
             variant={variant}
-            left={headerLeft}
+
             right={headerRight}
             extension={extension}>
             {headerContent}

@@ -7,12 +7,12 @@ import Text from './Text';
 
 const MAX_LARGE_TITLE_SCALE = 1.1;
 
-/** `left` replaces the back button of the 'standard' variant. `children` go below the title. */
+/** The 'standard' `variant` has a back button. `children` go below the title. */
 export default function ScreenHeader({
   title,
   overline,
   variant = 'standard',
-  left = <BackButton />,
+
   right,
   extension,
   children,
@@ -22,7 +22,11 @@ export default function ScreenHeader({
   return (
     <HeaderBackground extension={extension}>
       <View style={styles.row}>
-        {!isLarge && <View style={[styles.actions, styles.side]}>{left}</View>}
+        {!isLarge && (
+          <View style={[styles.actions, styles.side]}>
+            <BackButton />
+          </View>
+        )}
         <View style={isLarge ? styles.largeTitles : styles.standardTitles}>
           {Boolean(overline) && (
             <Text

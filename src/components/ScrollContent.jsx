@@ -8,13 +8,7 @@ import {ScreenContext} from './ScreenContext';
 import {SurfaceContext} from './SurfaceContext';
 
 /** The scrolling body of a Screen. The refresh spinner shows until `onRefresh()` settles. */
-export default function ScrollContent({
-  onRefresh,
-  gap = spacing.md,
-  contentContainerStyle,
-  children,
-  ...scrollViewProps
-}) {
+export default function ScrollContent({onRefresh, gap = spacing.md, children, ...scrollViewProps}) {
   const {colors} = useTheme();
   const {isContentOnHeader, scrollOffset} = useContext(ScreenContext);
   const paddingBottom = useContentBottomInset();
@@ -63,7 +57,6 @@ export default function ScrollContent({
         styles.content,
         isContentOnHeader && styles.contentOnHeader,
         {gap, paddingBottom},
-        contentContainerStyle,
       ]}
       {...scrollViewProps}>
       <SurfaceContext value="background">{children}</SurfaceContext>

@@ -6,9 +6,9 @@ import Text from './Text';
 import TextButton from './TextButton';
 
 /** `action` is `{label, onPress}`. Without `children` this is a heading for a list. */
-export default function Section({title, action, count, style, children}) {
+export default function Section({title, action, count, children}) {
   return (
-    <View style={[styles.section, style]}>
+    <View style={styles.section}>
       <View style={styles.header}>
         <Text role="heading" variant="heading" style={styles.title}>
           {title}

@@ -1,41 +1,18 @@
-import {useRef} from 'react';
-
 import {useAsyncAction} from '../hooks/useAsyncAction';
 import {formatCount} from '../utils/text';
 import Banner from './Banner';
-import ConfirmSheet from './ConfirmSheet';
+import DeferredConfirmSheet from './DeferredConfirmSheet';
 
 /** Confirms a sign-out and names what is unsent. `onSignOut` runs after the dismissal. */
-export default function SignOutSheet({
-  label = 'Sign out',
-  unsentCount,
-  onSignOut,
-  onClose,
-  ...sheetProps
-}) {
-  const isConfirmedRef = useRef(false);
-
-  function confirmSignOut() {
-    isConfirmedRef.current = true;
-    onClose();
-  }
-
-  // iOS cannot remove a screen while that screen presents a modal.
-  const [handleDismiss] = useAsyncAction(async () => {
-    if (isConfirmedRef.current) {
-      isConfirmedRef.current = false;
-      await onSignOut();
-    }
-  });
+export default function SignOutSheet({label = 'Sign out', unsentCount, onSignOut, ...sheetProps}) {
+  const [runSignOut] = useAsyncAction(onSignOut);
 
   return (
-    <ConfirmSheet
+    <DeferredConfirmSheet
       title={`${label}?`}
       confirmLabel={unsentCount > 0 ? 'Discard and sign out' : label}
       isDestructive
-      onConfirm={confirmSignOut}
-      onClose={onClose}
-      onDismiss={handleDismiss}
+      onConfirm={runSignOut}
       {...sheetProps}>
       {unsentCount > 0 && (
         <Banner
@@ -44,6 +21,6 @@ export default function SignOutSheet({
           message="Messages, scans and notes that haven’t been sent will be lost."
         />
       )}
-    </ConfirmSheet>
+    </DeferredConfirmSheet>
   );
 }

@@ -6,15 +6,15 @@ import {spacing} from '../theme';
 import IconButton from './IconButton';
 import Text from './Text';
 
-/** `label` names the quantity for screen readers: "Increase quantity". */
-export default function Stepper({label = 'quantity', value, min = 1, max = Infinity, onChange}) {
+/** Chooses a quantity from 1 to `max`. */
+export default function Stepper({value, max, onChange}) {
   return (
     <View style={styles.stepper}>
       <IconButton
         icon={MinusIcon}
-        label={`Decrease ${label}`}
+        label="Decrease quantity"
         variant="muted"
-        disabled={value <= min}
+        disabled={value <= 1}
         onPress={() => onChange(value - 1)}
       />
       <Text variant="heading" aria-live="polite" style={styles.value}>
@@ -22,7 +22,7 @@ export default function Stepper({label = 'quantity', value, min = 1, max = Infin
       </Text>
       <IconButton
         icon={PlusIcon}
-        label={`Increase ${label}`}
+        label="Increase quantity"
         variant="muted"
         disabled={value >= max}
         onPress={() => onChange(value + 1)}

@@ -9,6 +9,8 @@ import IconButton from './IconButton';
 import SelectableChip from './SelectableChip';
 import TextField from './TextField';
 
+const MAX_TAG_LENGTH = 40;
+
 function isSameTag(firstTag, secondTag) {
   return firstTag.toLowerCase() === secondTag.toLowerCase();
 }
@@ -25,7 +27,7 @@ export default function TagPicker({
   canAddTags = false,
   addLabel = 'Add a tag',
   maxCount = Infinity,
-  maxTagLength = 40,
+
   error,
   hint,
   onChange,
@@ -76,7 +78,7 @@ export default function TagPicker({
           placeholder={addLabel}
           value={draft}
           onChangeText={setDraft}
-          maxLength={maxTagLength}
+          maxLength={MAX_TAG_LENGTH}
           returnKeyType="done"
           submitBehavior="submit"
           onSubmitEditing={addDraft}

@@ -21,7 +21,7 @@ function getFormatter(currency, fractionDigits) {
 }
 
 /** 2 for USD, 0 for JPY, 3 for KWD. */
-export function getMinorUnitDigits(currency) {
+function getMinorUnitDigits(currency) {
   return getFormatter(currency).resolvedOptions().maximumFractionDigits;
 }
 

@@ -7,7 +7,7 @@ test.each([
   ['Decrease quantity', 1],
   ['Increase quantity', 5],
 ])('"%s" is disabled at %d', async (name, value) => {
-  await renderComponent(<Stepper value={value} min={1} max={5} />);
+  await renderComponent(<Stepper value={value} max={5} />);
 
   expect(screen.getByRole('button', {name})).toBeDisabled();
 });

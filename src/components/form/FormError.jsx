@@ -3,8 +3,8 @@ import {useFormikContext} from 'formik';
 import Banner from '../Banner';
 
 /** Shows `formik.status.errorMessage`, the submission error that belongs to no single field. */
-export default function FormError({style}) {
+export default function FormError() {
   const errorMessage = useFormikContext().status?.errorMessage;
 
-  return errorMessage ? <Banner tone="danger" message={errorMessage} style={style} /> : null;
+  return errorMessage ? <Banner tone="danger" message={errorMessage} /> : null;
 }

@@ -2,7 +2,7 @@ import {useState} from 'react';
 
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
-import ConfirmSheet from '../../components/ConfirmSheet';
+import DeferredConfirmSheet from '../../components/DeferredConfirmSheet';
 import InvoiceCard from '../../components/payment/InvoiceCard';
 import {useAcceptsCards} from '../../hooks/useAcceptsCards';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
@@ -16,10 +16,7 @@ export default function DuesInvoice({membership: {invoice, nextExpiryDate}, chec
   const [cancelOwnDuesInvoice] = useCancelOwnDuesInvoiceMutation();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const [cancelInvoice, isCancelling] = useAsyncAction(async () => {
-    setIsConfirming(false);
-    await cancelOwnDuesInvoice().unwrap();
-  });
+  const [cancelInvoice, isCancelling] = useAsyncAction(() => cancelOwnDuesInvoice().unwrap());
 
   function payByCard() {
     checkout.startCheckout({
@@ -45,7 +42,7 @@ export default function DuesInvoice({membership: {invoice, nextExpiryDate}, chec
           <Button label="Pay by card" size="compact" disabled={!isOnline} onPress={payByCard} />
         )}
       </ButtonRow>
-      <ConfirmSheet
+      <DeferredConfirmSheet
         isVisible={isConfirming}
         title="Cancel this invoice?"
         message="Its reference stops working. If you’ve already sent the money, keep the invoice."

@@ -63,7 +63,11 @@ function Detail({icon, text}) {
   return (
     <View style={styles.detail}>
       <Icon icon={icon} size={16} color="textSecondary" />
-      <Text variant="caption" color="textSecondary" style={styles.detailText}>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={1.5}
+        style={styles.detailText}>
         {text}
       </Text>
     </View>
@@ -76,5 +80,5 @@ const styles = StyleSheet.create({
   texts: {flexShrink: 1, gap: 2},
   details: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: 6},
   detail: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6},
-  detailText: {flexShrink: 1},
+  detailText: {minWidth: 0, flexShrink: 1},
 });

@@ -1,6 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
-import {pressControl} from '../../support/formActions';
+import {fillField, pressControl} from '../../support/formActions';
 import {renderApp} from '../../support/renderApp';
 import {setUpTestEnvironment} from '../../support/setUpTestEnvironment';
 import {createMyTickets, createTicket} from './ticketFactories';
@@ -60,4 +60,21 @@ test('cancellation names the refund before it is confirmed', async () => {
   await pressControl('Cancel ticket');
 
   expect(await screen.findByText(/You get \$249\.00 back/)).toBeOnTheScreen();
+});
+
+test('a transfer sends the new holder’s name and address', async () => {
+  const route = `POST /tickets/${createTicket().id}/transfer`;
+  environment.server.setResponse(route, null);
+  await openTicketOptions({changeDeadline: '2099-01-01T00:00:00Z'});
+  await pressControl('Transfer ticket');
+  await fillField('Their name', 'Jonas Weber');
+  await fillField('Their email', 'jonas@example.org');
+
+  await pressControl('Send ticket');
+
+  await screen.findByText('Ticket sent to Jonas Weber');
+  expect(environment.server.getRequests(route)[0].body).toEqual({
+    name: 'Jonas Weber',
+    email: 'jonas@example.org',
+  });
 });

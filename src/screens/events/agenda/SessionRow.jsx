@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import FontScaleLimit from '../../../components/FontScaleLimit';
 import ListRow from '../../../components/ListRow';
 import Text from '../../../components/Text';
+import {spacing} from '../../../theme';
 import {formatDuration, formatMonthDay, formatTime} from '../../../utils/dates';
 import {formatRoomAndSpeakers} from './sessionText';
 import StarButton from './StarButton';
@@ -46,7 +47,7 @@ function SessionRow({session, timeZone, showsDay = false, children}) {
 export default memo(SessionRow);
 
 const styles = StyleSheet.create({
-  row: {alignItems: 'flex-start', gap: 8, paddingRight: 0},
+  row: {alignItems: 'flex-start', gap: spacing.sm, paddingRight: 0},
   time: {minWidth: 66, maxWidth: 86},
   dayPeriod: {fontSize: 10},
   star: {alignSelf: 'flex-start', marginTop: -5, marginRight: -6},

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 
 import Button from '../../../components/Button';
-import ConfirmSheet from '../../../components/ConfirmSheet';
+import DeferredConfirmSheet from '../../../components/DeferredConfirmSheet';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useLeaveWaitlistMutation} from '../../../services/api';
@@ -10,10 +10,7 @@ export default function LeaveWaitlistButton({ticketTypeId, ...buttonProps}) {
   const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
   const [leaveWaitlist] = useLeaveWaitlistMutation();
-  const [confirmLeaving, isLeaving] = useAsyncAction(async () => {
-    setIsConfirming(false);
-    await leaveWaitlist({ticketTypeId}).unwrap();
-  });
+  const [confirmLeaving, isLeaving] = useAsyncAction(() => leaveWaitlist({ticketTypeId}).unwrap());
 
   return (
     <>
@@ -23,7 +20,7 @@ export default function LeaveWaitlistButton({ticketTypeId, ...buttonProps}) {
         onPress={() => setIsConfirming(true)}
         {...buttonProps}
       />
-      <ConfirmSheet
+      <DeferredConfirmSheet
         isVisible={isConfirming}
         title="Leave the waitlist?"
         message="If you join again, you start at the end of the line."

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
-import ConfirmSheet from '../../../components/ConfirmSheet';
+import DeferredConfirmSheet from '../../../components/DeferredConfirmSheet';
 import DetailTable from '../../../components/payment/DetailTable';
 import InvoiceCard from '../../../components/payment/InvoiceCard';
 import RowGroup from '../../../components/RowGroup';
@@ -26,7 +26,6 @@ export default function UnpaidOrder({order, onPay, onCancelled}) {
   const [isConfirming, setIsConfirming] = useState(false);
   const [cancelHold] = useCancelHoldMutation();
   const [cancelOrder, isCancelling] = useAsyncAction(async () => {
-    setIsConfirming(false);
     await cancelHold({registrationId: order.id}).unwrap();
     onCancelled();
   });
@@ -86,7 +85,7 @@ export default function UnpaidOrder({order, onPay, onCancelled}) {
           />
         )}
       </ScrollContent>
-      <ConfirmSheet
+      <DeferredConfirmSheet
         isVisible={isConfirming}
         title="Cancel this order?"
         message="Your seats go back on sale, and there’s nothing to pay."
