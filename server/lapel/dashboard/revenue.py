@@ -20,7 +20,7 @@ IS_ISSUED_REFUND = Refund.status != PaymentStatus.FAILED
 # LIMIT keeps this one index lookup for each refund. A plain join would hash every payment.
 REFUNDED_PAYMENT = (
     select(Payment.purchase_type, Payment.currency)
-    .where(Payment.id == Refund.payment_id)
+    .where(Payment.id == Refund.payment_id, IS_PAID)
     .limit(1)
     .lateral()
 )

@@ -67,6 +67,13 @@ async def test_refund_is_subtracted_in_its_own_month(db, fetch_dashboard):
     assert get_monthly_amounts(revenue) == [0, 0, 0, 1000, 0, -300]
 
 
+async def test_refund_of_a_payment_marked_failed_is_not_subtracted(db, fetch_dashboard):
+    payment = await create_payment(db, status=PaymentStatus.FAILED, paid_at=None)
+    await create_refund(db, payment, 1000)
+
+    assert (await fetch_dashboard())["revenue"] == []
+
+
 async def test_months_follow_the_organization_time_zone(db, fetch_dashboard):
     await update_organization(db, timezone="America/New_York")
     await create_payment(db, paid_at=datetime(2030, 3, 1, 2, tzinfo=UTC))
