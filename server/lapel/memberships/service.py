@@ -9,6 +9,7 @@ from lapel.accounts.models import User
 from lapel.errors import NotAllowedError
 from lapel.memberships.member_numbers import allocate_member_numbers
 from lapel.memberships.models import Membership, MembershipTier
+from lapel.memberships.status import is_awaiting_verification
 from lapel.payments.gateway import PaymentStatus
 from lapel.payments.models import Payment, PurchaseType
 
@@ -56,7 +57,9 @@ async def find_card_holder(
         .where(Membership.verification_token == verification_token, User.is_active)
     )
     row = result.one_or_none()
-    return (row.User, row.Membership) if row else None
+    if row is None or is_awaiting_verification(row.Membership, row.User):
+        return None
+    return row.User, row.Membership
 
 
 async def list_dues_payments(db: AsyncSession, user_id: UUID) -> Sequence[Payment]:

@@ -23,6 +23,7 @@ from lapel.memberships.staff_schemas import (
     RecordedDuesPayment,
 )
 from lapel.memberships.terms import (
+    delete_unneeded_terms,
     end_membership,
     find_editable_term,
     reject_lifetime_membership,
@@ -82,6 +83,7 @@ async def save_membership(
         raise InvalidInputError(
             "member_number_taken", "Another member has this number.", field="memberNumber"
         ) from None
+    await delete_unneeded_terms(db, select(User.id).where(User.id == user.id))
 
     description = describe_membership(membership)
     if description != previous_description:
@@ -104,13 +106,13 @@ async def add_member(db: AsyncSession, actor: User, new_member: NewMember) -> Us
     )
     user = (await db.scalars(select(User).where(User.email == new_member.email))).one()
     membership = await lock_membership(db, user.id)
-    if membership:
+    if membership and not membership.is_pending:
         raise InvalidInputError(
             "already_member",
             f"This address already belongs to member No. {membership.member_number}.",
             field="email",
         )
-    await save_membership(db, actor, user, None, new_member)
+    await save_membership(db, actor, user, membership, new_member)
     return user
 
 

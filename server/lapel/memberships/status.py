@@ -57,6 +57,8 @@ HAS_MEMBER_RIGHTS: ColumnElement[bool] = and_(
     or_(~Membership.requires_verification, User.is_email_verified),
 )
 
+IS_LIFETIME = and_(~Membership.is_pending, Membership.expiry_date.is_(None))
+
 SELECT_MEMBER_IDS = select(User.id).join(Membership).where(HAS_MEMBER_RIGHTS)
 SELECT_MEMBER_ID = SELECT_MEMBER_IDS.where(User.id == bindparam("user_id"))
 

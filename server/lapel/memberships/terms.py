@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.models import User
@@ -13,10 +13,10 @@ from lapel.memberships.member_numbers import retire_member_number
 from lapel.memberships.models import Membership, MembershipTerm, MembershipTier
 from lapel.memberships.renewal_dates import compute_next_expiry_date, compute_renewal_start_date
 from lapel.memberships.service import create_pending_membership, lock_membership
-from lapel.memberships.status import is_awaiting_verification, is_lifetime
+from lapel.memberships.status import IS_LIFETIME, is_awaiting_verification, is_lifetime
 from lapel.memberships.tiers import get_selected_tier
 from lapel.organization.service import get_current_date
-from lapel.payments.service import require_no_pending_payment
+from lapel.payments.service import build_pending_payment_condition, require_no_pending_payment
 
 
 async def find_unpaid_term(db: AsyncSession, user_id: UUID) -> MembershipTerm | None:
@@ -62,13 +62,16 @@ async def prepare_term(db: AsyncSession, user: User, tier_id: UUID | None) -> Me
     membership = await lock_membership(db, user.id)
     if membership:
         await validate_renewal(db, user, membership)
-        tier_id = tier_id or membership.tier_id
-    tier = await get_selected_tier(db, tier_id)
 
     term = await find_editable_term(db, user.id)
-    # An invoice keeps the price at which it was issued.
-    if term and term.invoice_reference and term.tier_id == tier.id:
+    # The member may already have sent the money, so an invoice keeps its tier and price.
+    if term and term.invoice_reference:
+        if tier_id not in (None, term.tier_id):
+            raise InvalidInputError("invoice_open", "Cancel your invoice to choose another tier.")
         return term
+
+    current_tier_id = membership.tier_id if membership else None
+    tier = await get_selected_tier(db, tier_id or current_tier_id)
     if tier.price_cents is None:
         raise InvalidInputError("tier_not_for_sale", "This membership tier isn’t for sale.")
 
@@ -131,6 +134,17 @@ async def start_free_term(db: AsyncSession, user: User, tier_id: UUID | None) ->
     if term.amount_cents > 0:
         raise InvalidInputError("payment_required", "This membership tier isn’t free.")
     await confirm_term(db, term.id)
+
+
+async def delete_unneeded_terms(db: AsyncSession, user_ids: Select[UUID]) -> None:
+    """Delete the unpaid term of each locked user of `user_ids` who is a lifetime member."""
+    await db.execute(
+        delete(MembershipTerm).where(
+            MembershipTerm.user_id.in_(user_ids.join(Membership).where(IS_LIFETIME)),
+            MembershipTerm.confirmed_at.is_(None),
+            ~build_pending_payment_condition(MembershipTerm.id),
+        )
+    )
 
 
 async def end_membership(db: AsyncSession, user_id: UUID) -> Membership | None:

@@ -4,10 +4,10 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from lapel.database import match_ids
+from lapel.database import inline_constant, match_ids
 from lapel.errors import InvalidInputError
 from lapel.payments.gateway import PaymentStatus
 from lapel.payments.models import IS_NOT_FAILED, Payment, PaymentMethod, PurchaseType
@@ -31,6 +31,12 @@ class Purchase:
     description: str
     amount_cents: int
     currency: str
+
+
+def build_pending_payment_condition(purchase_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    return exists().where(
+        Payment.purchase_id == purchase_id, Payment.status == inline_constant(PaymentStatus.PENDING)
+    )
 
 
 async def require_no_pending_payment(db: AsyncSession, purchase_id: UUID) -> None:

@@ -9,8 +9,7 @@ from sqlalchemy.orm import aliased
 from lapel.database import inline_constant
 from lapel.events.models import Event, TicketType
 from lapel.organization.service import CURRENT_TIME
-from lapel.payments.gateway import PaymentStatus
-from lapel.payments.models import Payment
+from lapel.payments.service import build_pending_payment_condition
 from lapel.registrations.holders import IS_VALID_TICKET
 from lapel.registrations.models import Registration, RegistrationStatus, Ticket, WaitlistEntry
 
@@ -23,15 +22,12 @@ class ViewerState(StrEnum):
     WAITLISTED = "waitlisted"
 
 
-HAS_PENDING_PAYMENT = exists().where(
-    Payment.purchase_id == Registration.id, Payment.status == inline_constant(PaymentStatus.PENDING)
-)
 IS_HOLD = Registration.hold_expires_at.is_not(None)
 # The subquery hides the time from the planner, which would otherwise plan each execution anew.
 IS_EXPIRED_HOLD = and_(
     IS_HOLD,
     Registration.hold_expires_at <= select(CURRENT_TIME).scalar_subquery(),
-    ~HAS_PENDING_PAYMENT,
+    ~build_pending_payment_condition(Registration.id),
 )
 IS_ACTIVE_HOLD = and_(IS_HOLD, ~IS_EXPIRED_HOLD)
 

@@ -105,3 +105,14 @@ async def test_business_card_token_fails_verification(attendee, enroll_attendee,
     response = await anonymous_client.get(f"/memberships/{attendee.card_token}")
 
     assert response.status_code == 404
+
+
+async def test_assigned_membership_of_an_unverified_address_fails_verification(
+    attendee, enroll_attendee, anonymous_client
+):
+    attendee.is_email_verified = False
+    membership = await enroll_attendee(requires_verification=True)
+
+    response = await anonymous_client.get(f"/memberships/{membership.verification_token}")
+
+    assert response.status_code == 404

@@ -3,8 +3,11 @@ from datetime import date
 import pytest
 from sqlalchemy import func, select
 
+from dev.fake_gateway import DECLINED_TOKEN, TIMEOUT_TOKEN
+from lapel.checkout.jobs import reconcile_payments
 from lapel.payments.models import Payment
 from tests.support.factories import create_tier, update_organization
+from tests.support.imports import post_members
 from tests.support.smtp import get_text
 
 INVOICE_URL = "/me/membership/invoice"
@@ -59,12 +62,22 @@ async def test_invoice_keeps_its_price(db, invoice, tier, attendee_client):
     assert response.json()["invoice"] == invoice
 
 
-async def test_another_tier_receives_a_new_reference(db, invoice, attendee_client):
+async def test_open_invoice_refuses_another_tier(db, invoice, attendee_client):
     other_tier = await create_tier(db)
 
     response = await attendee_client.post(INVOICE_URL, json={"tierId": str(other_tier.id)})
 
-    assert response.json()["invoice"]["reference"] != invoice["reference"]
+    assert response.json()["code"] == "invoice_open"
+
+
+async def test_declined_card_for_another_tier_keeps_the_invoice(
+    db, invoice, attendee_client, fetch_membership
+):
+    body = {"paymentToken": DECLINED_TOKEN, "tierId": str((await create_tier(db)).id)}
+
+    await attendee_client.post("/me/membership/payments", json=body)
+
+    assert (await fetch_membership())["invoice"] == invoice
 
 
 async def test_cancellation_removes_a_pending_membership(
@@ -90,3 +103,37 @@ async def test_recorded_payment_settles_the_invoice(
 
     membership = await fetch_membership()
     assert (membership["status"], membership["invoice"]) == ("active", None)
+
+
+async def test_lifetime_grant_withdraws_the_invoice(
+    invoice, attendee, staff_client, fetch_membership
+):
+    body = {"tierId": invoice["tierId"], "expiryDate": None, "expectedExpiryDate": None}
+
+    await staff_client.put(f"/staff/members/{attendee.id}/membership", json=body)
+
+    assert (await fetch_membership())["invoice"] is None
+
+
+async def test_imported_lifetime_membership_withdraws_the_invoice(
+    invoice, attendee, staff_client, fetch_membership
+):
+    content = f"email,name,tier,expiry date\n{attendee.email},Noor Haddad,Fellow,Never\n"
+
+    await post_members(staff_client, content.encode())
+
+    assert (await fetch_membership())["invoice"] is None
+
+
+async def test_lifetime_grant_keeps_the_term_of_a_pending_payment(
+    context, invoice, attendee, attendee_client, staff_client, fetch_membership, advance_clock
+):
+    await attendee_client.post("/me/membership/payments", json={"paymentToken": TIMEOUT_TOKEN})
+    body = {"tierId": invoice["tierId"], "expiryDate": None, "expectedExpiryDate": None}
+    await staff_client.put(f"/staff/members/{attendee.id}/membership", json=body)
+    advance_clock(minutes=2)
+
+    await reconcile_payments(context)
+
+    membership = await fetch_membership()
+    assert (membership["payments"][0]["status"], membership["expiryDate"]) == ("succeeded", None)

@@ -186,3 +186,13 @@ async def test_staff_endpoints_refuse_a_member(app, member, member_client):
     responses = [await member_client.request(method, path) for method, path in operations]
 
     assert {response.status_code for response in responses} == {403}
+
+
+async def test_adding_a_pending_member_activates_the_membership(
+    attendee, enroll_attendee, staff_client, new_member, fetch_membership
+):
+    await enroll_attendee(is_pending=True, expiry_date=None)
+
+    await staff_client.post("/staff/members", json=new_member | {"email": attendee.email})
+
+    assert (await fetch_membership())["status"] == "active"

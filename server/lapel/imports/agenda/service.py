@@ -7,7 +7,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from lapel.audit.models import AuditCategory
 from lapel.audit.service import record_audit_entry
 from lapel.errors import NotFoundError
-from lapel.event_editing.service import lock_event
 from lapel.events.models import Event
 from lapel.imports.agenda.planning import AgendaPlan, plan_changes
 from lapel.imports.agenda.records import SessionRecord
@@ -18,6 +17,7 @@ from lapel.imports.parsing import ParsedFile, run_in_import_thread
 from lapel.imports.schemas import ImportOptions, ImportReport
 from lapel.imports.sheets import read_content
 from lapel.imports.text import format_count
+from lapel.registrations.locking import lock_event
 
 
 def parse_agenda_file(

@@ -20,6 +20,7 @@ from lapel.imports.members.planning import MemberPlan, MembershipValues, StoredP
 from lapel.imports.text import normalize_name
 from lapel.memberships.member_numbers import allocate_member_numbers
 from lapel.memberships.models import Membership, MembershipTier
+from lapel.memberships.terms import delete_unneeded_terms
 from lapel.organization.service import get_organization
 
 PROFILE_COLUMNS: Columns = [User.name, User.title, User.company, User.phone]
@@ -120,6 +121,10 @@ async def update_memberships(db: AsyncSession, memberships: list[MembershipValue
             )
             .execution_options(synchronize_session=False)
         )
+
+    lifetime_emails = [values.email for values in memberships if values.expiry_date is None]
+    for emails in split_batches(lifetime_emails):
+        await delete_unneeded_terms(db, select(User.id).where(match_texts(User.email, emails)))
 
 
 async def save_plan(db: AsyncSession, plan: MemberPlan) -> None:
