@@ -15,7 +15,7 @@ from lapel.accounts.sessions import lock_session_user
 from lapel.http.dependencies import Context, Database
 from lapel.mail.dependencies import SEND_URGENT_MAIL
 from lapel.memberships.service import require_verified_assignments
-from lapel.registrations.holders import claim_assigned_tickets
+from lapel.registrations.holders import claim_assigned_tickets, update_holder_email
 
 router = APIRouter(prefix="/me", tags=["accounts"])
 
@@ -72,5 +72,6 @@ async def complete_email_change(
     user = await lock_session_user(db, auth_session)
     await require_verified_assignments(db, user)
     await credentials.complete_email_change(db, context.settings.secret_key, user, body)
+    await update_holder_email(db, user)
     await claim_assigned_tickets(db, user)
     return await build_account(db, auth_session)

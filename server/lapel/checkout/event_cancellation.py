@@ -8,10 +8,10 @@ from lapel.audit.models import AuditCategory
 from lapel.audit.service import record_audit_entry
 from lapel.checkout.refunds import refund_tickets
 from lapel.clock import get_current_time
-from lapel.errors import InvalidInputError, NotFoundError
-from lapel.events.models import Event, TicketType
+from lapel.errors import InvalidInputError
+from lapel.events.models import TicketType
 from lapel.registrations.cancellation import cancel_tickets, collect_active_tickets
-from lapel.registrations.locking import lock_registrations
+from lapel.registrations.locking import lock_event, lock_registrations
 from lapel.registrations.models import Registration, RegistrationStatus, WaitlistEntry
 from lapel.registrations.notices import notify_ticket_holders
 
@@ -20,9 +20,7 @@ REFUND_NOTE = "Tickets are no longer valid, and every payment will be refunded i
 
 async def cancel_event(db: AsyncSession, staff_user: User, event_id: UUID, reason: str) -> None:
     """Cancel and refund every seat. `confirm_payment` refunds a charge that is still in flight."""
-    event = await db.get(Event, event_id, with_for_update=True, populate_existing=True)
-    if event is None:
-        raise NotFoundError("event")
+    event = await lock_event(db, event_id)
     if event.cancelled_at:
         return
     now = get_current_time()

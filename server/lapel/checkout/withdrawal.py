@@ -6,11 +6,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from lapel.accounts.models import DELETED_USER_NAME, User
 from lapel.checkout.refunds import refund_tickets
 from lapel.clock import get_current_time
-from lapel.events.models import TicketType
 from lapel.payments.service import PaymentInProgressError, has_pending_payment
 from lapel.registrations.cancellation import cancel_tickets
-from lapel.registrations.locking import build_buyer_condition, lock_events, lock_registrations
-from lapel.registrations.models import Registration, Ticket, TicketStatus, WaitlistEntry
+from lapel.registrations.locking import (
+    build_buyer_condition,
+    lock_registrations,
+    lock_waitlisted_events,
+)
+from lapel.registrations.models import Registration, Ticket, WaitlistEntry
 from lapel.registrations.ticket_access import TicketAccess
 
 
@@ -28,7 +31,10 @@ def build_involved_condition(user: User) -> ColumnElement[bool]:
 
 
 def find_withdrawn_tickets(user: User, registration: Registration) -> list[Ticket]:
-    """Return all seats of an unpaid order of `user`, and otherwise their own unused seats."""
+    """Return all seats of an unpaid order of `user`, and otherwise their own unused seats.
+
+    A seat that `user` holds as a guest stays with its buyer.
+    """
     if registration.is_unpaid and registration.user_id == user.id:
         return registration.active_tickets
     if registration.event.ends_at <= get_current_time():
@@ -36,7 +42,7 @@ def find_withdrawn_tickets(user: User, registration: Registration) -> list[Ticke
     return [
         ticket
         for ticket in registration.tickets
-        if ticket.holder_user_id == user.id and ticket.status == TicketStatus.CONFIRMED
+        if ticket.holder_user_id == user.id and TicketAccess(user, registration, ticket).can_manage
     ]
 
 
@@ -60,8 +66,7 @@ async def withdraw_user(db: AsyncSession, user: User) -> None:
 
     A paid seat is refunded if the user could have cancelled it with a refund.
     """
-    is_own_entry = WaitlistEntry.user_id == user.id
-    await lock_events(db, select(TicketType.event_id).join(WaitlistEntry).where(is_own_entry))
+    await lock_waitlisted_events(db, user.id)
     registrations = await lock_registrations(db, build_involved_condition(user))
     if await has_pending_payment(db, user.id):
         raise PaymentInProgressError
@@ -75,4 +80,4 @@ async def withdraw_user(db: AsyncSession, user: User) -> None:
         ]
         await refund_tickets(db, {registration: refundable_tickets})
         erase_holder(user, registration)
-    await cancel_tickets(db, withdrawn_tickets, obsolete_entries=is_own_entry)
+    await cancel_tickets(db, withdrawn_tickets, obsolete_entries=WaitlistEntry.user_id == user.id)

@@ -9,10 +9,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from lapel.database import assign_columns
 from lapel.errors import InvalidInputError, NotFoundError
 from lapel.event_editing.schemas import SessionInput, SpeakerInput
-from lapel.event_editing.service import lock_event
 from lapel.events.models import AgendaSession, SessionSpeaker, Speaker
 from lapel.events.presentations import delete_session_presentations
 from lapel.files.service import lock_public_image
+from lapel.registrations.locking import lock_event
 
 AgendaRowT = TypeVar("AgendaRowT", AgendaSession, Speaker)
 RESOURCE_NAMES = {AgendaSession: "session", Speaker: "speaker"}

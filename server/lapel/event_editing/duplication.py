@@ -8,8 +8,8 @@ from lapel.clock import get_current_time
 from lapel.database import Base
 from lapel.event_editing.rescheduling import ScheduleShift
 from lapel.event_editing.schemas import EventDuplication
-from lapel.event_editing.service import lock_event
 from lapel.events.models import AgendaSession, Event, SessionSpeaker, Speaker, TicketType
+from lapel.registrations.locking import lock_event
 
 RowT = TypeVar("RowT", bound=Base)
 

@@ -5,23 +5,17 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.clock import get_current_time
 from lapel.database import assign_columns
-from lapel.errors import InvalidInputError, NotFoundError
+from lapel.errors import InvalidInputError
 from lapel.event_editing.rescheduling import ScheduleShift
 from lapel.event_editing.schemas import EventUpdate, NewEvent
 from lapel.events.models import AgendaSession, Event, TicketType
 from lapel.events.presentations import delete_session_presentations
 from lapel.files.service import lock_public_image
 from lapel.formatting import format_instant
-from lapel.registrations.models import Registration
+from lapel.registrations.locking import lock_event
+from lapel.registrations.models import Registration, WaitlistEntry
 from lapel.registrations.notices import notify_ticket_holders
-
-
-async def lock_event(db: AsyncSession, event_id: UUID) -> Event:
-    """Lock the event exclusively, which waits for the registrations that are in progress."""
-    event = await db.get(Event, event_id, with_for_update=True, populate_existing=True)
-    if event is None:
-        raise NotFoundError("event")
-    return event
+from lapel.registrations.seats import reschedule_offers
 
 
 def reject_cancelled_event(event: Event) -> None:
@@ -62,6 +56,8 @@ async def update_event(db: AsyncSession, event_id: UUID, values: EventUpdate) ->
             schedule_shift.shift_time_range(session)
     assign_columns(event, values.model_dump(exclude={"shifts_agenda"}))
 
+    if "time" in changes:
+        await reschedule_offers(db, event)
     if changes and event.ends_at > get_current_time():
         title = f"New {' and '.join(changes)} for {event.title}"
         await notify_ticket_holders(db, event, title=title, body=" ".join(changes.values()))
@@ -76,10 +72,13 @@ async def publish_event(db: AsyncSession, event_id: UUID) -> None:
 async def unpublish_event(db: AsyncSession, event_id: UUID) -> None:
     event = await lock_event(db, event_id)
     reject_cancelled_event(event)
-    has_sold_seats = exists().where(TicketType.event_id == event_id, TicketType.sold > 0)
-    if await db.scalar(select(has_sold_seats)):
+    ticket_types = select(TicketType.id).where(TicketType.event_id == event_id)
+    has_sold_seats = ticket_types.where(TicketType.sold > 0).exists()
+    has_waitlist = ticket_types.join(WaitlistEntry).exists()
+    if await db.scalar(select(has_sold_seats | has_waitlist)):
         raise InvalidInputError(
-            "event_has_registrations", "People have registered, so this event must stay visible."
+            "event_has_registrations",
+            "People have registered or joined the waitlist, so this event must stay visible.",
         )
     event.published = False
 

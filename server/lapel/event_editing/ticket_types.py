@@ -9,10 +9,10 @@ from lapel.audit.service import record_audit_entry
 from lapel.database import assign_columns
 from lapel.errors import InvalidInputError, NotFoundError
 from lapel.event_editing.schemas import TicketTypeInput
-from lapel.event_editing.service import lock_event, reject_cancelled_event
+from lapel.event_editing.service import reject_cancelled_event
 from lapel.events.models import Event, TicketType
 from lapel.formatting import format_money
-from lapel.registrations.locking import lock_ticket_type
+from lapel.registrations.locking import lock_event, lock_ticket_type
 from lapel.registrations.models import Registration
 from lapel.registrations.seats import change_capacity
 

@@ -9,6 +9,7 @@ from lapel.audit.models import AuditCategory
 from lapel.audit.service import record_audit_entry
 from lapel.clock import get_current_time
 from lapel.errors import NotFoundError
+from lapel.registrations.waitlist import leave_all_waitlists
 
 
 def record_moderation(
@@ -33,6 +34,7 @@ async def suspend_user(db: AsyncSession, staff_user_id: UUID, user_id: UUID) -> 
     if user.suspended_at is None:
         user.suspended_at = get_current_time()
         await revoke_sessions(db, user_id)
+        await leave_all_waitlists(db, user_id)
         record_moderation(db, staff_user_id, user_id, "Suspended the account")
 
 

@@ -47,6 +47,13 @@ async def claim_assigned_tickets(db: AsyncSession, user: User) -> None:
     await publish_event(db, Topic.ACCESS_CHANGED, [user.id])
 
 
+async def update_holder_email(db: AsyncSession, user: User) -> None:
+    """Copy the changed `user.email` to the tickets that `user` holds."""
+    await db.execute(
+        update(Ticket).where(Ticket.holder_user_id == user.id).values(holder_email=user.email)
+    )
+
+
 async def publish_access_change(db: AsyncSession, tickets: Sequence[Ticket]) -> None:
     holder_ids = {ticket.holder_user_id for ticket in tickets if ticket.holder_user_id}
     await publish_event(db, Topic.ACCESS_CHANGED, list(holder_ids))

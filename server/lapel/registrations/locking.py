@@ -16,7 +16,7 @@ from sqlalchemy.orm import joinedload, selectinload
 from lapel.accounts.models import User
 from lapel.errors import NotFoundError
 from lapel.events.models import Event, TicketType
-from lapel.registrations.models import Registration
+from lapel.registrations.models import Registration, WaitlistEntry
 
 SELECT_REGISTRATIONS = select(Registration).options(
     joinedload(Registration.event, innerjoin=True),
@@ -29,12 +29,26 @@ def build_buyer_condition(user_id: UUID | BindParameter[UUID]) -> ColumnElement[
     return and_(Registration.user_id == user_id, ~Registration.is_staff_issued)
 
 
+async def lock_event(db: AsyncSession, event_id: UUID) -> Event:
+    """Lock the event exclusively, which waits for the registrations that are in progress."""
+    event = await db.get(Event, event_id, with_for_update=True, populate_existing=True)
+    if event is None:
+        raise NotFoundError("event")
+    return event
+
+
 async def lock_events(db: AsyncSession, event_ids: Select[UUID]) -> None:
     await db.execute(
         select(Event.id)
         .where(Event.id.in_(event_ids))
         .order_by(Event.id)
         .with_for_update(read=True, key_share=True)
+    )
+
+
+async def lock_waitlisted_events(db: AsyncSession, user_id: UUID) -> None:
+    await lock_events(
+        db, select(TicketType.event_id).join(WaitlistEntry).where(WaitlistEntry.user_id == user_id)
     )
 
 

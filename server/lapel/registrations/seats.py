@@ -103,3 +103,16 @@ async def change_capacity(db: AsyncSession, ticket_type_id: UUID, capacity: int)
         )
     ticket_type.capacity = capacity
     await offer_free_seats(db, ticket_type)
+
+
+async def reschedule_offers(db: AsyncSession, event: Event) -> None:
+    """Apply the changed `starts_at` of the exclusively locked `event` to its waitlists."""
+    for ticket_type in await db.scalars(select(TicketType).filter_by(event_id=event.id)):
+        await db.execute(
+            update(WaitlistEntry)
+            .filter_by(ticket_type_id=ticket_type.id)
+            .where(WaitlistEntry.offer_expires_at > event.starts_at)
+            .values(offer_expires_at=event.starts_at)
+        )
+        # A postponement reopens a waitlist that closed at the previous start.
+        await offer_free_seats(db, ticket_type)

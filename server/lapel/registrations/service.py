@@ -26,6 +26,7 @@ from lapel.registrations.models import (
 from lapel.registrations.sales import (
     Sale,
     SaleRestriction,
+    find_event_restriction,
     find_sale_restriction,
     prepare_sale,
     require_no_restriction,
@@ -134,3 +135,4 @@ async def get_registration(db: AsyncSession, buyer: User, registration_id: UUID)
 def require_active_hold(registration: Registration) -> None:
     if registration.hold_expires_at is None or registration.hold_expires_at <= get_current_time():
         raise InvalidInputError("hold_expired", "These seats are no longer held.")
+    require_no_restriction(find_event_restriction(registration.event))

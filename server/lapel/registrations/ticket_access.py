@@ -32,13 +32,13 @@ class TicketAccess:
 
     @property
     def is_buyer(self) -> bool:
-        is_usable = self.user.is_email_verified or not self.registration.is_staff_issued
-        return self.registration.user_id == self.user.id and is_usable
+        return self.registration.user_id == self.user.id and not self.registration.is_staff_issued
 
     @property
     def is_owner(self) -> bool:
-        """The buyer owns a seat, also a guest's, until it is transferred."""
-        return self.is_holder if self.ticket.is_transferred else self.is_buyer
+        """The buyer owns a seat, also a guest's, unless staff issued it or it is transferred."""
+        is_assigned = self.ticket.is_transferred or self.registration.is_staff_issued
+        return self.is_holder if is_assigned else self.is_buyer
 
     @property
     def can_see_code(self) -> bool:

@@ -12,7 +12,7 @@ from lapel.errors import InvalidInputError
 from lapel.events.models import Event, TicketType
 from lapel.organization.service import CURRENT_TIME
 from lapel.registrations.availability import IS_ACTIVE_OFFER, IS_WAITING
-from lapel.registrations.locking import lock_ticket_type
+from lapel.registrations.locking import lock_ticket_type, lock_waitlisted_events
 from lapel.registrations.models import WaitlistEntry
 from lapel.registrations.sales import find_sale_restriction, prepare_sale, require_no_restriction
 from lapel.registrations.schemas import WaitlistEntryDetail
@@ -64,3 +64,8 @@ async def leave_waitlist(db: AsyncSession, user: User, ticket_type_id: UUID) -> 
         WaitlistEntry.user_id == user.id, WaitlistEntry.ticket_type_id == ticket_type_id
     )
     await release_seats(db, Counter(), obsolete_entries=is_own_entry)
+
+
+async def leave_all_waitlists(db: AsyncSession, user_id: UUID) -> None:
+    await lock_waitlisted_events(db, user_id)
+    await release_seats(db, Counter(), obsolete_entries=WaitlistEntry.user_id == user_id)

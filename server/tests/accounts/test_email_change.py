@@ -94,3 +94,12 @@ async def test_change_cannot_activate_a_role_assigned_meanwhile(db, inbox, unver
     response = await complete_change(unverified_client, challenge.token)
 
     assert response.json()["code"] == "verification_required"
+
+
+async def test_tickets_follow_the_new_address(db, token, user, user_client):
+    ticket = await create_ticket(db, user)
+
+    await complete_change(user_client, token)
+
+    await db.refresh(ticket)
+    assert ticket.holder_email == NEW_EMAIL

@@ -1,10 +1,12 @@
 import asyncio
+from datetime import timedelta
 from uuid import UUID
 
 import pytest
 
 from dev.fake_gateway import DECLINED_TOKEN
 from lapel.checkout.purchases import describe_registration
+from lapel.clock import get_current_time
 from lapel.payments.models import PaymentMethod
 from lapel.payments.service import create_pending_payment
 from lapel.registrations.expiry import release_expired_seats
@@ -23,7 +25,7 @@ from tests.support.checkout import (
     suspend_payment,
     wait_until_blocked,
 )
-from tests.support.factories import create_ticket_type
+from tests.support.factories import create_event, create_ticket_type
 from tests.support.smtp import get_text
 
 
@@ -173,3 +175,14 @@ async def test_guest_is_mailed_only_their_own_code(attendee_client, inbox, hold)
     [message] = await inbox.fetch_messages(GUEST["email"])
     assert format_ticket_code(hold["tickets"][1]["ticketCode"]) in get_text(message)
     assert count_images(message) == 1
+
+
+async def test_hold_is_not_charged_after_the_event_ends(db, attendee_client, advance_clock):
+    now = get_current_time()
+    event = await create_event(db, starts_at=now, ends_at=now + timedelta(minutes=5))
+    hold = await create_registration(attendee_client, await create_ticket_type(db, event))
+    advance_clock(minutes=5)
+
+    response = await post_payment(attendee_client, hold)
+
+    assert response.json()["code"] == "registration_closed"

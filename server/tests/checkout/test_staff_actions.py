@@ -6,6 +6,7 @@ from lapel.checkout.jobs import send_refunds
 from lapel.checkout.staff_actions import cancel_tickets_as_staff, issue_ticket, mark_refund_returned
 from lapel.errors import SoldOutError
 from lapel.payments.models import Payment, Refund
+from lapel.registrations.models import Ticket
 from tests.support.checkout import GUEST, create_registration, fetch_tickets
 from tests.support.factories import create_ticket_type, create_user
 
@@ -87,3 +88,17 @@ async def test_each_money_action_is_audited(db, staff_user, door_ticket):
 
     summaries = await db.scalars(select(AuditEntry.summary).order_by(AuditEntry.created_at))
     assert [summary.split()[0] for summary in summaries] == ["Recorded", "Cancelled", "Returned"]
+
+
+async def test_verifying_another_address_gives_no_access_to_an_issued_ticket(
+    db, create_client, staff_user, ticket_type
+):
+    user = await create_user(db, **GUEST, is_email_verified=False)
+    await issue_complimentary_ticket(db, staff_user, ticket_type, user)
+    ticket_id = await db.scalar(select(Ticket.id))
+    user.email, user.is_email_verified = "other@example.org", True
+    client = await create_client(user)
+
+    response = await client.put(f"/tickets/{ticket_id}/holder", json={"name": "Owen Gallagher"})
+
+    assert response.status_code == 404

@@ -68,3 +68,25 @@ async def test_pending_payment_blocks_withdrawal(db, attendee, attendee_client, 
 
     with pytest.raises(PaymentInProgressError):
         await withdraw_user(db, attendee)
+
+
+async def test_buyer_keeps_the_paid_seat_of_a_deleted_guest(
+    db, member, attendee_client, ticket_type
+):
+    guests = [{"name": member.name, "email": member.email}]
+    await buy_tickets(attendee_client, ticket_type, attendees=guests)
+
+    await withdraw_user(db, member)
+
+    rows = await db.execute(select(Ticket.holder_name, Ticket.status))
+    assert rows.all() == [("Deleted user", "confirmed")]
+
+
+async def test_seat_received_by_transfer_is_cancelled(db, member, attendee_client, ticket_type):
+    [ticket] = (await buy_tickets(attendee_client, ticket_type))["tickets"]
+    recipient = {"name": member.name, "email": member.email}
+    await attendee_client.post(f"/tickets/{ticket['id']}/transfer", json=recipient)
+
+    await withdraw_user(db, member)
+
+    assert await fetch_sold_count(db, ticket_type) == 0

@@ -153,3 +153,11 @@ async def test_added_capacity_is_offered_to_the_waitlist(db, ticket_type, waitin
     await db.commit()
 
     assert await fetch_remaining_counts(waiting_clients, ticket_type) == [1, 0]
+
+
+async def test_offer_of_a_suspended_user_passes_on(
+    staff_client, member, ticket_type, waiting_clients, freed_seat
+):
+    await staff_client.put(f"/staff/members/{member.id}/suspension")
+
+    assert await fetch_remaining_counts(waiting_clients[1:], ticket_type) == [1]
