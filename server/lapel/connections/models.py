@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, func
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, func, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from lapel.accounts.models import User
@@ -37,11 +37,18 @@ class Connection(Base):
     met_at_event: Mapped[Event | None] = relationship(lazy="raise")
 
 
+WORD_PREFIXES = func.expand_prefixes(User.search_vector)
+# Omits the first word of the name. The constants are inline, so that a query matches the index.
+LATER_WORD_PREFIXES = func.expand_prefixes(
+    func.ts_delete(User.search_vector, func.split_part(User.sort_name, text("' '"), text("1")))
+)
+
 # Both are partial, so that imported members, who start hidden, cost no index writes or reads.
 Index("ix_users_directory_order", User.sort_name, User.id, postgresql_where="directory_visible")
 Index(
     "ix_users_directory_search",
-    func.expand_prefixes(User.search_vector),
+    WORD_PREFIXES,
+    LATER_WORD_PREFIXES,
     User.interests,
     postgresql_using="gin",
     postgresql_where="directory_visible",

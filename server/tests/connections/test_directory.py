@@ -4,8 +4,14 @@ import pytest
 
 from lapel.accounts.models import Block
 from lapel.clock import get_current_time
+from lapel.connections import directory
 from tests.support.factories import create_membership, create_user, save_row
 from tests.support.responses import get_item_values
+
+
+@pytest.fixture(params=[1, directory.SCAN_ROW_COUNT], ids=["index_lookup", "name_scan"])
+def each_search_strategy(request, monkeypatch):
+    monkeypatch.setattr(directory, "SCAN_ROW_COUNT", request.param)
 
 
 def get_past_date(day_count):
@@ -85,17 +91,18 @@ async def test_entry_has_no_contact_details(listed_member, member_client):
 @pytest.mark.parametrize(
     "query", ["s", "SIOBHÁN", "siobhan", "o'bri", "obrien", "larch", "aud", "o’brien larch", "田"]
 )
+@pytest.mark.usefixtures("each_search_strategy")
 async def test_query_matches_name_company_and_interest(create_listed_member, member_client, query):
     name = "Siobhán O’Brien"
     for _ in range(3):
         await create_listed_member(name=name, company="Larch & 田中", interests=["audit"])
     await create_listed_member(name="Tomás Reyes")
 
-    # The name scan fills the first page, and the index lookup answers the second.
     assert await read_all_pages(member_client, query=query) == [name] * 3
 
 
 @pytest.mark.parametrize("query", ["%", "':*", "\\", "x | reyes", "example.org"])
+@pytest.mark.usefixtures("each_search_strategy")
 async def test_operators_and_addresses_match_nothing(listed_member, member_client, query):
     assert await search_names(member_client, query=query) == []
 
@@ -107,6 +114,7 @@ async def test_null_character_is_refused(member_client, parameter_name):
     assert response.status_code == 422
 
 
+@pytest.mark.usefixtures("each_search_strategy")
 async def test_interest_filter_is_exact(create_listed_member, member_client):
     for name in ["Ada", "Ben", "Cy"]:
         await create_listed_member(name=name, interests=["tax"])
@@ -115,11 +123,21 @@ async def test_interest_filter_is_exact(create_listed_member, member_client):
     assert await read_all_pages(member_client, interest="Tax") == ["Ada", "Ben", "Cy"]
 
 
+@pytest.mark.usefixtures("each_search_strategy")
 async def test_interest_filter_narrows_query(create_listed_member, member_client):
     await create_listed_member(name="Ada", interests=["tax"])
     await create_listed_member(name="Adam", interests=["risk"])
 
     assert await search_names(member_client, query="ada", interest="risk") == ["Adam"]
+
+
+@pytest.mark.usefixtures("each_search_strategy")
+async def test_first_name_and_surname_matches_are_merged(create_listed_member, member_client):
+    matching_names = ["Ada James", "James Bell", "James James", "Jameson Cole", "Zoe James"]
+    for name in ["Aaron Bell", "Jane Bell", *matching_names]:
+        await create_listed_member(name=name)
+
+    assert await read_all_pages(member_client, query="Jämes ") == matching_names
 
 
 async def test_pages_are_ordered_without_case_or_accents(create_listed_member, member_client):
