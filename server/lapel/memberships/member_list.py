@@ -1,8 +1,9 @@
 """The list of every person, with or without a membership, that staff search."""
 
+from collections.abc import Iterator
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, any_, func, or_, select, true, tuple_
+from sqlalchemy import ColumnElement, Select, any_, func, or_, select, true, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -16,8 +17,10 @@ from lapel.organization.service import CURRENT_DATE
 from lapel.pagination import Page, PageRequest, SortKey, decode_cursor, fetch_page
 from lapel.search import match_search_query
 
-SCAN_ROW_COUNT = 1000
+SCAN_ROW_COUNT = 2000
 SORT_KEY: SortKey = [User.sort_name, User.id]
+# Ordering by an expression keeps the planner from scanning the whole name index.
+UNINDEXED_NAME = (User.sort_name + "").label("unindexed_name")
 # Excludes deleted users, and guests whom staff admitted without an address.
 HAS_ACCOUNT = User.email.is_not(None)
 
@@ -30,6 +33,7 @@ FILTER_CONDITIONS: dict[MemberFilter, ColumnElement[bool]] = {
     MemberFilter.STAFF: User.has_staff_role == true(),
     MemberFilter.SUSPENDED: User.suspended_at.is_not(None),
 }
+RARE_FILTERS = {MemberFilter.PENDING, MemberFilter.STAFF, MemberFilter.SUSPENDED}
 
 SELECT_SUMMARIES = (
     select(
@@ -89,24 +93,41 @@ def select_nearby_matches(condition: ColumnElement[bool], cursor: str | None) ->
 
 
 def select_all_matches(condition: ColumnElement[bool], cursor: str | None) -> Select[UUID]:
-    # Ordering by an expression keeps the planner from scanning the whole name index.
-    return select_remaining_ids(cursor).where(condition).order_by(User.sort_name + "", User.id)
+    return select_remaining_ids(cursor).where(condition).order_by(UNINDEXED_NAME, User.id)
+
+
+def filter_sorted_matches(matches: Select[UUID], condition: ColumnElement[bool]) -> Select[UUID]:
+    """Test `condition` only until the page is full, whereas a join reads every membership."""
+    candidates = matches.add_columns(UNINDEXED_NAME).offset(0).subquery()
+    accepted_id = select_remaining_ids(None).where(User.id == candidates.c.id, condition)
+    return (
+        select(candidates.c.id)
+        .where(accepted_id.correlate(candidates).scalar_subquery().is_not(None))
+        .order_by(candidates.c.unindexed_name, candidates.c.id)
+    )
+
+
+def list_search_strategies(
+    query: str, member_filter: MemberFilter | None, cursor: str | None
+) -> Iterator[Select[UUID]]:
+    """Common matches fill the page from nearby names. Rare ones are few enough to sort."""
+    search_condition = build_search_condition(query) if query else true()
+    filter_condition = FILTER_CONDITIONS[member_filter] if member_filter else true()
+    yield select_nearby_matches(search_condition & filter_condition, cursor)
+    if query and member_filter and member_filter not in RARE_FILTERS:
+        yield filter_sorted_matches(select_all_matches(search_condition, cursor), filter_condition)
+    elif query or member_filter:
+        yield select_all_matches(search_condition & filter_condition, cursor)
 
 
 async def list_members(
     db: AsyncSession, page_request: PageRequest, query: str, member_filter: MemberFilter | None
 ) -> Page[MemberSummary]:
-    """Common matches fill the page from nearby names. Rare ones are few enough to sort."""
-    conditions = [FILTER_CONDITIONS[member_filter]] if member_filter else []
-    if query.strip():
-        conditions.append(build_search_condition(query.strip()))
-
-    for select_matches in (select_nearby_matches, select_all_matches):
-        user_ids = select_matches(and_(true(), *conditions), page_request.cursor)
+    for user_ids in list_search_strategies(query.strip(), member_filter, page_request.cursor):
         statement = SELECT_SUMMARIES.where(User.id.in_(user_ids.limit(page_request.limit + 1)))
         page = await fetch_page(
             db, statement, page_request, item_schema=MemberSummary, sort_key=SORT_KEY
         )
-        if page.next_cursor or not conditions:
+        if page.next_cursor:
             break
     return page

@@ -62,6 +62,17 @@ async def test_status_filters_people(db, tier, staff_client, status, expected_na
     assert get_item_values(response, "name") == expected_names
 
 
+@pytest.mark.parametrize(
+    ("status", "expected_name"), [("active", "Amara Okafor"), ("non_member", "Amara Bell")]
+)
+async def test_status_narrows_a_search(db, member, staff_client, status, expected_name):
+    await create_user(db, name="Amara Bell")
+
+    response = await staff_client.get("/staff/members", params={"query": "amara", "status": status})
+
+    assert get_item_values(response, "name") == [expected_name]
+
+
 async def test_person_without_membership_has_a_null_status(member, staff_client):
     response = await staff_client.get("/staff/members")
 
