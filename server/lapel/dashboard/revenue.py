@@ -2,17 +2,16 @@
 
 from collections import Counter, defaultdict
 from datetime import date, datetime, time
-from itertools import pairwise
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import func, select, true, union_all
+from sqlalchemy import ARRAY, any_, func, literal, select, true, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.dashboard.months import CHART_MONTH_COUNT, list_month_boundaries
 from lapel.dashboard.schemas import CurrencyAmount, CurrencyRevenue, MonthlyValue
 from lapel.payments.gateway import PaymentStatus
-from lapel.payments.models import Payment, PurchaseType, Refund
+from lapel.payments.models import IS_NOT_FAILED, Payment, PurchaseType, Refund
 from lapel.registrations.models import Registration
 
 IS_PAID = Payment.status == PaymentStatus.SUCCEEDED
@@ -46,20 +45,18 @@ async def compute_monthly_revenue(
     boundaries = list_month_boundaries(today, first_month_offset=1 - CHART_MONTH_COUNT)
     months = boundaries[:-1]
     instants = [datetime.combine(day, time.min, ZoneInfo(timezone)) for day in boundaries]
-    monthly_sums = [
-        func.coalesce(NET_AMOUNT.filter(start <= BOOKED_AT, end > BOOKED_AT), 0)
-        for start, end in pairwise(instants)
-    ]
+    month_number = func.width_bucket(BOOKED_AT, literal(instants, ARRAY(BOOKED_AT.type)))
+    group_columns = (TRANSACTIONS.c.currency, TRANSACTIONS.c.purchase_type, month_number)
     rows = await db.execute(
-        select(TRANSACTIONS.c.currency, TRANSACTIONS.c.purchase_type, *monthly_sums)
-        .where(BOOKED_AT.between(instants[0], instants[-1]))
-        .group_by(TRANSACTIONS.c.currency, TRANSACTIONS.c.purchase_type)
+        select(*group_columns, NET_AMOUNT)
+        .where(instants[0] <= BOOKED_AT, instants[-1] > BOOKED_AT)
+        .group_by(*group_columns)
     )
 
     totals_by_currency: defaultdict[str, Counter[PurchaseType | date]] = defaultdict(Counter)
-    for currency, purchase_type, *amounts in rows:
-        totals_by_currency[currency][purchase_type] = sum(amounts)
-        totals_by_currency[currency].update(dict(zip(months, amounts, strict=True)))
+    for currency, purchase_type, number, amount_cents in rows:
+        totals_by_currency[currency][purchase_type] += amount_cents
+        totals_by_currency[currency][months[number - 1]] += amount_cents
     return [
         CurrencyRevenue(
             currency=currency,
@@ -72,6 +69,7 @@ async def compute_monthly_revenue(
 
 
 async def compute_event_revenue(db: AsyncSession, event_id: UUID) -> list[CurrencyAmount]:
+    registration_ids = select(Registration.id).where(Registration.event_id == event_id)
     refunded_cents = (
         select(func.coalesce(func.sum(Refund.amount_cents), 0))
         .where(Refund.payment_id == Payment.id, IS_ISSUED_REFUND)
@@ -79,8 +77,9 @@ async def compute_event_revenue(db: AsyncSession, event_id: UUID) -> list[Curren
     )
     rows = await db.execute(
         select(Payment.currency, func.sum(Payment.amount_cents - refunded_cents))
-        .join(Registration, Registration.id == Payment.purchase_id)
-        .where(Registration.event_id == event_id, IS_PAID)
+        .where(Payment.purchase_id == any_(func.array(registration_ids.scalar_subquery())))
+        # `IS_NOT_FAILED` selects the partial index of purchase ids.
+        .where(IS_NOT_FAILED, IS_PAID)
         .group_by(Payment.currency)
         .order_by(Payment.currency)
     )
