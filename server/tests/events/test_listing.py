@@ -133,11 +133,12 @@ async def test_filter_tags_come_from_listed_events_by_frequency(db, attendee_cli
     assert response.json() == {"tags": ["risk", "audit"]}
 
 
-async def test_event_list_takes_two_statements(db, attendee, attendee_client, record_statements):
+@pytest.mark.parametrize("url", ["/events", "/event-tags?period=upcoming"])
+async def test_list_takes_two_statements(db, attendee, attendee_client, record_statements, url):
     await create_ticket(db, attendee)
     await create_ticket_type(db)
 
     with record_statements() as statements:
-        await attendee_client.get("/events")
+        await attendee_client.get(url)
 
     assert len(statements) == 2

@@ -374,7 +374,13 @@ def upgrade() -> None:
     op.create_index(
         "ix_users_directory_search",
         "users",
-        [sa.literal_column("expand_prefixes(search_vector)"), "interests"],
+        [
+            sa.literal_column("expand_prefixes(search_vector)"),
+            sa.literal_column(
+                "expand_prefixes(ts_delete(search_vector, split_part(sort_name, ' ', 1)))"
+            ),
+            "interests",
+        ],
         unique=False,
         postgresql_using="gin",
         postgresql_where="directory_visible",
