@@ -4,8 +4,14 @@ import {showToast} from '../components/toast';
 import {addTagTypes as ALL_CACHE_TAGS, api} from '../services/api';
 import {hasReconnected} from './connectivitySlice';
 import {sendRevocations} from './sessionRevocations';
-import {selectCurrentUser, sessionEnded, sessionExpired, sessionStarted} from './sessionSlice';
-import {endSession, storeAccount} from './sessionThunks';
+import {
+  selectCacheDirectory,
+  selectCurrentUser,
+  sessionEnded,
+  sessionExpired,
+  sessionStarted,
+} from './sessionSlice';
+import {deleteDeviceData, endSession, storeAccount} from './sessionThunks';
 
 const isAccountResponse = isAnyOf(
   api.endpoints.cancelEmailChange.matchFulfilled,
@@ -29,6 +35,13 @@ function hasVerifiedNewAddress(action, state, previousState) {
   return !previousUser.isEmailVerified || previousUser.email !== user.email;
 }
 
+function hasLostStaffRole(action, state, previousState) {
+  const user = selectCurrentUser(state);
+  return (
+    selectCurrentUser(previousState)?.role === 'staff' && user !== null && user.role !== 'staff'
+  );
+}
+
 export function addSessionListeners(startListening) {
   startListening({
     actionCreator: sessionExpired,
@@ -47,6 +60,15 @@ export function addSessionListeners(startListening) {
     predicate: (action, state, previousState) =>
       isSessionChange(action) || hasReconnected(action, state, previousState),
     effect: (action, {dispatch}) => dispatch(sendRevocations()),
+  });
+
+  // The cache holds ticket codes and member lists that only staff may read.
+  startListening({
+    predicate: hasLostStaffRole,
+    async effect(action, {dispatch, getState}) {
+      await dispatch(deleteDeviceData([selectCacheDirectory(getState())]));
+      dispatch(api.util.invalidateTags(ALL_CACHE_TAGS));
+    },
   });
 
   // Verification activates the tickets, membership and role that were assigned to the address.

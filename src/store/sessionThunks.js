@@ -92,18 +92,28 @@ export function endSession({keepsOutbox}) {
   };
 }
 
+/** Deletes the storage keys and the files under each of `directories`. */
+export function deleteDeviceData(directories) {
+  return async (dispatch, getState, {fileSystem, storage}) => {
+    const keys = (await storage.getAllKeys()).filter(key =>
+      directories.some(directory => key.startsWith(`${directory}/`)),
+    );
+    await Promise.all([
+      storage.removeMany(keys),
+      ...directories.map(directory => fileSystem.deletePath(directory)),
+    ]);
+  };
+}
+
 function clearSession(directories) {
-  return async (dispatch, getState, {fileSystem, keychain, notifications, storage}) => {
+  return async (dispatch, getState, {keychain, notifications, storage}) => {
     dispatch(sessionEnded());
     dispatch(baseApi.util.resetApiState());
 
     await keychain.deleteToken();
-    const userKeys = (await storage.getAllKeys()).filter(key =>
-      directories.some(directory => key.startsWith(`${directory}/`)),
-    );
     await Promise.all([
-      storage.removeMany([ACCOUNT_STORAGE_KEY, ...userKeys]),
-      ...directories.map(directory => fileSystem.deletePath(directory)),
+      storage.removeItem(ACCOUNT_STORAGE_KEY),
+      dispatch(deleteDeviceData(directories)),
       notifications.cancelAllNotifications(),
       notifications.setBadgeCount(0),
     ]);

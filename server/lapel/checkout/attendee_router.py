@@ -42,6 +42,7 @@ async def issue_ticket(db: Database, staff_user: StaffUser, body: TicketIssuance
         name=body.name,
         email=body.email,
         is_complimentary=body.is_complimentary,
+        issuance_id=body.issuance_id,
     )
     if body.is_checked_in:
         await db.flush()

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -79,6 +79,13 @@ async def find_or_create_attendee(db: AsyncSession, name: str, email: str | None
     return user or (await db.scalars(select(User).where(User.email == email))).one()
 
 
+async def find_issued_ticket(db: AsyncSession, issuance_id: str) -> Ticket | None:
+    # The lock makes a retry wait for a first request that is still running.
+    await db.execute(select(func.pg_advisory_xact_lock(func.hashtext(issuance_id))))
+    statement = select(Ticket).join(Registration).where(Registration.issuance_id == issuance_id)
+    return (await db.scalars(statement)).one_or_none()
+
+
 async def issue_ticket(
     db: AsyncSession,
     staff_user: User,
@@ -87,8 +94,14 @@ async def issue_ticket(
     name: str,
     email: str | None,
     is_complimentary: bool,
+    issuance_id: str | None = None,
 ) -> Ticket:
-    """Issue one seat, free or paid at the door. Sale periods and membership do not apply."""
+    """Issue one seat, free or paid at the door. Sale periods and membership do not apply.
+
+    A retry with the same `issuance_id` returns the first ticket.
+    """
+    if issuance_id and (issued_ticket := await find_issued_ticket(db, issuance_id)):
+        return issued_ticket
     sale = await prepare_sale(db, staff_user, ticket_type_id)
     require_no_restriction(find_event_restriction(sale.event))
     attendee = await find_or_create_attendee(db, name, email)

@@ -8,7 +8,7 @@ from pydantic import Field
 from lapel.checkin.schemas import CheckinTicket
 from lapel.payments.gateway import PaymentStatus
 from lapel.payments.models import PaymentMethod, PurchaseType
-from lapel.schemas import EmailAddress, Name, RequestSchema, ResponseSchema, Title
+from lapel.schemas import ClientId, EmailAddress, Name, RequestSchema, ResponseSchema, Title
 
 
 class TicketIssuance(RequestSchema):
@@ -17,6 +17,7 @@ class TicketIssuance(RequestSchema):
     email: EmailAddress | None = None
     is_complimentary: bool
     is_checked_in: bool = False
+    issuance_id: ClientId | None = None
 
 
 class StaffCancellation(RequestSchema):

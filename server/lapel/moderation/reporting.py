@@ -8,8 +8,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.attempts import AttemptLimit, count_attempt
 from lapel.accounts.models import User
+from lapel.accounts.service import get_email
 from lapel.connections.visibility import can_see_user
 from lapel.errors import InvalidInputError, NotFoundError
+from lapel.mail.service import enqueue_mail
 from lapel.messaging.access import shares_conversation
 from lapel.messaging.history import get_message
 from lapel.moderation.models import IS_OPEN_REPORT, Report
@@ -36,6 +38,20 @@ async def require_other_visible_user(db: AsyncSession, viewer: User, user_id: UU
         raise NotFoundError("profile")
 
 
+async def notify_reviewers(db: AsyncSession, reported_user_id: UUID) -> None:
+    reviewers = await db.scalars(
+        select(User).where(User.is_staff, User.is_active, User.id != reported_user_id)
+    )
+    for reviewer in reviewers:
+        enqueue_mail(
+            db,
+            recipient=get_email(reviewer),
+            subject="A new report needs your review",
+            template_name="notice",
+            variables={"body": "Open the app and go to Me, Staff tools, then Reports."},
+        )
+
+
 async def create_report(db: AsyncSession, reporter: User, request: ReportRequest) -> None:
     """Store the report, unless an identical one is open."""
     await require_other_visible_user(db, reporter, request.user_id)
@@ -55,3 +71,4 @@ async def create_report(db: AsyncSession, reporter: User, request: ReportRequest
     }
     if not await db.scalar(select(Report.id).filter_by(**values).where(IS_OPEN_REPORT)):
         db.add(Report(**values))
+        await notify_reviewers(db, request.user_id)

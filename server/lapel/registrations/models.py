@@ -34,6 +34,7 @@ class Registration(Base):
     __tablename__ = "registrations"
     __table_args__ = (
         Index(None, "user_id", "event_id"),
+        Index(None, "issuance_id", unique=True, postgresql_where=text("issuance_id IS NOT NULL")),
         Index(None, "hold_expires_at", postgresql_where=text("hold_expires_at IS NOT NULL")),
         Index(
             ONE_HOLD_INDEX,
@@ -62,6 +63,8 @@ class Registration(Base):
     counts_toward_free_limit: Mapped[FalseByDefault]
     # Staff assign such a registration by email address, so only its holder has access to it.
     is_staff_issued: Mapped[FalseByDefault]
+    # The app's id of the staff request that issued the registration.
+    issuance_id: Mapped[str | None]
     # When the seats are released. Null once the registration is paid or cancelled.
     hold_expires_at: Mapped[datetime | None]
     invoice_reference: Mapped[str | None]

@@ -1,3 +1,4 @@
+import asyncio
 from uuid import uuid4
 
 import pytest
@@ -60,6 +61,17 @@ async def test_door_ticket_can_be_paid_and_checked_in_at_once(db, staff_client):
     ticket = (await staff_client.post("/staff/tickets", json=body | GUEST)).json()
 
     assert (ticket["status"], ticket["paymentMethod"]) == ("checked_in", "manual")
+
+
+async def test_retried_issuance_returns_the_first_ticket(db, staff_client):
+    ticket_type = await create_ticket_type(db)
+    body = {"ticketTypeId": str(ticket_type.id), "isComplimentary": False, "issuanceId": "sale-1"}
+
+    responses = await asyncio.gather(
+        *(staff_client.post("/staff/tickets", json=body | GUEST) for _ in range(3))
+    )
+
+    assert len({response.json()["id"] for response in responses}) == 1
 
 
 async def test_complimentary_ticket_has_no_payment(db, staff_client):

@@ -29,6 +29,13 @@ async def test_user_can_be_reported_without_a_message(send_report, member_client
     assert get_item_values(await staff_client.get("/staff/reports"), "message") == [None]
 
 
+async def test_staff_are_mailed_about_a_report(send_report, member_client, staff_user, inbox):
+    await send_report(member_client)
+
+    [message] = await inbox.fetch_messages(staff_user.email)
+    assert message["Subject"] == "A new report needs your review"
+
+
 async def test_repeated_report_is_stored_once(send_report, member_client, staff_client):
     await send_report(member_client)
 

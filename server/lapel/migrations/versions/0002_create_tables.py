@@ -1105,6 +1105,7 @@ def upgrade() -> None:
         ),
         sa.Column("counts_toward_free_limit", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("is_staff_issued", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("issuance_id", sa.Text(), nullable=True),
         sa.Column("hold_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("invoice_reference", sa.Text(), nullable=True),
         sa.Column("invoice_due_date", sa.Date(), nullable=True),
@@ -1131,6 +1132,13 @@ def upgrade() -> None:
         ["hold_expires_at"],
         unique=False,
         postgresql_where=sa.text("hold_expires_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_registrations_issuance_id"),
+        "registrations",
+        ["issuance_id"],
+        unique=True,
+        postgresql_where=sa.text("issuance_id IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_registrations_user_id_event_id"),
@@ -1404,6 +1412,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("counts_toward_free_limit AND status <> 'cancelled'"),
     )
     op.drop_index(op.f("ix_registrations_user_id_event_id"), table_name="registrations")
+    op.drop_index(
+        op.f("ix_registrations_issuance_id"),
+        table_name="registrations",
+        postgresql_where=sa.text("issuance_id IS NOT NULL"),
+    )
     op.drop_index(
         op.f("ix_registrations_hold_expires_at"),
         table_name="registrations",

@@ -1,4 +1,6 @@
+import {nanoid} from '@reduxjs/toolkit';
 import {useFormikContext} from 'formik';
+import {useState} from 'react';
 import {object, string} from 'yup';
 
 import Banner from '../../../components/Banner';
@@ -45,9 +47,10 @@ function buildTicketTypeOption({id, name, priceCents, currency, capacity, sold})
 export default function IssueTicketScreen({navigation, route}) {
   const eventQuery = useGetStaffEventQuery({eventId: route.params.eventId}, FORM_QUERY_OPTIONS);
   const [issueTicket] = useIssueTicketMutation();
+  const [issuanceId] = useState(() => nanoid());
 
   async function submitIssuance(values) {
-    const ticketIssuance = {...values, email: values.email.trim() || null};
+    const ticketIssuance = {...values, email: values.email.trim() || null, issuanceId};
     const ticket = await issueTicket({ticketIssuance}).unwrap();
     showToast({message: `Ticket issued to ${ticket.holderName}`});
     navigation.goBack();
