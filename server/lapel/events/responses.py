@@ -20,6 +20,10 @@ from lapel.search import SEARCH_QUERY
 
 
 class PersonalizedEvent(EventSummary):
+    description: str
+    lat: float | None
+    lng: float | None
+    published: bool
     tags: list[str]
     matching_tags: list[str]
     viewer_state: ViewerState | None
@@ -36,10 +40,6 @@ class EventListItem(PersonalizedEvent):
 
 
 class EventDetail(PersonalizedEvent):
-    description: str
-    lat: float | None
-    lng: float | None
-    published: bool
     ticket_types: list[TicketTypeAvailability]
 
 
@@ -60,14 +60,15 @@ OFFERS = func.array(
 )
 SELECT_EVENT_SUMMARIES = select(*(getattr(Event, name) for name in EventSummary.model_fields))
 SELECT_PERSONALIZED_EVENTS = SELECT_EVENT_SUMMARIES.add_columns(
+    Event.description,
+    Event.lat,
+    Event.lng,
+    Event.published,
     Event.tags,
     MATCHING_TAGS.label("matching_tags"),
     build_viewer_state(bindparam("viewer_id")).label("viewer_state"),
 )
 SELECT_LIST_ITEMS = SELECT_PERSONALIZED_EVENTS.add_columns(OFFERS.label("offers"))
-SELECT_DETAILS = SELECT_PERSONALIZED_EVENTS.add_columns(
-    Event.description, Event.lat, Event.lng, Event.published
-)
 SELECT_TICKET_TYPES = (
     select(TicketType, REMAINING_COUNT)
     .where(TicketType.event_id == bindparam("event_id"))
@@ -112,7 +113,9 @@ async def list_events(
 
 
 async def build_event_detail(db: AsyncSession, viewer: User, event_id: UUID) -> EventDetail:
-    statement = SELECT_DETAILS.where(Event.id == event_id, build_visible_condition(viewer))
+    statement = SELECT_PERSONALIZED_EVENTS.where(
+        Event.id == event_id, build_visible_condition(viewer)
+    )
     event_row = (await db.execute(statement, build_viewer_parameters(viewer))).first()
     if event_row is None:
         raise NotFoundError("event")

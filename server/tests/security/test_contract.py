@@ -182,6 +182,13 @@ async def test_recommended_event(user, event):
     assert item["isRecommended"] is True
 
 
+async def test_listed_event(user, event):
+    item, *_ = await user.get_items("/events")
+
+    assert_fields(item, "title description startsAt endsAt timezone venueName venueAddress")
+    assert_fields(item, "lat lng tags published isRecommended")
+
+
 async def test_event_detail_after_a_capacity_change(staff, event, ticket_type):
     await staff.put(f"/staff/ticket-types/{ticket_type['id']}", json=TICKET_TYPE | {"capacity": 9})
 
