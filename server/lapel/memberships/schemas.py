@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, computed_field
 
 from lapel.memberships.models import BenefitIcon
 from lapel.memberships.status import MembershipStatus
@@ -56,6 +56,10 @@ class PastDuesPayment(ResponseSchema):
     status: PaymentStatus
     created_at: datetime
     paid_at: datetime | None
+
+    @computed_field
+    def payment_ref(self) -> UUID:
+        return self.id
 
 
 class DuesInvoice(ResponseSchema):

@@ -93,6 +93,8 @@ class SendRestriction(StrEnum):
 
 
 class ReadMarker(ResponseSchema):
+    conversation_id: UUID
+    user_id: UUID
     last_read_sequence_number: int
     last_read_at: datetime | None
 
