@@ -1,6 +1,5 @@
 import asyncio
 from collections import Counter
-from datetime import timedelta
 
 import pytest
 from sqlalchemy import select
@@ -9,7 +8,7 @@ from lapel.accounts.attempts import MAIL_LIMIT
 from lapel.accounts.invitations import send_invitation
 from lapel.accounts.models import EmailChallenge
 from lapel.clock import get_current_time
-from tests.support.accounts import EMAIL, advance_time, read_challenge, verify_code, verify_token
+from tests.support.accounts import EMAIL, read_challenge, verify_code, verify_token
 from tests.support.factories import create_user
 
 
@@ -81,11 +80,13 @@ async def test_using_the_code_consumes_the_link(anonymous_client, request_challe
 
 
 @pytest.mark.parametrize(("minutes", "expected_status"), [(14, 200), (15, 422)])
-async def test_link_lasts_15_minutes(anonymous_client, request_challenge, minutes, expected_status):
+async def test_link_lasts_15_minutes(
+    anonymous_client, request_challenge, minutes, expected_status, advance_clock
+):
     challenge = await request_challenge()
+    advance_clock(minutes=minutes)
 
-    with advance_time(timedelta(minutes=minutes)):
-        response = await verify_token(anonymous_client, challenge.token)
+    response = await verify_token(anonymous_client, challenge.token)
 
     assert response.status_code == expected_status
 
@@ -176,9 +177,12 @@ async def test_landing_page_of_an_unknown_link_is_404(anonymous_client):
 
 
 @pytest.mark.parametrize(("days", "expected_status"), [(6, 200), (7, 422)])
-async def test_invitation_lasts_7_days(anonymous_client, invitation_token, days, expected_status):
-    with advance_time(timedelta(days=days)):
-        response = await verify_token(anonymous_client, invitation_token)
+async def test_invitation_lasts_7_days(
+    anonymous_client, invitation_token, days, expected_status, advance_clock
+):
+    advance_clock(days=days)
+
+    response = await verify_token(anonymous_client, invitation_token)
 
     assert response.status_code == expected_status
 

@@ -1,11 +1,8 @@
-from datetime import timedelta
-
 import pytest
 
 from tests.support.accounts import (
     EMAIL,
     PASSWORD,
-    advance_time,
     authorize_client,
     read_challenge,
     sign_in,
@@ -63,15 +60,15 @@ async def test_change_mails_a_notice(inbox, user_client):
 
 @pytest.mark.parametrize(("minutes", "expected_status"), [(14, 200), (15, 422)])
 async def test_link_replaces_the_old_password_for_15_minutes(
-    anonymous_client, request_challenge, user, minutes, expected_status
+    anonymous_client, request_challenge, user, minutes, expected_status, advance_clock
 ):
     challenge = await request_challenge()
     client = authorize_client(
         anonymous_client, await verify_token(anonymous_client, challenge.token)
     )
+    advance_clock(minutes=minutes)
 
-    with advance_time(timedelta(minutes=minutes)):
-        response = await change_password(client)
+    response = await change_password(client)
 
     assert response.status_code == expected_status
 

@@ -1,6 +1,5 @@
 import asyncio
 from collections import Counter
-from datetime import timedelta
 
 import pytest
 from sqlalchemy import update
@@ -9,7 +8,7 @@ from lapel.accounts import sign_in as sign_in_service
 from lapel.accounts.attempts import IP_ADDRESS_LIMIT, PASSWORD_LIMIT
 from lapel.accounts.models import AttemptCounter
 from lapel.clock import get_current_time
-from tests.support.accounts import EMAIL, PASSWORD, advance_time, sign_in, verify_token
+from tests.support.accounts import EMAIL, PASSWORD, sign_in, verify_token
 
 
 async def sign_up(client, **overrides):
@@ -111,11 +110,11 @@ async def test_correct_password_is_refused_past_the_limit(anonymous_client, user
     assert (await sign_in(anonymous_client)).status_code == 429
 
 
-async def test_password_limit_ends_after_15_minutes(anonymous_client, user):
+async def test_password_limit_ends_after_15_minutes(anonymous_client, user, advance_clock):
     await exhaust_password_attempts(anonymous_client)
+    advance_clock(minutes=15)
 
-    with advance_time(timedelta(minutes=15)):
-        response = await sign_in(anonymous_client)
+    response = await sign_in(anonymous_client)
 
     assert response.status_code == 200
 

@@ -1,5 +1,3 @@
-from datetime import timedelta
-
 import pytest
 from sqlalchemy import func, select
 
@@ -7,7 +5,6 @@ from lapel.accounts.jobs import delete_expired_auth_rows
 from lapel.accounts.models import AttemptCounter, AuthSession, EmailChallenge
 from lapel.accounts.sessions import encode_bearer_token
 from lapel.clock import get_current_time
-from tests.support.accounts import advance_time
 
 
 async def test_sign_out_revokes_only_its_session(create_client, user, user_client):
@@ -58,25 +55,28 @@ async def test_token_of_a_suspended_user_is_refused(db, user, user_client):
     assert (await user_client.get("/me")).status_code == 401
 
 
-async def test_session_expires_after_90_days_without_use(user_client):
-    with advance_time(timedelta(days=90, minutes=1)):
-        assert (await user_client.get("/me")).status_code == 401
+async def test_session_expires_after_90_days_without_use(user_client, advance_clock):
+    advance_clock(days=90, minutes=1)
+
+    assert (await user_client.get("/me")).status_code == 401
 
 
-async def test_use_extends_the_session(user_client):
-    with advance_time(timedelta(days=89)):
-        await user_client.get("/me")
+async def test_use_extends_the_session(user_client, advance_clock):
+    advance_clock(days=89)
 
-    with advance_time(timedelta(days=178)):
-        assert (await user_client.get("/me")).status_code == 200
+    await user_client.get("/me")
+    advance_clock(days=89)
+
+    assert (await user_client.get("/me")).status_code == 200
 
 
 @pytest.mark.parametrize("model", [AttemptCounter, AuthSession, EmailChallenge])
 @pytest.mark.parametrize(("days", "expects_rows"), [(0, True), (91, False)])
 async def test_job_deletes_only_expired_rows(
-    context, db, unverified_client, model, days, expects_rows
+    context, db, unverified_client, model, days, expects_rows, advance_clock
 ):
-    with advance_time(timedelta(days=days)):
-        await delete_expired_auth_rows(context)
+    advance_clock(days=days)
+
+    await delete_expired_auth_rows(context)
 
     assert bool(await db.scalar(select(func.count()).select_from(model))) is expects_rows

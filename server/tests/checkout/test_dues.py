@@ -5,11 +5,11 @@ import pytest
 from dateutil.relativedelta import relativedelta
 from sqlalchemy import select
 
-from dev.fake_gateway import APPROVED_TOKEN, DECLINED_TOKEN, TIMEOUT_TOKEN
+from dev.fake_gateway import DECLINED_TOKEN, TIMEOUT_TOKEN
 from lapel.checkout.jobs import reconcile_payments
 from lapel.clock import get_current_time
 from lapel.memberships.models import Membership
-from tests.support.checkout import read_charges
+from tests.support.checkout import pay_dues, read_charges
 from tests.support.factories import create_membership
 from tests.support.smtp import get_text
 
@@ -23,10 +23,6 @@ async def expiry_date(db, attendee):
     return expiry_date
 
 
-async def pay_dues(client, payment_token=APPROVED_TOKEN):
-    return await client.post("/me/membership/payments", json={"paymentToken": payment_token})
-
-
 async def test_simultaneous_renewals_extend_the_term_once(
     db, attendee_client, gateway, expiry_date
 ):
@@ -37,7 +33,7 @@ async def test_simultaneous_renewals_extend_the_term_once(
 
 
 async def test_declined_renewal_changes_nothing(db, attendee_client, expiry_date):
-    response = await pay_dues(attendee_client, DECLINED_TOKEN)
+    response = await pay_dues(attendee_client, payment_token=DECLINED_TOKEN)
 
     assert response.status_code == 402
     assert await db.scalar(select(Membership.expiry_date)) == expiry_date
@@ -46,7 +42,7 @@ async def test_declined_renewal_changes_nothing(db, attendee_client, expiry_date
 async def test_job_completes_a_timed_out_renewal(
     db, context, attendee_client, expiry_date, advance_clock
 ):
-    await pay_dues(attendee_client, TIMEOUT_TOKEN)
+    await pay_dues(attendee_client, payment_token=TIMEOUT_TOKEN)
     advance_clock(minutes=3)
 
     await reconcile_payments(context)

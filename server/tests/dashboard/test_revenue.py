@@ -1,32 +1,15 @@
 from datetime import UTC, datetime
-from uuid import uuid4
 
 import pytest
 
-from lapel.clock import get_current_time
 from lapel.payments.gateway import PaymentStatus
-from lapel.payments.models import Payment, PaymentMethod, PurchaseType, Refund
-from tests.support.factories import create_ticket, create_user, save_row, update_organization
-
-
-async def create_payment(db, **overrides):
-    defaults = {
-        "user_id": (await create_user(db)).id,
-        "purchase_type": PurchaseType.REGISTRATION,
-        "purchase_id": uuid4(),
-        "description": "Annual Summit",
-        "amount_cents": 1000,
-        "currency": "USD",
-        "method": PaymentMethod.CARD,
-        "status": PaymentStatus.SUCCEEDED,
-        "paid_at": get_current_time(),
-    }
-    return await save_row(db, Payment(**defaults | overrides))
-
-
-async def create_refund(db, payment, amount_cents):
-    refund = Refund(payment_id=payment.id, amount_cents=amount_cents, status=PaymentStatus.PENDING)
-    await save_row(db, refund)
+from lapel.payments.models import PurchaseType
+from tests.support.factories import (
+    create_payment,
+    create_refund,
+    create_ticket,
+    update_organization,
+)
 
 
 def get_monthly_amounts(revenue):

@@ -1,7 +1,7 @@
 import pytest
 
 from lapel.files.jobs import delete_scheduled_files
-from tests.support.agenda import create_pdf_bytes, create_session, create_speaker
+from tests.support.agenda import create_pdf_bytes, create_session, create_speaker, fetch_agenda
 
 SESSION_BODY = {
     "title": "Opening keynote",
@@ -13,10 +13,6 @@ SESSION_BODY = {
 @pytest.fixture
 async def session(db, event):
     return await create_session(db, event)
-
-
-async def fetch_agenda(client, event):
-    return (await client.get(f"/events/{event.id}/agenda")).json()
 
 
 async def upload_presentation(staff_client, session):

@@ -1,40 +1,24 @@
 import codecs
 from datetime import UTC, date, datetime
-from uuid import uuid4
 
 import pytest
 
 from lapel.payments.gateway import PaymentStatus
-from lapel.payments.models import Payment, PaymentMethod, PurchaseType, Refund
 from lapel.registrations.models import TicketStatus
 from tests.support.checkout import create_invoice_ticket_type, create_invoiced_registration
 from tests.support.factories import (
     create_membership,
+    create_payment,
+    create_refund,
     create_ticket,
     create_tier,
     create_user,
-    save_row,
     update_organization,
 )
 from tests.support.imports import fetch_member, get_counts, post_members
 from tests.support.spreadsheets import read_csv_response
 
 INSTANT = datetime(2026, 3, 18, 13, 5, tzinfo=UTC)
-
-
-async def create_payment(db, user, **overrides):
-    defaults = {
-        "user_id": user.id,
-        "purchase_type": PurchaseType.REGISTRATION,
-        "purchase_id": uuid4(),
-        "description": "Annual Summit",
-        "amount_cents": 24950,
-        "currency": "USD",
-        "method": PaymentMethod.CARD,
-        "status": PaymentStatus.SUCCEEDED,
-        "paid_at": INSTANT,
-    }
-    return await save_row(db, Payment(**defaults | overrides))
 
 
 async def fetch_attendees(client, event_id):
@@ -105,8 +89,8 @@ async def test_cancelled_seat_is_left_out(db, staff_client, attendee):
 
 
 async def test_refund_follows_its_payment_as_a_negative_number(db, staff_client, attendee):
-    payment = await create_payment(db, attendee)
-    await save_row(db, Refund(payment_id=payment.id, amount_cents=5000, status=payment.status))
+    payment = await create_payment(db, attendee, amount_cents=24950)
+    await create_refund(db, payment, 5000)
 
     rows = await fetch_payments(staff_client)
 
@@ -115,7 +99,7 @@ async def test_refund_follows_its_payment_as_a_negative_number(db, staff_client,
 
 async def test_payment_uses_the_local_time_and_its_currency_unit(db, staff_client, attendee):
     await update_organization(db, timezone="Asia/Tokyo")
-    await create_payment(db, attendee, currency="JPY")
+    await create_payment(db, attendee, amount_cents=24950, currency="JPY", paid_at=INSTANT)
 
     [row] = await fetch_payments(staff_client)
 

@@ -2,10 +2,10 @@ from datetime import date, time, timedelta
 
 import pytest
 
+from tests.support.agenda import fetch_agenda
 from tests.support.factories import create_event
 from tests.support.imports import (
     create_table_file,
-    fetch_agenda,
     get_counts,
     get_row_errors,
     post_agenda,

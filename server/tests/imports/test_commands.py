@@ -6,7 +6,8 @@ from typer.testing import CliRunner
 
 from lapel.cli import cli
 from lapel.imports import commands
-from tests.support.imports import create_member_file, fetch_agenda, fetch_member
+from tests.support.agenda import fetch_agenda
+from tests.support.imports import create_member_file, fetch_member
 
 AGENDA_FILE = b"Title,Start,Duration\nLunch,2041-03-18 13:00,60"
 

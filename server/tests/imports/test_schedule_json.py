@@ -5,8 +5,9 @@ from sqlalchemy import select
 
 from lapel.audit.models import AuditEntry
 from lapel.events.models import Presentation
+from tests.support.agenda import fetch_agenda
 from tests.support.factories import save_row
-from tests.support.imports import fetch_agenda, get_counts, get_row_errors, post_agenda
+from tests.support.imports import get_counts, get_row_errors, post_agenda
 
 ENTRY = {
     "guid": "a1",

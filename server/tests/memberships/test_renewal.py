@@ -3,15 +3,11 @@ from datetime import date
 
 import pytest
 
-from dev.fake_gateway import APPROVED_TOKEN, DECLINED_TOKEN
+from dev.fake_gateway import DECLINED_TOKEN
 from lapel.memberships.member_numbers import allocate_member_numbers
 from lapel.memberships.terms import confirm_term, prepare_term
+from tests.support.checkout import pay_dues
 from tests.support.factories import create_tier, create_user
-
-
-async def pay_dues(client, tier=None, payment_token=APPROVED_TOKEN):
-    body = {"paymentToken": payment_token, "tierId": tier and str(tier.id)}
-    return await client.post("/me/membership/payments", json=body)
 
 
 @pytest.mark.parametrize(

@@ -1,9 +1,6 @@
 import re
 from dataclasses import dataclass
 
-import time_machine
-
-from lapel.clock import get_current_time
 from tests.support.smtp import get_text
 
 EMAIL = "ines@example.org"
@@ -44,7 +41,3 @@ def authorize_client(client, sign_in_response):
     token = sign_in_response.raise_for_status().json()["token"]
     client.headers["Authorization"] = f"Bearer {token}"
     return client
-
-
-def advance_time(duration):
-    return time_machine.travel(get_current_time() + duration)

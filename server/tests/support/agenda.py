@@ -68,3 +68,7 @@ def create_pptx_bytes():
     with ZipFile(buffer, "w") as archive:
         archive.writestr("[Content_Types].xml", "<Types/>")
     return buffer.getvalue()
+
+
+async def fetch_agenda(client, event):
+    return (await client.get(f"/events/{event.id}/agenda")).raise_for_status().json()

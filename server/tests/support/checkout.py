@@ -42,6 +42,11 @@ async def post_payment(client, registration, payment_token=APPROVED_TOKEN):
     return await client.post(url, json={"paymentToken": payment_token})
 
 
+async def pay_dues(client, tier=None, payment_token=APPROVED_TOKEN):
+    body = {"paymentToken": payment_token, "tierId": tier and str(tier.id)}
+    return await client.post("/me/membership/payments", json=body)
+
+
 async def buy_tickets(client, ticket_type, **fields):
     registration = await create_registration(client, ticket_type, **fields)
     return (await post_payment(client, registration)).raise_for_status().json()

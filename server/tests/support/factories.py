@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 from itertools import count
+from uuid import uuid4
 
 from sqlalchemy import update
 
@@ -12,6 +13,8 @@ from lapel.events.models import Event, TicketType
 from lapel.memberships.models import Membership, MembershipTier
 from lapel.news.models import Post, PostKind
 from lapel.organization.models import Organization
+from lapel.payments.gateway import PaymentStatus
+from lapel.payments.models import Payment, PaymentMethod, PurchaseType, Refund
 from lapel.registrations.models import Registration, RegistrationStatus, Ticket, TicketStatus
 
 serial_numbers = count(1)
@@ -119,3 +122,23 @@ async def create_post(db, **overrides):
         "published_at": get_current_time(),
     }
     return await save_row(db, Post(**defaults | overrides))
+
+
+async def create_payment(db, user=None, **overrides):
+    defaults = {
+        "user_id": (user or await create_user(db)).id,
+        "purchase_type": PurchaseType.REGISTRATION,
+        "purchase_id": uuid4(),
+        "description": "Annual Summit",
+        "amount_cents": 1000,
+        "currency": "USD",
+        "method": PaymentMethod.CARD,
+        "status": PaymentStatus.SUCCEEDED,
+        "paid_at": get_current_time(),
+    }
+    return await save_row(db, Payment(**defaults | overrides))
+
+
+async def create_refund(db, payment, amount_cents):
+    refund = Refund(payment_id=payment.id, amount_cents=amount_cents, status=PaymentStatus.PENDING)
+    await save_row(db, refund)

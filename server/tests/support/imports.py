@@ -54,10 +54,6 @@ async def post_agenda(client, event, content, **fields):
     return await post_file(client, f"/staff/events/{event.id}/agenda-imports", content, fields)
 
 
-async def fetch_agenda(client, event):
-    return (await client.get(f"/events/{event.id}/agenda")).raise_for_status().json()
-
-
 def get_counts(report):
     return report["createdCount"], report["updatedCount"], report["unchangedCount"]
 
