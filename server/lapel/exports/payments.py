@@ -6,8 +6,7 @@ from lapel.exports.serialization import ExportRow, format_local_time, serialize_
 from lapel.formatting import convert_to_major_units
 from lapel.memberships.models import MembershipTerm
 from lapel.organization.service import get_organization
-from lapel.payments.gateway import PaymentStatus
-from lapel.payments.models import Payment, PurchaseType, Refund
+from lapel.payments.models import IS_ISSUED_REFUND, IS_PAID, Payment, PurchaseType, Refund
 from lapel.registrations.models import Registration
 
 HEADER = [
@@ -23,10 +22,12 @@ TRANSACTIONS = union_all(
         Payment.paid_at.label("occurred_at"),
         Payment.amount_cents,
         Payment.status,
-    ).where(Payment.status == PaymentStatus.SUCCEEDED),
+    ).where(IS_PAID),
     select(
         Refund.payment_id, literal("refund"), Refund.created_at, -Refund.amount_cents, Refund.status
-    ).where(Refund.status != PaymentStatus.FAILED),
+    )
+    .join(Payment)
+    .where(IS_PAID, IS_ISSUED_REFUND),
 ).subquery()
 
 

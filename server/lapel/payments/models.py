@@ -62,3 +62,7 @@ class Refund(Base):
     status: Mapped[PaymentStatus]
     created_at: Mapped[CreatedAt]
     next_attempt_at: Mapped[CreatedAt]
+
+
+IS_PAID = Payment.status == PaymentStatus.SUCCEEDED
+IS_ISSUED_REFUND = Refund.status != PaymentStatus.FAILED

@@ -112,6 +112,13 @@ async def test_declined_payment_is_left_out(db, staff_client, attendee):
     assert await fetch_payments(staff_client) == []
 
 
+async def test_refund_of_a_payment_marked_failed_is_left_out(db, staff_client):
+    payment = await create_payment(db, status=PaymentStatus.FAILED, paid_at=None)
+    await create_refund(db, payment, 1000)
+
+    assert await fetch_payments(staff_client) == []
+
+
 async def test_export_reads_its_rows_with_one_statement(staff_client, member, record_statements):
     with record_statements() as statements:
         await staff_client.get("/staff/members.csv")
