@@ -55,3 +55,13 @@ async def test_receipt_is_mailed(attendee, attendee_client, inbox):
 
     [message] = await inbox.fetch_messages(attendee.email)
     assert "$180.00" in get_text(message)
+
+
+async def test_membership_cannot_be_ended_during_its_payment(
+    attendee, attendee_client, staff_client
+):
+    await pay_dues(attendee_client, payment_token=TIMEOUT_TOKEN)
+
+    response = await staff_client.delete(f"/staff/members/{attendee.id}/membership")
+
+    assert response.status_code == 422

@@ -114,3 +114,11 @@ async def test_registration_during_the_cancellation_is_refused(
     await db.commit()
 
     assert (await registration_task).json()["code"] == "event_cancelled"
+
+
+async def test_ended_event_cannot_be_cancelled(staff_client, ticket_type, advance_clock):
+    advance_clock(days=31)
+
+    response = await post_cancellation(staff_client, ticket_type)
+
+    assert response.status_code == 422

@@ -99,3 +99,13 @@ async def test_payment_stays_pending_during_a_gateway_outage(
 
     response = await attendee_client.get(f"/registrations/{hold['id']}")
     assert response.json()["isPaymentPending"]
+
+
+async def test_staff_cannot_cancel_an_order_with_a_pending_payment(
+    attendee_client, staff_client, hold
+):
+    await post_payment(attendee_client, hold, TIMEOUT_TOKEN)
+
+    response = await staff_client.post(f"/staff/registrations/{hold['id']}/cancellation", json={})
+
+    assert response.status_code == 422

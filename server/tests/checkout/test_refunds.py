@@ -2,8 +2,10 @@ import asyncio
 from unittest.mock import patch
 
 import pytest
+from sqlalchemy import select
 
 from lapel.checkout.jobs import send_refunds
+from lapel.payments.models import Refund
 from tests.support.checkout import (
     BUYER_AND_GUEST,
     GUEST,
@@ -113,3 +115,23 @@ async def test_receipt_of_another_user_is_not_found(member_client, order):
     response = await member_client.get(f"/payments/{order['paymentRef']}/receipt")
 
     assert response.status_code == 404
+
+
+async def test_new_holder_cannot_refund_a_transferred_seat(
+    attendee_client, member, member_client, order
+):
+    recipient = {"name": member.name, "email": member.email}
+    await attendee_client.post(f"/tickets/{order['tickets'][0]['id']}/transfer", json=recipient)
+
+    response = await cancel_seat(member_client, order)
+
+    assert response.json()["code"] == "refund_unavailable"
+
+
+async def test_card_refund_cannot_be_marked_returned(db, attendee_client, staff_client, order):
+    await cancel_seat(attendee_client, order)
+    refund_id = await db.scalar(select(Refund.id))
+
+    response = await staff_client.post(f"/staff/refunds/{refund_id}/return")
+
+    assert response.status_code == 422

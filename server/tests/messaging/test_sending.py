@@ -4,9 +4,9 @@ from datetime import timedelta
 import pytest
 
 from lapel.clock import get_current_time
-from lapel.messaging import sending
 from lapel.messaging.sockets import frame_handler
-from tests.support.messaging_factories import create_numbered_messages
+from tests.support.factories import create_user
+from tests.support.messaging_factories import create_numbered_messages, create_room
 from tests.support.responses import get_item_values
 
 
@@ -109,18 +109,19 @@ async def test_repeated_typing_frames_are_dropped(
     assert await collect_frame_types(recipient_socket, recipient) == ["typing"]
 
 
-@pytest.mark.parametrize(("size_limit", "expected_types"), [(2, ["typing"]), (1, [])])
-async def test_room_above_the_size_limit_sends_no_typing(
-    room_id,
+@pytest.mark.parametrize(("member_count", "expected_types"), [(50, ["typing"]), (51, [])])
+async def test_room_of_more_than_50_members_sends_no_typing(
+    db,
+    sender,
     sender_socket,
     recipient,
     recipient_socket,
     collect_frame_types,
-    monkeypatch,
-    size_limit,
+    member_count,
     expected_types,
 ):
-    monkeypatch.setattr(sending, "MAX_TYPING_ROOM_SIZE", size_limit)
+    other_members = [await create_user(db) for _ in range(member_count - 2)]
+    room_id = await create_room(db, [sender, recipient, *other_members])
 
     await sender_socket.send_frame("typing", conversationId=room_id)
     await sender_socket.wait_until_handled()

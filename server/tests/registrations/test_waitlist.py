@@ -161,3 +161,26 @@ async def test_offer_of_a_suspended_user_passes_on(
     await staff_client.put(f"/staff/members/{member.id}/suspension")
 
     assert await fetch_remaining_counts(waiting_clients[1:], ticket_type) == [1]
+
+
+async def test_waitlist_closes_when_the_event_starts(
+    db, member_client, ticket_type, waitlist_url, advance_clock
+):
+    ticket_type.sold = 1
+    await db.commit()
+    advance_clock(days=3)
+
+    response = await member_client.put(waitlist_url)
+
+    assert response.status_code == 422
+
+
+async def test_offer_can_be_used_after_the_sale_period(
+    db, ticket_type, waiting_clients, freed_seat
+):
+    ticket_type.sales_end_at = get_current_time()
+    await db.commit()
+
+    response = await post_registration(waiting_clients[0], ticket_type)
+
+    assert response.status_code == 201
