@@ -8,14 +8,28 @@ from babel import dates, numbers
 
 LOCALE = "en_US"
 
+# From ISO 4217, as in `src/utils/money.js`. The digits in Babel and Intl vary by CLDR version.
+ZERO_DIGIT_CURRENCIES = {
+    *["BIF", "CLP", "DJF", "GNF", "ISK", "JPY", "KMF", "KRW"],
+    *["PYG", "RWF", "UGX", "VND", "VUV", "XAF", "XOF", "XPF"],
+}
+THREE_DIGIT_CURRENCIES = {"BHD", "IQD", "JOD", "KWD", "LYD", "OMR", "TND"}
+
+
+def get_minor_unit_digits(currency: str) -> int:
+    if currency in ZERO_DIGIT_CURRENCIES:
+        return 0
+    return 3 if currency in THREE_DIGIT_CURRENCIES else 2
+
 
 def convert_to_major_units(amount_cents: int, currency: str) -> Decimal:
-    return Decimal(amount_cents).scaleb(-numbers.get_currency_precision(currency))
+    return Decimal(amount_cents).scaleb(-get_minor_unit_digits(currency))
 
 
 def format_money(amount_cents: int, currency: str) -> str:
     amount = convert_to_major_units(amount_cents, currency)
-    return numbers.format_currency(amount, currency, locale=LOCALE)
+    pattern = "¤#,##0." + "0" * get_minor_unit_digits(currency)
+    return numbers.format_currency(amount, currency, pattern, LOCALE, currency_digits=False)
 
 
 def format_date(calendar_date: date) -> str:

@@ -3,15 +3,20 @@ import {LOCALE} from './text';
 const GROUPED_AMOUNT = /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/;
 const UNGROUPED_AMOUNT = /^(\d*)(?:[.,](\d*))?$/;
 
+// From ISO 4217, as in `server/lapel/formatting.py`. Intl's digits vary with the phone's version.
+const ZERO_DIGIT_CURRENCIES =
+  'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
+const THREE_DIGIT_CURRENCIES = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
+
 const formatterCache = new Map();
 
 function getFormatter(currency, fractionDigits) {
   const cacheKey = `${currency}:${fractionDigits}`;
   if (!formatterCache.has(cacheKey)) {
-    const precision =
-      fractionDigits === undefined
-        ? {}
-        : {minimumFractionDigits: fractionDigits, maximumFractionDigits: fractionDigits};
+    const precision = {
+      minimumFractionDigits: fractionDigits,
+      maximumFractionDigits: fractionDigits,
+    };
     formatterCache.set(
       cacheKey,
       new Intl.NumberFormat(LOCALE, {style: 'currency', currency, ...precision}),
@@ -20,9 +25,11 @@ function getFormatter(currency, fractionDigits) {
   return formatterCache.get(cacheKey);
 }
 
-/** 2 for USD, 0 for JPY, 3 for KWD. */
 function getMinorUnitDigits(currency) {
-  return getFormatter(currency).resolvedOptions().maximumFractionDigits;
+  if (ZERO_DIGIT_CURRENCIES.includes(currency)) {
+    return 0;
+  }
+  return THREE_DIGIT_CURRENCIES.includes(currency) ? 3 : 2;
 }
 
 export function convertToMajorUnits(amountCents, currency) {
@@ -31,7 +38,8 @@ export function convertToMajorUnits(amountCents, currency) {
 
 /** "$498.00". `amountCents` is in the minor unit of `currency`. */
 export function formatMoney(amountCents, currency) {
-  return getFormatter(currency).format(convertToMajorUnits(amountCents, currency));
+  const amount = convertToMajorUnits(amountCents, currency);
+  return getFormatter(currency, getMinorUnitDigits(currency)).format(amount);
 }
 
 /** "Free", "$249" or "$12.50". */
@@ -40,7 +48,8 @@ export function formatPrice(amountCents, currency) {
     return 'Free';
   }
   const amount = convertToMajorUnits(amountCents, currency);
-  return getFormatter(currency, Number.isInteger(amount) ? 0 : undefined).format(amount);
+  const fractionDigits = Number.isInteger(amount) ? 0 : getMinorUnitDigits(currency);
+  return getFormatter(currency, fractionDigits).format(amount);
 }
 
 /** "249.00", the initial text of an amount field. */

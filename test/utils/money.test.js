@@ -4,6 +4,7 @@ test.each([
   [49800, 'USD', '$498.00'],
   [5000, 'JPY', '¥5,000'],
   [1250, 'KWD', 'KWD\u00a01.250'],
+  [500000, 'HUF', 'HUF\u00a05,000.00'],
 ])('formatMoney(%d, %s) is %j', (amountCents, currency, expected) => {
   expect(formatMoney(amountCents, currency)).toBe(expected);
 });
