@@ -1,5 +1,4 @@
 import {selectIsOnline} from '../../store/connectivitySlice';
-import {selectTicketList} from '../../store/ticketListSlice';
 import {SECOND_MS} from '../../utils/dates';
 import {isRefusal} from '../../utils/errors';
 import {sendRequest} from '../api/request';
@@ -34,12 +33,11 @@ function sendScan(eventId, scan, timeout) {
   };
 }
 
-function answerScanLocally(eventId, scan) {
-  return (dispatch, getState) => {
-    const list = selectLocalTicketList(getState(), eventId);
+function answerScanLocally(list, scan) {
+  return dispatch => {
     const answer = evaluateScan(list, scan);
     const decision = answer.result === 'checked_in' ? 'admitted' : 'refused';
-    dispatch(queueScan(eventId, {...scan, decision}));
+    dispatch(queueScan(list.event.id, {...scan, decision}));
     return {...answer, scan, listDownloadTime: list.downloadTime};
   };
 }
@@ -50,7 +48,10 @@ function answerScanLocally(eventId, scan) {
  */
 export function submitScan(eventId, ticketCode, scanId) {
   return async (dispatch, getState) => {
-    const list = await dispatch(loadTicketList(eventId));
+    await dispatch(loadTicketList(eventId));
+    // A download during the request can include this scan's own check-in. A local answer from it
+    // would be a refusal, which withdraws that check-in.
+    const list = selectLocalTicketList(getState(), eventId);
     const scannedAt = new Date(Date.now() + (list?.clockOffsetMs ?? 0)).toISOString();
     const scan = {scanId, ticketCode: ticketCode.slice(0, MAX_CODE_LENGTH), scannedAt};
 
@@ -61,12 +62,12 @@ export function submitScan(eventId, ticketCode, scanId) {
       try {
         return await dispatch(sendScan(eventId, scan, list ? SERVER_TIMEOUT_MS : undefined));
       } catch (error) {
-        if (isRefusal(error) || !selectTicketList(getState(), eventId)) {
+        if (isRefusal(error) || !list) {
           throw error;
         }
       }
     }
-    return dispatch(answerScanLocally(eventId, scan));
+    return dispatch(answerScanLocally(list, scan));
   };
 }
 

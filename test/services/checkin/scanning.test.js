@@ -61,6 +61,18 @@ test('a scan that times out is admitted locally and queued with the same id', as
   expect(await waitForBatch()).toMatchObject([{scanId: 'scan-7', isAdmitted: true}]);
 });
 
+test('a download that reports a lost response’s check-in does not turn the scan amber', async () => {
+  environment.server.setHandler('POST /checkin', async () => {
+    await downloadTickets([createCheckinResponse().ticket]);
+    return {status: 500};
+  });
+
+  const outcome = await scanTicket();
+
+  expect(outcome.result).toBe('checked_in');
+  expect(await waitForBatch()).toMatchObject([{isAdmitted: true}]);
+});
+
 test('a refusal by the server is not answered locally', async () => {
   environment.server.setError('POST /checkin', 403);
 
