@@ -8,12 +8,7 @@ import {newsRoutes} from '../screens/news/routes';
 import {notificationsRoutes} from '../screens/notifications/routes';
 import {profileRoutes, profileSetupRoutes} from '../screens/profile/routes';
 import {credentialRoutes, settingsRoutes} from '../screens/settings/routes';
-import {staffAttendeesRoutes} from '../screens/staff/attendees/routes';
-import {staffAuditRoutes} from '../screens/staff/audit/routes';
-import {staffMembersRoutes} from '../screens/staff/members/routes';
-import {staffPaymentsRoutes} from '../screens/staff/payments/routes';
 import {staffRoutes} from '../screens/staff/routes';
-import {staffTiersRoutes} from '../screens/staff/tiers/routes';
 import {ticketsRoutes} from '../screens/tickets/routes';
 import BottomTabs from './BottomTabs';
 
@@ -29,12 +24,7 @@ const signedInRoutes = {
   ...notificationsRoutes,
   ...profileRoutes,
   ...settingsRoutes,
-  ...staffAttendeesRoutes,
-  ...staffAuditRoutes,
-  ...staffMembersRoutes,
-  ...staffPaymentsRoutes,
   ...staffRoutes,
-  ...staffTiersRoutes,
   ...ticketsRoutes,
 };
 

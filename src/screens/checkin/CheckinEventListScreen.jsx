@@ -25,7 +25,7 @@ export default function CheckinEventListScreen({navigation}) {
         title={event.title}
         subtitle={joinWithDot(formatZonedTime(event.startsAt, event.timezone), event.venueName)}
         onPress={() => navigation.navigate('CheckinScanner', {eventId: event.id})}>
-        {getPhase(event, now) === 'inProgress' && <Chip label="Happening now" tone="success" />}
+        {getPhase(event, now) === 'inProgress' && <Chip label="Happening now" tone="accent" />}
       </ListRow>
     );
   }

@@ -5,6 +5,7 @@ import MagnifyingGlassIcon from 'react-native-heroicons/outline/MagnifyingGlassI
 import CardListItem from '../../components/CardListItem';
 import EmptyState from '../../components/EmptyState';
 import ErrorState from '../../components/ErrorState';
+import ListCell from '../../components/ListCell';
 import ListSkeleton from '../../components/ListSkeleton';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
@@ -43,6 +44,7 @@ export default function FindByNameScreen({navigation, route}) {
         data={tickets}
         keyExtractor={ticket => ticket.id}
         renderItem={renderTicket}
+        CellRendererComponent={ListCell}
         ListEmptyComponent={
           <EmptyState
             icon={MagnifyingGlassIcon}

@@ -41,7 +41,7 @@ export default function TicketHolderRow({event, ticket}) {
         <Text variant="caption" color="textSecondary">
           {describeSeat(ticket)}
         </Text>
-        {holderEmail && (
+        {Boolean(holderEmail) && (
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
             {holderEmail}
           </Text>

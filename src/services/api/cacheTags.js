@@ -4,7 +4,7 @@
  */
 export const DEPENDENT_TAGS = {
   accounts: ['home', 'events', 'connections', 'directory', 'memberships'],
-  blocks: ['messaging'],
+  blocks: ['connections', 'directory', 'messaging'],
   checkin: ['dashboard', 'events', 'registrations'],
   connections: ['home'],
   events: ['agenda', 'audit', 'checkin', 'dashboard', 'messaging', 'registrations'],

@@ -11,7 +11,6 @@ import {useContentBottomInset} from '../../../hooks/useContentBottomInset';
 import {radii, spacing} from '../../../theme';
 import {useTheme} from '../../../ThemeContext';
 
-const MAX_TEXT_SCALE = 1.4;
 const APPEARANCES_BY_TONE = {
   neutral: {background: 'header'},
   success: {background: 'successSolid', icon: CheckCircleIcon},
@@ -46,12 +45,11 @@ export default function ResultPanel({notice, onFindByName, onEnterCode, onScanNe
           <Text
             variant={isResult ? 'title' : 'heading'}
             color={foreground}
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
             style={[styles.text, isResult && styles.resultTitle]}>
             {title}
           </Text>
-          {message && (
-            <Text color={foreground} maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.text}>
+          {Boolean(message) && (
+            <Text color={foreground} style={styles.text}>
               {message}
             </Text>
           )}

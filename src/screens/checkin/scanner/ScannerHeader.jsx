@@ -3,6 +3,7 @@ import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import BackButton from '../../../components/BackButton';
+import FontScaleLimit from '../../../components/FontScaleLimit';
 import Gradient from '../../../components/Gradient';
 import HeaderBackground from '../../../components/HeaderBackground';
 import Text from '../../../components/Text';
@@ -11,7 +12,6 @@ import {useTheme} from '../../../ThemeContext';
 import {formatNumber} from '../../../utils/text';
 
 const FADE_HEIGHT = 64;
-const MAX_TITLE_SCALE = 1.3;
 
 function describeProgress({checked_in: checkedInCount, confirmed: remainingCount}) {
   const ticketCount = checkedInCount + remainingCount;
@@ -21,7 +21,7 @@ function describeProgress({checked_in: checkedInCount, confirmed: remainingCount
 /** The event's title and live count: on a scrim over the camera, or else on the usual header. */
 export default function ScannerHeader({list, isOverCamera, right, children}) {
   const Background = isOverCamera ? CameraScrim : HeaderBackground;
-  const textProps = {numberOfLines: 1, maxFontSizeMultiplier: MAX_TITLE_SCALE, style: styles.text};
+  const textProps = {numberOfLines: 1, style: styles.text};
 
   return (
     <Background>
@@ -61,7 +61,7 @@ function CameraScrim({children}) {
           />
         </View>
       </View>
-      {children}
+      <FontScaleLimit>{children}</FontScaleLimit>
     </View>
   );
 }

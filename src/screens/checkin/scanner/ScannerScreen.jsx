@@ -6,6 +6,7 @@ import {useDispatch} from 'react-redux';
 
 import CameraGate from '../../../components/CameraGate';
 import ErrorState from '../../../components/ErrorState';
+import FontScaleLimit from '../../../components/FontScaleLimit';
 import IconButton from '../../../components/IconButton';
 import Screen from '../../../components/Screen';
 import {useScanDeduplication} from '../../../hooks/useScanDeduplication';
@@ -77,13 +78,15 @@ export default function ScannerScreen({navigation, route}) {
         onCodeScanned={handleCodeScanned}
         onStatusChange={setCameraStatus}
       />
-      <ResultPanel
-        notice={notice ?? (hasCamera ? CAMERA_PROMPT : NO_CAMERA_PROMPT)}
-        onFindByName={openSearch}
-        onEnterCode={() => setIsEnteringCode(true)}
-        onScanNext={clearNotice}
-        style={hasCamera && styles.panelOverCamera}
-      />
+      <FontScaleLimit maxScale={1.4}>
+        <ResultPanel
+          notice={notice ?? (hasCamera ? CAMERA_PROMPT : NO_CAMERA_PROMPT)}
+          onFindByName={openSearch}
+          onEnterCode={() => setIsEnteringCode(true)}
+          onScanNext={clearNotice}
+          style={hasCamera && styles.panelOverCamera}
+        />
+      </FontScaleLimit>
       <CodeEntrySheet
         isVisible={isEnteringCode}
         onSubmit={submitCode}

@@ -24,8 +24,7 @@ const EMPTY_MESSAGES = {
 export default function ConversationMessages({conversation, sync}) {
   const {id: conversationId, type, peerReadMarker} = conversation;
   const currentUserId = useCurrentUser().id;
-  const {hiddenSenderIds, messages, olderCursor} =
-    useSelector(state => selectHistory(state, conversationId)) ?? {};
+  const {messages, olderCursor} = useSelector(state => selectHistory(state, conversationId)) ?? {};
   const pendingMessages = usePendingMessages(conversationId, currentUserId);
   const {unreadRange, error, synchronize} = sync;
   const isSynchronized = unreadRange !== null && !error;
@@ -49,8 +48,6 @@ export default function ConversationMessages({conversation, sync}) {
   if (rows.length > 0) {
     return (
       <MessageList
-        // A block or unblock replaces the history, which invalidates the list's row indices.
-        key={hiddenSenderIds.join()}
         conversationId={conversationId}
         rows={rows}
         olderCursor={olderCursor}

@@ -69,13 +69,13 @@ export default function MessageMenu({message, isVisible, onClose}) {
     <>
       <ActionSheet
         isVisible={isVisible}
-        title={formatMessageTime(message.sentAt)}
+        title={hasFailed ? 'Message not sent' : formatMessageTime(message.sentAt)}
         actions={actions}
         onClose={onClose}>
         <Text color="textSecondary" numberOfLines={2}>
           {`${isOwn ? 'You' : message.sender.name}: ${message.body || 'Photo'}`}
         </Text>
-        {hasFailed && <Banner tone="danger" title="Not sent." message={message.errorMessage} />}
+        {hasFailed && <Banner tone="danger" message={message.errorMessage} />}
       </ActionSheet>
       <ConfirmSheet
         isVisible={isConfirmingDeletion}

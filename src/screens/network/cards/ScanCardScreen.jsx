@@ -20,7 +20,7 @@ const INSTRUCTION = {
   icon: ViewfinderCircleIcon,
   tone: 'neutral',
   title: 'Point at their QR code',
-  message: 'It’s on My card, in the Network tab.',
+  message: 'Ask them to open My card.',
 };
 
 export default function ScanCardScreen({navigation}) {

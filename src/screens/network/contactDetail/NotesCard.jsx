@@ -21,10 +21,12 @@ export default function NotesCard({notes, onSave, children}) {
         <Text role="heading" variant="heading" style={styles.title}>
           Notes
         </Text>
-        <Icon icon={LockClosedIcon} size={14} color="textSecondary" />
-        <Text variant="caption" color="textSecondary">
-          Only you see these
-        </Text>
+        <View style={styles.privacyHint}>
+          <Icon icon={LockClosedIcon} size={14} color="textSecondary" />
+          <Text variant="caption" color="textSecondary">
+            Only you see these
+          </Text>
+        </View>
       </View>
       <Input
         aria-label="Notes"
@@ -49,6 +51,7 @@ export default function NotesCard({notes, onSave, children}) {
 const styles = StyleSheet.create({
   header: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs},
   title: {flexGrow: 1},
+  privacyHint: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
   input: {
     flex: undefined,
     minHeight: 64,

@@ -30,6 +30,7 @@ export default function AttendeeListMenu({eventId}) {
       />
       <ActionSheet
         isVisible={isVisible}
+        title="Attendees"
         actions={[
           {
             label: 'Send an announcement',

@@ -13,8 +13,8 @@ export default function CancelSeatSheet({attendee, ...sheetProps}) {
   const [cancelTickets] = useCancelTicketsAsStaffMutation();
   const isUnpaid = status === 'held';
   const consequence = isUnpaid
-    ? `This cancels the whole unpaid order of ${buyerName} (${formatCount(seatCount, 'seat')}).`
-    : `The ticket of ${holderName} stops working, and the seat is released.`;
+    ? `This cancels ${buyerName}’s whole unpaid order (${formatCount(seatCount, 'seat')}).`
+    : `${holderName}’s ticket stops working, and the seat is released.`;
 
   function submitCancellation({isWholeOrder, isRefunded}) {
     const staffCancellation = {ticketId: isWholeOrder ? null : id, isRefunded};

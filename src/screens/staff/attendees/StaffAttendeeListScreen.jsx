@@ -32,7 +32,10 @@ export default function StaffAttendeeListScreen({navigation, route}) {
   const attendeesQuery = useListStaffAttendeesInfiniteQuery({eventId, query, status});
   const event = useGetStaffEventQuery({eventId}).currentData;
   const canIssueTickets =
-    event?.published && !event.cancelledAt && getPhase(event, Date.now()) !== 'ended';
+    event?.published &&
+    !event.cancelledAt &&
+    event.ticketTypes.length > 0 &&
+    getPhase(event, Date.now()) !== 'ended';
 
   function clearFilters() {
     setText('');

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import ArrowUpTrayIcon from 'react-native-heroicons/outline/ArrowUpTrayIcon';
 import {useDispatch} from 'react-redux';
 
@@ -7,6 +8,7 @@ import Screen from '../../../components/Screen';
 import SegmentedControl from '../../../components/SegmentedControl';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {shareServerFile} from '../../../services/api/transfers';
+import {spacing} from '../../../theme';
 import InvoiceList from './InvoiceList';
 import LedgerList from './LedgerList';
 import ManualRefundList from './ManualRefundList';
@@ -34,9 +36,13 @@ export default function PaymentsScreen() {
           isBusy={isExporting}
           onPress={exportLedger}
         />
-      }
-      headerContent={<SegmentedControl options={TABS} value={tabName} onChange={setTabName} />}>
+      }>
+      <SegmentedControl options={TABS} value={tabName} onChange={setTabName} style={styles.tabs} />
       <List />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  tabs: {marginHorizontal: spacing.lg, marginTop: spacing.lg},
+});
