@@ -17,7 +17,7 @@ from openpyxl.worksheet.worksheet import Worksheet
 
 from lapel.errors import LapelError, TooLargeError
 from lapel.imports.errors import InvalidFileError
-from lapel.imports.xlsx_limits import MEGABYTE, check_archive_limits
+from lapel.imports.xlsx_limits import MEGABYTE, check_archive_limits, count_largest_sheet_rows
 
 MAX_FILE_MEGABYTES = 50
 MAX_LINE_LENGTH = 1_000_000
@@ -34,6 +34,8 @@ class Sheet:
 
     read_rows: Callable[[], Iterator[list[str]]]
     is_delimited: bool = False
+    # The non-empty rows that the file is known to have before any is read.
+    known_row_count: int = 0
 
 
 def read_content(source: BinaryIO) -> bytes:
@@ -97,11 +99,12 @@ def read_xlsx_rows(worksheet: Worksheet) -> Iterator[list[str]]:
 def open_xlsx_sheets(content: bytes) -> list[Sheet]:
     with ZipFile(io.BytesIO(content)) as archive:
         check_archive_limits(archive)
+        row_count = count_largest_sheet_rows(archive)
     workbook = openpyxl.load_workbook(
         io.BytesIO(content), read_only=True, data_only=True, keep_links=False
     )
     return [
-        Sheet(partial(read_xlsx_rows, worksheet))
+        Sheet(partial(read_xlsx_rows, worksheet), known_row_count=row_count)
         for worksheet in workbook.worksheets
         if worksheet.sheet_state == "visible"
     ]

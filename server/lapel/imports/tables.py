@@ -50,6 +50,8 @@ def require_columns(layout: ImportLayout) -> None:
 
 def read_data_rows(header: Header) -> Iterator[tuple[int, list[str]]]:
     """Yield the number and cells of each non-empty row below `header`."""
+    if header.sheet.known_row_count - header.row_number > MAX_ROW_COUNT:
+        raise TooManyRowsError
     row_count = text_length = 0
     for row_number, cells in enumerate(header.sheet.read_rows(), 1):
         if row_number > header.row_number and any(map(str.strip, cells)):

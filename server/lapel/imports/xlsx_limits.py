@@ -39,3 +39,19 @@ def check_archive_limits(archive: ZipFile) -> None:
     for entry in entries:
         if PARSED_ENTRY_NAME.search(entry.filename):
             check_element_sizes(archive, entry)
+
+
+def count_filled_rows(archive: ZipFile, path: str) -> int:
+    row_count = 0
+    remainder = b""
+    with archive.open(path) as stream:
+        while chunk := stream.read(MEGABYTE):
+            *rows, remainder = (remainder[-MEGABYTE:] + chunk).split(b"</row>")
+            row_count += sum(b"</v>" in row or b"</is>" in row for row in rows)
+    return row_count
+
+
+def count_largest_sheet_rows(archive: ZipFile) -> int:
+    """Scan the bytes of each worksheet, because openpyxl takes seconds to reach the row limit."""
+    paths = [path for path in archive.namelist() if path.startswith("xl/worksheets/")]
+    return max((count_filled_rows(archive, path) for path in paths), default=0)

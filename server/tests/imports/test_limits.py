@@ -57,6 +57,18 @@ async def test_workbook_that_expands_too_far_names_the_limit(staff_client, megab
     assert limit_text in response.json()["message"]
 
 
+async def test_workbook_with_too_many_rows_names_the_limit(staff_client):
+    extra_rows = b"<row><c><v>1</v></c></row>" * 100_000 + b"</sheetData>"
+    output = io.BytesIO()
+    with ZipFile(io.BytesIO(create_xlsx_bytes(ROWS))) as source, ZipFile(output, "w") as archive:
+        for path in source.namelist():
+            archive.writestr(path, source.read(path).replace(b"</sheetData>", extra_rows))
+
+    response = await post_members(staff_client, output.getvalue())
+
+    assert "100,000 rows" in response.json()["message"]
+
+
 async def test_schedule_with_too_many_sessions_names_the_limit(staff_client, event):
     entries = b",".join([b"{}"] * 100_001)
     content = b'{"schedule": {"conference": {"days": [{"rooms": {"A": [%s]}}]}}}' % entries
