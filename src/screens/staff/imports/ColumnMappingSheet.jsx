@@ -2,41 +2,68 @@ import {useState} from 'react';
 
 import BottomSheet from '../../../components/BottomSheet';
 import Button from '../../../components/Button';
-import SelectField from '../../../components/SelectField';
+import OptionList from '../../../components/OptionList';
+import PickerField from '../../../components/PickerField';
 import Text from '../../../components/Text';
 
 const OMITTED_OPTION = {value: '', label: 'Don’t import'};
 
+function createOptions(field, columns) {
+  const options = columns.map(({name, sampleValue}) => ({
+    value: name,
+    label: name,
+    description: sampleValue,
+  }));
+  return field.isRequired ? options : [OMITTED_OPTION, ...options];
+}
+
 /** `onApply` receives column names by field name, with '' for a field that is left out. */
 export default function ColumnMappingSheet({isVisible, layout, onApply, onClose}) {
   const [edits, setEdits] = useState({});
+  const [editedField, setEditedField] = useState(null);
   const {fields = [], columns = []} = layout ?? {};
   const columnMapping = Object.fromEntries(
     fields.map(field => [field.name, edits[field.name] ?? field.columnName ?? '']),
   );
   const isComplete = fields.every(field => !field.isRequired || columnMapping[field.name]);
-  const columnOptions = columns.map(({name, sampleValue}) => ({
-    value: name,
-    label: name,
-    description: sampleValue,
-  }));
 
-  function renderField({name, label, isRequired}) {
-    const sampleValue = columns.find(column => column.name === columnMapping[name])?.sampleValue;
+  function selectColumn(columnName) {
+    setEdits({...edits, [editedField.name]: columnName});
+    setEditedField(null);
+  }
+
+  function renderField(field) {
+    const option = createOptions(field, columns).find(
+      ({value}) => value === columnMapping[field.name],
+    );
     return (
-      <SelectField
-        key={name}
-        label={label}
+      <PickerField
+        key={field.name}
+        label={field.label}
         placeholder="Choose a column"
-        hint={sampleValue ? `For example, ${sampleValue}` : undefined}
-        error={isRequired && !columnMapping[name] ? 'This column is required.' : undefined}
-        options={isRequired ? columnOptions : [OMITTED_OPTION, ...columnOptions]}
-        value={columnMapping[name]}
-        onChange={columnName => setEdits({...edits, [name]: columnName})}
+        valueText={option?.label}
+        hint={option?.description ? `For example, ${option.description}` : undefined}
+        error={option ? undefined : 'This column is required.'}
+        onPress={() => setEditedField(field)}
       />
     );
   }
 
+  if (editedField) {
+    return (
+      <BottomSheet
+        isVisible={isVisible}
+        title={`Column for “${editedField.label}”`}
+        isScrollable={false}
+        onClose={() => setEditedField(null)}>
+        <OptionList
+          options={createOptions(editedField, columns)}
+          value={columnMapping[editedField.name]}
+          onSelect={selectColumn}
+        />
+      </BottomSheet>
+    );
+  }
   return (
     <BottomSheet
       isVisible={isVisible}
