@@ -115,7 +115,8 @@ export const fonts = {
 export const MAX_FONT_SCALE = 2;
 
 // As on iOS and Android, large type scales less than body text, so that its words still fit a line.
-export const maxFontScalesByVariant = {display: 1.4, title: 1.6, heading: 1.8};
+// A chip has only one line.
+export const maxFontScalesByVariant = {display: 1.4, title: 1.6, heading: 1.8, chip: 1.6};
 
 export const typography = {
   display: {fontFamily: fonts.extraBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5},

@@ -29,7 +29,9 @@ const SAMPLE_MAILS = {
     subject: 'Your ticket for Annual Finance Summit',
     sender: null,
     ticket_type_name: 'Member pass',
-    tickets: [{holder_name: 'Amara Okafor', code: '7KQ2M9XD4TVB', grouped_code: '7KQ2-M9XD-4TVB'}],
+    tickets: [
+      {holder: {name: 'Amara Okafor'}, code: '7KQ2M9XD4TVB', grouped_code: '7KQ2-M9XD-4TVB'},
+    ],
     receipt_rows: ORDER_ROWS,
   },
   ticket_invoice: {...EVENT_VARIABLES, subject: 'Your invoice', invoice_rows: ORDER_ROWS},

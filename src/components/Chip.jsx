@@ -7,8 +7,6 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 const HIT_SLOP = {top: 9, bottom: 9};
-// The label has one line, so larger text would be truncated.
-const MAX_LABEL_SCALE = 1.6;
 
 /** `tone` is a key of `tones`. With `onPress` the chip is a button. */
 export default function Chip({label, icon, tone = 'neutral', onPress, style, ...pressableProps}) {
@@ -23,7 +21,7 @@ export default function Chip({label, icon, tone = 'neutral', onPress, style, ...
         variant="chip"
         color={foreground}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+
         style={styles.label}>
         {label}
       </Text>

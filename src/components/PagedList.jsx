@@ -9,6 +9,7 @@ import {useTheme} from '../ThemeContext';
 import {hasBlockingError} from '../utils/errors';
 import CardListItem from './CardListItem';
 import ErrorState from './ErrorState';
+import ListCell from './ListCell';
 import ListSkeleton from './ListSkeleton';
 import TextButton from './TextButton';
 
@@ -88,6 +89,7 @@ export default function PagedList({
     <FlashList
       data={items}
       keyExtractor={getItemId}
+      CellRendererComponent={ListCell}
       renderItem={renderCell}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={renderPlaceholder()}

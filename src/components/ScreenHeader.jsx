@@ -5,8 +5,6 @@ import BackButton from './BackButton';
 import HeaderBackground from './HeaderBackground';
 import Text from './Text';
 
-const MAX_LARGE_TITLE_SCALE = 1.1;
-
 /** The 'standard' `variant` has a back button. `children` go below the title. */
 export default function ScreenHeader({
   title,
@@ -43,7 +41,8 @@ export default function ScreenHeader({
               variant={isLarge ? 'display' : 'heading'}
               color="onHeader"
               numberOfLines={2}
-              {...(isLarge && {maxFontSizeMultiplier: MAX_LARGE_TITLE_SCALE})}
+              // A large title already has the size of body text at 200%.
+              allowFontScaling={!isLarge}
               style={!isLarge && styles.centered}>
               {title}
             </Text>

@@ -5,36 +5,47 @@ import {StyleSheet, View} from 'react-native';
 import FontScaleLimit from '../../../components/FontScaleLimit';
 import ListRow from '../../../components/ListRow';
 import Text from '../../../components/Text';
+import {useIsTextLarge} from '../../../hooks/useIsTextLarge';
 import {spacing} from '../../../theme';
 import {formatDuration, formatMonthDay, formatTime} from '../../../utils/dates';
+import {joinWithDot} from '../../../utils/text';
 import {formatRoomAndSpeakers} from './sessionText';
 import StarButton from './StarButton';
+
+function TimeColumn({startTime, caption}) {
+  const [clockTime, dayPeriod] = startTime.split(' ');
+
+  return (
+    <FontScaleLimit>
+      <View style={styles.time}>
+        <Text variant="label">
+          {clockTime}{' '}
+          <Text variant="chip" style={styles.dayPeriod}>
+            {dayPeriod}
+          </Text>
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {caption}
+        </Text>
+      </View>
+    </FontScaleLimit>
+  );
+}
 
 /** With `showsDay` the date replaces the duration. `children` go below the subtitle. */
 function SessionRow({session, timeZone, showsDay = false, children}) {
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const {id: sessionId, eventId, startsAt, endsAt} = session;
-  const [clockTime, dayPeriod] = formatTime(startsAt, timeZone).split(' ');
+  const startTime = formatTime(startsAt, timeZone);
+  const caption = showsDay ? formatMonthDay(startsAt, timeZone) : formatDuration(startsAt, endsAt);
+  const details = formatRoomAndSpeakers(session);
 
   return (
     <ListRow
-      leading={
-        <FontScaleLimit>
-          <View style={styles.time}>
-            <Text variant="label">
-              {clockTime}{' '}
-              <Text variant="chip" style={styles.dayPeriod}>
-                {dayPeriod}
-              </Text>
-            </Text>
-            <Text variant="caption" color="textSecondary">
-              {showsDay ? formatMonthDay(startsAt, timeZone) : formatDuration(startsAt, endsAt)}
-            </Text>
-          </View>
-        </FontScaleLimit>
-      }
+      leading={!isTextLarge && <TimeColumn startTime={startTime} caption={caption} />}
       title={session.title}
-      subtitle={formatRoomAndSpeakers(session)}
+      subtitle={isTextLarge ? joinWithDot(startTime, caption, details) : details}
       numberOfLines={3}
       accessory={<StarButton session={session} variant="plain" style={styles.star} />}
       onPress={() => navigation.push('SessionDetail', {eventId, sessionId})}

@@ -4,6 +4,7 @@ import {Animated, StyleSheet, View} from 'react-native';
 
 import CardListItem from '../../../components/CardListItem';
 import EmptyState from '../../../components/EmptyState';
+import ListCell from '../../../components/ListCell';
 import ListSkeleton from '../../../components/ListSkeleton';
 import QueryBoundary from '../../../components/QueryBoundary';
 import {ScreenContext} from '../../../components/ScreenContext';
@@ -56,6 +57,7 @@ export default function EventProgram({event, agendaQuery, onRefresh}) {
       ref={listRef}
       data={items}
       keyExtractor={getItemId}
+      CellRendererComponent={ListCell}
       getItemType={() => tabName}
       renderItem={({item, index}) => (
         <CardListItem isFirst={index === 0} isLast={index === items.length - 1}>
