@@ -93,7 +93,8 @@ test('each mail', async ({db, inbox, page}) => {
   }
 
   for (const templateName of Object.keys(SAMPLE_MAILS)) {
-    await page.goto(inbox.getHtmlUrl(await inbox.waitForMail(getRecipient(templateName))));
+    const mail = await inbox.waitForMail(getRecipient(templateName));
+    await page.setContent(await inbox.fetchHtml(mail));
     await captureDocument(page, `mails/${templateName.replace('/', '-')}`);
   }
 });

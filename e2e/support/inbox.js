@@ -18,5 +18,10 @@ export async function createInbox(inboxUrl) {
     return findMail();
   }
 
-  return {listMail, waitForMail, getHtmlUrl: mail => `${inboxUrl}/${mail.id}/html`};
+  /** Resolves with the HTML of `mail`, with its attached images as URLs. */
+  async function fetchHtml(mail) {
+    return (await fetch(`${inboxUrl}/${mail.id}/html`)).text();
+  }
+
+  return {fetchHtml, listMail, waitForMail};
 }

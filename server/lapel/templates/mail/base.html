@@ -1,10 +1,12 @@
-{# Mail clients support only tables and inline styles. #}
+{# Some mail clients support only tables and inline styles. #}
 <!doctype html>
 <html lang="en">
   <head>
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <title>{{ subject }}</title>
+    {# For the Markdown of a post, which has no inline styles. #}
+    <style>h1, h2, h3 { font-size: 17px; } a { color: #24375C; } ul, ol { padding-left: 22px; }</style>
   </head>
   <body style="margin: 0; padding: 24px 12px; background: #F4F6FA; color: #16233F; font: 15px/22px 'Plus Jakarta Sans', -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;">
     <table role="presentation" align="center" width="100%" cellpadding="0" cellspacing="0" style="max-width: 560px; table-layout: fixed; overflow-wrap: anywhere;">

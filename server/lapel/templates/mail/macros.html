@@ -13,8 +13,8 @@
 <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="margin: 16px 0; padding: 10px 16px; background: #F4F6FA; border-radius: 14px;">
   {% for label, value in rows %}
   <tr>
-    <td valign="top" style="padding: 6px 12px 6px 0; color: #586784; overflow-wrap: normal;">{{ label }}</td>
-    <td align="right" style="padding: 6px 0; font-weight: 700;">{{ value }}</td>
+    <td valign="top" width="30%" style="padding: 6px 12px 6px 0; color: #586784; overflow-wrap: normal;">{{ label }}</td>
+    <td style="padding: 6px 0; font-weight: 700;">{{ value }}</td>
   </tr>
   {% endfor %}
 </table>
