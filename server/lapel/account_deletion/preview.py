@@ -21,7 +21,8 @@ from lapel.registrations.waitlist import list_waitlist_entries
 
 async def find_refusal(db: AsyncSession, user: User) -> LapelError | None:
     try:
-        await ensure_not_last_staff(db, user.id)
+        if user.is_staff:
+            await ensure_not_last_staff(db, user.id)
         await require_verified_assignments(db, user)
     except LapelError as error:
         return error

@@ -109,3 +109,9 @@ async def test_preview_explains_a_refusal(attendee_client, pending_payment):
     preview = await read_json(attendee_client.get("/me/deletion-preview"))
 
     assert "payment is still being processed" in preview["refusalMessage"]
+
+
+async def test_preview_tells_the_last_staff_user_what_to_do(staff_client):
+    preview = await read_json(staff_client.get("/me/deletion-preview"))
+
+    assert preview["refusalMessage"] == "Give someone else the staff role first."

@@ -314,3 +314,19 @@ async def test_agenda_import(staff, event):
     assert report["createdCount"] == 1
     assert_fields(agenda["sessions"][0], "id eventId title startsAt endsAt room speakerIds")
     assert_fields(agenda["speakers"][0], "id name bio photoUrl")
+
+
+@pytest.mark.parametrize(
+    ("arguments", "content"),
+    [
+        (["migrate"], b""),
+        (["import-members", "{path}", "--dry-run"], MEMBERS_CSV),
+        (["import-agenda", "{event_id}", "{path}", "--dry-run"], AGENDA_CSV),
+    ],
+    ids=["migrate", "import-members", "import-agenda"],
+)
+def test_command_succeeds(worker, event, tmp_path, arguments, content):
+    path = tmp_path / "input.csv"
+    path.write_bytes(content)
+
+    run_command(worker, *(text.format(path=path, event_id=event["id"]) for text in arguments))
