@@ -10,6 +10,21 @@ const featureZones = featureNames.map(featureName => ({
   message: 'Move what two features need to components, hooks or utils.',
 }));
 
+// The other hooks read or change the server's data.
+const COMPONENT_HOOK_NAMES = [
+  'useAnnouncement',
+  'useAsyncAction',
+  'useCameraPermission',
+  'useContentBottomInset',
+  'useCurrentTime',
+  'useIsAppActive',
+  'useIsOnline',
+  'useIsTextLarge',
+  'useOpenUrl',
+  'useReduceMotion',
+  'useRefetchOnFocus',
+];
+
 const layerZones = [
   {target: ['./src', './App.jsx', './index.js'], from: ['./dev', './test', './e2e']},
   {
@@ -22,6 +37,12 @@ const layerZones = [
     from: './src/screens',
   },
   {target: ['./src/components', './src/utils'], from: ['./src/services/api', './src/store']},
+  {
+    target: './src/components',
+    from: './src/hooks',
+    except: COMPONENT_HOOK_NAMES.map(hookName => `./${hookName}.js`),
+    message: 'A component receives its data as props.',
+  },
 ];
 
 module.exports = {

@@ -12,7 +12,8 @@ import Text from './Text';
  * `icon` is drawn in a circle when the row has a subtitle, unless `hasIconCircle` says otherwise.
  * `trailing` is static content, such as a Chip. `accessory` is a separate control, such as an
  * IconButton, and stays outside the row's own touch target. `tone` is a key of `tones`.
- * Large text takes the width of the icon and the chevron, and has `value` and `trailing` below it.
+ * Large text takes the width of the icon and the chevron, and has `value` and `trailing` below it,
+ * unless `trailing` is the indicator of a switch, a radio or a checkbox.
  */
 export default function ListRow({
   icon,
@@ -26,6 +27,8 @@ export default function ListRow({
   tone = 'neutral',
   chevron = Boolean(onPress) && !trailing && !accessory && tone !== 'danger',
   hasIconCircle = Boolean(subtitle),
+  'aria-checked': isChecked,
+  hasTrailingIndicator = isChecked !== undefined,
   numberOfLines,
   disabled = false,
   style,
@@ -43,8 +46,7 @@ export default function ListRow({
     style,
   ];
 
-  // The indicator of a switch, a radio or a checkbox does not grow with the text.
-  const isStacked = isTextLarge && pressableProps['aria-checked'] === undefined;
+  const isStacked = isTextLarge && !hasTrailingIndicator;
   const valueAndTrailing = (
     <>
       {(Boolean(value) || value === 0) && (
@@ -89,6 +91,7 @@ export default function ListRow({
       {onPress ? (
         <Pressable
           role="button"
+          aria-checked={isChecked}
           disabled={disabled}
           onPress={onPress}
           style={({pressed}) => [rowStyle, pressed && {backgroundColor: colors.surfaceMuted}]}

@@ -18,6 +18,7 @@ export default function RadioCard({isSelected, ...rowProps}) {
         role="radio"
         aria-checked={isSelected}
         leading={<SelectionMark isSelected={isSelected} />}
+        hasTrailingIndicator={false}
         chevron={false}
         style={styles.row}
         {...rowProps}

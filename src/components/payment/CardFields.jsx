@@ -3,12 +3,14 @@ import CreditCardIcon from 'react-native-heroicons/outline/CreditCardIcon';
 
 import {spacing} from '../../theme';
 import {formatCardExpiry, formatCardNumber, keepDigits} from '../../utils/paymentCards';
+import FontScaleLimit from '../FontScaleLimit';
 import FormTextField from '../form/FormTextField';
 import Icon from '../Icon';
 
+/** Larger text would hide the end of a card number. */
 export default function CardFields() {
   return (
-    <>
+    <FontScaleLimit>
       <FormTextField
         name="number"
         nextName="expiry"
@@ -44,7 +46,7 @@ export default function CardFields() {
           />
         </View>
       </View>
-    </>
+    </FontScaleLimit>
   );
 }
 

@@ -21,7 +21,7 @@ import TransferSheet from './TransferSheet';
 
 function describeChangePolicy({changeDeadline, checkedInAt}, event) {
   if (isFuture(changeDeadline)) {
-    return `You can change or transfer this ticket until ${formatEventInstant(changeDeadline, event)}.`;
+    return `Changes and transfers close ${formatEventInstant(changeDeadline, event)}.`;
   }
   return changeDeadline || checkedInAt
     ? 'This ticket can no longer be changed or transferred.'
