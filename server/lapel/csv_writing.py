@@ -1,8 +1,8 @@
 """CSV files that a spreadsheet opens without evaluating any cell.
 
 Text that starts like a formula gets a leading apostrophe. That includes an international phone
-number, which Excel would otherwise compute: +1-202-555-0142 is -898. Digits with leading zeros are
-written unchanged, because every escape that keeps them in Excel corrupts them in other programs.
+number, which Excel would otherwise compute: +1-202-555-0142 is -898. So do digits that Excel would
+turn into another number: it drops leading zeros, and rounds 12 or more digits to 1.23457E+11.
 """
 
 import csv
@@ -14,16 +14,16 @@ CSV_MEDIA_TYPE = "text/csv; charset=utf-8"
 # Without it, Excel decodes the file in the system's legacy code page.
 BYTE_ORDER_MARK = "\ufeff"
 # Matching existing apostrophes too makes the escape reversible.
-FORMULA_PREFIX = re.compile(r"'*(?:[\t\r\n]|\s*[=+\-@＝＋－＠])")
+EVALUATED_TEXT = re.compile(r"'*(?:[\t\r\n]|\s*[=+\-@＝＋－＠]|(?:0\d+|\d{12,})\Z)")
 
 
 def escape_cell(text: str) -> str:
-    return f"'{text}" if FORMULA_PREFIX.match(text) else text
+    return f"'{text}" if EVALUATED_TEXT.match(text) else text
 
 
 def unescape_cell(text: str) -> str:
     """Invert `escape_cell`. An importer applies it to each cell before trimming whitespace."""
-    return text.removeprefix("'") if FORMULA_PREFIX.match(text) else text
+    return text.removeprefix("'") if EVALUATED_TEXT.match(text) else text
 
 
 def serialize_csv_rows(rows: Iterable[Sequence[object]]) -> str:

@@ -26,7 +26,7 @@ from lapel.payments.service import (
 from lapel.registrations.cancellation import cancel_tickets
 from lapel.registrations.confirmation import confirm_registration
 from lapel.registrations.locking import lock_registration
-from lapel.registrations.models import Ticket
+from lapel.registrations.models import Registration, Ticket
 from lapel.registrations.sales import find_event_restriction, prepare_sale, require_no_restriction
 from lapel.registrations.seats import reserve_seats
 from lapel.registrations.service import build_registration, insert_registration
@@ -111,6 +111,7 @@ async def issue_ticket(
     )
     registration = build_registration(sale, attendee, [ticket])
     registration.is_staff_issued = True
+    registration.issuance_id = issuance_id
     await insert_registration(db, registration)
 
     purchase = describe_registration(registration)

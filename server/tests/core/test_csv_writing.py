@@ -21,7 +21,12 @@ def test_formula_gets_leading_apostrophe(text):
     assert write_and_read_cell(text) == f"'{text}"
 
 
-@pytest.mark.parametrize("text", ["004218", "'t Hooft", "Smith-Jones", 'Larch, "Co"\nLondon'])
+@pytest.mark.parametrize("text", ["004218", "442079460958"])
+def test_digits_that_excel_would_alter_get_leading_apostrophe(text):
+    assert write_and_read_cell(text) == f"'{text}"
+
+
+@pytest.mark.parametrize("text", ["4218", "'t Hooft", "Smith-Jones", 'Larch, "Co"\nLondon'])
 def test_plain_text_is_unchanged(text):
     assert write_and_read_cell(text) == text
 
