@@ -51,7 +51,7 @@ class RequestSchema(BaseModel):
 
     @field_validator("*")
     @classmethod
-    def reject_unstorable_text(cls, value: object) -> object:
+    def validate_storable_text(cls, value: object) -> object:
         items = value if isinstance(value, list) else [value]
         if any(isinstance(item, str) and UNSTORABLE_CHARACTERS.search(item) for item in items):
             raise ValueError("Remove the unsupported character.")

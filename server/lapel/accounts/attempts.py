@@ -55,7 +55,7 @@ IP_ADDRESS_LIMIT = AttemptLimit(
 )
 
 
-async def check_attempt_limit(db: AsyncSession, limit: AttemptLimit, subject: str) -> None:
+async def require_remaining_attempt(db: AsyncSession, limit: AttemptLimit, subject: str) -> None:
     """Raise RateLimitError if `subject` has no attempt left, without counting one."""
     attempt_count = await db.scalar(
         select(AttemptCounter.attempt_count).where(

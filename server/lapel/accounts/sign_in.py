@@ -4,8 +4,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.attempts import (
     PASSWORD_LIMIT,
-    check_attempt_limit,
     count_attempt,
+    require_remaining_attempt,
     reset_attempts,
 )
 from lapel.accounts.challenges import consume_challenge
@@ -31,7 +31,7 @@ class WrongCredentialsError(AuthenticationError):
         super().__init__("wrong_credentials", "That email and password don’t match.")
 
 
-def ensure_not_suspended(user: User) -> None:
+def require_not_suspended(user: User) -> None:
     if user.suspended_at is not None:
         raise NotAllowedError("account_suspended", "This account is suspended. Contact the staff.")
 
@@ -40,7 +40,7 @@ async def attempt_password(
     db: AsyncSession, email: str, password: str, password_hash: str | None
 ) -> bool:
     """Return whether `password` matches, within the attempt limit of `email`. Commits."""
-    await check_attempt_limit(db, PASSWORD_LIMIT, email)
+    await require_remaining_attempt(db, PASSWORD_LIMIT, email)
     await db.commit()
     is_correct = await verify_password(password, password_hash)
     # Counting after hashing hides the result of parallel guesses beyond the limit, and admits any
@@ -63,12 +63,12 @@ async def sign_in_with_password(db: AsyncSession, email: str, password: str) -> 
     await db.refresh(user, with_for_update={"key_share": True})
     if user.password_hash != password_hash:
         raise WrongCredentialsError
-    ensure_not_suspended(user)
+    require_not_suspended(user)
     return await create_session(db, user)
 
 
 async def clear_credentials(db: AsyncSession, user: User) -> None:
-    """Remove the access of whoever signed up with the address of `user` without owning it."""
+    """Revoke the credentials of `user`, which may predate the verification of `user.email`."""
     user.password_hash = None
     user.pending_email = None
     await revoke_sessions(db, user.id)
@@ -80,7 +80,7 @@ async def sign_in_with_challenge(
     """Verify an address, and create or claim its account. A session of that account is reused."""
     email = await consume_challenge(db, secret_key, answer, SIGN_IN_PURPOSES)
     user = await lock_or_create_user(db, email)
-    ensure_not_suspended(user)
+    require_not_suspended(user)
 
     own_session = current_session if current_session and current_session.user is user else None
     if not user.is_email_verified and own_session is None:

@@ -30,9 +30,9 @@ async def check_in_ticket(
 
 @router.post("/batch")
 async def synchronize_scans(
-    db: Database, staff_user: StaffUser, batch: ScanBatch
+    db: Database, staff_user: StaffUser, body: ScanBatch
 ) -> ScanBatchResponse:
-    return await batches.synchronize_scans(db, staff_user, batch)
+    return await batches.synchronize_scans(db, staff_user, body)
 
 
 @router.delete("/tickets/{ticket_id}")

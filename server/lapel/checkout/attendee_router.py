@@ -62,7 +62,7 @@ async def cancel_tickets_as_staff(
 
 @router.post("/events/{event_id}/announcements", status_code=204)
 async def send_event_announcement(
-    db: Database, staff_user: StaffUser, event_id: UUID, announcement: EventAnnouncement
+    db: Database, staff_user: StaffUser, event_id: UUID, body: EventAnnouncement
 ) -> None:
     event = await get_event(db, staff_user, event_id)
-    await notify_ticket_holders(db, event, title=announcement.title, body=announcement.body)
+    await notify_ticket_holders(db, event, title=body.title, body=body.body)

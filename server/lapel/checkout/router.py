@@ -22,10 +22,10 @@ async def pay_registration(
     context: Context,
     user: CurrentUser,
     registration_id: UUID,
-    card_payment: CardPayment,
+    body: CardPayment,
 ) -> RegistrationDetail:
     registration = await service.pay_registration(
-        db, context.payment_gateway, user, registration_id, card_payment.payment_token
+        db, context.payment_gateway, user, registration_id, body.payment_token
     )
     payment = await find_payment(db, registration_id)
     return await build_registration_detail(db, user, registration, payment)
@@ -33,11 +33,9 @@ async def pay_registration(
 
 @router.post("/me/membership/payments", tags=["memberships"])
 async def pay_membership(
-    db: Database, context: Context, user: CurrentUser, dues_payment: DuesCardPayment
+    db: Database, context: Context, user: CurrentUser, body: DuesCardPayment
 ) -> MembershipState:
-    await service.pay_dues(
-        db, context.payment_gateway, user, dues_payment.tier_id, dues_payment.payment_token
-    )
+    await service.pay_dues(db, context.payment_gateway, user, body.tier_id, body.payment_token)
     return await build_membership(db, context.settings, user)
 
 
@@ -48,6 +46,6 @@ async def cancel_own_ticket(db: Database, user: CurrentUser, ticket_id: UUID) ->
 
 @router.post("/staff/events/{event_id}/cancellation", status_code=204, tags=["registrations"])
 async def cancel_event(
-    db: Database, staff_user: StaffUser, event_id: UUID, cancellation: EventCancellation
+    db: Database, staff_user: StaffUser, event_id: UUID, body: EventCancellation
 ) -> None:
-    await event_cancellation.cancel_event(db, staff_user, event_id, cancellation.reason or "")
+    await event_cancellation.cancel_event(db, staff_user, event_id, body.reason or "")

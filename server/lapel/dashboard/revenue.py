@@ -14,12 +14,12 @@ from lapel.payments.gateway import PaymentStatus
 from lapel.payments.models import IS_NOT_FAILED, Payment, PurchaseType, Refund
 from lapel.registrations.models import Registration
 
-IS_PAID = Payment.status == PaymentStatus.SUCCEEDED
+IS_SUCCEEDED_PAYMENT = Payment.status == PaymentStatus.SUCCEEDED
 IS_ISSUED_REFUND = Refund.status != PaymentStatus.FAILED
 # LIMIT keeps this one index lookup for each refund. A plain join would hash every payment.
 REFUNDED_PAYMENT = (
     select(Payment.purchase_type, Payment.currency)
-    .where(Payment.id == Refund.payment_id, IS_PAID)
+    .where(Payment.id == Refund.payment_id, IS_SUCCEEDED_PAYMENT)
     .limit(1)
     .lateral()
 )
@@ -29,7 +29,7 @@ TRANSACTIONS = union_all(
         Payment.currency,
         Payment.amount_cents,
         Payment.paid_at.label("booked_at"),
-    ).where(IS_PAID),
+    ).where(IS_SUCCEEDED_PAYMENT),
     select(*REFUNDED_PAYMENT.columns, -Refund.amount_cents, Refund.created_at)
     .join_from(Refund, REFUNDED_PAYMENT, true())
     .where(IS_ISSUED_REFUND),
@@ -79,7 +79,7 @@ async def compute_event_revenue(db: AsyncSession, event_id: UUID) -> list[Curren
         select(Payment.currency, func.sum(Payment.amount_cents - refunded_cents))
         .where(Payment.purchase_id == any_(func.array(registration_ids.scalar_subquery())))
         # `IS_NOT_FAILED` selects the partial index of purchase ids.
-        .where(IS_NOT_FAILED, IS_PAID)
+        .where(IS_NOT_FAILED, IS_SUCCEEDED_PAYMENT)
         .group_by(Payment.currency)
         .order_by(Payment.currency)
     )

@@ -18,7 +18,7 @@ from lapel.registrations.notices import notify_ticket_holders
 from lapel.registrations.seats import reschedule_offers
 
 
-def reject_cancelled_event(event: Event) -> None:
+def require_not_cancelled(event: Event) -> None:
     if event.cancelled_at:
         raise InvalidInputError("event_cancelled", "A cancelled event can’t be changed.")
 
@@ -46,7 +46,7 @@ def describe_changes(event: Event, values: EventUpdate) -> dict[str, str]:
 
 async def update_event(db: AsyncSession, event_id: UUID, values: EventUpdate) -> None:
     event = await lock_event(db, event_id)
-    reject_cancelled_event(event)
+    require_not_cancelled(event)
     await lock_public_image(db, values.cover_image_id, field="coverImageId")
     changes = describe_changes(event, values)
 
@@ -65,13 +65,13 @@ async def update_event(db: AsyncSession, event_id: UUID, values: EventUpdate) ->
 
 async def publish_event(db: AsyncSession, event_id: UUID) -> None:
     event = await lock_event(db, event_id)
-    reject_cancelled_event(event)
+    require_not_cancelled(event)
     event.published = True
 
 
 async def unpublish_event(db: AsyncSession, event_id: UUID) -> None:
     event = await lock_event(db, event_id)
-    reject_cancelled_event(event)
+    require_not_cancelled(event)
     ticket_types = select(TicketType.id).where(TicketType.event_id == event_id)
     has_sold_seats = ticket_types.where(TicketType.sold > 0).exists()
     has_waitlist = ticket_types.join(WaitlistEntry).exists()

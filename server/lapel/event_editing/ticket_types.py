@@ -9,7 +9,7 @@ from lapel.audit.service import record_audit_entry
 from lapel.database import assign_columns
 from lapel.errors import InvalidInputError, NotFoundError
 from lapel.event_editing.schemas import TicketTypeInput
-from lapel.event_editing.service import reject_cancelled_event
+from lapel.event_editing.service import require_not_cancelled
 from lapel.events.models import Event, TicketType
 from lapel.formatting import format_money
 from lapel.registrations.locking import lock_event, lock_ticket_type
@@ -20,7 +20,7 @@ from lapel.registrations.seats import change_capacity
 async def create_ticket_type(
     db: AsyncSession, event_id: UUID, values: TicketTypeInput
 ) -> TicketType:
-    reject_cancelled_event(await lock_event(db, event_id))
+    require_not_cancelled(await lock_event(db, event_id))
     ticket_type = TicketType(event_id=event_id, **values.model_dump())
     db.add(ticket_type)
     await db.flush()
@@ -33,7 +33,7 @@ async def update_ticket_type(
     """Apply `values`. Existing registrations keep the price at which they were made."""
     ticket_type = await lock_ticket_type(db, ticket_type_id)
     event = await db.get_one(Event, ticket_type.event_id)
-    reject_cancelled_event(event)
+    require_not_cancelled(event)
     await change_capacity(db, ticket_type_id, values.capacity)
 
     previous_price = format_money(ticket_type.price_cents, ticket_type.currency)

@@ -6,7 +6,13 @@ from lapel.exports.serialization import ExportRow, format_local_time, serialize_
 from lapel.formatting import convert_to_major_units
 from lapel.memberships.models import MembershipTerm
 from lapel.organization.service import get_organization
-from lapel.payments.models import IS_ISSUED_REFUND, IS_PAID, Payment, PurchaseType, Refund
+from lapel.payments.models import (
+    IS_ISSUED_REFUND,
+    IS_SUCCEEDED_PAYMENT,
+    Payment,
+    PurchaseType,
+    Refund,
+)
 from lapel.registrations.models import Registration
 
 HEADER = [
@@ -22,12 +28,12 @@ TRANSACTIONS = union_all(
         Payment.paid_at.label("occurred_at"),
         Payment.amount_cents,
         Payment.status,
-    ).where(IS_PAID),
+    ).where(IS_SUCCEEDED_PAYMENT),
     select(
         Refund.payment_id, literal("refund"), Refund.created_at, -Refund.amount_cents, Refund.status
     )
     .join(Payment)
-    .where(IS_PAID, IS_ISSUED_REFUND),
+    .where(IS_SUCCEEDED_PAYMENT, IS_ISSUED_REFUND),
 ).subquery()
 
 

@@ -80,7 +80,7 @@ async def list_dues_payments(db: AsyncSession, user_id: UUID) -> Sequence[Paymen
 async def require_verified_assignments(db: AsyncSession, user: User) -> None:
     """Refuse if a membership or the staff role awaits the verification of `user.email`.
 
-    Whoever signed up with another person's address must not move, export or delete those.
+    The address may be another person's, so `user` must not move, export or delete those.
     """
     if user.is_email_verified:
         return

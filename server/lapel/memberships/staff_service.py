@@ -26,7 +26,7 @@ from lapel.memberships.terms import (
     delete_unneeded_terms,
     end_membership,
     find_editable_term,
-    reject_lifetime_membership,
+    require_not_lifetime,
     save_term,
 )
 from lapel.memberships.tiers import get_selected_tier
@@ -146,7 +146,7 @@ async def prepare_recorded_term(
     membership = await lock_unchanged_membership(db, user.id, payment.expected_expiry_date)
     tier = await get_selected_tier(db, payment.tier_id)
     if membership:
-        reject_lifetime_membership(membership)
+        require_not_lifetime(membership)
     else:
         await create_pending_membership(db, user.id, tier.id, requires_verification=True)
     term = await find_editable_term(db, user.id) or MembershipTerm(user_id=user.id)

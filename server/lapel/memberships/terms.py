@@ -36,15 +36,15 @@ async def find_editable_term(db: AsyncSession, user_id: UUID) -> MembershipTerm 
     return term
 
 
-def reject_lifetime_membership(membership: Membership) -> None:
+def require_not_lifetime(membership: Membership) -> None:
     if is_lifetime(membership):
         raise InvalidInputError("renewal_not_open", "A lifetime membership needs no renewal.")
 
 
-async def validate_renewal(db: AsyncSession, user: User, membership: Membership) -> None:
+async def require_open_renewal(db: AsyncSession, user: User, membership: Membership) -> None:
     if is_awaiting_verification(membership, user):
         raise NotAllowedError("verification_required", "Verify your email address first.")
-    reject_lifetime_membership(membership)
+    require_not_lifetime(membership)
     if membership.expiry_date:
         start_date = compute_renewal_start_date(membership.expiry_date)
         if await get_current_date(db) < start_date:
@@ -61,7 +61,7 @@ async def prepare_term(db: AsyncSession, user: User, tier_id: UUID | None) -> Me
     """
     membership = await lock_membership(db, user.id)
     if membership:
-        await validate_renewal(db, user, membership)
+        await require_open_renewal(db, user, membership)
 
     term = await find_editable_term(db, user.id)
     # The member may already have sent the money, so an invoice keeps its tier and price.

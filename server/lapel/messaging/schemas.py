@@ -135,7 +135,7 @@ class MessageRequest(RequestSchema):
     image_id: UUID | None = None
 
     @model_validator(mode="after")
-    def require_content(self) -> Self:
+    def validate_content(self) -> Self:
         if not self.body and not self.image_id:
             raise ValueError("Write a message or add a photo.")
         return self

@@ -64,5 +64,5 @@ class Refund(Base):
     next_attempt_at: Mapped[CreatedAt]
 
 
-IS_PAID = Payment.status == PaymentStatus.SUCCEEDED
+IS_SUCCEEDED_PAYMENT = Payment.status == PaymentStatus.SUCCEEDED
 IS_ISSUED_REFUND = Refund.status != PaymentStatus.FAILED

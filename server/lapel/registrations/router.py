@@ -23,9 +23,9 @@ async def get_registration_options(
 
 @router.post("/registrations", status_code=201)
 async def create_registration(
-    db: Database, user: CurrentUser, request: RegistrationRequest
+    db: Database, user: CurrentUser, body: RegistrationRequest
 ) -> RegistrationDetail:
-    registration = await service.create_registration(db, user, request)
+    registration = await service.create_registration(db, user, body)
     # Releases the ticket type's lock before the response is built.
     await db.commit()
     return await build_registration_detail(db, user, registration, payment=None)

@@ -39,21 +39,21 @@ async def get_event_tickets(db: Database, user: CurrentUser, event_id: UUID) -> 
 
 @router.put("/tickets/{ticket_id}/holder")
 async def rename_ticket_holder(
-    db: Database, user: CurrentUser, ticket_id: UUID, holder: HolderName
+    db: Database, user: CurrentUser, ticket_id: UUID, body: HolderName
 ) -> TicketDetail:
-    return build_ticket_detail(await ticket_changes.rename_holder(db, user, ticket_id, holder.name))
+    return build_ticket_detail(await ticket_changes.rename_holder(db, user, ticket_id, body.name))
 
 
 @router.put("/tickets/{ticket_id}/listing")
 async def set_ticket_listing(
-    db: Database, user: CurrentUser, ticket_id: UUID, listing: TicketListing
+    db: Database, user: CurrentUser, ticket_id: UUID, body: TicketListing
 ) -> TicketDetail:
-    access = await ticket_changes.set_listing(db, user, ticket_id, is_listed=listing.is_listed)
+    access = await ticket_changes.set_listing(db, user, ticket_id, is_listed=body.is_listed)
     return build_ticket_detail(access)
 
 
 @router.post("/tickets/{ticket_id}/transfer")
 async def transfer_ticket(
-    db: Database, user: CurrentUser, ticket_id: UUID, transfer: TicketTransfer
+    db: Database, user: CurrentUser, ticket_id: UUID, body: TicketTransfer
 ) -> TicketDetail:
-    return build_ticket_detail(await ticket_changes.transfer_ticket(db, user, ticket_id, transfer))
+    return build_ticket_detail(await ticket_changes.transfer_ticket(db, user, ticket_id, body))
