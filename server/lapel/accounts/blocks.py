@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -10,6 +10,18 @@ from lapel.accounts.models import Block, User
 from lapel.accounts.schemas import PersonSummary
 from lapel.pagination import Page, PageRequest, fetch_page
 from lapel.pubsub.service import Topic, publish_event
+
+UserIdExpression = UUID | SQLColumnExpression[UUID]
+
+
+def build_block_condition(
+    blocker_id: UserIdExpression, blocked_id: UserIdExpression
+) -> ColumnElement[bool]:
+    return (
+        exists()
+        .where(Block.blocker_id == blocker_id, Block.blocked_id == blocked_id)
+        .correlate_except(Block)
+    )
 
 
 async def block_user(db: AsyncSession, blocker_id: UUID, blocked_id: UUID) -> None:

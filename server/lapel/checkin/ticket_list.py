@@ -10,6 +10,7 @@ from lapel.checkin.models import IS_CONFLICT, Scan
 from lapel.checkin.schemas import CheckinTicket, TicketListPage
 from lapel.clock import get_current_time
 from lapel.errors import NotFoundError
+from lapel.events.catalog import IS_LISTED
 from lapel.events.models import Event, TicketType
 from lapel.events.schemas import EventSummary
 from lapel.pagination import Page, PageRequest, fetch_page
@@ -45,8 +46,7 @@ SNAPSHOT_XMAX = func.pg_snapshot_xmax(func.pg_current_snapshot()).cast(Text).cas
 
 async def list_checkin_events(db: AsyncSession, page_request: PageRequest) -> Page[EventSummary]:
     statement = select(Event).where(
-        Event.published,
-        Event.cancelled_at.is_(None),
+        IS_LISTED,
         Event.ends_at > get_current_time() - MAX_ENDED_EVENT_AGE,
     )
     return await fetch_page(

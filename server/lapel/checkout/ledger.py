@@ -1,9 +1,9 @@
 """Open invoices, payments and refunds as staff read them. Each list merges two tables."""
 
 from collections.abc import Iterable
-from typing import Any, TypeVar
+from typing import TypeVar
 
-from sqlalchemy import ColumnElement, Select, false, func, literal, null, or_, select, true
+from sqlalchemy import ColumnElement, false, func, literal, null, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.models import User
@@ -12,14 +12,14 @@ from lapel.checkout.staff_schemas import LedgerEntry, LedgerFilter, MoneyRecord,
 from lapel.events.models import Event, TicketType
 from lapel.memberships.invoices import IS_OPEN_INVOICE
 from lapel.memberships.models import MembershipTerm
-from lapel.pagination import Page, PageRequest, encode_cursor, fetch_page
+from lapel.pagination import Page, PageRequest, RowStatement, encode_cursor, fetch_page
 from lapel.payments.gateway import PaymentStatus
 from lapel.payments.models import IS_NOT_FAILED, Payment, PaymentMethod, PurchaseType, Refund
+from lapel.registrations.availability import IS_HOLD
 from lapel.registrations.models import Registration, RegistrationStatus
 from lapel.search import match_search_query
 
 RecordT = TypeVar("RecordT", bound=MoneyRecord)
-RecordSelect = Select[*tuple[Any, ...]]
 
 SELECT_TICKET_INVOICES = (
     select(
@@ -39,10 +39,7 @@ SELECT_TICKET_INVOICES = (
     .join(Registration.event)
     .join(Registration.ticket_type)
     # The first condition selects the partial index of unpaid registrations.
-    .where(
-        Registration.hold_expires_at.is_not(None),
-        Registration.status == RegistrationStatus.INVOICED,
-    )
+    .where(IS_HOLD, Registration.status == RegistrationStatus.INVOICED)
 )
 SELECT_DUES_INVOICES = select(
     MembershipTerm.id,
@@ -88,7 +85,7 @@ LEDGER_STATEMENTS = {
 
 async def fetch_merged_page(
     db: AsyncSession,
-    statements: Iterable[RecordSelect],
+    statements: Iterable[RowStatement],
     page_request: PageRequest,
     item_schema: type[RecordT],
 ) -> Page[RecordT]:
@@ -112,7 +109,7 @@ async def fetch_merged_page(
     return Page(items=items, next_cursor=next_cursor)
 
 
-def build_invoice_condition(statement: RecordSelect, query: str) -> ColumnElement[bool]:
+def build_invoice_condition(statement: RowStatement, query: str) -> ColumnElement[bool]:
     # Bank statements often drop the hyphen of a reference, or replace it with a space.
     typed_reference = "".join(filter(str.isalnum, query)).upper()
     reference = func.replace(statement.selected_columns.reference, "-", "")

@@ -18,11 +18,11 @@ from sqlalchemy import (
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from lapel.accounts.blocks import build_block_condition
 from lapel.accounts.models import User
 from lapel.accounts.schemas import PersonSummary
 from lapel.connections.models import Connection
 from lapel.connections.schemas import AttendeeListing, ListedAttendee
-from lapel.connections.visibility import build_not_blocked_condition
 from lapel.errors import NotAllowedError
 from lapel.pagination import Page, PageRequest, RowStatement, fetch_page
 from lapel.registrations.holders import IS_VALID_TICKET, has_valid_ticket
@@ -39,7 +39,7 @@ IS_FELLOW_ATTENDEE = and_(
     User.id == any_(func.array(SELECT_LISTED_HOLDER_IDS.scalar_subquery())),
     User.id != VIEWER_ID,
     User.is_active,
-    build_not_blocked_condition(VIEWER_ID),
+    ~build_block_condition(User.id, VIEWER_ID),
 )
 IS_OWN_CONNECTION = Connection.owner_id == VIEWER_ID
 IS_CONTACT = User.id.in_(select(Connection.contact_user_id).where(IS_OWN_CONNECTION))

@@ -27,12 +27,12 @@ from sqlalchemy import (
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from lapel.accounts.blocks import build_block_condition
 from lapel.accounts.models import User
 from lapel.connections.models import LATER_WORD_PREFIXES, WORD_PREFIXES
 from lapel.connections.schemas import DirectoryEntry
 from lapel.connections.visibility import (
     SELECT_DIRECTORY_IDS,
-    build_not_blocked_condition,
     can_browse_directory,
 )
 from lapel.errors import NotAllowedError
@@ -49,7 +49,9 @@ CURSOR_KEY = tuple_(LAST_SORT_NAME, bindparam("last_id"))
 QUERY_WORD = func.normalize_search_text(bindparam("query", type_=Text), type_=Text).collate("C")
 HAS_INTEREST = User.interests.contains(bindparam("interests"))
 SELECT_VISIBLE_KEYS = select(User.sort_name, User.id).where(User.directory_visible)
-SELECT_LISTED_IDS = SELECT_DIRECTORY_IDS.where(build_not_blocked_condition(bindparam("viewer_id")))
+SELECT_LISTED_IDS = SELECT_DIRECTORY_IDS.where(
+    ~build_block_condition(User.id, bindparam("viewer_id"))
+)
 ENTRY_COLUMNS = (
     User.sort_name,
     User.name,

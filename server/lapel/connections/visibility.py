@@ -2,21 +2,17 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, exists, or_, select
+from sqlalchemy import Select, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from lapel.accounts.models import Block, User
+from lapel.accounts.blocks import build_block_condition
+from lapel.accounts.models import User
 from lapel.connections.models import Connection
 from lapel.memberships.status import SELECT_MEMBER_IDS, has_member_rights
 from lapel.registrations.holders import IS_VALID_TICKET
 from lapel.registrations.models import Ticket
 
 SELECT_DIRECTORY_IDS = SELECT_MEMBER_IDS.where(User.directory_visible, User.is_active)
-
-
-def build_not_blocked_condition(viewer_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
-    """Match each `User` who has not blocked `viewer_id`."""
-    return ~exists().where(Block.blocker_id == User.id, Block.blocked_id == viewer_id)
 
 
 def select_ticketed_event_ids(user_id: UUID) -> Select[UUID]:
@@ -56,5 +52,7 @@ async def can_see_user(db: AsyncSession, viewer: User, user_id: UUID) -> bool:
         SELECT_MEMBER_IDS.where(User.id == viewer.id).exists()
         & SELECT_DIRECTORY_IDS.where(User.id == user_id).exists()
     )
-    is_listed = build_not_blocked_condition(viewer.id) & or_(is_listed_member, is_listed_attendee)
+    is_listed = ~build_block_condition(User.id, viewer.id) & or_(
+        is_listed_member, is_listed_attendee
+    )
     return bool(await db.scalar(select(User.id).where(User.id == user_id, is_contact | is_listed)))

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.clock import get_current_time
 from lapel.dashboard.schemas import EventSales
+from lapel.events.catalog import IS_LISTED
 from lapel.events.models import Event, TicketType
 from lapel.registrations.holders import IS_VALID_TICKET
 from lapel.registrations.models import Ticket, TicketStatus
@@ -36,9 +37,7 @@ async def list_event_sales(db: AsyncSession) -> list[EventSales]:
     now = get_current_time()
     rows = await db.execute(
         select(Event, SOLD_COUNT, CAPACITY, TICKET_COUNT, CHECKED_IN_COUNT)
-        .where(
-            Event.published, Event.cancelled_at.is_(None), Event.ends_at > now - MAX_ENDED_EVENT_AGE
-        )
+        .where(IS_LISTED, Event.ends_at > now - MAX_ENDED_EVENT_AGE)
         .order_by(Event.ends_at <= now, Event.starts_at, Event.id)
         .limit(MAX_EVENT_COUNT)
     )

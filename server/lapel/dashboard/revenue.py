@@ -10,12 +10,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.dashboard.months import CHART_MONTH_COUNT, list_month_boundaries
 from lapel.dashboard.schemas import CurrencyAmount, CurrencyRevenue, MonthlyValue
-from lapel.payments.gateway import PaymentStatus
-from lapel.payments.models import IS_NOT_FAILED, Payment, PurchaseType, Refund
+from lapel.payments.models import (
+    IS_ISSUED_REFUND,
+    IS_NOT_FAILED,
+    IS_SUCCEEDED_PAYMENT,
+    Payment,
+    PurchaseType,
+    Refund,
+)
 from lapel.registrations.models import Registration
 
-IS_SUCCEEDED_PAYMENT = Payment.status == PaymentStatus.SUCCEEDED
-IS_ISSUED_REFUND = Refund.status != PaymentStatus.FAILED
 # LIMIT keeps this one index lookup for each refund. A plain join would hash every payment.
 REFUNDED_PAYMENT = (
     select(Payment.purchase_type, Payment.currency)

@@ -1,8 +1,6 @@
 """The statements of a data export. Each names its columns, so that no secret is exported."""
 
-from typing import Any
-
-from sqlalchemy import Select, bindparam, exists, select
+from sqlalchemy import bindparam, exists, select
 
 from lapel.accounts.models import AuthSession, Block, User
 from lapel.events.models import AgendaSession, Event, SessionStar, TicketType
@@ -11,6 +9,7 @@ from lapel.messaging.models import Conversation, ConversationMember, Message
 from lapel.messaging.summaries import CONVERSATION_NAME
 from lapel.moderation.models import Report
 from lapel.notifications.models import DeviceToken, Notification
+from lapel.pagination import RowStatement
 from lapel.payments.models import Payment, Refund
 from lapel.registrations.locking import build_buyer_condition
 from lapel.registrations.models import Registration, Ticket, WaitlistEntry
@@ -26,7 +25,7 @@ IS_OWN_PAYMENT = (Payment.user_id == USER_ID) & ~exists().where(
     ~User.is_email_verified,
 )
 
-SECTION_STATEMENTS: dict[str, Select[*tuple[Any, ...]]] = {
+SECTION_STATEMENTS: dict[str, RowStatement] = {
     "memberships": select(
         MembershipTier.name.label("tier"),
         Membership.member_number,

@@ -45,7 +45,7 @@ async def serialize_attendees(db: AsyncSession, event_id: UUID) -> str:
         select(
             Ticket.holder_name,
             Ticket.ticket_code,
-            func.coalesce(User.email, Ticket.holder_email).label("email"),
+            Ticket.holder_email.label("email"),
             User.title,
             User.company,
             TicketType.name.label("ticket_type"),

@@ -1,10 +1,11 @@
 from collections.abc import Callable, Sequence
 from typing import Any
 
-from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, func
+from sqlalchemy import ColumnElement, Row, SQLColumnExpression, func
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.csv_writing import serialize_csv, serialize_csv_rows
+from lapel.pagination import RowStatement
 
 BATCH_SIZE = 500
 
@@ -19,7 +20,7 @@ def format_local_time(instant: SQLColumnExpression[Any], time_zone_name: str) ->
 async def serialize_query(
     db: AsyncSession,
     header: Sequence[str],
-    statement: Select[*tuple[Any, ...]],
+    statement: RowStatement,
     build_cells: Callable[[ExportRow], Sequence[object]] = tuple,
 ) -> str:
     """Return the rows of `statement` as CSV. Other requests run between the batches.

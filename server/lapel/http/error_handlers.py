@@ -56,6 +56,10 @@ def build_error_response(
     return JSONResponse(body.model_dump(exclude_none=True), status_code)
 
 
+def get_status_code(error: errors.LapelError) -> int:
+    return next(code for base, code in STATUS_CODES.items() if isinstance(error, base))
+
+
 def describe_field_error(detail: Mapping[str, Any]) -> str:
     """Return the user's text for one entry of Pydantic's `ValidationError.errors()`."""
     parameters = detail.get("ctx", {})
@@ -68,9 +72,8 @@ def describe_field_error(detail: Mapping[str, Any]) -> str:
 
 
 async def handle_refusal(request: Request, error: errors.LapelError) -> JSONResponse:
-    status_code = next(code for base, code in STATUS_CODES.items() if isinstance(error, base))
     field_errors = {error.field: error.message} if error.field else None
-    return build_error_response(status_code, error.code, error.message, field_errors)
+    return build_error_response(get_status_code(error), error.code, error.message, field_errors)
 
 
 async def handle_validation_error(request: Request, error: RequestValidationError) -> JSONResponse:

@@ -9,7 +9,7 @@ from lapel.errors import InvalidInputError
 from lapel.imports.errors import InvalidFileError
 from lapel.imports.schemas import FieldMapping, ImportColumn, ImportLayout
 from lapel.imports.sheets import Sheet
-from lapel.imports.text import clean_line, normalize_keyword, quote_text, truncate_text
+from lapel.imports.text import build_excerpt, clean_line, normalize_keyword, quote_text
 
 SAMPLE_ROW_COUNT = 50
 MAX_COLUMN_COUNT = 1000
@@ -39,7 +39,7 @@ def read_sample_rows(sheet: Sheet) -> tuple[list[list[str]], InvalidFileError | 
     rows = []
     try:
         for cells in islice(sheet.read_rows(), SAMPLE_ROW_COUNT):
-            rows.append([truncate_text(clean_line(cell)) for cell in cells[:MAX_COLUMN_COUNT]])
+            rows.append([build_excerpt(clean_line(cell)) for cell in cells[:MAX_COLUMN_COUNT]])
     except InvalidFileError as error:
         return rows, error
     return rows, None

@@ -3,6 +3,7 @@
 import re
 import unicodedata
 
+from lapel.formatting import truncate_text
 from lapel.imports.errors import InvalidRowError
 
 INVISIBLE_CHARACTERS = re.compile("[\x00-\x08\x0e-\x1f\x7f\u200b\ufeff\ud800-\udfff]")
@@ -28,12 +29,12 @@ def normalize_keyword(keyword: str) -> str:
     return NON_ALPHANUMERIC_CHARACTERS.sub("", normalize_name(keyword).replace("#", "number"))
 
 
-def truncate_text(text: str) -> str:
-    return text if len(text) <= MAX_EXCERPT_LENGTH else f"{text[:MAX_EXCERPT_LENGTH]}…"
+def build_excerpt(text: str) -> str:
+    return truncate_text(text, MAX_EXCERPT_LENGTH)
 
 
 def quote_text(text: str) -> str:
-    return f"“{truncate_text(text)}”"
+    return f"“{build_excerpt(text)}”"
 
 
 def format_count(count: int, noun: str) -> str:

@@ -2,33 +2,22 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, exists, or_, select
+from sqlalchemy import bindparam, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased, contains_eager
 
-from lapel.accounts.models import Block, User
+from lapel.accounts.blocks import build_block_condition
+from lapel.accounts.models import User
 from lapel.errors import NotAllowedError, NotFoundError
 from lapel.messaging.models import Conversation, ConversationMember, ConversationType, Message
 from lapel.messaging.schemas import SendRestriction
 from lapel.registrations.holders import IS_VALID_TICKET
 from lapel.registrations.models import Ticket
 
-UserIdExpression = UUID | SQLColumnExpression[UUID]
-
 RESTRICTION_MESSAGES = {
     SendRestriction.PEER_BLOCKED: "Unblock this person to message them.",
     SendRestriction.PEER_UNAVAILABLE: "This person can’t receive your messages.",
 }
-
-
-def build_block_condition(
-    blocker_id: UserIdExpression, blocked_id: UserIdExpression
-) -> ColumnElement[bool]:
-    return (
-        exists()
-        .where(Block.blocker_id == blocker_id, Block.blocked_id == blocked_id)
-        .correlate_except(Block)
-    )
 
 
 # Applies to a statement that joins `ConversationMember` and `Conversation`. Room access is derived

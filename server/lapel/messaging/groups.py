@@ -5,10 +5,11 @@ from uuid import UUID
 from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from lapel.accounts.blocks import build_block_condition
 from lapel.accounts.models import User
 from lapel.connections.models import Connection
 from lapel.errors import InvalidInputError, NotAllowedError
-from lapel.messaging.access import build_block_condition, get_member
+from lapel.messaging.access import get_member
 from lapel.messaging.models import Conversation, ConversationMember, ConversationType
 from lapel.messaging.schemas import MAX_GROUP_SIZE, MAX_INVITEE_COUNT, MIN_INVITEE_COUNT
 from lapel.pubsub.service import Topic, publish_event

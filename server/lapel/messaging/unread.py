@@ -5,8 +5,9 @@ from uuid import UUID
 from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from lapel.accounts.blocks import build_block_condition
 from lapel.clock import get_current_time
-from lapel.messaging.access import HAS_ACCESS, build_block_condition, get_member
+from lapel.messaging.access import HAS_ACCESS, get_member
 from lapel.messaging.models import Conversation, ConversationMember, Message
 from lapel.messaging.schemas import UnreadState, UnreadSummary
 from lapel.pubsub.service import Topic, publish_event

@@ -9,8 +9,9 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from lapel.accounts.blocks import build_block_condition
 from lapel.accounts.models import Block, User
-from lapel.messaging.access import HAS_ACCESS, build_block_condition, get_send_restriction
+from lapel.messaging.access import HAS_ACCESS, get_send_restriction
 from lapel.messaging.history import SELECT_MESSAGES
 from lapel.messaging.models import Conversation, ConversationMember, ConversationType, Message
 from lapel.messaging.schemas import ChatMessage, ReadMarker

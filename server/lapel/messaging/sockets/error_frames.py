@@ -5,7 +5,7 @@ import logging
 from pydantic import BaseModel, Field, ValidationError
 
 from lapel.errors import LapelError
-from lapel.http.error_handlers import STATUS_CODES, describe_field_error
+from lapel.http.error_handlers import describe_field_error, get_status_code
 from lapel.messaging.sockets.frames import ErrorFrame
 
 logger = logging.getLogger(__name__)
@@ -26,8 +26,7 @@ def find_client_message_id(text: str) -> str | None:
 def describe_error(error: Exception) -> tuple[int, str, str]:
     """Return the status, code and message of `error`."""
     if isinstance(error, LapelError):
-        status = next(code for base, code in STATUS_CODES.items() if isinstance(error, base))
-        return status, error.code, error.message
+        return get_status_code(error), error.code, error.message
     if isinstance(error, ValidationError):
         return 422, "invalid_input", describe_field_error(error.errors()[0])
     logger.error("Frame handling failed", exc_info=error)
