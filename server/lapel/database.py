@@ -51,7 +51,6 @@ RandomToken = Annotated[
     mapped_column(unique=True, server_default=text("replace(gen_random_uuid()::text, '-', '')")),
 ]
 FalseByDefault = Annotated[bool, mapped_column(default=False, server_default="false")]
-TrueByDefault = Annotated[bool, mapped_column(default=True, server_default="true")]
 EmptyText = Annotated[str, mapped_column(default="", server_default="")]
 TextArray = Annotated[list[str], mapped_column(ARRAY(Text), default=list, server_default="{}")]
 

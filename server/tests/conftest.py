@@ -9,11 +9,11 @@ import pytest
 import uvicorn
 from sqlalchemy import event
 
+from dev.bearer_tokens import create_bearer_token
 from dev.databases import create_temporary_database
 from dev.fake_gateway import FakePaymentGateway
 from dev.settings import load_development_settings
 from lapel.accounts import passwords
-from lapel.accounts.sessions import create_bearer_token
 from lapel.app import create_app
 from lapel.clock import get_current_time
 from lapel.messaging.sockets.dispatcher import run_dispatcher

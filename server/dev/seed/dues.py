@@ -61,7 +61,6 @@ def add_paid_terms(
         paid_date = min(max(term_start_date - RENEWAL_LEAD_TIME, start_date), seed.get_date(-1))
 
         term = build_term(membership, datetime.combine(paid_date, time(10), TIME_ZONE))
-        term.previous_expiry_date = term_start_date if is_renewal else None
         term.expiry_date = term_expiry_date
         term.confirmed_at = term.created_at
         seed.db.add_all([term, build_payment(term)])

@@ -4,12 +4,15 @@ from typing import Any
 from uuid import UUID
 
 from PIL import Image, ImageDraw
+from sqlalchemy import select
 
 from dev.seed.context import SeedContext, read_toml
+from lapel.accounts.models import User
 from lapel.files.service import store_image
 from lapel.messaging.conversations import build_direct_key
 from lapel.messaging.models import Conversation, ConversationMember, ConversationType, Message
-from lapel.registrations.holders import select_holder_ids
+from lapel.registrations.holders import IS_VALID_TICKET
+from lapel.registrations.models import Ticket
 
 Record = dict[str, Any]
 
@@ -44,7 +47,8 @@ async def build_conversation(seed: SeedContext, record: Record) -> tuple[Convers
     if "event" in record:
         event_id = seed.events[record["event"]].id
         sender_ids = {seed.users[message["sender"]].id for message in record["messages"]}
-        holder_ids = set(await seed.db.scalars(select_holder_ids(event_id)))
+        holders = select(User.id).join(Ticket).where(Ticket.event_id == event_id, IS_VALID_TICKET)
+        holder_ids = set(await seed.db.scalars(holders))
         room = Conversation(type=ConversationType.EVENT_ROOM, event_id=event_id)
         return room, sender_ids | holder_ids
 

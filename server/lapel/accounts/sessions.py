@@ -39,13 +39,6 @@ async def create_session(db: AsyncSession, user: User) -> AuthSession:
     return auth_session
 
 
-async def create_bearer_token(db: AsyncSession, secret_key: str, user_id: UUID) -> str:
-    auth_session = AuthSession(user_id=user_id)
-    db.add(auth_session)
-    await db.flush()
-    return encode_bearer_token(secret_key, auth_session.id)
-
-
 def encode_bearer_token(secret_key: str, session_id: UUID) -> str:
     return jwt.encode({"sid": str(session_id)}, secret_key, JWT_ALGORITHM)
 

@@ -110,8 +110,6 @@ class MembershipTerm(Base):
     # Both are null unless the member asked for an invoice.
     invoice_reference: Mapped[str | None] = mapped_column(unique=True)
     invoiced_at: Mapped[datetime | None]
-    # Null for a first term.
-    previous_expiry_date: Mapped[date | None]
     # This and `confirmed_at` are null until the term is paid.
     expiry_date: Mapped[date | None]
     confirmed_at: Mapped[datetime | None]

@@ -117,7 +117,6 @@ async def confirm_term(db: AsyncSession, term_id: UUID) -> None:
 
     membership = membership or await create_pending_membership(db, term.user_id, term.tier_id)
     today = await get_current_date(db)
-    term.previous_expiry_date = membership.expiry_date
     term.expiry_date = compute_next_expiry_date(membership.expiry_date, today)
     term.confirmed_at = get_current_time()
     # Staff can grant a lifetime membership while a payment is pending.

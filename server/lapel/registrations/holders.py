@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, exists, select, update
+from sqlalchemy import bindparam, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.models import User
@@ -21,14 +21,6 @@ SELECT_HAS_VALID_TICKET = select(
         IS_VALID_TICKET,
     )
 )
-
-
-def select_holder_ids(event_id: UUID) -> Select[UUID]:
-    return (
-        select(User.id)
-        .join(Ticket, Ticket.holder_user_id == User.id)
-        .where(Ticket.event_id == event_id, IS_VALID_TICKET)
-    )
 
 
 async def has_valid_ticket(db: AsyncSession, user_id: UUID, event_id: UUID) -> bool:

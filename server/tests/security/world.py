@@ -7,13 +7,13 @@ from httpx2 import ASGITransport, AsyncClient
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
+from dev.bearer_tokens import create_bearer_token
 from dev.fake_gateway import APPROVED_TOKEN
 from lapel.accounts.challenges import send_challenge
 from lapel.accounts.credentials import request_email_change
 from lapel.accounts.identity import send_confirmation_code
 from lapel.accounts.models import ChallengePurpose
 from lapel.accounts.passwords import hash_password
-from lapel.accounts.sessions import create_bearer_token
 from lapel.connections.models import Connection
 from lapel.events.models import Event, TicketType
 from lapel.mail.models import OutgoingMail

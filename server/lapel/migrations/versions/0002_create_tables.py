@@ -607,7 +607,6 @@ def upgrade() -> None:
         sa.Column("currency", sa.Text(), nullable=False),
         sa.Column("invoice_reference", sa.Text(), nullable=True),
         sa.Column("invoiced_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("previous_expiry_date", sa.Date(), nullable=True),
         sa.Column("expiry_date", sa.Date(), nullable=True),
         sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column(
