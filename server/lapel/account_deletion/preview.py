@@ -4,7 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.account_deletion.schemas import CancelledSeat, DeletionPreview
 from lapel.accounts.models import User
-from lapel.accounts.staff_role import ensure_not_last_staff
+from lapel.accounts.staff_accounts import require_not_last_staff
 from lapel.checkout.withdrawal import (
     build_involved_condition,
     find_withdrawn_tickets,
@@ -22,7 +22,7 @@ from lapel.registrations.waitlist import list_waitlist_entries
 async def find_refusal(db: AsyncSession, user: User) -> LapelError | None:
     try:
         if user.is_staff:
-            await ensure_not_last_staff(db, user.id)
+            await require_not_last_staff(db, user.id)
         await require_verified_assignments(db, user)
     except LapelError as error:
         return error

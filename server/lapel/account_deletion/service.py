@@ -7,7 +7,7 @@ from lapel.accounts.challenges import delete_challenges
 from lapel.accounts.models import DELETED_USER_NAME, Block, User
 from lapel.accounts.service import find_user_by_email, replace_photo
 from lapel.accounts.sign_in import clear_credentials
-from lapel.accounts.staff_role import ensure_not_last_staff
+from lapel.accounts.staff_accounts import require_not_last_staff
 from lapel.checkout.withdrawal import withdraw_user
 from lapel.clock import get_current_time
 from lapel.connections.models import Connection
@@ -58,7 +58,7 @@ async def delete_account(db: AsyncSession, user: User, *, erases_messages: bool)
     # Challenges before the user is the lock order of `sign_in_with_challenge`.
     for email in filter(None, [user.email, user.pending_email]):
         await delete_challenges(db, email)
-    await ensure_not_last_staff(db, user.id)
+    await require_not_last_staff(db, user.id)
     await db.refresh(user, with_for_update={"key_share": True})
     if user.deleted_at:
         return

@@ -6,7 +6,7 @@ from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.schemas import StaffAccountRequest
-from lapel.accounts.staff_role import create_staff_account
+from lapel.accounts.staff_accounts import create_staff_account
 from lapel.commands import run_in_transaction
 from lapel.registrations.holders import claim_assigned_tickets
 from lapel.settings import load_settings

@@ -2,7 +2,7 @@ from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.models import User
-from lapel.accounts.staff_role import ensure_not_last_staff
+from lapel.accounts.staff_accounts import require_not_last_staff
 from lapel.audit.models import AuditCategory
 from lapel.audit.service import record_audit_entry
 from lapel.pubsub.service import Topic, publish_event
@@ -11,7 +11,7 @@ from lapel.pubsub.service import Topic, publish_event
 async def set_staff_role(db: AsyncSession, actor: User, user: User, *, is_granted: bool) -> None:
     """Grant or remove the staff role of `user`. A repeated call changes nothing."""
     if not is_granted:
-        await ensure_not_last_staff(db, user.id)
+        await require_not_last_staff(db, user.id)
     changed_user_id = await db.scalar(
         update(User)
         .where(User.id == user.id, User.has_staff_role != is_granted)

@@ -4,7 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.models import User
 from lapel.accounts.sessions import revoke_sessions
-from lapel.accounts.staff_role import ensure_not_last_staff
+from lapel.accounts.staff_accounts import require_not_last_staff
 from lapel.audit.models import AuditCategory
 from lapel.audit.service import record_audit_entry
 from lapel.clock import get_current_time
@@ -29,7 +29,7 @@ async def lock_account(db: AsyncSession, user_id: UUID) -> User:
 
 async def suspend_user(db: AsyncSession, staff_user_id: UUID, user_id: UUID) -> None:
     """Sign `user_id` out everywhere and refuse further sign-ins. Idempotent."""
-    await ensure_not_last_staff(db, user_id)
+    await require_not_last_staff(db, user_id)
     user = await lock_account(db, user_id)
     if user.suspended_at is None:
         user.suspended_at = get_current_time()

@@ -25,7 +25,7 @@ async def create_staff_account(db: AsyncSession, request: StaffAccountRequest) -
     return user
 
 
-async def ensure_not_last_staff(db: AsyncSession, user_id: UUID) -> None:
+async def require_not_last_staff(db: AsyncSession, user_id: UUID) -> None:
     """Call before `user_id` is demoted, suspended or deleted, in the same transaction."""
     # The locks keep two staff users from removing each other simultaneously.
     staff_ids = await db.scalars(

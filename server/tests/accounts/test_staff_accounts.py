@@ -4,7 +4,7 @@ import pytest
 from typer.testing import CliRunner
 
 from lapel.accounts import commands
-from lapel.accounts.staff_role import ensure_not_last_staff
+from lapel.accounts.staff_accounts import require_not_last_staff
 from lapel.cli import cli
 from lapel.clock import get_current_time
 from lapel.errors import InvalidInputError
@@ -49,10 +49,10 @@ async def test_last_usable_staff_user_cannot_be_removed(db, staff_user, other_va
     await create_user(db, has_staff_role=True, **other_values)
 
     with pytest.raises(InvalidInputError):
-        await ensure_not_last_staff(db, staff_user.id)
+        await require_not_last_staff(db, staff_user.id)
 
 
 async def test_one_of_two_staff_users_can_be_removed(db, staff_user):
     await create_user(db, has_staff_role=True)
 
-    await ensure_not_last_staff(db, staff_user.id)
+    await require_not_last_staff(db, staff_user.id)
