@@ -4,10 +4,9 @@ from datetime import datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, insert, select, update
+from sqlalchemy import Uuid, bindparam, func, insert, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from lapel.accounts.models import User
 from lapel.clock import get_current_time
 from lapel.errors import RateLimitError
 from lapel.messaging.access import get_member, require_reachable_peer
@@ -20,9 +19,8 @@ from lapel.pubsub.service import Topic, publish_event
 MAX_MESSAGES_PER_MINUTE = 120
 MAX_TYPING_ROOM_SIZE = 50
 
-LOCK_SENDER = (
-    select(User.id).where(User.id == bindparam("sender_id")).with_for_update(key_share=True)
-)
+# An advisory lock, because a member import locks the rows of its users for many seconds.
+LOCK_SENDER = select(func.pg_advisory_xact_lock(func.uuid_hash(bindparam("sender_id", type_=Uuid))))
 SELECT_EARLIER_SENDS = select(
     select(Message.id)
     .where(

@@ -2,11 +2,19 @@ import asyncio
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import text
 
 from lapel.clock import get_current_time
+from lapel.imports.members.storage import lock_users
+from lapel.messaging.schemas import MessageRequest
+from lapel.messaging.sending import send_message
 from lapel.messaging.sockets import frame_handler
 from tests.support.factories import create_user
-from tests.support.messaging_factories import create_numbered_messages, create_room
+from tests.support.messaging_factories import (
+    create_direct_conversation,
+    create_numbered_messages,
+    create_room,
+)
 from tests.support.responses import get_item_values
 
 
@@ -127,3 +135,15 @@ async def test_room_of_more_than_50_members_sends_no_typing(
     await sender_socket.wait_until_handled()
 
     assert await collect_frame_types(recipient_socket, recipient) == expected_types
+
+
+async def test_member_import_does_not_delay_a_message(context, db, sender, recipient):
+    conversation_id = await create_direct_conversation(db, sender, recipient)
+    request = MessageRequest(conversation_id=conversation_id, client_message_id="1", body="Hello")
+    await lock_users(db, [sender.email])
+
+    async with context.session_factory.begin() as sender_db:
+        await sender_db.execute(text("SET LOCAL lock_timeout = '1s'"))
+        result = await send_message(sender_db, sender.id, request)
+
+    assert not result.is_duplicate
