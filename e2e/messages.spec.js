@@ -4,6 +4,8 @@ import {expect, test as baseTest} from './support/fixtures';
 import {getMessageList, insertMessages, openMessageMenu, sendMessage} from './support/messages';
 import {holdRequests} from './support/routes';
 
+const KEYBOARD_HEIGHT = 336;
+
 const test = baseTest.extend({
   /** Two connected users and their direct conversation. */
   async chat({db, createApiClient}, provideFixture) {
@@ -117,6 +119,22 @@ test('loading earlier messages keeps the scroll position', async ({chat, db, ope
   await expect(page.getByText('Message 50', {exact: true})).toBeAttached();
   await expect(page.getByText('Message 51', {exact: true})).toBeInViewport();
   await expect(page.getByText('Message 58', {exact: true})).toBeInViewport();
+});
+
+test('the latest message stays in view when the keyboard shortens the list', async ({
+  chat,
+  db,
+  openApp,
+}) => {
+  await insertMessages(db, chat.id, chat.sender, 40);
+  const page = await openApp(chat.sender, {path: chat.path});
+  const latestMessage = getMessageList(page).getByText('Message 40');
+  await expect(latestMessage).toBeInViewport();
+  const {width, height} = page.viewportSize();
+
+  await page.setViewportSize({width, height: height - KEYBOARD_HEIGHT});
+
+  await expect(latestMessage).toBeInViewport();
 });
 
 test('a conversation opens at its first unread message', async ({chat, db, openApp}) => {

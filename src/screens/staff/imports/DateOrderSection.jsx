@@ -11,7 +11,11 @@ const DATE_ORDERS = [
 /** Asks `question` or, once it is answered, lets staff change the answer `value`. */
 export default function DateOrderSection({question, value, onChange}) {
   if (value) {
-    return <SegmentedControl options={DATE_ORDERS} value={value} onChange={onChange} />;
+    return (
+      <Section title="Dates">
+        <SegmentedControl options={DATE_ORDERS} value={value} onChange={onChange} />
+      </Section>
+    );
   }
   return (
     <Section title="How are dates written?">
