@@ -1,5 +1,5 @@
 import {captureScreen} from '../support/captureScreen';
-import {goOffline} from '../support/device';
+import {goOffline, goOnline} from '../support/device';
 import {test} from '../support/fixtures';
 import {openMessageMenu, sendMessage} from '../support/messages';
 import {holdRequests} from '../support/routes';
@@ -29,9 +29,12 @@ test('failed and queued messages', async ({db, openApp}) => {
   const page = await openMessagesTab(db, openApp);
   await page.getByRole('button', {name: 'Ben Adeyemi'}).click();
   await page.getByText(/^Read /).waitFor();
-  await db.query("UPDATE users SET suspended_at = now() WHERE name = 'Ben Adeyemi'");
+  // A refetch of the conversation would replace the composer with the restriction notice.
   await holdRequests(page, '/conversations/*');
+  await goOffline(page);
   await sendMessage(page, 'You’re welcome. How did it go?');
+  await db.query("UPDATE users SET suspended_at = now() WHERE name = 'Ben Adeyemi'");
+  await goOnline(page);
   await page.getByText('Tap to retry').waitFor();
   await goOffline(page);
   await sendMessage(page, 'Coffee afterwards?');
