@@ -16,6 +16,8 @@ logger = logging.getLogger(__name__)
 MAX_SOCKET_FRAME_BYTES = 64 * 1024
 # Longer than GATEWAY_TIMEOUT, so that a payment in flight finishes.
 SHUTDOWN_TIMEOUT_SECONDS = 35
+# At the default of 5 s, a busy host kills and restarts a worker that is still importing.
+HEALTH_CHECK_TIMEOUT_SECONDS = 30
 
 
 def run_server(
@@ -42,6 +44,7 @@ def run_server(
         ws_max_size=MAX_SOCKET_FRAME_BYTES,
         # Compression doubles the memory and the fan-out time of each socket.
         ws_per_message_deflate=False,
+        timeout_worker_healthcheck=HEALTH_CHECK_TIMEOUT_SECONDS,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )
 
