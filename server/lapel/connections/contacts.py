@@ -1,36 +1,53 @@
 """Reads of a contact list."""
 
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy import ColumnElement, Select, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
 from lapel.accounts.models import User
 from lapel.clock import get_current_time
 from lapel.connections.models import Connection
-from lapel.connections.profiles import build_contact
+from lapel.connections.profiles import CONTACT_COLUMNS, build_contact
 from lapel.connections.schemas import ConnectionDetail, ContactOverview
 from lapel.connections.visibility import select_ticketed_event_ids
 from lapel.errors import NotFoundError
 from lapel.events.models import Event
 from lapel.events.schemas import EventSummary
 from lapel.pagination import MAX_PAGE_SIZE, Page, PageRequest, fetch_page_rows
-from lapel.search import match_search_query
+from lapel.search import SEARCH_QUERY
 
+EVENT_COLUMNS = [getattr(Event, name) for name in EventSummary.model_fields]
 SELECT_CONNECTIONS = (
     select(Connection)
     .join(Connection.contact)
     .outerjoin(Event, (Event.id == Connection.met_at_event_id) & Event.published)
     .options(
-        contains_eager(Connection.contact),
-        contains_eager(Connection.met_at_event).defer(Event.description, raiseload=True),
+        contains_eager(Connection.contact).load_only(*CONTACT_COLUMNS, raiseload=True),
+        contains_eager(Connection.met_at_event).load_only(*EVENT_COLUMNS, raiseload=True),
     )
 )
 
 
 def select_connections(owner: User) -> Select[Connection]:
     return SELECT_CONNECTIONS.where(Connection.owner_id == owner.id)
+
+
+@cache
+def select_filtered_connections(
+    *, has_query: bool, has_tag: bool, has_event: bool
+) -> Select[Connection]:
+    statement = SELECT_CONNECTIONS.where(Connection.owner_id == bindparam("owner_id"))
+    if has_query:
+        search_vector = User.search_vector.concat(Connection.search_vector)
+        statement = statement.where(search_vector.bool_op("@@")(SEARCH_QUERY))
+    if has_tag:
+        statement = statement.where(Connection.tags.contains(bindparam("tags")))
+    if has_event:
+        statement = statement.where(Connection.met_at_event_id == bindparam("event_id"))
+    return statement
 
 
 def build_connection(owner: User, connection: Connection) -> ConnectionDetail:
@@ -57,14 +74,19 @@ async def list_connections(
     tag: str | None,
     event_id: UUID | None,
 ) -> Page[ConnectionDetail]:
-    search_vector = User.search_vector.concat(Connection.search_vector)
-    statement = select_connections(owner).where(match_search_query(search_vector, query))
-    if tag:
-        statement = statement.where(Connection.tags.contains([tag.lower()]))
-    if event_id:
-        statement = statement.where(Connection.met_at_event_id == event_id)
     rows, next_cursor = await fetch_page_rows(
-        db, statement, page_request, sort_key=[User.sort_name, Connection.id]
+        db,
+        select_filtered_connections(
+            has_query=bool(query.strip()), has_tag=bool(tag), has_event=bool(event_id)
+        ),
+        page_request,
+        sort_key=[User.sort_name, Connection.id],
+        parameters={
+            "owner_id": owner.id,
+            "query": query,
+            "tags": [tag.lower()] if tag else [],
+            "event_id": event_id,
+        },
     )
     return Page(items=[build_connection(owner, row[0]) for row in rows], next_cursor=next_cursor)
 

@@ -10,6 +10,13 @@ from lapel.connections.models import Connection
 from lapel.connections.schemas import Contact, UserProfile
 from lapel.errors import NotFoundError
 
+# What `build_contact` reads.
+CONTACT_COLUMNS = [
+    *(getattr(User, name) for name in Contact.model_fields if name != "is_deleted"),
+    User.shares_contact_details,
+    User.deleted_at,
+]
+
 
 def can_see_contact_details(viewer: User, user: User, connection: Connection | None) -> bool:
     """`connection` is the entry for `user` in the contact list of `viewer`."""

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, true
+from sqlalchemy import ARRAY, Select, Uuid, all_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute, joinedload
 
@@ -20,6 +20,12 @@ SELECT_MESSAGES = select(Message).options(
     ),
     joinedload(Message.image),
 )
+SELECT_BLOCKED_IDS = select(Block.blocked_id).where(Block.blocker_id == bindparam("user_id"))
+SELECT_HISTORY = SELECT_MESSAGES.where(
+    Message.conversation_id == bindparam("conversation_id"),
+    Message.sender_id != all_(bindparam("hidden_sender_ids", type_=ARRAY(Uuid))),
+)
+SELECT_CHANGES = SELECT_HISTORY.where(Message.updated_sequence_number > bindparam("after"))
 
 
 async def fetch_message_page(
@@ -27,15 +33,12 @@ async def fetch_message_page(
     member: ConversationMember,
     page_request: PageRequest,
     *,
-    condition: ColumnElement[bool],
+    statement: Select[Message],
     sort_column: InstrumentedAttribute[int],
     is_descending: bool,
+    after: int = 0,
 ) -> MessagePage:
-    select_blocked_ids = select(Block.blocked_id).where(Block.blocker_id == member.user_id)
-    hidden_sender_ids = sorted(await db.scalars(select_blocked_ids))
-    statement = SELECT_MESSAGES.where(Message.conversation_id == member.conversation_id, condition)
-    if hidden_sender_ids:
-        statement = statement.where(Message.sender_id.not_in(hidden_sender_ids))
+    hidden_sender_ids = sorted(await db.scalars(SELECT_BLOCKED_IDS, {"user_id": member.user_id}))
     page = await fetch_page(
         db,
         statement,
@@ -43,6 +46,11 @@ async def fetch_message_page(
         item_schema=ChatMessage,
         sort_key=[sort_column],
         is_descending=is_descending,
+        parameters={
+            "conversation_id": member.conversation_id,
+            "hidden_sender_ids": hidden_sender_ids,
+            "after": after,
+        },
     )
     return MessagePage.build_from(
         page,
@@ -60,7 +68,7 @@ async def list_messages(
         db,
         await get_member(db, user_id, conversation_id),
         page_request,
-        condition=true(),
+        statement=SELECT_HISTORY,
         sort_column=Message.sequence_number,
         is_descending=True,
     )
@@ -74,9 +82,10 @@ async def list_message_changes(
         db,
         await get_member(db, user_id, conversation_id),
         page_request,
-        condition=Message.updated_sequence_number > after,
+        statement=SELECT_CHANGES,
         sort_column=Message.updated_sequence_number,
         is_descending=False,
+        after=after,
     )
 
 
