@@ -3,8 +3,8 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 
-import ErrorBoundary from './src/components/ErrorBoundary';
-import ToastHost from './src/components/ToastHost';
+import ErrorBoundary from './src/components/feedback/ErrorBoundary';
+import ToastHost from './src/components/feedback/ToastHost';
 import RootNavigator from './src/navigation/RootNavigator';
 import {ServicesContext} from './src/services/ServicesContext';
 import {createStore} from './src/store/createStore';

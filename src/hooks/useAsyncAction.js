@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-import {showToast} from '../components/toast';
+import {showToast} from '../components/feedback/toast';
 import {getErrorMessage} from '../utils/errors';
 
 /** Returns `[runAction, isRunning]` for a button. A rejection of `action` shows as a toast. */

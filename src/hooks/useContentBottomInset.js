@@ -2,7 +2,7 @@ import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useContext} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {ScreenContext} from '../components/ScreenContext';
+import {ScreenContext} from '../components/layout/ScreenContext';
 import {sizes, spacing} from '../theme';
 
 /** Returns the bottom padding that scrolls the last row clear of the tab bar or the home bar. */

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import FlagIcon from 'react-native-heroicons/outline/FlagIcon';
 import NoSymbolIcon from 'react-native-heroicons/outline/NoSymbolIcon';
 
-import {showToast} from '../components/toast';
+import {showToast} from '../components/feedback/toast';
 import {
   useBlockUserMutation,
   useCreateReportMutation,

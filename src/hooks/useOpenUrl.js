@@ -1,6 +1,6 @@
 import {useCallback} from 'react';
 
-import {showToast} from '../components/toast';
+import {showToast} from '../components/feedback/toast';
 import {useServices} from '../services/ServicesContext';
 
 /** Returns `openUrl(url)`, which shows a toast when the phone has no app for `url`. */

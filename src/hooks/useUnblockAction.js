@@ -1,4 +1,4 @@
-import {showToast} from '../components/toast';
+import {showToast} from '../components/feedback/toast';
 import {useUnblockUserMutation} from '../services/api';
 import {useAsyncAction} from './useAsyncAction';
 

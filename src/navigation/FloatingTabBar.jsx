@@ -1,9 +1,9 @@
 import {Platform, StyleSheet, View} from 'react-native';
 
-import CountBadge from '../components/CountBadge';
-import Gradient from '../components/Gradient';
-import Text from '../components/Text';
-import Touchable from '../components/Touchable';
+import Touchable from '../components/buttons/Touchable';
+import CountBadge from '../components/chips/CountBadge';
+import Gradient from '../components/graphics/Gradient';
+import Text from '../components/text/Text';
 import {radii, shadows, sizes, spacing} from '../theme';
 import {useTheme} from '../ThemeContext';
 

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import Logo from '../components/Logo';
+import Logo from '../components/graphics/Logo';
 import {useTheme} from '../ThemeContext';
 
 /** Continues the native launch screen while the session is read from the keychain. */

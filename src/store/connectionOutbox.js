@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 
-import {showToast} from '../components/toast';
+import {showToast} from '../components/feedback/toast';
 import {api, invalidateTag} from '../services/api';
 import {sendRequest} from '../services/api/request';
 import {SECOND_MS} from '../utils/dates';

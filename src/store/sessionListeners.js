@@ -1,6 +1,6 @@
 import {isAnyOf} from '@reduxjs/toolkit';
 
-import {showToast} from '../components/toast';
+import {showToast} from '../components/feedback/toast';
 import {addTagTypes as ALL_CACHE_TAGS, api} from '../services/api';
 import {hasReconnected} from './connectivitySlice';
 import {sendRevocations} from './sessionRevocations';

@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 
-import {showToast} from '../components/toast';
+import {showToast} from '../components/feedback/toast';
 import {api} from '../services/api';
 import {entryQueued, selectOutboxEntries} from './outboxSlice';
 

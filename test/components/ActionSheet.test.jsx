@@ -2,7 +2,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {useState} from 'react';
 import {Modal} from 'react-native';
 
-import ActionSheet from '../../src/components/ActionSheet';
+import ActionSheet from '../../src/components/sheets/ActionSheet';
 import {renderComponent} from './renderComponent';
 
 jest.useFakeTimers();

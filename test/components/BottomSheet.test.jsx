@@ -2,10 +2,10 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {Modal} from 'react-native';
 
-import BottomSheet from '../../src/components/BottomSheet';
-import Button from '../../src/components/Button';
-import {showToast} from '../../src/components/toast';
-import ToastHost from '../../src/components/ToastHost';
+import Button from '../../src/components/buttons/Button';
+import {showToast} from '../../src/components/feedback/toast';
+import ToastHost from '../../src/components/feedback/ToastHost';
+import BottomSheet from '../../src/components/sheets/BottomSheet';
 import {renderComponent} from './renderComponent';
 
 jest.useFakeTimers();

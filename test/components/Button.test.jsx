@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import Button from '../../src/components/Button';
+import Button from '../../src/components/buttons/Button';
 import {renderComponent} from './renderComponent';
 
 test('a busy button ignores presses', async () => {

@@ -1,7 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 
-import CameraGate from '../../src/components/CameraGate';
+import CameraGate from '../../src/components/camera/CameraGate';
 import {createTestServices} from '../standIns/createTestServices';
 import {renderComponent} from './renderComponent';
 

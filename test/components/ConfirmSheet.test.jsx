@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import ConfirmSheet from '../../src/components/ConfirmSheet';
+import ConfirmSheet from '../../src/components/sheets/ConfirmSheet';
 import {renderComponent} from './renderComponent';
 
 jest.useFakeTimers();

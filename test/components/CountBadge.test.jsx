@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import CountBadge from '../../src/components/CountBadge';
+import CountBadge from '../../src/components/chips/CountBadge';
 import {renderComponent} from './renderComponent';
 
 test('shows "99+" above 99', async () => {

@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import DateTimeField from '../../src/components/DateTimeField';
+import DateTimeField from '../../src/components/inputs/DateTimeField';
 import {renderComponent} from './renderComponent';
 
 async function renderField(props) {

@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import ErrorBoundary from '../../src/components/ErrorBoundary';
-import Text from '../../src/components/Text';
+import ErrorBoundary from '../../src/components/feedback/ErrorBoundary';
+import Text from '../../src/components/text/Text';
 import {renderComponent} from './renderComponent';
 
 afterEach(() => jest.restoreAllMocks());

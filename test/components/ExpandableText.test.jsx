@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import ExpandableText from '../../src/components/ExpandableText';
+import ExpandableText from '../../src/components/text/ExpandableText';
 import {renderComponent} from './renderComponent';
 
 async function renderText({height}) {

@@ -1,7 +1,7 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {useState} from 'react';
 
-import ImageSourceSheet from '../../src/components/ImageSourceSheet';
+import ImageSourceSheet from '../../src/components/sheets/ImageSourceSheet';
 import {createTestServices, PICKED_IMAGE} from '../standIns/createTestServices';
 import {renderComponent} from './renderComponent';
 

@@ -2,7 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import {renderAsync, screen} from '@testing-library/react-native';
 import {Text} from 'react-native';
 
-import ListCell from '../../src/components/ListCell';
+import ListCell from '../../src/components/lists/ListCell';
 
 const LAYOUT_EVENT = {nativeEvent: {layout: {x: 0, y: 0, width: 400, height: 100}}};
 

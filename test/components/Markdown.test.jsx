@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import Markdown from '../../src/components/Markdown';
+import Markdown from '../../src/components/text/Markdown';
 import {renderComponent} from './renderComponent';
 
 test.each(['https://example.org/news', 'mailto:office@example.org'])('opens %s', async url => {

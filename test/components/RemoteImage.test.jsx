@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import RemoteImage from '../../src/components/RemoteImage';
+import RemoteImage from '../../src/components/graphics/RemoteImage';
 import {renderComponent} from './renderComponent';
 
 test('prefixes a server-relative URL with the server address', async () => {

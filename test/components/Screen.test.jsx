@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import Screen from '../../src/components/Screen';
+import Screen from '../../src/components/layout/Screen';
 import {renderComponent} from './renderComponent';
 
 test('shows offlineMessage while offline', async () => {

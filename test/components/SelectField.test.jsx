@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import SelectField from '../../src/components/SelectField';
+import SelectField from '../../src/components/inputs/SelectField';
 import {renderComponent} from './renderComponent';
 
 jest.useFakeTimers();

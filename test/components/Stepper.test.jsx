@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import Stepper from '../../src/components/Stepper';
+import Stepper from '../../src/components/inputs/Stepper';
 import {renderComponent} from './renderComponent';
 
 test.each([

@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import SwitchRow from '../../src/components/SwitchRow';
+import SwitchRow from '../../src/components/inputs/SwitchRow';
 import {renderComponent} from './renderComponent';
 
 test('pressing the title toggles the switch', async () => {

@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import TagPicker from '../../src/components/TagPicker';
+import TagPicker from '../../src/components/inputs/TagPicker';
 import {renderComponent} from './renderComponent';
 
 async function renderPicker(pickerProps) {

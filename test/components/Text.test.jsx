@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
-import FontScaleLimit from '../../src/components/FontScaleLimit';
-import Text from '../../src/components/Text';
+import FontScaleLimit from '../../src/components/text/FontScaleLimit';
+import Text from '../../src/components/text/Text';
 import {renderComponent} from './renderComponent';
 
 test('body text scales to 200%', async () => {

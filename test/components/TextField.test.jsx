@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import TextField from '../../src/components/TextField';
+import TextField from '../../src/components/inputs/TextField';
 import {renderComponent} from './renderComponent';
 
 test('the counter counts code points', async () => {

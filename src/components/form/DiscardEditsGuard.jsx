@@ -2,7 +2,7 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useFormikContext} from 'formik';
 import {useState} from 'react';
 
-import DeferredConfirmSheet from '../DeferredConfirmSheet';
+import DeferredConfirmSheet from '../sheets/DeferredConfirmSheet';
 
 /** Asks before the user leaves a screen whose Formik form has unsaved edits. */
 export default function DiscardEditsGuard() {

@@ -1,5 +1,5 @@
-import CheckboxRow from '../CheckboxRow';
-import Field from '../Field';
+import CheckboxRow from '../inputs/CheckboxRow';
+import Field from '../inputs/Field';
 import {useFormField} from './useFormField';
 
 export default function FormCheckbox({name, ...rowProps}) {

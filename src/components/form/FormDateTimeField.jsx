@@ -1,4 +1,4 @@
-import DateTimeField from '../DateTimeField';
+import DateTimeField from '../inputs/DateTimeField';
 import {useFormField} from './useFormField';
 
 export default function FormDateTimeField({name, ...fieldProps}) {

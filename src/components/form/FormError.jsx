@@ -1,6 +1,6 @@
 import {useFormikContext} from 'formik';
 
-import Banner from '../Banner';
+import Banner from '../feedback/Banner';
 
 /** Shows `formik.status.errorMessage`, the submission error that belongs to no single field. */
 export default function FormError() {

@@ -1,10 +1,10 @@
 import {Formik} from 'formik';
 
 import {createSubmitHandler} from '../../utils/forms';
-import Banner from '../Banner';
-import Button from '../Button';
-import Screen from '../Screen';
-import ScrollContent from '../ScrollContent';
+import Button from '../buttons/Button';
+import Banner from '../feedback/Banner';
+import Screen from '../layout/Screen';
+import ScrollContent from '../layout/ScrollContent';
 import DiscardEditsGuard from './DiscardEditsGuard';
 import FormError from './FormError';
 

@@ -1,4 +1,4 @@
-import SelectField from '../SelectField';
+import SelectField from '../inputs/SelectField';
 import {useFormField} from './useFormField';
 
 export default function FormSelect({name, ...fieldProps}) {

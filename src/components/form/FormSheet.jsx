@@ -2,7 +2,7 @@ import {FormikProvider, useFormik} from 'formik';
 import {useState} from 'react';
 
 import {createSubmitHandler} from '../../utils/forms';
-import ConfirmSheet from '../ConfirmSheet';
+import ConfirmSheet from '../sheets/ConfirmSheet';
 import FormError from './FormError';
 
 /**

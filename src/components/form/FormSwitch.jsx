@@ -1,4 +1,4 @@
-import SwitchRow from '../SwitchRow';
+import SwitchRow from '../inputs/SwitchRow';
 import {useFormField} from './useFormField';
 
 export default function FormSwitch({name, ...rowProps}) {

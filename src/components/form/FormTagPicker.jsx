@@ -1,4 +1,4 @@
-import TagPicker from '../TagPicker';
+import TagPicker from '../inputs/TagPicker';
 import {useFormField} from './useFormField';
 
 export default function FormTagPicker({name, ...pickerProps}) {

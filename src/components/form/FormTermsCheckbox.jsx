@@ -3,7 +3,7 @@ import ArrowTopRightOnSquareIcon from 'react-native-heroicons/outline/ArrowTopRi
 
 import {useOpenUrl} from '../../hooks/useOpenUrl';
 import {spacing} from '../../theme';
-import TextButton from '../TextButton';
+import TextButton from '../buttons/TextButton';
 import FormCheckbox from './FormCheckbox';
 
 /** The form's `acceptsTerms`, with links to the documents that `organization` has published. */

@@ -1,6 +1,6 @@
 import {useFormikContext} from 'formik';
 
-import TextField from '../TextField';
+import TextField from '../inputs/TextField';
 import {useFormField} from './useFormField';
 
 // Maps each form to its inputs by field name. Formik's context object changes on every render, so

@@ -1,4 +1,4 @@
-import DeferredConfirmSheet from '../DeferredConfirmSheet';
+import DeferredConfirmSheet from '../sheets/DeferredConfirmSheet';
 import ReportSheet from './ReportSheet';
 
 /** Takes the `sheetProps` of `useModeration`. */

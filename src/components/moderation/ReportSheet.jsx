@@ -4,13 +4,13 @@ import {object, string} from 'yup';
 import {sizes, spacing} from '../../theme';
 import {createTextSchema} from '../../utils/forms';
 import {REPORT_REASON_LABELS} from '../../utils/reports';
-import Field from '../Field';
 import FormCheckbox from '../form/FormCheckbox';
 import FormSheet from '../form/FormSheet';
 import FormTextField from '../form/FormTextField';
 import {useFormField} from '../form/useFormField';
-import ListRow from '../ListRow';
-import SelectionMark from '../SelectionMark';
+import Field from '../inputs/Field';
+import SelectionMark from '../inputs/SelectionMark';
+import ListRow from '../lists/ListRow';
 
 const MAX_DETAILS_LENGTH = 1000;
 const INITIAL_VALUES = {reason: '', details: '', blocksPerson: false};

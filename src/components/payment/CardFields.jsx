@@ -3,9 +3,9 @@ import CreditCardIcon from 'react-native-heroicons/outline/CreditCardIcon';
 
 import {spacing} from '../../theme';
 import {formatCardExpiry, formatCardNumber, keepDigits} from '../../utils/paymentCards';
-import FontScaleLimit from '../FontScaleLimit';
 import FormTextField from '../form/FormTextField';
-import Icon from '../Icon';
+import Icon from '../graphics/Icon';
+import FontScaleLimit from '../text/FontScaleLimit';
 
 /** Larger text would hide the end of a card number. */
 export default function CardFields() {

@@ -3,8 +3,8 @@ import {StyleSheet, View} from 'react-native';
 
 import {radii, spacing} from '../../theme';
 import {useTheme} from '../../ThemeContext';
-import Divider from '../Divider';
-import Text from '../Text';
+import Divider from '../layout/Divider';
+import Text from '../text/Text';
 
 /** `rows` is an array of `{label, value, isEmphasized}`. */
 export default function DetailTable({rows}) {

@@ -6,11 +6,11 @@ import {useServices} from '../../services/ServicesContext';
 import {spacing} from '../../theme';
 import {formatCalendarDate} from '../../utils/dates';
 import {formatMoney} from '../../utils/money';
-import Button from '../Button';
-import Card from '../Card';
-import Chip from '../Chip';
-import Text from '../Text';
-import {showToast} from '../toast';
+import Button from '../buttons/Button';
+import Chip from '../chips/Chip';
+import {showToast} from '../feedback/toast';
+import Card from '../layout/Card';
+import Text from '../text/Text';
 import DetailTable from './DetailTable';
 
 /** An unpaid invoice for tickets or dues. Only a ticket invoice has `dueDate`. */

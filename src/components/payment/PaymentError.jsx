@@ -1,5 +1,5 @@
 import {getErrorMessage, TIMEOUT_ERROR} from '../../utils/errors';
-import Banner from '../Banner';
+import Banner from '../feedback/Banner';
 
 const BANNERS_BY_ERROR_CODE = {
   payment_declined: {

@@ -2,12 +2,12 @@ import {useState} from 'react';
 import {KeyboardAvoidingView, ScrollView, StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import BackButton from '../../components/BackButton';
-import FontScaleLimit from '../../components/FontScaleLimit';
-import Logo from '../../components/Logo';
-import OfflineBanner from '../../components/OfflineBanner';
-import RingPattern from '../../components/RingPattern';
-import Text from '../../components/Text';
+import BackButton from '../../components/buttons/BackButton';
+import OfflineBanner from '../../components/feedback/OfflineBanner';
+import Logo from '../../components/graphics/Logo';
+import RingPattern from '../../components/graphics/RingPattern';
+import FontScaleLimit from '../../components/text/FontScaleLimit';
+import Text from '../../components/text/Text';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useGetOrganizationQuery} from '../../services/api';
 import {radii, spacing} from '../../theme';

@@ -1,5 +1,5 @@
-import Button from '../../components/Button';
-import Text from '../../components/Text';
+import Button from '../../components/buttons/Button';
+import Text from '../../components/text/Text';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {getErrorMessage, isRefusal} from '../../utils/errors';
 import AuthLayout from './AuthLayout';

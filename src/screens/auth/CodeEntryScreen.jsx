@@ -1,11 +1,11 @@
 import {Formik} from 'formik';
 import {useDispatch} from 'react-redux';
 
-import Button from '../../components/Button';
+import Button from '../../components/buttons/Button';
+import SendCodeButton from '../../components/buttons/SendCodeButton';
 import FormCodeField from '../../components/form/FormCodeField';
 import FormError from '../../components/form/FormError';
-import SendCodeButton from '../../components/SendCodeButton';
-import Text from '../../components/Text';
+import Text from '../../components/text/Text';
 import {useRequestLinkMutation, useVerifyLinkMutation} from '../../services/api';
 import {startSession} from '../../store/sessionThunks';
 import {codeFormSchema} from '../../utils/accountSchemas';

@@ -1,6 +1,6 @@
 import EnvelopeIcon from 'react-native-heroicons/outline/EnvelopeIcon';
 
-import Button from '../../components/Button';
+import Button from '../../components/buttons/Button';
 import {useLinkRequest} from './useLinkRequest';
 
 export default function EmailLinkButton() {

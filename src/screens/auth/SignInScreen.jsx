@@ -3,13 +3,13 @@ import {StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {object, string} from 'yup';
 
-import Button from '../../components/Button';
+import Button from '../../components/buttons/Button';
+import TextButton from '../../components/buttons/TextButton';
+import Touchable from '../../components/buttons/Touchable';
 import FormEmailField from '../../components/form/FormEmailField';
 import FormError from '../../components/form/FormError';
 import FormTextField from '../../components/form/FormTextField';
-import Text from '../../components/Text';
-import TextButton from '../../components/TextButton';
-import Touchable from '../../components/Touchable';
+import Text from '../../components/text/Text';
 import {useSignInMutation} from '../../services/api';
 import {startSession} from '../../store/sessionThunks';
 import {sizes, spacing} from '../../theme';

@@ -2,8 +2,8 @@ import {Formik} from 'formik';
 import {useDispatch} from 'react-redux';
 import {object} from 'yup';
 
-import Banner from '../../components/Banner';
-import Button from '../../components/Button';
+import Button from '../../components/buttons/Button';
+import Banner from '../../components/feedback/Banner';
 import FormEmailField from '../../components/form/FormEmailField';
 import FormError from '../../components/form/FormError';
 import FormNewPasswordField from '../../components/form/FormNewPasswordField';

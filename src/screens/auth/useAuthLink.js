@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useDispatch} from 'react-redux';
 
-import {showToast} from '../../components/toast';
+import {showToast} from '../../components/feedback/toast';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {
   useCompleteEmailChangeMutation,

@@ -2,10 +2,10 @@ import {StyleSheet, View} from 'react-native';
 import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
 import {useDispatch} from 'react-redux';
 
-import Button from '../../components/Button';
-import Chip from '../../components/Chip';
-import Text from '../../components/Text';
-import {showToast} from '../../components/toast';
+import Button from '../../components/buttons/Button';
+import Chip from '../../components/chips/Chip';
+import {showToast} from '../../components/feedback/toast';
+import Text from '../../components/text/Text';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {undoCheckin} from '../../services/checkin/scanning';
 import {spacing} from '../../theme';

@@ -2,8 +2,8 @@ import ArchiveBoxIcon from 'react-native-heroicons/outline/ArchiveBoxIcon';
 import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
 import TicketIcon from 'react-native-heroicons/outline/TicketIcon';
 
-import EmptyState from '../../components/EmptyState';
-import IconButton from '../../components/IconButton';
+import IconButton from '../../components/buttons/IconButton';
+import EmptyState from '../../components/feedback/EmptyState';
 import EventBrowser from './list/EventBrowser';
 
 export default function EventListScreen({navigation}) {

@@ -1,6 +1,6 @@
 import ArchiveBoxIcon from 'react-native-heroicons/outline/ArchiveBoxIcon';
 
-import EmptyState from '../../components/EmptyState';
+import EmptyState from '../../components/feedback/EmptyState';
 import EventBrowser from './list/EventBrowser';
 
 export default function PastEventsScreen({navigation}) {

@@ -2,9 +2,9 @@ import ArrowUpOnSquareIcon from 'react-native-heroicons/outline/ArrowUpOnSquareI
 import DocumentIcon from 'react-native-heroicons/outline/DocumentIcon';
 import {useDispatch} from 'react-redux';
 
-import EmptyState from '../../components/EmptyState';
-import IconButton from '../../components/IconButton';
-import Screen from '../../components/Screen';
+import IconButton from '../../components/buttons/IconButton';
+import EmptyState from '../../components/feedback/EmptyState';
+import Screen from '../../components/layout/Screen';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useServices} from '../../services/ServicesContext';
 import AgendaItemBoundary from './agenda/AgendaItemBoundary';

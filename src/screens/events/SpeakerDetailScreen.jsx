@@ -1,12 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 
-import Card from '../../components/Card';
-import ProfileSkeleton from '../../components/ProfileSkeleton';
-import RowGroup from '../../components/RowGroup';
-import Screen from '../../components/Screen';
-import ScrollContent from '../../components/ScrollContent';
-import Section from '../../components/Section';
-import Text from '../../components/Text';
+import Card from '../../components/layout/Card';
+import Screen from '../../components/layout/Screen';
+import ScrollContent from '../../components/layout/ScrollContent';
+import Section from '../../components/layout/Section';
+import RowGroup from '../../components/lists/RowGroup';
+import ProfileSkeleton from '../../components/skeletons/ProfileSkeleton';
+import Text from '../../components/text/Text';
 import {spacing} from '../../theme';
 import {joinWithDot} from '../../utils/text';
 import AgendaItemBoundary from './agenda/AgendaItemBoundary';

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 
-import PostRow from '../../components/PostRow';
-import RowGroup from '../../components/RowGroup';
-import Section from '../../components/Section';
+import Section from '../../components/layout/Section';
+import RowGroup from '../../components/lists/RowGroup';
+import PostRow from '../../components/news/PostRow';
 
 /** @param {{posts: import('../../services/api/generated/schema').PostSummary[]}} props */
 export default function Announcements({posts}) {

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
-import Card from '../../components/Card';
-import Chip from '../../components/Chip';
-import DateBadge from '../../components/DateBadge';
-import Text from '../../components/Text';
-import Touchable from '../../components/Touchable';
+import Touchable from '../../components/buttons/Touchable';
+import Chip from '../../components/chips/Chip';
+import DateBadge from '../../components/chips/DateBadge';
+import Card from '../../components/layout/Card';
+import Text from '../../components/text/Text';
 import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {spacing} from '../../theme';
 

@@ -1,9 +1,9 @@
-import Card from '../../components/Card';
-import RowGroup from '../../components/RowGroup';
-import RowSkeleton from '../../components/RowSkeleton';
-import ScrollContent from '../../components/ScrollContent';
-import Skeleton from '../../components/Skeleton';
-import SkeletonGroup from '../../components/SkeletonGroup';
+import Card from '../../components/layout/Card';
+import ScrollContent from '../../components/layout/ScrollContent';
+import RowGroup from '../../components/lists/RowGroup';
+import RowSkeleton from '../../components/skeletons/RowSkeleton';
+import Skeleton from '../../components/skeletons/Skeleton';
+import SkeletonGroup from '../../components/skeletons/SkeletonGroup';
 import {radii, sizes} from '../../theme';
 
 /** The first card stays opaque while its content pulses, because it overlaps the header. */

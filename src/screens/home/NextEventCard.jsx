@@ -5,8 +5,8 @@ import StarIcon from 'react-native-heroicons/outline/StarIcon';
 import TicketIcon from 'react-native-heroicons/outline/TicketIcon';
 import ViewfinderCircleIcon from 'react-native-heroicons/outline/ViewfinderCircleIcon';
 
-import Button from '../../components/Button';
-import ButtonRow from '../../components/ButtonRow';
+import Button from '../../components/buttons/Button';
+import ButtonRow from '../../components/buttons/ButtonRow';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useGetAgendaQuery, useGetEventQuery} from '../../services/api';
 import {countDaysBetween, getDayKey, SECOND_MS} from '../../utils/dates';

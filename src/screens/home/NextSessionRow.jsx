@@ -3,8 +3,8 @@ import {StyleSheet} from 'react-native';
 import StarIcon from 'react-native-heroicons/solid/StarIcon';
 import {useSelector} from 'react-redux';
 
-import Icon from '../../components/Icon';
-import ListRow from '../../components/ListRow';
+import Icon from '../../components/graphics/Icon';
+import ListRow from '../../components/lists/ListRow';
 import {selectStarredSessions} from '../../store/starredSessions';
 import {radii, spacing} from '../../theme';
 import {useTheme} from '../../ThemeContext';

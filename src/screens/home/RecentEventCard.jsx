@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import UserGroupIcon from 'react-native-heroicons/outline/UserGroupIcon';
 
-import Button from '../../components/Button';
+import Button from '../../components/buttons/Button';
 import {formatCount} from '../../utils/text';
 import FeaturedEventCard from './FeaturedEventCard';
 

@@ -2,11 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import SparklesIcon from 'react-native-heroicons/outline/SparklesIcon';
 
-import Card from '../../components/Card';
-import Chip from '../../components/Chip';
-import EventCover from '../../components/EventCover';
-import Section from '../../components/Section';
-import Text from '../../components/Text';
+import Chip from '../../components/chips/Chip';
+import EventCover from '../../components/graphics/EventCover';
+import Card from '../../components/layout/Card';
+import Section from '../../components/layout/Section';
+import Text from '../../components/text/Text';
 import {spacing} from '../../theme';
 import {formatMonthDay} from '../../utils/dates';
 import {formatOffers} from '../../utils/events';

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 
-import Button from '../../components/Button';
-import ButtonRow from '../../components/ButtonRow';
-import DeferredConfirmSheet from '../../components/DeferredConfirmSheet';
+import Button from '../../components/buttons/Button';
+import ButtonRow from '../../components/buttons/ButtonRow';
 import InvoiceCard from '../../components/payment/InvoiceCard';
+import DeferredConfirmSheet from '../../components/sheets/DeferredConfirmSheet';
 import {useAcceptsCards} from '../../hooks/useAcceptsCards';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useIsOnline} from '../../hooks/useIsOnline';

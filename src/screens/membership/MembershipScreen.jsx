@@ -1,11 +1,11 @@
 import EnvelopeIcon from 'react-native-heroicons/outline/EnvelopeIcon';
 
-import CardSkeleton from '../../components/CardSkeleton';
-import DuesHistory from '../../components/DuesHistory';
-import EmptyState from '../../components/EmptyState';
+import EmptyState from '../../components/feedback/EmptyState';
+import QueryBoundary from '../../components/feedback/QueryBoundary';
+import Screen from '../../components/layout/Screen';
+import DuesHistory from '../../components/membership/DuesHistory';
 import PaymentSheet from '../../components/payment/PaymentSheet';
-import QueryBoundary from '../../components/QueryBoundary';
-import Screen from '../../components/Screen';
+import CardSkeleton from '../../components/skeletons/CardSkeleton';
 import {useMembership} from '../../hooks/useMembership';
 import MembershipOverview from './MembershipOverview';
 import TierComparison from './TierComparison';

@@ -3,10 +3,10 @@ import {StyleSheet, View} from 'react-native';
 import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
 import SparklesIcon from 'react-native-heroicons/outline/SparklesIcon';
 
-import Button from '../../components/Button';
-import ListRow from '../../components/ListRow';
-import RowGroup from '../../components/RowGroup';
-import Text from '../../components/Text';
+import Button from '../../components/buttons/Button';
+import ListRow from '../../components/lists/ListRow';
+import RowGroup from '../../components/lists/RowGroup';
+import Text from '../../components/text/Text';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useListTiersQuery} from '../../services/api';
 import {spacing} from '../../theme';

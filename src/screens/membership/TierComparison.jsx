@@ -2,12 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import IdentificationIcon from 'react-native-heroicons/outline/IdentificationIcon';
 
-import Button from '../../components/Button';
-import CardSkeleton from '../../components/CardSkeleton';
-import EmptyState from '../../components/EmptyState';
-import QueryBoundary from '../../components/QueryBoundary';
-import Screen from '../../components/Screen';
-import ScrollContent from '../../components/ScrollContent';
+import Button from '../../components/buttons/Button';
+import EmptyState from '../../components/feedback/EmptyState';
+import QueryBoundary from '../../components/feedback/QueryBoundary';
+import Screen from '../../components/layout/Screen';
+import ScrollContent from '../../components/layout/ScrollContent';
+import CardSkeleton from '../../components/skeletons/CardSkeleton';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useListTiersQuery} from '../../services/api';
 import {formatPrice} from '../../utils/money';

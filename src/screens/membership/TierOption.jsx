@@ -1,11 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 
-import {BENEFIT_ICONS} from '../../components/benefitIcons';
-import Card from '../../components/Card';
-import Divider from '../../components/Divider';
-import Icon from '../../components/Icon';
-import SelectionMark from '../../components/SelectionMark';
-import Text from '../../components/Text';
+import Icon from '../../components/graphics/Icon';
+import SelectionMark from '../../components/inputs/SelectionMark';
+import Card from '../../components/layout/Card';
+import Divider from '../../components/layout/Divider';
+import {BENEFIT_ICONS} from '../../components/membership/benefitIcons';
+import Text from '../../components/text/Text';
 import {spacing} from '../../theme';
 import {useTheme} from '../../ThemeContext';
 import {formatCalendarDate} from '../../utils/dates';

@@ -1,6 +1,6 @@
 import {useRef, useState} from 'react';
 
-import {showToast} from '../../components/toast';
+import {showToast} from '../../components/feedback/toast';
 import {useAcceptsCards} from '../../hooks/useAcceptsCards';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {

@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import MagnifyingGlassIcon from 'react-native-heroicons/outline/MagnifyingGlassIcon';
 import UserPlusIcon from 'react-native-heroicons/outline/UserPlusIcon';
 
-import EmptyState from '../../components/EmptyState';
-import PagedList from '../../components/PagedList';
+import EmptyState from '../../components/feedback/EmptyState';
+import PagedList from '../../components/lists/PagedList';
 import {useContactList} from '../../hooks/useContactList';
 
 /** The user's contacts that match `query`, each as the row that `renderContact(contact)` returns. */

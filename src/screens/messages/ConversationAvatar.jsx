@@ -2,10 +2,10 @@ import {StyleSheet} from 'react-native';
 import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
 import UserGroupIcon from 'react-native-heroicons/outline/UserGroupIcon';
 
-import Avatar from '../../components/Avatar';
-import EventCover from '../../components/EventCover';
-import Icon from '../../components/Icon';
-import IconCircle from '../../components/IconCircle';
+import Avatar from '../../components/graphics/Avatar';
+import EventCover from '../../components/graphics/EventCover';
+import Icon from '../../components/graphics/Icon';
+import IconCircle from '../../components/graphics/IconCircle';
 import {radii} from '../../theme';
 
 /** @param {{conversation: import('./conversationText').Conversation, size: number}} props */

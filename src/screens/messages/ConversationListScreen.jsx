@@ -2,12 +2,12 @@ import {useCallback, useState} from 'react';
 import EnvelopeOpenIcon from 'react-native-heroicons/outline/EnvelopeOpenIcon';
 import PencilSquareIcon from 'react-native-heroicons/outline/PencilSquareIcon';
 
-import FilterChips from '../../components/FilterChips';
-import IconButton from '../../components/IconButton';
-import PagedList from '../../components/PagedList';
-import Screen from '../../components/Screen';
-import SearchField from '../../components/SearchField';
-import {showToast} from '../../components/toast';
+import IconButton from '../../components/buttons/IconButton';
+import FilterChips from '../../components/chips/FilterChips';
+import {showToast} from '../../components/feedback/toast';
+import SearchField from '../../components/inputs/SearchField';
+import Screen from '../../components/layout/Screen';
+import PagedList from '../../components/lists/PagedList';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useSearchText} from '../../hooks/useSearchText';

@@ -2,10 +2,10 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import BellSlashIcon from 'react-native-heroicons/outline/BellSlashIcon';
 
-import CountBadge from '../../components/CountBadge';
-import Icon from '../../components/Icon';
-import Text from '../../components/Text';
-import Touchable from '../../components/Touchable';
+import Touchable from '../../components/buttons/Touchable';
+import CountBadge from '../../components/chips/CountBadge';
+import Icon from '../../components/graphics/Icon';
+import Text from '../../components/text/Text';
 import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {fonts, spacing} from '../../theme';
 import {formatShortTimestamp} from '../../utils/dates';

@@ -4,7 +4,7 @@ import ChatBubbleLeftRightIcon from 'react-native-heroicons/outline/ChatBubbleLe
 import MagnifyingGlassIcon from 'react-native-heroicons/outline/MagnifyingGlassIcon';
 import UserGroupIcon from 'react-native-heroicons/outline/UserGroupIcon';
 
-import EmptyState from '../../components/EmptyState';
+import EmptyState from '../../components/feedback/EmptyState';
 
 export default function EmptyConversationList({type, query, onClearSearch}) {
   const navigation = useNavigation();

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useDispatch} from 'react-redux';
 
-import DeferredConfirmSheet from '../../components/DeferredConfirmSheet';
-import {showToast} from '../../components/toast';
+import {showToast} from '../../components/feedback/toast';
+import DeferredConfirmSheet from '../../components/sheets/DeferredConfirmSheet';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useRemoveConversationMemberMutation} from '../../services/api';

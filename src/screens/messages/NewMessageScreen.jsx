@@ -1,12 +1,12 @@
 import MagnifyingGlassIcon from 'react-native-heroicons/outline/MagnifyingGlassIcon';
 import UserGroupIcon from 'react-native-heroicons/outline/UserGroupIcon';
 
-import ListRow from '../../components/ListRow';
-import PersonRow from '../../components/PersonRow';
-import RowGroup from '../../components/RowGroup';
-import Screen from '../../components/Screen';
-import SearchField from '../../components/SearchField';
-import Section from '../../components/Section';
+import SearchField from '../../components/inputs/SearchField';
+import Screen from '../../components/layout/Screen';
+import Section from '../../components/layout/Section';
+import ListRow from '../../components/lists/ListRow';
+import PersonRow from '../../components/lists/PersonRow';
+import RowGroup from '../../components/lists/RowGroup';
 import {useSearchText} from '../../hooks/useSearchText';
 import ContactList from './ContactList';
 

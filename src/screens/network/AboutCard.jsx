@@ -1,5 +1,5 @@
-import Card from '../../components/Card';
-import Text from '../../components/Text';
+import Card from '../../components/layout/Card';
+import Text from '../../components/text/Text';
 import TagChips from './TagChips';
 
 /** @param {{person: import('../../services/api/generated/schema').Contact}} props */

@@ -1,8 +1,8 @@
 import LockClosedIcon from 'react-native-heroicons/outline/LockClosedIcon';
 
-import ContactLinkRow from '../../components/ContactLinkRow';
-import ListRow from '../../components/ListRow';
-import RowGroup from '../../components/RowGroup';
+import ContactLinkRow from '../../components/lists/ContactLinkRow';
+import ListRow from '../../components/lists/ListRow';
+import RowGroup from '../../components/lists/RowGroup';
 
 /** The email and phone rows of `person`, below the optional row `children`. */
 export default function ContactDetails({person: {email, phone}, children}) {

@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 
-import EventCover from '../../components/EventCover';
+import EventCover from '../../components/graphics/EventCover';
 import {radii, sizes} from '../../theme';
 
 export default function EventThumbnail({event}) {

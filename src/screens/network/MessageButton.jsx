@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import ChatBubbleLeftIcon from 'react-native-heroicons/outline/ChatBubbleLeftIcon';
 
-import Button from '../../components/Button';
+import Button from '../../components/buttons/Button';
 
 export default function MessageButton({userId, variant}) {
   const navigation = useNavigation();

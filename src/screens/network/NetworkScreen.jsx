@@ -2,10 +2,10 @@ import {StyleSheet} from 'react-native';
 import IdentificationIcon from 'react-native-heroicons/outline/IdentificationIcon';
 import ViewfinderCircleIcon from 'react-native-heroicons/outline/ViewfinderCircleIcon';
 
-import IconButton from '../../components/IconButton';
-import Screen from '../../components/Screen';
-import SearchField from '../../components/SearchField';
-import SegmentedControl from '../../components/SegmentedControl';
+import IconButton from '../../components/buttons/IconButton';
+import SearchField from '../../components/inputs/SearchField';
+import SegmentedControl from '../../components/inputs/SegmentedControl';
+import Screen from '../../components/layout/Screen';
 import {useSearchText} from '../../hooks/useSearchText';
 import {spacing} from '../../theme';
 import ContactList from './contacts/ContactList';

@@ -1,6 +1,6 @@
 import MagnifyingGlassIcon from 'react-native-heroicons/outline/MagnifyingGlassIcon';
 
-import EmptyState from '../../components/EmptyState';
+import EmptyState from '../../components/feedback/EmptyState';
 
 export default function NoMatchesState({onReset}) {
   return (

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 
-import Avatar from '../../components/Avatar';
-import ScreenHeader from '../../components/ScreenHeader';
-import Text from '../../components/Text';
+import Avatar from '../../components/graphics/Avatar';
+import ScreenHeader from '../../components/layout/ScreenHeader';
+import Text from '../../components/text/Text';
 import {spacing} from '../../theme';
 import {joinWithDot} from '../../utils/text';
 import {useIsKeyboardVisible} from './useIsKeyboardVisible';

@@ -1,5 +1,5 @@
-import Chip from '../../components/Chip';
-import ChipRow from '../../components/ChipRow';
+import Chip from '../../components/chips/Chip';
+import ChipRow from '../../components/chips/ChipRow';
 import {formatTag} from '../../utils/text';
 
 export default function TagChips({tags, isCentered, children}) {

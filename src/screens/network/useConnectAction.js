@@ -1,6 +1,6 @@
 import UserPlusIcon from 'react-native-heroicons/outline/UserPlusIcon';
 
-import {showToast} from '../../components/toast';
+import {showToast} from '../../components/feedback/toast';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useCreateConnectionMutation} from '../../services/api';
 

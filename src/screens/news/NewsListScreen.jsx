@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import NewspaperIcon from 'react-native-heroicons/outline/NewspaperIcon';
 
-import EmptyState from '../../components/EmptyState';
-import FilterChips from '../../components/FilterChips';
-import PagedList from '../../components/PagedList';
-import PostRow from '../../components/PostRow';
-import Screen from '../../components/Screen';
+import FilterChips from '../../components/chips/FilterChips';
+import EmptyState from '../../components/feedback/EmptyState';
+import Screen from '../../components/layout/Screen';
+import PagedList from '../../components/lists/PagedList';
+import PostRow from '../../components/news/PostRow';
 import {useListPostsInfiniteQuery} from '../../services/api';
 
 const KIND_OPTIONS = [

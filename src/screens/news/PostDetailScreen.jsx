@@ -1,9 +1,9 @@
-import DetailSkeleton from '../../components/DetailSkeleton';
-import PostArticle from '../../components/PostArticle';
-import QueryBoundary from '../../components/QueryBoundary';
-import Screen from '../../components/Screen';
-import ScrollContent from '../../components/ScrollContent';
-import ShareButton from '../../components/ShareButton';
+import ShareButton from '../../components/buttons/ShareButton';
+import QueryBoundary from '../../components/feedback/QueryBoundary';
+import Screen from '../../components/layout/Screen';
+import ScrollContent from '../../components/layout/ScrollContent';
+import PostArticle from '../../components/news/PostArticle';
+import DetailSkeleton from '../../components/skeletons/DetailSkeleton';
 import {useGetPostQuery} from '../../services/api';
 
 export default function PostDetailScreen({route}) {

@@ -2,11 +2,11 @@ import BellIcon from 'react-native-heroicons/outline/BellIcon';
 import EnvelopeOpenIcon from 'react-native-heroicons/outline/EnvelopeOpenIcon';
 import {useDispatch} from 'react-redux';
 
-import EmptyState from '../../components/EmptyState';
-import IconButton from '../../components/IconButton';
-import NotificationPermissionBanner from '../../components/NotificationPermissionBanner';
-import PagedList from '../../components/PagedList';
-import Screen from '../../components/Screen';
+import IconButton from '../../components/buttons/IconButton';
+import EmptyState from '../../components/feedback/EmptyState';
+import NotificationPermissionBanner from '../../components/feedback/NotificationPermissionBanner';
+import Screen from '../../components/layout/Screen';
+import PagedList from '../../components/lists/PagedList';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useNotificationPermission} from '../../hooks/useNotificationPermission';
 import {useUnreadNotificationCount} from '../../hooks/useUnreadNotificationCount';

@@ -4,8 +4,8 @@ import ChatBubbleLeftRightIcon from 'react-native-heroicons/outline/ChatBubbleLe
 import IdentificationIcon from 'react-native-heroicons/outline/IdentificationIcon';
 import MegaphoneIcon from 'react-native-heroicons/outline/MegaphoneIcon';
 
-import ListRow from '../../components/ListRow';
-import Text from '../../components/Text';
+import ListRow from '../../components/lists/ListRow';
+import Text from '../../components/text/Text';
 import {radii} from '../../theme';
 import {useTheme} from '../../ThemeContext';
 import {formatRelativeTime} from '../../utils/dates';

@@ -1,5 +1,5 @@
+import {showToast} from '../../components/feedback/toast';
 import FormScreen from '../../components/form/FormScreen';
-import {showToast} from '../../components/toast';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useUpdateProfileMutation} from '../../services/api';
 import ProfileFields from './ProfileFields';

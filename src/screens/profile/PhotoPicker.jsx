@@ -3,12 +3,12 @@ import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import CameraIcon from 'react-native-heroicons/outline/CameraIcon';
 import {useDispatch} from 'react-redux';
 
-import Avatar from '../../components/Avatar';
-import IconCircle from '../../components/IconCircle';
-import ImageSourceSheet from '../../components/ImageSourceSheet';
-import Text from '../../components/Text';
-import {showToast} from '../../components/toast';
-import Touchable from '../../components/Touchable';
+import Touchable from '../../components/buttons/Touchable';
+import {showToast} from '../../components/feedback/toast';
+import Avatar from '../../components/graphics/Avatar';
+import IconCircle from '../../components/graphics/IconCircle';
+import ImageSourceSheet from '../../components/sheets/ImageSourceSheet';
+import Text from '../../components/text/Text';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {invalidateTag, useDeletePhotoMutation} from '../../services/api';

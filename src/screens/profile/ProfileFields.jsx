@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import PencilSquareIcon from 'react-native-heroicons/outline/PencilSquareIcon';
 
-import Card from '../../components/Card';
 import FormSwitch from '../../components/form/FormSwitch';
 import FormTagPicker from '../../components/form/FormTagPicker';
 import FormTextField from '../../components/form/FormTextField';
-import PickerField from '../../components/PickerField';
-import RowGroup from '../../components/RowGroup';
-import Section from '../../components/Section';
+import PickerField from '../../components/inputs/PickerField';
+import Card from '../../components/layout/Card';
+import Section from '../../components/layout/Section';
+import RowGroup from '../../components/lists/RowGroup';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useGetOrganizationQuery} from '../../services/api';
 import PhotoPicker from './PhotoPicker';

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import ArrowRightStartOnRectangleIcon from 'react-native-heroicons/outline/ArrowRightStartOnRectangleIcon';
 
-import Card from '../../components/Card';
+import IconButton from '../../components/buttons/IconButton';
 import FormScreen from '../../components/form/FormScreen';
 import FormTermsCheckbox from '../../components/form/FormTermsCheckbox';
-import IconButton from '../../components/IconButton';
-import SignOutSheet from '../../components/SignOutSheet';
+import Card from '../../components/layout/Card';
+import SignOutSheet from '../../components/sheets/SignOutSheet';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useSignOut} from '../../hooks/useSignOut';
 import {useGetOrganizationQuery, useUpdateProfileMutation} from '../../services/api';

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import EnvelopeIcon from 'react-native-heroicons/outline/EnvelopeIcon';
 
-import Card from '../../components/Card';
-import ListRow from '../../components/ListRow';
+import Card from '../../components/layout/Card';
+import ListRow from '../../components/lists/ListRow';
 
 /** @param {{user: import('../../services/api/generated/schema').Account}} props */
 export default function VerificationPrompt({user: {isEmailVerified, pendingEmail}}) {

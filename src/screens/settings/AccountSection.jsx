@@ -3,9 +3,9 @@ import EnvelopeIcon from 'react-native-heroicons/outline/EnvelopeIcon';
 import KeyIcon from 'react-native-heroicons/outline/KeyIcon';
 import NoSymbolIcon from 'react-native-heroicons/outline/NoSymbolIcon';
 
-import ListRow from '../../components/ListRow';
-import RowGroup from '../../components/RowGroup';
-import Section from '../../components/Section';
+import Section from '../../components/layout/Section';
+import ListRow from '../../components/lists/ListRow';
+import RowGroup from '../../components/lists/RowGroup';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 
 export default function AccountSection() {

@@ -1,11 +1,11 @@
 import NoSymbolIcon from 'react-native-heroicons/outline/NoSymbolIcon';
 
-import Banner from '../../components/Banner';
-import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
-import PagedList from '../../components/PagedList';
-import PersonRow from '../../components/PersonRow';
-import Screen from '../../components/Screen';
+import Button from '../../components/buttons/Button';
+import Banner from '../../components/feedback/Banner';
+import EmptyState from '../../components/feedback/EmptyState';
+import Screen from '../../components/layout/Screen';
+import PagedList from '../../components/lists/PagedList';
+import PersonRow from '../../components/lists/PersonRow';
 import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {useUnblockAction} from '../../hooks/useUnblockAction';
 import {useListBlockedUsersInfiniteQuery} from '../../services/api';

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 
-import ListRow from '../../components/ListRow';
-import RowGroup from '../../components/RowGroup';
-import Section from '../../components/Section';
+import Section from '../../components/layout/Section';
+import ListRow from '../../components/lists/ListRow';
+import RowGroup from '../../components/lists/RowGroup';
 import DownloadDataRow from './DownloadDataRow';
 
 export default function DataSection() {

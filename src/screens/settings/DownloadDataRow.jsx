@@ -1,7 +1,7 @@
 import ArrowDownTrayIcon from 'react-native-heroicons/outline/ArrowDownTrayIcon';
 import {useDispatch} from 'react-redux';
 
-import ListRow from '../../components/ListRow';
+import ListRow from '../../components/lists/ListRow';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {shareServerFile} from '../../services/api/transfers';
 

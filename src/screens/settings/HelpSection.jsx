@@ -3,10 +3,10 @@ import DocumentTextIcon from 'react-native-heroicons/outline/DocumentTextIcon';
 import LifebuoyIcon from 'react-native-heroicons/outline/LifebuoyIcon';
 import ShieldCheckIcon from 'react-native-heroicons/outline/ShieldCheckIcon';
 
-import Icon from '../../components/Icon';
-import ListRow from '../../components/ListRow';
-import RowGroup from '../../components/RowGroup';
-import Section from '../../components/Section';
+import Icon from '../../components/graphics/Icon';
+import Section from '../../components/layout/Section';
+import ListRow from '../../components/lists/ListRow';
+import RowGroup from '../../components/lists/RowGroup';
 import {useOpenUrl} from '../../hooks/useOpenUrl';
 import {useGetOrganizationQuery} from '../../services/api';
 

@@ -1,10 +1,10 @@
 import {useFormikContext} from 'formik';
 
-import Card from '../../components/Card';
+import SendCodeButton from '../../components/buttons/SendCodeButton';
 import FormCodeField from '../../components/form/FormCodeField';
 import FormTextField from '../../components/form/FormTextField';
-import Section from '../../components/Section';
-import SendCodeButton from '../../components/SendCodeButton';
+import Card from '../../components/layout/Card';
+import Section from '../../components/layout/Section';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useSendConfirmationCodeMutation} from '../../services/api';
 

@@ -1,5 +1,5 @@
-import Screen from '../../components/Screen';
-import ScrollContent from '../../components/ScrollContent';
+import Screen from '../../components/layout/Screen';
+import ScrollContent from '../../components/layout/ScrollContent';
 import AccountSection from './AccountSection';
 import DataSection from './DataSection';
 import HelpSection from './HelpSection';

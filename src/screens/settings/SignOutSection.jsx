@@ -2,10 +2,10 @@ import {useState} from 'react';
 import ArrowRightStartOnRectangleIcon from 'react-native-heroicons/outline/ArrowRightStartOnRectangleIcon';
 import DevicePhoneMobileIcon from 'react-native-heroicons/outline/DevicePhoneMobileIcon';
 
-import ListRow from '../../components/ListRow';
-import RowGroup from '../../components/RowGroup';
-import Section from '../../components/Section';
-import SignOutSheet from '../../components/SignOutSheet';
+import Section from '../../components/layout/Section';
+import ListRow from '../../components/lists/ListRow';
+import RowGroup from '../../components/lists/RowGroup';
+import SignOutSheet from '../../components/sheets/SignOutSheet';
 import {useSignOut} from '../../hooks/useSignOut';
 import {useSignOutEverywhereMutation} from '../../services/api';
 

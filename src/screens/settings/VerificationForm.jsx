@@ -2,15 +2,15 @@ import {useNavigation} from '@react-navigation/native';
 import {Formik} from 'formik';
 import {useDispatch} from 'react-redux';
 
-import Button from '../../components/Button';
-import Card from '../../components/Card';
+import Button from '../../components/buttons/Button';
+import SendCodeButton from '../../components/buttons/SendCodeButton';
+import TextButton from '../../components/buttons/TextButton';
 import FormCodeField from '../../components/form/FormCodeField';
 import FormError from '../../components/form/FormError';
-import Screen from '../../components/Screen';
-import ScrollContent from '../../components/ScrollContent';
-import SendCodeButton from '../../components/SendCodeButton';
-import Text from '../../components/Text';
-import TextButton from '../../components/TextButton';
+import Card from '../../components/layout/Card';
+import Screen from '../../components/layout/Screen';
+import ScrollContent from '../../components/layout/ScrollContent';
+import Text from '../../components/text/Text';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {
   useCancelEmailChangeMutation,

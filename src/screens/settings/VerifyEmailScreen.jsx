@@ -1,8 +1,8 @@
 import CheckBadgeIcon from 'react-native-heroicons/outline/CheckBadgeIcon';
 
-import EmptyState from '../../components/EmptyState';
-import Screen from '../../components/Screen';
-import ScrollContent from '../../components/ScrollContent';
+import EmptyState from '../../components/feedback/EmptyState';
+import Screen from '../../components/layout/Screen';
+import ScrollContent from '../../components/layout/ScrollContent';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import VerificationForm from './VerificationForm';
 

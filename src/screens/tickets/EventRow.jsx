@@ -1,5 +1,5 @@
-import DateBadge from '../../components/DateBadge';
-import ListRow from '../../components/ListRow';
+import DateBadge from '../../components/chips/DateBadge';
+import ListRow from '../../components/lists/ListRow';
 import {formatZonedTime} from '../../utils/events';
 import {joinWithDot} from '../../utils/text';
 

@@ -1,6 +1,6 @@
 import ClockIcon from 'react-native-heroicons/outline/ClockIcon';
 
-import Chip from '../../components/Chip';
+import Chip from '../../components/chips/Chip';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {formatCalendarDate, formatCountdown, SECOND_MS} from '../../utils/dates';
 

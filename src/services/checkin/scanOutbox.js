@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import {showToast} from '../../components/toast';
+import {showToast} from '../../components/feedback/toast';
 import {entryQueued, selectOutboxEntries} from '../../store/outboxSlice';
 import {selectTicketList} from '../../store/ticketListSlice';
 import {formatCount} from '../../utils/text';

@@ -1,8 +1,8 @@
 import {Formik} from 'formik';
 import {object, string} from 'yup';
 
-import ConfirmSheet from '../../../components/ConfirmSheet';
 import FormTextField from '../../../components/form/FormTextField';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import {normalizeTicketCode, TICKET_CODE_LENGTH} from '../../../utils/ticketCodes';
 
 const codeEntrySchema = object({

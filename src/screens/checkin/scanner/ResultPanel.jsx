@@ -3,10 +3,10 @@ import CheckCircleIcon from 'react-native-heroicons/solid/CheckCircleIcon';
 import ExclamationTriangleIcon from 'react-native-heroicons/solid/ExclamationTriangleIcon';
 import XCircleIcon from 'react-native-heroicons/solid/XCircleIcon';
 
-import Button from '../../../components/Button';
-import ButtonRow from '../../../components/ButtonRow';
-import Icon from '../../../components/Icon';
-import Text from '../../../components/Text';
+import Button from '../../../components/buttons/Button';
+import ButtonRow from '../../../components/buttons/ButtonRow';
+import Icon from '../../../components/graphics/Icon';
+import Text from '../../../components/text/Text';
 import {useContentBottomInset} from '../../../hooks/useContentBottomInset';
 import {radii, spacing} from '../../../theme';
 import {useTheme} from '../../../ThemeContext';

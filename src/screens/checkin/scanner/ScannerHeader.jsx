@@ -2,11 +2,11 @@ import {StyleSheet, View} from 'react-native';
 import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import BackButton from '../../../components/BackButton';
-import FontScaleLimit from '../../../components/FontScaleLimit';
-import Gradient from '../../../components/Gradient';
-import HeaderBackground from '../../../components/HeaderBackground';
-import Text from '../../../components/Text';
+import BackButton from '../../../components/buttons/BackButton';
+import Gradient from '../../../components/graphics/Gradient';
+import HeaderBackground from '../../../components/layout/HeaderBackground';
+import FontScaleLimit from '../../../components/text/FontScaleLimit';
+import Text from '../../../components/text/Text';
 import {sizes, spacing} from '../../../theme';
 import {useTheme} from '../../../ThemeContext';
 import {formatNumber} from '../../../utils/text';

@@ -4,11 +4,11 @@ import BoltIcon from 'react-native-heroicons/outline/BoltIcon';
 import SolidBoltIcon from 'react-native-heroicons/solid/BoltIcon';
 import {useDispatch} from 'react-redux';
 
-import CameraGate from '../../../components/CameraGate';
-import ErrorState from '../../../components/ErrorState';
-import FontScaleLimit from '../../../components/FontScaleLimit';
-import IconButton from '../../../components/IconButton';
-import Screen from '../../../components/Screen';
+import IconButton from '../../../components/buttons/IconButton';
+import CameraGate from '../../../components/camera/CameraGate';
+import ErrorState from '../../../components/feedback/ErrorState';
+import Screen from '../../../components/layout/Screen';
+import FontScaleLimit from '../../../components/text/FontScaleLimit';
 import {useScanDeduplication} from '../../../hooks/useScanDeduplication';
 import {invalidateTag, useListCheckinEventsInfiniteQuery} from '../../../services/api';
 import {useTheme} from '../../../ThemeContext';

@@ -5,8 +5,8 @@ import ExclamationTriangleIcon from 'react-native-heroicons/outline/ExclamationT
 import SignalSlashIcon from 'react-native-heroicons/outline/SignalSlashIcon';
 import {useSelector} from 'react-redux';
 
-import Chip from '../../../components/Chip';
-import ChipRow from '../../../components/ChipRow';
+import Chip from '../../../components/chips/Chip';
+import ChipRow from '../../../components/chips/ChipRow';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {selectQueuedScans} from '../../../services/checkin/scanOutbox';
 import {formatCount} from '../../../utils/text';

@@ -2,11 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import StarIcon from 'react-native-heroicons/outline/StarIcon';
 
-import FilterChips from '../../../components/FilterChips';
-import FontScaleLimit from '../../../components/FontScaleLimit';
-import SearchField from '../../../components/SearchField';
-import Text from '../../../components/Text';
-import TextButton from '../../../components/TextButton';
+import TextButton from '../../../components/buttons/TextButton';
+import FilterChips from '../../../components/chips/FilterChips';
+import SearchField from '../../../components/inputs/SearchField';
+import FontScaleLimit from '../../../components/text/FontScaleLimit';
+import Text from '../../../components/text/Text';
 import {spacing} from '../../../theme';
 import {formatCount, joinWithDot} from '../../../utils/text';
 import RoomFilter from './RoomFilter';

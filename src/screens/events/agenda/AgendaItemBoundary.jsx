@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
 
-import EmptyState from '../../../components/EmptyState';
-import QueryBoundary from '../../../components/QueryBoundary';
+import EmptyState from '../../../components/feedback/EmptyState';
+import QueryBoundary from '../../../components/feedback/QueryBoundary';
 
 /** A QueryBoundary for the screen of one `item` of an agenda, which staff may have removed. */
 export default function AgendaItemBoundary({query, item, skeleton, children}) {

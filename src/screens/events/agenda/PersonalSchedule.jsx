@@ -1,10 +1,10 @@
 import ExclamationTriangleIcon from 'react-native-heroicons/outline/ExclamationTriangleIcon';
 
-import Chip from '../../../components/Chip';
-import FilterChips from '../../../components/FilterChips';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
-import SegmentedControl from '../../../components/SegmentedControl';
+import Chip from '../../../components/chips/Chip';
+import FilterChips from '../../../components/chips/FilterChips';
+import SegmentedControl from '../../../components/inputs/SegmentedControl';
+import Section from '../../../components/layout/Section';
+import RowGroup from '../../../components/lists/RowGroup';
 import {useCurrentTime} from '../../../hooks/useCurrentTime';
 import {formatTime, getDayKey, SECOND_MS} from '../../../utils/dates';
 import {getPhase} from '../../../utils/events';

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import FunnelIcon from 'react-native-heroicons/outline/FunnelIcon';
 
-import BottomSheet from '../../../components/BottomSheet';
-import IconButton from '../../../components/IconButton';
-import OptionList from '../../../components/OptionList';
+import IconButton from '../../../components/buttons/IconButton';
+import OptionList from '../../../components/inputs/OptionList';
+import BottomSheet from '../../../components/sheets/BottomSheet';
 
 const ALL_ROOMS_OPTION = {value: null, label: 'All rooms'};
 

@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import FontScaleLimit from '../../../components/FontScaleLimit';
-import ListRow from '../../../components/ListRow';
-import Text from '../../../components/Text';
+import ListRow from '../../../components/lists/ListRow';
+import FontScaleLimit from '../../../components/text/FontScaleLimit';
+import Text from '../../../components/text/Text';
 import {useIsTextLarge} from '../../../hooks/useIsTextLarge';
 import {spacing} from '../../../theme';
 import {formatDuration, formatMonthDay, formatTime} from '../../../utils/dates';

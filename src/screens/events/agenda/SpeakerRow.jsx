@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 
-import PersonRow from '../../../components/PersonRow';
+import PersonRow from '../../../components/lists/PersonRow';
 import SpeakerAvatar from '../files/SpeakerAvatar';
 
 /** @param {{speaker: import('../../../services/api/generated/schema').SpeakerDetail}} props */

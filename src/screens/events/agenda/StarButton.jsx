@@ -1,7 +1,7 @@
 import OutlineStarIcon from 'react-native-heroicons/outline/StarIcon';
 import SolidStarIcon from 'react-native-heroicons/solid/StarIcon';
 
-import IconButton from '../../../components/IconButton';
+import IconButton from '../../../components/buttons/IconButton';
 import {useSessionStar} from './useSessionStar';
 
 export default function StarButton({session, ...buttonProps}) {

@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import ChatBubbleLeftRightIcon from 'react-native-heroicons/outline/ChatBubbleLeftRightIcon';
 import UserGroupIcon from 'react-native-heroicons/outline/UserGroupIcon';
 
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import OfflineDownloadRow from '../files/OfflineDownloadRow';
 

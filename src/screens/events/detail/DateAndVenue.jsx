@@ -1,9 +1,9 @@
 import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
 import MapPinIcon from 'react-native-heroicons/outline/MapPinIcon';
 
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
-import Text from '../../../components/Text';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
+import Text from '../../../components/text/Text';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useServices} from '../../../services/ServicesContext';
 import {formatDateRange, getDayKey} from '../../../utils/dates';

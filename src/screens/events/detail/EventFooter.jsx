@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
-import Banner from '../../../components/Banner';
-import Button from '../../../components/Button';
-import Text from '../../../components/Text';
+import Button from '../../../components/buttons/Button';
+import Banner from '../../../components/feedback/Banner';
+import Text from '../../../components/text/Text';
 import {useCurrentTime} from '../../../hooks/useCurrentTime';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {spacing} from '../../../theme';

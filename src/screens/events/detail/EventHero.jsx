@@ -1,11 +1,11 @@
 import {StyleSheet} from 'react-native';
 import SparklesIcon from 'react-native-heroicons/outline/SparklesIcon';
 
-import Chip from '../../../components/Chip';
-import ChipRow from '../../../components/ChipRow';
-import EventCover from '../../../components/EventCover';
-import FontScaleLimit from '../../../components/FontScaleLimit';
-import Text from '../../../components/Text';
+import Chip from '../../../components/chips/Chip';
+import ChipRow from '../../../components/chips/ChipRow';
+import EventCover from '../../../components/graphics/EventCover';
+import FontScaleLimit from '../../../components/text/FontScaleLimit';
+import Text from '../../../components/text/Text';
 import {radii, spacing} from '../../../theme';
 import {formatTag} from '../../../utils/text';
 import {useToolbarHeight} from './EventToolbar';

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 
-import ExpandableText from '../../../components/ExpandableText';
-import OfflineBanner from '../../../components/OfflineBanner';
-import RowGroup from '../../../components/RowGroup';
+import OfflineBanner from '../../../components/feedback/OfflineBanner';
+import RowGroup from '../../../components/lists/RowGroup';
+import ExpandableText from '../../../components/text/ExpandableText';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {spacing} from '../../../theme';
 import {getPhase} from '../../../utils/events';

@@ -2,12 +2,12 @@ import {useContext} from 'react';
 import {Animated, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import BackButton from '../../../components/BackButton';
-import FontScaleLimit from '../../../components/FontScaleLimit';
-import RingPattern from '../../../components/RingPattern';
-import {ScreenContext} from '../../../components/ScreenContext';
-import ShareButton from '../../../components/ShareButton';
-import Text from '../../../components/Text';
+import BackButton from '../../../components/buttons/BackButton';
+import ShareButton from '../../../components/buttons/ShareButton';
+import RingPattern from '../../../components/graphics/RingPattern';
+import {ScreenContext} from '../../../components/layout/ScreenContext';
+import FontScaleLimit from '../../../components/text/FontScaleLimit';
+import Text from '../../../components/text/Text';
 import {sizes, spacing} from '../../../theme';
 import {useTheme} from '../../../ThemeContext';
 

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 
-import Chip from '../../../components/Chip';
-import ListRow from '../../../components/ListRow';
+import Chip from '../../../components/chips/Chip';
+import ListRow from '../../../components/lists/ListRow';
 import {useCurrentTime} from '../../../hooks/useCurrentTime';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {formatMonthDay, MINUTE_MS} from '../../../utils/dates';

@@ -2,7 +2,7 @@ import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
 import MicrophoneIcon from 'react-native-heroicons/outline/MicrophoneIcon';
 import PresentationChartBarIcon from 'react-native-heroicons/outline/PresentationChartBarIcon';
 
-import PresentationRow from '../../../components/PresentationRow';
+import PresentationRow from '../../../components/lists/PresentationRow';
 import SessionRow from '../agenda/SessionRow';
 import SpeakerRow from '../agenda/SpeakerRow';
 

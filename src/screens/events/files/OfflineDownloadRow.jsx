@@ -5,10 +5,10 @@ import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
 import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 import {useDispatch, useSelector} from 'react-redux';
 
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import IconButton from '../../../components/IconButton';
-import ListRow from '../../../components/ListRow';
-import ProgressBar from '../../../components/ProgressBar';
+import IconButton from '../../../components/buttons/IconButton';
+import ProgressBar from '../../../components/feedback/ProgressBar';
+import ListRow from '../../../components/lists/ListRow';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useThunkResult} from '../../../hooks/useThunkResult';
 import {selectDownloadProgress} from '../../../store/eventDownloadSlice';

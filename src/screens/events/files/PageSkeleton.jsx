@@ -1,5 +1,5 @@
-import Skeleton from '../../../components/Skeleton';
-import SkeletonGroup from '../../../components/SkeletonGroup';
+import Skeleton from '../../../components/skeletons/Skeleton';
+import SkeletonGroup from '../../../components/skeletons/SkeletonGroup';
 import {radii} from '../../../theme';
 
 const PAGE_COUNT = 3;

@@ -2,8 +2,8 @@ import {useCallback, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import ErrorState from '../../../components/ErrorState';
-import ProgressBar from '../../../components/ProgressBar';
+import ErrorState from '../../../components/feedback/ErrorState';
+import ProgressBar from '../../../components/feedback/ProgressBar';
 import {useThunkResult} from '../../../hooks/useThunkResult';
 import {useServices} from '../../../services/ServicesContext';
 import {spacing} from '../../../theme';

@@ -1,6 +1,6 @@
 import {useCallback} from 'react';
 
-import Avatar from '../../../components/Avatar';
+import Avatar from '../../../components/graphics/Avatar';
 import {useThunkResult} from '../../../hooks/useThunkResult';
 import {loadCachedFile} from '../../../services/api/transfers';
 import {getPhotoFile} from './eventFiles';

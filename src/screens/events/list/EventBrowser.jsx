@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import MagnifyingGlassIcon from 'react-native-heroicons/outline/MagnifyingGlassIcon';
 
-import CardSkeleton from '../../../components/CardSkeleton';
-import EmptyState from '../../../components/EmptyState';
-import FilterChips from '../../../components/FilterChips';
-import PagedList from '../../../components/PagedList';
-import Screen from '../../../components/Screen';
-import SearchField from '../../../components/SearchField';
+import FilterChips from '../../../components/chips/FilterChips';
+import EmptyState from '../../../components/feedback/EmptyState';
+import SearchField from '../../../components/inputs/SearchField';
+import Screen from '../../../components/layout/Screen';
+import PagedList from '../../../components/lists/PagedList';
+import CardSkeleton from '../../../components/skeletons/CardSkeleton';
 import {useRefetchOnFocus} from '../../../hooks/useRefetchOnFocus';
 import {useSearchText} from '../../../hooks/useSearchText';
 import {useGetEventTagsQuery, useListEventsInfiniteQuery} from '../../../services/api';

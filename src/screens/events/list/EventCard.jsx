@@ -5,12 +5,12 @@ import MapPinIcon from 'react-native-heroicons/outline/MapPinIcon';
 import SignalIcon from 'react-native-heroicons/outline/SignalIcon';
 import SparklesIcon from 'react-native-heroicons/outline/SparklesIcon';
 
-import Card from '../../../components/Card';
-import Chip from '../../../components/Chip';
-import ChipRow from '../../../components/ChipRow';
-import DateBadge from '../../../components/DateBadge';
-import EventCover from '../../../components/EventCover';
-import Text from '../../../components/Text';
+import Chip from '../../../components/chips/Chip';
+import ChipRow from '../../../components/chips/ChipRow';
+import DateBadge from '../../../components/chips/DateBadge';
+import EventCover from '../../../components/graphics/EventCover';
+import Card from '../../../components/layout/Card';
+import Text from '../../../components/text/Text';
 import {spacing} from '../../../theme';
 import {formatDate} from '../../../utils/dates';
 import {formatOffers, formatZonedTime, getPhase, summarizeOffers} from '../../../utils/events';

@@ -4,10 +4,10 @@ import PhotoIcon from 'react-native-heroicons/outline/PhotoIcon';
 import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
 import PaperAirplaneIcon from 'react-native-heroicons/solid/PaperAirplaneIcon';
 
-import IconButton from '../../../components/IconButton';
-import ImageSourceSheet from '../../../components/ImageSourceSheet';
-import Input from '../../../components/Input';
-import Text from '../../../components/Text';
+import IconButton from '../../../components/buttons/IconButton';
+import Input from '../../../components/inputs/Input';
+import ImageSourceSheet from '../../../components/sheets/ImageSourceSheet';
+import Text from '../../../components/text/Text';
 import {radii, sizes, spacing} from '../../../theme';
 import {useTheme} from '../../../ThemeContext';
 import {formatCount} from '../../../utils/text';

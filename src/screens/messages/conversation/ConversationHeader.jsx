@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
-import BackButton from '../../../components/BackButton';
-import HeaderBackground from '../../../components/HeaderBackground';
-import Text from '../../../components/Text';
-import Touchable from '../../../components/Touchable';
+import BackButton from '../../../components/buttons/BackButton';
+import Touchable from '../../../components/buttons/Touchable';
+import HeaderBackground from '../../../components/layout/HeaderBackground';
+import Text from '../../../components/text/Text';
 import {useIsTextLarge} from '../../../hooks/useIsTextLarge';
 import {sizes, spacing} from '../../../theme';
 import {formatCount, joinWithDot} from '../../../utils/text';

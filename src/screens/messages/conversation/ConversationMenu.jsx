@@ -5,9 +5,9 @@ import BellIcon from 'react-native-heroicons/outline/BellIcon';
 import BellSlashIcon from 'react-native-heroicons/outline/BellSlashIcon';
 import EllipsisHorizontalIcon from 'react-native-heroicons/outline/EllipsisHorizontalIcon';
 
-import ActionSheet from '../../../components/ActionSheet';
-import IconButton from '../../../components/IconButton';
+import IconButton from '../../../components/buttons/IconButton';
 import ModerationSheets from '../../../components/moderation/ModerationSheets';
+import ActionSheet from '../../../components/sheets/ActionSheet';
 import {useModeration} from '../../../hooks/useModeration';
 import {getConversationTitle} from '../conversationText';
 import LeaveSheet from '../LeaveSheet';

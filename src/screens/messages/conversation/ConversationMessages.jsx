@@ -3,9 +3,9 @@ import ChatBubbleLeftRightIcon from 'react-native-heroicons/outline/ChatBubbleLe
 import EyeSlashIcon from 'react-native-heroicons/outline/EyeSlashIcon';
 import {useSelector} from 'react-redux';
 
-import EmptyState from '../../../components/EmptyState';
-import ErrorState from '../../../components/ErrorState';
-import ScrollContent from '../../../components/ScrollContent';
+import EmptyState from '../../../components/feedback/EmptyState';
+import ErrorState from '../../../components/feedback/ErrorState';
+import ScrollContent from '../../../components/layout/ScrollContent';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {selectHistory} from '../../../store/messageHistorySlice';
 import MessageList from './MessageList';

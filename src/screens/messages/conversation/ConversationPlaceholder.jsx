@@ -1,5 +1,5 @@
-import ErrorState from '../../../components/ErrorState';
-import Screen from '../../../components/Screen';
+import ErrorState from '../../../components/feedback/ErrorState';
+import Screen from '../../../components/layout/Screen';
 import MessageSkeleton from './MessageSkeleton';
 
 /** The screen until the conversation is known, or after it became inaccessible. */

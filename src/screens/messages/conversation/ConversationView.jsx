@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
-import Screen from '../../../components/Screen';
+import Screen from '../../../components/layout/Screen';
 import {useGetConversationQuery} from '../../../services/api';
 import {selectListedConversation} from '../../../services/chat/conversationCache';
 import {deleteHistory} from '../../../services/chat/historyStorage';

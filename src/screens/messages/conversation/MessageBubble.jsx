@@ -1,6 +1,6 @@
 import {Pressable, StyleSheet, View} from 'react-native';
 
-import Text from '../../../components/Text';
+import Text from '../../../components/text/Text';
 import {fonts, opacities, radii} from '../../../theme';
 import {useTheme} from '../../../ThemeContext';
 import MessageImage from './MessageImage';

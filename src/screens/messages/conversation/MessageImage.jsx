@@ -3,10 +3,10 @@ import {Image, StyleSheet} from 'react-native';
 import PhotoIcon from 'react-native-heroicons/outline/PhotoIcon';
 import {useSelector} from 'react-redux';
 
-import Icon from '../../../components/Icon';
-import ProgressBar from '../../../components/ProgressBar';
-import Text from '../../../components/Text';
-import Touchable from '../../../components/Touchable';
+import Touchable from '../../../components/buttons/Touchable';
+import ProgressBar from '../../../components/feedback/ProgressBar';
+import Icon from '../../../components/graphics/Icon';
+import Text from '../../../components/text/Text';
 import {selectUpload} from '../../../store/chatSlice';
 import {radii, spacing} from '../../../theme';
 import {useTheme} from '../../../ThemeContext';

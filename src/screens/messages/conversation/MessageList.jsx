@@ -3,9 +3,9 @@ import {useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import ChevronDownIcon from 'react-native-heroicons/outline/ChevronDownIcon';
 
-import IconButton from '../../../components/IconButton';
-import ListCell from '../../../components/ListCell';
-import TextButton from '../../../components/TextButton';
+import IconButton from '../../../components/buttons/IconButton';
+import TextButton from '../../../components/buttons/TextButton';
+import ListCell from '../../../components/lists/ListCell';
 import {shadows, sizes, spacing} from '../../../theme';
 import MessageMenu from './MessageMenu';
 import MessageRow from './MessageRow';

@@ -4,12 +4,12 @@ import DocumentDuplicateIcon from 'react-native-heroicons/outline/DocumentDuplic
 import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 import {useDispatch} from 'react-redux';
 
-import ActionSheet from '../../../components/ActionSheet';
-import Banner from '../../../components/Banner';
-import ConfirmSheet from '../../../components/ConfirmSheet';
+import Banner from '../../../components/feedback/Banner';
+import {showToast} from '../../../components/feedback/toast';
 import ModerationSheets from '../../../components/moderation/ModerationSheets';
-import Text from '../../../components/Text';
-import {showToast} from '../../../components/toast';
+import ActionSheet from '../../../components/sheets/ActionSheet';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
+import Text from '../../../components/text/Text';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useModeration} from '../../../hooks/useModeration';

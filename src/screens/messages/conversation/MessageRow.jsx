@@ -2,11 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import Avatar from '../../../components/Avatar';
-import Chip from '../../../components/Chip';
-import FontScaleLimit from '../../../components/FontScaleLimit';
-import Text from '../../../components/Text';
-import Touchable from '../../../components/Touchable';
+import Touchable from '../../../components/buttons/Touchable';
+import Chip from '../../../components/chips/Chip';
+import Avatar from '../../../components/graphics/Avatar';
+import FontScaleLimit from '../../../components/text/FontScaleLimit';
+import Text from '../../../components/text/Text';
 import {sizes, spacing} from '../../../theme';
 import MessageBubble from './MessageBubble';
 import {formatMessageTime} from './messageRows';

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 
-import Skeleton from '../../../components/Skeleton';
-import SkeletonGroup from '../../../components/SkeletonGroup';
+import Skeleton from '../../../components/skeletons/Skeleton';
+import SkeletonGroup from '../../../components/skeletons/SkeletonGroup';
 import {radii} from '../../../theme';
 
 const BUBBLES = [

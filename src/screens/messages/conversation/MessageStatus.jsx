@@ -5,9 +5,9 @@ import ClockIcon from 'react-native-heroicons/outline/ClockIcon';
 import ExclamationCircleIcon from 'react-native-heroicons/outline/ExclamationCircleIcon';
 import {useDispatch} from 'react-redux';
 
-import Icon from '../../../components/Icon';
-import Text from '../../../components/Text';
-import Touchable from '../../../components/Touchable';
+import Touchable from '../../../components/buttons/Touchable';
+import Icon from '../../../components/graphics/Icon';
+import Text from '../../../components/text/Text';
 import {retryEntry} from '../../../store/outboxSlice';
 import {fonts, spacing} from '../../../theme';
 import {formatShortTimestamp} from '../../../utils/dates';

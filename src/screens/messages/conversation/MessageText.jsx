@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 
-import Text from '../../../components/Text';
-import {showToast} from '../../../components/toast';
+import {showToast} from '../../../components/feedback/toast';
+import Text from '../../../components/text/Text';
 import {useServices} from '../../../services/ServicesContext';
 import {fonts} from '../../../theme';
 import {splitLinks} from './splitLinks';

@@ -3,11 +3,11 @@ import ArrowUpTrayIcon from 'react-native-heroicons/outline/ArrowUpTrayIcon';
 import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import Banner from '../../../components/Banner';
-import FontScaleLimit from '../../../components/FontScaleLimit';
-import IconButton from '../../../components/IconButton';
-import Screen from '../../../components/Screen';
-import Text from '../../../components/Text';
+import IconButton from '../../../components/buttons/IconButton';
+import Banner from '../../../components/feedback/Banner';
+import Screen from '../../../components/layout/Screen';
+import FontScaleLimit from '../../../components/text/FontScaleLimit';
+import Text from '../../../components/text/Text';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useServices} from '../../../services/ServicesContext';
 import {spacing} from '../../../theme';

@@ -1,7 +1,7 @@
 import NoSymbolIcon from 'react-native-heroicons/outline/NoSymbolIcon';
 
-import Banner from '../../../components/Banner';
-import Button from '../../../components/Button';
+import Button from '../../../components/buttons/Button';
+import Banner from '../../../components/feedback/Banner';
 import {useUnblockAction} from '../../../hooks/useUnblockAction';
 
 const MESSAGES = {

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-import Button from '../../../components/Button';
+import Button from '../../../components/buttons/Button';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useAddGroupMembersMutation} from '../../../services/api';
 import {MAX_GROUP_SIZE} from './groupRules';

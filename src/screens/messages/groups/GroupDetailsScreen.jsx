@@ -4,16 +4,16 @@ import ArrowRightStartOnRectangleIcon from 'react-native-heroicons/outline/Arrow
 import BellSlashIcon from 'react-native-heroicons/outline/BellSlashIcon';
 import PencilIcon from 'react-native-heroicons/outline/PencilIcon';
 
-import Button from '../../../components/Button';
-import Card from '../../../components/Card';
-import ListRow from '../../../components/ListRow';
-import ProfileSkeleton from '../../../components/ProfileSkeleton';
-import QueryBoundary from '../../../components/QueryBoundary';
-import RowGroup from '../../../components/RowGroup';
-import Screen from '../../../components/Screen';
-import ScrollContent from '../../../components/ScrollContent';
-import SwitchRow from '../../../components/SwitchRow';
-import Text from '../../../components/Text';
+import Button from '../../../components/buttons/Button';
+import QueryBoundary from '../../../components/feedback/QueryBoundary';
+import SwitchRow from '../../../components/inputs/SwitchRow';
+import Card from '../../../components/layout/Card';
+import Screen from '../../../components/layout/Screen';
+import ScrollContent from '../../../components/layout/ScrollContent';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
+import ProfileSkeleton from '../../../components/skeletons/ProfileSkeleton';
+import Text from '../../../components/text/Text';
 import {useGetConversationQuery} from '../../../services/api';
 import ConversationAvatar from '../ConversationAvatar';
 import LeaveSheet from '../LeaveSheet';

@@ -1,11 +1,11 @@
 import {ScrollView, StyleSheet} from 'react-native';
 
-import PersonRow from '../../../components/PersonRow';
-import Screen from '../../../components/Screen';
-import SearchField from '../../../components/SearchField';
-import SelectableChip from '../../../components/SelectableChip';
-import SelectionMark from '../../../components/SelectionMark';
-import Text from '../../../components/Text';
+import SelectableChip from '../../../components/chips/SelectableChip';
+import SearchField from '../../../components/inputs/SearchField';
+import SelectionMark from '../../../components/inputs/SelectionMark';
+import Screen from '../../../components/layout/Screen';
+import PersonRow from '../../../components/lists/PersonRow';
+import Text from '../../../components/text/Text';
 import {useSearchText} from '../../../hooks/useSearchText';
 import {sizes, spacing} from '../../../theme';
 import ContactList from '../ContactList';

@@ -1,11 +1,11 @@
 import {Formik} from 'formik';
 
-import Banner from '../../../components/Banner';
-import Button from '../../../components/Button';
-import Card from '../../../components/Card';
+import Button from '../../../components/buttons/Button';
+import Banner from '../../../components/feedback/Banner';
 import DiscardEditsGuard from '../../../components/form/DiscardEditsGuard';
 import FormError from '../../../components/form/FormError';
 import FormTextField from '../../../components/form/FormTextField';
+import Card from '../../../components/layout/Card';
 import {useOpenConversationMutation} from '../../../services/api';
 import {createSubmitHandler} from '../../../utils/forms';
 import {MAX_INVITEE_COUNT, newGroupSchema} from './groupRules';

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import UserGroupIcon from 'react-native-heroicons/outline/UserGroupIcon';
 
-import EmptyState from '../../../components/EmptyState';
-import FilterChips from '../../../components/FilterChips';
-import PagedList from '../../../components/PagedList';
-import Screen from '../../../components/Screen';
-import SearchField from '../../../components/SearchField';
+import FilterChips from '../../../components/chips/FilterChips';
+import EmptyState from '../../../components/feedback/EmptyState';
+import SearchField from '../../../components/inputs/SearchField';
+import Screen from '../../../components/layout/Screen';
+import PagedList from '../../../components/lists/PagedList';
 import {useSearchText} from '../../../hooks/useSearchText';
 import {
   useGetAttendeeListingQuery,

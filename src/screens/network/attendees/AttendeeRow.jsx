@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 
-import Chip from '../../../components/Chip';
-import IconButton from '../../../components/IconButton';
-import PersonRow from '../../../components/PersonRow';
-import Text from '../../../components/Text';
+import IconButton from '../../../components/buttons/IconButton';
+import Chip from '../../../components/chips/Chip';
+import PersonRow from '../../../components/lists/PersonRow';
+import Text from '../../../components/text/Text';
 import {formatTag} from '../../../utils/text';
 import {useConnectAction} from '../useConnectAction';
 

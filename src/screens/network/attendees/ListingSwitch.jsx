@@ -1,7 +1,7 @@
 import {useDispatch} from 'react-redux';
 
-import RowGroup from '../../../components/RowGroup';
-import SwitchRow from '../../../components/SwitchRow';
+import SwitchRow from '../../../components/inputs/SwitchRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {api, useUpdateAttendeeListingMutation} from '../../../services/api';
 

@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 
-import Avatar from '../../../components/Avatar';
-import Card from '../../../components/Card';
-import QrCode from '../../../components/QrCode';
-import Text from '../../../components/Text';
+import Avatar from '../../../components/graphics/Avatar';
+import QrCode from '../../../components/graphics/QrCode';
+import Card from '../../../components/layout/Card';
+import Text from '../../../components/text/Text';
 import {radii, spacing} from '../../../theme';
 import {useTheme} from '../../../ThemeContext';
 import {joinWithDot} from '../../../utils/text';

@@ -1,9 +1,9 @@
 import {useEffect, useState} from 'react';
 
-import EmptyState from '../../../components/EmptyState';
-import ProfileSkeleton from '../../../components/ProfileSkeleton';
-import Screen from '../../../components/Screen';
-import ScrollContent from '../../../components/ScrollContent';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Screen from '../../../components/layout/Screen';
+import ScrollContent from '../../../components/layout/ScrollContent';
+import ProfileSkeleton from '../../../components/skeletons/ProfileSkeleton';
 import {SCAN_NOTICES} from './scanNotices';
 import {useOpenCard} from './useOpenCard';
 

@@ -3,9 +3,9 @@ import {StyleSheet} from 'react-native';
 import ArrowPathIcon from 'react-native-heroicons/outline/ArrowPathIcon';
 import {useDispatch} from 'react-redux';
 
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import TextButton from '../../../components/TextButton';
-import {showToast} from '../../../components/toast';
+import TextButton from '../../../components/buttons/TextButton';
+import {showToast} from '../../../components/feedback/toast';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {api, useResetCardMutation} from '../../../services/api';
 

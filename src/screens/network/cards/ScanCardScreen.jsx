@@ -3,12 +3,12 @@ import QrCodeIcon from 'react-native-heroicons/outline/QrCodeIcon';
 import ViewfinderCircleIcon from 'react-native-heroicons/outline/ViewfinderCircleIcon';
 import {useSelector} from 'react-redux';
 
-import Button from '../../../components/Button';
-import CameraGate from '../../../components/CameraGate';
-import Card from '../../../components/Card';
-import FontScaleLimit from '../../../components/FontScaleLimit';
-import ListRow from '../../../components/ListRow';
-import Screen from '../../../components/Screen';
+import Button from '../../../components/buttons/Button';
+import CameraGate from '../../../components/camera/CameraGate';
+import Card from '../../../components/layout/Card';
+import Screen from '../../../components/layout/Screen';
+import ListRow from '../../../components/lists/ListRow';
+import FontScaleLimit from '../../../components/text/FontScaleLimit';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useContentBottomInset} from '../../../hooks/useContentBottomInset';
 import {selectQueuedScanCount} from '../../../store/connectionOutbox';

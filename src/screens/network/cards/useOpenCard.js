@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {useDispatch} from 'react-redux';
 
-import {showToast} from '../../../components/toast';
+import {showToast} from '../../../components/feedback/toast';
 import {submitCardScan} from '../../../store/connectionOutbox';
 
 /**

@@ -3,11 +3,11 @@ import InformationCircleIcon from 'react-native-heroicons/outline/InformationCir
 import UserPlusIcon from 'react-native-heroicons/outline/UserPlusIcon';
 import {useDispatch} from 'react-redux';
 
-import Banner from '../../../components/Banner';
-import Button from '../../../components/Button';
-import ButtonRow from '../../../components/ButtonRow';
-import Screen from '../../../components/Screen';
-import ScrollContent from '../../../components/ScrollContent';
+import Button from '../../../components/buttons/Button';
+import ButtonRow from '../../../components/buttons/ButtonRow';
+import Banner from '../../../components/feedback/Banner';
+import Screen from '../../../components/layout/Screen';
+import ScrollContent from '../../../components/layout/ScrollContent';
 import {editConnection} from '../../../store/connectionOutbox';
 import AboutCard from '../AboutCard';
 import ContactDetails from '../ContactDetails';

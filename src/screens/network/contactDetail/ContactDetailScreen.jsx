@@ -1,8 +1,8 @@
 import {useSelector} from 'react-redux';
 
-import ErrorState from '../../../components/ErrorState';
-import ProfileSkeleton from '../../../components/ProfileSkeleton';
-import Screen from '../../../components/Screen';
+import ErrorState from '../../../components/feedback/ErrorState';
+import Screen from '../../../components/layout/Screen';
+import ProfileSkeleton from '../../../components/skeletons/ProfileSkeleton';
 import {useGetConnectionQuery} from '../../../services/api';
 import {selectFollowUps} from '../../../store/connectionOutbox';
 import {isInaccessible} from '../../../utils/errors';

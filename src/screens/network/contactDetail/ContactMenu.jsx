@@ -3,11 +3,11 @@ import {useState} from 'react';
 import EllipsisHorizontalIcon from 'react-native-heroicons/outline/EllipsisHorizontalIcon';
 import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 
-import ActionSheet from '../../../components/ActionSheet';
-import DeferredConfirmSheet from '../../../components/DeferredConfirmSheet';
-import IconButton from '../../../components/IconButton';
+import IconButton from '../../../components/buttons/IconButton';
+import {showToast} from '../../../components/feedback/toast';
 import ModerationSheets from '../../../components/moderation/ModerationSheets';
-import {showToast} from '../../../components/toast';
+import ActionSheet from '../../../components/sheets/ActionSheet';
+import DeferredConfirmSheet from '../../../components/sheets/DeferredConfirmSheet';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useModeration} from '../../../hooks/useModeration';
 import {useDeleteConnectionMutation} from '../../../services/api';

@@ -3,10 +3,10 @@ import {Keyboard, View} from 'react-native';
 import PencilIcon from 'react-native-heroicons/outline/PencilIcon';
 import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 
-import BottomSheet from '../../../components/BottomSheet';
-import Button from '../../../components/Button';
-import Chip from '../../../components/Chip';
-import TagPicker from '../../../components/TagPicker';
+import Button from '../../../components/buttons/Button';
+import Chip from '../../../components/chips/Chip';
+import TagPicker from '../../../components/inputs/TagPicker';
+import BottomSheet from '../../../components/sheets/BottomSheet';
 import {useGetContactOverviewQuery} from '../../../services/api';
 import TagChips from '../TagChips';
 

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import MapPinIcon from 'react-native-heroicons/outline/MapPinIcon';
 
-import BottomSheet from '../../../components/BottomSheet';
-import Card from '../../../components/Card';
-import IconCircle from '../../../components/IconCircle';
-import ListRow from '../../../components/ListRow';
-import OptionList from '../../../components/OptionList';
+import IconCircle from '../../../components/graphics/IconCircle';
+import OptionList from '../../../components/inputs/OptionList';
+import Card from '../../../components/layout/Card';
+import ListRow from '../../../components/lists/ListRow';
+import BottomSheet from '../../../components/sheets/BottomSheet';
 import {useListAttendedEventsQuery} from '../../../services/api';
 import {formatDate} from '../../../utils/dates';
 import EventThumbnail from '../EventThumbnail';

@@ -1,10 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 import LockClosedIcon from 'react-native-heroicons/outline/LockClosedIcon';
 
-import Card from '../../../components/Card';
-import Icon from '../../../components/Icon';
-import Input from '../../../components/Input';
-import Text from '../../../components/Text';
+import Icon from '../../../components/graphics/Icon';
+import Input from '../../../components/inputs/Input';
+import Card from '../../../components/layout/Card';
+import Text from '../../../components/text/Text';
 import {spacing, typography} from '../../../theme';
 import {formatNumber} from '../../../utils/text';
 import {useAutosavedText} from './useAutosavedText';

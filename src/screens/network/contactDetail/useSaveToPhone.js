@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-import {showToast} from '../../../components/toast';
+import {showToast} from '../../../components/feedback/toast';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useServices} from '../../../services/ServicesContext';
 

@@ -4,9 +4,9 @@ import IdentificationIcon from 'react-native-heroicons/outline/IdentificationIco
 import TableCellsIcon from 'react-native-heroicons/outline/TableCellsIcon';
 import {useDispatch} from 'react-redux';
 
-import ActionSheet from '../../../components/ActionSheet';
-import Section from '../../../components/Section';
-import Text from '../../../components/Text';
+import Section from '../../../components/layout/Section';
+import ActionSheet from '../../../components/sheets/ActionSheet';
+import Text from '../../../components/text/Text';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {shareServerFile} from '../../../services/api/transfers';
 

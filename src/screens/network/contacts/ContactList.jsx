@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import UserGroupIcon from 'react-native-heroicons/outline/UserGroupIcon';
 
-import EmptyState from '../../../components/EmptyState';
-import FilterChips from '../../../components/FilterChips';
-import PagedList from '../../../components/PagedList';
+import FilterChips from '../../../components/chips/FilterChips';
+import EmptyState from '../../../components/feedback/EmptyState';
+import PagedList from '../../../components/lists/PagedList';
 import {useContactList} from '../../../hooks/useContactList';
 import {useRefetchOnFocus} from '../../../hooks/useRefetchOnFocus';
 import {useGetContactOverviewQuery} from '../../../services/api';

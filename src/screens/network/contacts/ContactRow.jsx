@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import BellIcon from 'react-native-heroicons/outline/BellIcon';
 
-import Chip from '../../../components/Chip';
-import PersonRow from '../../../components/PersonRow';
+import Chip from '../../../components/chips/Chip';
+import PersonRow from '../../../components/lists/PersonRow';
 import {formatTag, joinWithDot} from '../../../utils/text';
 import {countDaysUntil, formatFollowUpDay} from '../followUpDates';
 import {useEditedConnection} from '../useEditedConnection';

@@ -1,10 +1,10 @@
 import UserGroupIcon from 'react-native-heroicons/outline/UserGroupIcon';
 
-import EmptyState from '../../../components/EmptyState';
-import ListRow from '../../../components/ListRow';
-import PagedList from '../../../components/PagedList';
-import RowGroup from '../../../components/RowGroup';
-import Screen from '../../../components/Screen';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Screen from '../../../components/layout/Screen';
+import ListRow from '../../../components/lists/ListRow';
+import PagedList from '../../../components/lists/PagedList';
+import RowGroup from '../../../components/lists/RowGroup';
 import {useContactList} from '../../../hooks/useContactList';
 import EventThumbnail from '../EventThumbnail';
 import ContactRow from './ContactRow';

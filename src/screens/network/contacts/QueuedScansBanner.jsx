@@ -1,7 +1,7 @@
 import ClockIcon from 'react-native-heroicons/outline/ClockIcon';
 import {useSelector} from 'react-redux';
 
-import Banner from '../../../components/Banner';
+import Banner from '../../../components/feedback/Banner';
 import {selectQueuedScanCount} from '../../../store/connectionOutbox';
 import {formatCount} from '../../../utils/text';
 

@@ -3,12 +3,12 @@ import {useState} from 'react';
 import EyeSlashIcon from 'react-native-heroicons/outline/EyeSlashIcon';
 import UserGroupIcon from 'react-native-heroicons/outline/UserGroupIcon';
 
-import Banner from '../../../components/Banner';
-import EmptyState from '../../../components/EmptyState';
-import FilterChips from '../../../components/FilterChips';
-import PagedList from '../../../components/PagedList';
-import PersonRow from '../../../components/PersonRow';
-import ScrollContent from '../../../components/ScrollContent';
+import FilterChips from '../../../components/chips/FilterChips';
+import Banner from '../../../components/feedback/Banner';
+import EmptyState from '../../../components/feedback/EmptyState';
+import ScrollContent from '../../../components/layout/ScrollContent';
+import PagedList from '../../../components/lists/PagedList';
+import PersonRow from '../../../components/lists/PersonRow';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useGetOrganizationQuery, useSearchDirectoryInfiniteQuery} from '../../../services/api';
 import {formatTag} from '../../../utils/text';

@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
 import PencilSquareIcon from 'react-native-heroicons/outline/PencilSquareIcon';
 
-import Button from '../../../components/Button';
-import ButtonRow from '../../../components/ButtonRow';
+import Button from '../../../components/buttons/Button';
+import ButtonRow from '../../../components/buttons/ButtonRow';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import MessageButton from '../MessageButton';
 import {useConnectAction} from '../useConnectAction';

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import EllipsisHorizontalIcon from 'react-native-heroicons/outline/EllipsisHorizontalIcon';
 
-import ActionSheet from '../../../components/ActionSheet';
-import IconButton from '../../../components/IconButton';
+import IconButton from '../../../components/buttons/IconButton';
 import ModerationSheets from '../../../components/moderation/ModerationSheets';
+import ActionSheet from '../../../components/sheets/ActionSheet';
 import {useModeration} from '../../../hooks/useModeration';
 
 /** @param {{profile: import('../../../services/api/generated/schema').UserProfile}} props */

@@ -1,4 +1,4 @@
-import DeferredConfirmSheet from '../../../components/DeferredConfirmSheet';
+import DeferredConfirmSheet from '../../../components/sheets/DeferredConfirmSheet';
 
 export default function ConfirmDeletionSheet({erasesMessages, ...sheetProps}) {
   const messageOutcome = erasesMessages ? 'are deleted too' : 'stay in their conversations';

@@ -6,9 +6,9 @@ import TicketIcon from 'react-native-heroicons/outline/TicketIcon';
 import UserIcon from 'react-native-heroicons/outline/UserIcon';
 import UsersIcon from 'react-native-heroicons/outline/UsersIcon';
 
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
+import Section from '../../../components/layout/Section';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import {formatMoney} from '../../../utils/money';
 import {formatCount} from '../../../utils/text';
 

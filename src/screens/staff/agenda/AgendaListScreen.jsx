@@ -2,11 +2,11 @@ import {useMemo} from 'react';
 import MagnifyingGlassIcon from 'react-native-heroicons/outline/MagnifyingGlassIcon';
 import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 
-import EmptyState from '../../../components/EmptyState';
-import IconButton from '../../../components/IconButton';
-import PagedList from '../../../components/PagedList';
-import Screen from '../../../components/Screen';
-import SearchField from '../../../components/SearchField';
+import IconButton from '../../../components/buttons/IconButton';
+import EmptyState from '../../../components/feedback/EmptyState';
+import SearchField from '../../../components/inputs/SearchField';
+import Screen from '../../../components/layout/Screen';
+import PagedList from '../../../components/lists/PagedList';
 import {useSearchText} from '../../../hooks/useSearchText';
 import {useGetAgendaQuery} from '../../../services/api';
 

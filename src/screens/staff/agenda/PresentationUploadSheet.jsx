@@ -2,12 +2,12 @@ import {useRef, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {object} from 'yup';
 
-import Field from '../../../components/Field';
+import TextButton from '../../../components/buttons/TextButton';
+import ProgressBar from '../../../components/feedback/ProgressBar';
+import {showToast} from '../../../components/feedback/toast';
 import FormSheet from '../../../components/form/FormSheet';
 import FormTextField from '../../../components/form/FormTextField';
-import ProgressBar from '../../../components/ProgressBar';
-import TextButton from '../../../components/TextButton';
-import {showToast} from '../../../components/toast';
+import Field from '../../../components/inputs/Field';
 import {invalidateTag} from '../../../services/api';
 import {uploadFile} from '../../../services/api/transfers';
 import {createTextSchema} from '../../../utils/forms';

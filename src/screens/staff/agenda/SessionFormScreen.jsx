@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {object} from 'yup';
 
-import Card from '../../../components/Card';
+import {showToast} from '../../../components/feedback/toast';
 import FormScreen from '../../../components/form/FormScreen';
 import FormTextField from '../../../components/form/FormTextField';
-import {showToast} from '../../../components/toast';
+import Card from '../../../components/layout/Card';
 import {
   useCreateAgendaSessionMutation,
   useDeleteAgendaSessionMutation,

@@ -2,9 +2,9 @@ import ClockIcon from 'react-native-heroicons/outline/ClockIcon';
 import PaperClipIcon from 'react-native-heroicons/outline/PaperClipIcon';
 import PresentationChartBarIcon from 'react-native-heroicons/outline/PresentationChartBarIcon';
 
-import Chip from '../../../components/Chip';
-import IconButton from '../../../components/IconButton';
-import ListRow from '../../../components/ListRow';
+import IconButton from '../../../components/buttons/IconButton';
+import Chip from '../../../components/chips/Chip';
+import ListRow from '../../../components/lists/ListRow';
 import {formatDayLabel} from '../../../utils/dates';
 import {formatZonedTime} from '../../../utils/events';
 import {formatCount, joinWithDot, matchesSearch} from '../../../utils/text';

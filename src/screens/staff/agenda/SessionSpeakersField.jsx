@@ -4,15 +4,15 @@ import PlusCircleIcon from 'react-native-heroicons/outline/PlusCircleIcon';
 import UserPlusIcon from 'react-native-heroicons/outline/UserPlusIcon';
 import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
 
-import BottomSheet from '../../../components/BottomSheet';
-import Field from '../../../components/Field';
+import IconButton from '../../../components/buttons/IconButton';
 import {useFormField} from '../../../components/form/useFormField';
-import IconButton from '../../../components/IconButton';
-import ListRow from '../../../components/ListRow';
-import OptionList from '../../../components/OptionList';
-import PersonRow from '../../../components/PersonRow';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
+import Field from '../../../components/inputs/Field';
+import OptionList from '../../../components/inputs/OptionList';
+import Section from '../../../components/layout/Section';
+import ListRow from '../../../components/lists/ListRow';
+import PersonRow from '../../../components/lists/PersonRow';
+import RowGroup from '../../../components/lists/RowGroup';
+import BottomSheet from '../../../components/sheets/BottomSheet';
 import {useGetAgendaQuery} from '../../../services/api';
 
 /** Edits the ordered list `speakerIds`, and appends the speaker that SpeakerForm just created. */

@@ -1,6 +1,6 @@
 import MicrophoneIcon from 'react-native-heroicons/outline/MicrophoneIcon';
 
-import PersonRow from '../../../components/PersonRow';
+import PersonRow from '../../../components/lists/PersonRow';
 import {matchesSearch} from '../../../utils/text';
 import AgendaListScreen from './AgendaListScreen';
 

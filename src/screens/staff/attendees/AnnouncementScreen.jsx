@@ -1,10 +1,10 @@
 import {object} from 'yup';
 
-import Banner from '../../../components/Banner';
-import Card from '../../../components/Card';
+import Banner from '../../../components/feedback/Banner';
+import {showToast} from '../../../components/feedback/toast';
 import FormScreen from '../../../components/form/FormScreen';
 import FormTextField from '../../../components/form/FormTextField';
-import {showToast} from '../../../components/toast';
+import Card from '../../../components/layout/Card';
 import {useGetStaffEventQuery, useSendEventAnnouncementMutation} from '../../../services/api';
 import {createTextSchema} from '../../../utils/forms';
 

@@ -6,8 +6,8 @@ import ExclamationTriangleIcon from 'react-native-heroicons/outline/ExclamationT
 import MegaphoneIcon from 'react-native-heroicons/outline/MegaphoneIcon';
 import {useDispatch} from 'react-redux';
 
-import ActionSheet from '../../../components/ActionSheet';
-import IconButton from '../../../components/IconButton';
+import IconButton from '../../../components/buttons/IconButton';
+import ActionSheet from '../../../components/sheets/ActionSheet';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {shareServerFile} from '../../../services/api/transfers';
 

@@ -5,9 +5,9 @@ import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
 import DocumentTextIcon from 'react-native-heroicons/outline/DocumentTextIcon';
 import XCircleIcon from 'react-native-heroicons/outline/XCircleIcon';
 
-import ActionSheet from '../../../components/ActionSheet';
+import {showToast} from '../../../components/feedback/toast';
 import DetailTable from '../../../components/payment/DetailTable';
-import {showToast} from '../../../components/toast';
+import ActionSheet from '../../../components/sheets/ActionSheet';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useCheckInTicketMutation, useUndoCheckinMutation} from '../../../services/api';
 import {formatDateTime} from '../../../utils/dates';

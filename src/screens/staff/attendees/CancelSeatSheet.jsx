@@ -1,8 +1,8 @@
 import {useFormikContext} from 'formik';
 
+import {showToast} from '../../../components/feedback/toast';
 import FormCheckbox from '../../../components/form/FormCheckbox';
 import FormSheet from '../../../components/form/FormSheet';
-import {showToast} from '../../../components/toast';
 import {useCancelTicketsAsStaffMutation} from '../../../services/api';
 import {formatMoney} from '../../../utils/money';
 import {formatCount} from '../../../utils/text';

@@ -4,8 +4,8 @@ import FlagIcon from 'react-native-heroicons/outline/FlagIcon';
 import IdentificationIcon from 'react-native-heroicons/outline/IdentificationIcon';
 import ShieldCheckIcon from 'react-native-heroicons/outline/ShieldCheckIcon';
 
-import ListRow from '../../../components/ListRow';
-import Text from '../../../components/Text';
+import ListRow from '../../../components/lists/ListRow';
+import Text from '../../../components/text/Text';
 import {formatDate, formatTime} from '../../../utils/dates';
 import {joinWithDot} from '../../../utils/text';
 

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import ClipboardDocumentListIcon from 'react-native-heroicons/outline/ClipboardDocumentListIcon';
 
-import EmptyState from '../../../components/EmptyState';
-import FilterChips from '../../../components/FilterChips';
-import PagedList from '../../../components/PagedList';
-import Screen from '../../../components/Screen';
+import FilterChips from '../../../components/chips/FilterChips';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Screen from '../../../components/layout/Screen';
+import PagedList from '../../../components/lists/PagedList';
 import {useListAuditEntriesInfiniteQuery} from '../../../services/api';
 import AuditEntryRow from './AuditEntryRow';
 

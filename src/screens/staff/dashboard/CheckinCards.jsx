@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import ViewfinderCircleIcon from 'react-native-heroicons/outline/ViewfinderCircleIcon';
 
-import Button from '../../../components/Button';
-import Card from '../../../components/Card';
-import ProgressBar from '../../../components/ProgressBar';
-import Text from '../../../components/Text';
+import Button from '../../../components/buttons/Button';
+import ProgressBar from '../../../components/feedback/ProgressBar';
+import Card from '../../../components/layout/Card';
+import Text from '../../../components/text/Text';
 import {useCurrentTime} from '../../../hooks/useCurrentTime';
 import {spacing} from '../../../theme';
 import {HOUR_MS, MINUTE_MS} from '../../../utils/dates';

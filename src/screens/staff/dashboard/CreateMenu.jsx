@@ -7,8 +7,8 @@ import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 import TableCellsIcon from 'react-native-heroicons/outline/TableCellsIcon';
 import UserPlusIcon from 'react-native-heroicons/outline/UserPlusIcon';
 
-import ActionSheet from '../../../components/ActionSheet';
-import IconButton from '../../../components/IconButton';
+import IconButton from '../../../components/buttons/IconButton';
+import ActionSheet from '../../../components/sheets/ActionSheet';
 
 const MENU_ITEMS = [
   {label: 'New event', icon: CalendarDaysIcon, routeName: 'StaffEventForm'},

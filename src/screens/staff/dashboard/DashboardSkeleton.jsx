@@ -1,7 +1,7 @@
-import ButtonRow from '../../../components/ButtonRow';
-import Card from '../../../components/Card';
-import Skeleton from '../../../components/Skeleton';
-import SkeletonGroup from '../../../components/SkeletonGroup';
+import ButtonRow from '../../../components/buttons/ButtonRow';
+import Card from '../../../components/layout/Card';
+import Skeleton from '../../../components/skeletons/Skeleton';
+import SkeletonGroup from '../../../components/skeletons/SkeletonGroup';
 import {radii} from '../../../theme';
 
 export default function DashboardSkeleton() {

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 
-import DateBadge from '../../../components/DateBadge';
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
+import DateBadge from '../../../components/chips/DateBadge';
+import Section from '../../../components/layout/Section';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import SalesProgress from './SalesProgress';
 
 /** @param {{events: import('../../../services/api/generated/schema').EventSales[]}} props */

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
-import Card from '../../../components/Card';
-import Text from '../../../components/Text';
+import Card from '../../../components/layout/Card';
+import Text from '../../../components/text/Text';
 import {spacing} from '../../../theme';
 import {useTheme} from '../../../ThemeContext';
 import {formatMonth} from '../../../utils/dates';

@@ -3,9 +3,9 @@ import {View} from 'react-native';
 import IdentificationIcon from 'react-native-heroicons/outline/IdentificationIcon';
 import TicketIcon from 'react-native-heroicons/outline/TicketIcon';
 
-import Chip from '../../../components/Chip';
-import ChipRow from '../../../components/ChipRow';
-import Text from '../../../components/Text';
+import Chip from '../../../components/chips/Chip';
+import ChipRow from '../../../components/chips/ChipRow';
+import Text from '../../../components/text/Text';
 import {convertToMajorUnits, formatMoney} from '../../../utils/money';
 import {formatCompactNumber} from './formatCompactNumber';
 import MonthlyChart from './MonthlyChart';

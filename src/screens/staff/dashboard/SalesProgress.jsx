@@ -1,5 +1,5 @@
-import Field from '../../../components/Field';
-import ProgressBar from '../../../components/ProgressBar';
+import ProgressBar from '../../../components/feedback/ProgressBar';
+import Field from '../../../components/inputs/Field';
 import {getPhase} from '../../../utils/events';
 import {describeCheckIns, describeSales} from '../shared/eventFigures';
 

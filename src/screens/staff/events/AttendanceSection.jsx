@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import QrCodeIcon from 'react-native-heroicons/outline/QrCodeIcon';
 import UsersIcon from 'react-native-heroicons/outline/UsersIcon';
 
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
+import Section from '../../../components/layout/Section';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import {formatCount} from '../../../utils/text';
 import {describeCheckIns} from '../shared/eventFigures';
 

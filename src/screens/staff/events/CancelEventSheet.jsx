@@ -1,8 +1,8 @@
 import {object} from 'yup';
 
+import {showToast} from '../../../components/feedback/toast';
 import FormSheet from '../../../components/form/FormSheet';
 import FormTextField from '../../../components/form/FormTextField';
-import {showToast} from '../../../components/toast';
 import {useCancelEventMutation} from '../../../services/api';
 import {createTextSchema} from '../../../utils/forms';
 import {formatCount} from '../../../utils/text';

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 
+import {showToast} from '../../../components/feedback/toast';
 import FormDateTimeField from '../../../components/form/FormDateTimeField';
 import FormSheet from '../../../components/form/FormSheet';
 import FormTextField from '../../../components/form/FormTextField';
-import {showToast} from '../../../components/toast';
 import {useDuplicateEventMutation} from '../../../services/api';
 import {eventSchema} from './eventForm';
 

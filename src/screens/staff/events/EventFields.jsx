@@ -1,12 +1,12 @@
 import {useFormikContext} from 'formik';
 
-import Card from '../../../components/Card';
 import FormDateTimeField from '../../../components/form/FormDateTimeField';
 import FormSwitch from '../../../components/form/FormSwitch';
 import FormTagPicker from '../../../components/form/FormTagPicker';
 import FormTextField from '../../../components/form/FormTextField';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
+import Card from '../../../components/layout/Card';
+import Section from '../../../components/layout/Section';
+import RowGroup from '../../../components/lists/RowGroup';
 import {useGetOrganizationQuery} from '../../../services/api';
 import FormImageField from '../shared/FormImageField';
 import FormRegionalSelect from '../shared/FormRegionalSelect';

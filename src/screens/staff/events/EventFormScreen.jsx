@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {useFormikContext} from 'formik';
 import BellAlertIcon from 'react-native-heroicons/outline/BellAlertIcon';
 
-import Banner from '../../../components/Banner';
+import Banner from '../../../components/feedback/Banner';
+import {showToast} from '../../../components/feedback/toast';
 import FormCheckbox from '../../../components/form/FormCheckbox';
 import FormScreen from '../../../components/form/FormScreen';
-import {showToast} from '../../../components/toast';
 import {
   useCreateEventMutation,
   useGetOrganizationQuery,

@@ -4,7 +4,7 @@ import EyeSlashIcon from 'react-native-heroicons/outline/EyeSlashIcon';
 import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 import XCircleIcon from 'react-native-heroicons/outline/XCircleIcon';
 
-import ActionSheet from '../../../components/ActionSheet';
+import ActionSheet from '../../../components/sheets/ActionSheet';
 import {
   useDeleteEventMutation,
   usePublishEventMutation,

@@ -1,4 +1,4 @@
-import Chip from '../../../components/Chip';
+import Chip from '../../../components/chips/Chip';
 import {getPhase} from '../../../utils/events';
 
 const STATUS_CHIPS = {

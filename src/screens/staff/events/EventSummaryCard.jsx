@@ -3,11 +3,11 @@ import {StyleSheet, View} from 'react-native';
 import EyeIcon from 'react-native-heroicons/outline/EyeIcon';
 import PencilSquareIcon from 'react-native-heroicons/outline/PencilSquareIcon';
 
-import Button from '../../../components/Button';
-import ButtonRow from '../../../components/ButtonRow';
-import Card from '../../../components/Card';
-import EventCover from '../../../components/EventCover';
-import Text from '../../../components/Text';
+import Button from '../../../components/buttons/Button';
+import ButtonRow from '../../../components/buttons/ButtonRow';
+import EventCover from '../../../components/graphics/EventCover';
+import Card from '../../../components/layout/Card';
+import Text from '../../../components/text/Text';
 import {spacing} from '../../../theme';
 import {formatDateRange} from '../../../utils/dates';
 import {formatZonedTime} from '../../../utils/events';

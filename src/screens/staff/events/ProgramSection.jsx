@@ -3,9 +3,9 @@ import ClockIcon from 'react-native-heroicons/outline/ClockIcon';
 import MicrophoneIcon from 'react-native-heroicons/outline/MicrophoneIcon';
 import TableCellsIcon from 'react-native-heroicons/outline/TableCellsIcon';
 
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
+import Section from '../../../components/layout/Section';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import {formatCount} from '../../../utils/text';
 
 /** @param {{event: import('../../../services/api/generated/schema').StaffEventDetail}} props */

@@ -4,16 +4,16 @@ import MagnifyingGlassIcon from 'react-native-heroicons/outline/MagnifyingGlassI
 import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 import TicketIcon from 'react-native-heroicons/outline/TicketIcon';
 
-import Chip from '../../../components/Chip';
-import ChipRow from '../../../components/ChipRow';
-import DateBadge from '../../../components/DateBadge';
-import EmptyState from '../../../components/EmptyState';
-import FilterChips from '../../../components/FilterChips';
-import IconButton from '../../../components/IconButton';
-import ListRow from '../../../components/ListRow';
-import PagedList from '../../../components/PagedList';
-import Screen from '../../../components/Screen';
-import SearchField from '../../../components/SearchField';
+import IconButton from '../../../components/buttons/IconButton';
+import Chip from '../../../components/chips/Chip';
+import ChipRow from '../../../components/chips/ChipRow';
+import DateBadge from '../../../components/chips/DateBadge';
+import FilterChips from '../../../components/chips/FilterChips';
+import EmptyState from '../../../components/feedback/EmptyState';
+import SearchField from '../../../components/inputs/SearchField';
+import Screen from '../../../components/layout/Screen';
+import ListRow from '../../../components/lists/ListRow';
+import PagedList from '../../../components/lists/PagedList';
 import {useSearchText} from '../../../hooks/useSearchText';
 import {useListStaffEventsInfiniteQuery} from '../../../services/api';
 import {formatDate} from '../../../utils/dates';

@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 
-import Card from '../../../components/Card';
+import {showToast} from '../../../components/feedback/toast';
 import FormDateTimeField from '../../../components/form/FormDateTimeField';
 import FormScreen from '../../../components/form/FormScreen';
 import FormSwitch from '../../../components/form/FormSwitch';
 import FormTextField from '../../../components/form/FormTextField';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
-import {showToast} from '../../../components/toast';
+import Card from '../../../components/layout/Card';
+import Section from '../../../components/layout/Section';
+import RowGroup from '../../../components/lists/RowGroup';
 import {
   useCreateTicketTypeMutation,
   useDeleteTicketTypeMutation,

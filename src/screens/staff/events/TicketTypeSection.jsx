@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import PlusCircleIcon from 'react-native-heroicons/outline/PlusCircleIcon';
 
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
+import Section from '../../../components/layout/Section';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import {formatMonthDay} from '../../../utils/dates';
 import {formatPrice} from '../../../utils/money';
 import {joinWithDot} from '../../../utils/text';

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 
-import BottomSheet from '../../../components/BottomSheet';
-import Button from '../../../components/Button';
-import OptionList from '../../../components/OptionList';
-import PickerField from '../../../components/PickerField';
-import Text from '../../../components/Text';
+import Button from '../../../components/buttons/Button';
+import OptionList from '../../../components/inputs/OptionList';
+import PickerField from '../../../components/inputs/PickerField';
+import BottomSheet from '../../../components/sheets/BottomSheet';
+import Text from '../../../components/text/Text';
 
 const OMITTED_OPTION = {value: '', label: 'Don’t import'};
 

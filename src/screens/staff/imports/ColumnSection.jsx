@@ -2,11 +2,11 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import ArrowRightIcon from 'react-native-heroicons/outline/ArrowRightIcon';
 
-import Icon from '../../../components/Icon';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
-import Text from '../../../components/Text';
-import TextButton from '../../../components/TextButton';
+import TextButton from '../../../components/buttons/TextButton';
+import Icon from '../../../components/graphics/Icon';
+import Section from '../../../components/layout/Section';
+import RowGroup from '../../../components/lists/RowGroup';
+import Text from '../../../components/text/Text';
 import {spacing} from '../../../theme';
 
 // Keeps the rows that need a fix on the first screen.

@@ -1,5 +1,5 @@
-import Chip from '../../../components/Chip';
-import ChipRow from '../../../components/ChipRow';
+import Chip from '../../../components/chips/Chip';
+import ChipRow from '../../../components/chips/ChipRow';
 import {formatCount, formatNumber} from '../../../utils/text';
 
 /** @param {{report: import('../../../services/api/generated/schema').ImportReport}} props */

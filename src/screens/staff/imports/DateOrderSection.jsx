@@ -1,7 +1,7 @@
-import Banner from '../../../components/Banner';
-import RadioCard from '../../../components/RadioCard';
-import Section from '../../../components/Section';
-import SegmentedControl from '../../../components/SegmentedControl';
+import Banner from '../../../components/feedback/Banner';
+import RadioCard from '../../../components/inputs/RadioCard';
+import SegmentedControl from '../../../components/inputs/SegmentedControl';
+import Section from '../../../components/layout/Section';
 
 const DATE_ORDERS = [
   {value: 'day_first', label: 'Day first', example: 'December 31 is written 31/12'},

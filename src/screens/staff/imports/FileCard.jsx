@@ -2,10 +2,10 @@ import {StyleSheet, View} from 'react-native';
 import ArrowUpTrayIcon from 'react-native-heroicons/outline/ArrowUpTrayIcon';
 import TableCellsIcon from 'react-native-heroicons/outline/TableCellsIcon';
 
-import Card from '../../../components/Card';
-import IconButton from '../../../components/IconButton';
-import ListRow from '../../../components/ListRow';
-import ProgressBar from '../../../components/ProgressBar';
+import IconButton from '../../../components/buttons/IconButton';
+import ProgressBar from '../../../components/feedback/ProgressBar';
+import Card from '../../../components/layout/Card';
+import ListRow from '../../../components/lists/ListRow';
 import {spacing} from '../../../theme';
 import {formatCount, formatFileSize, joinWithDot} from '../../../utils/text';
 import CountChips from './CountChips';

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import ArrowUpTrayIcon from 'react-native-heroicons/outline/ArrowUpTrayIcon';
 
-import Button from '../../../components/Button';
+import Button from '../../../components/buttons/Button';
 import {isRefusal} from '../../../utils/errors';
 import {formatCount} from '../../../utils/text';
 import {countChanges} from './importReport';

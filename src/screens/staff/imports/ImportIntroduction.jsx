@@ -1,10 +1,10 @@
 import {StyleSheet} from 'react-native';
 import ClipboardDocumentCheckIcon from 'react-native-heroicons/outline/ClipboardDocumentCheckIcon';
 
-import EmptyState from '../../../components/EmptyState';
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
-import Text from '../../../components/Text';
+import EmptyState from '../../../components/feedback/EmptyState';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
+import Text from '../../../components/text/Text';
 import {spacing} from '../../../theme';
 
 export default function ImportIntroduction({icon, title, message, facts, formats, maxMegabytes}) {

@@ -1,5 +1,5 @@
-import Banner from '../../../components/Banner';
-import ListSkeleton from '../../../components/ListSkeleton';
+import Banner from '../../../components/feedback/Banner';
+import ListSkeleton from '../../../components/skeletons/ListSkeleton';
 import {getErrorMessage} from '../../../utils/errors';
 import ColumnSection from './ColumnSection';
 import DateOrderSection from './DateOrderSection';

@@ -1,9 +1,9 @@
 import {StyleSheet} from 'react-native';
 import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
 
-import Banner from '../../../components/Banner';
-import Card from '../../../components/Card';
-import EmptyState from '../../../components/EmptyState';
+import Banner from '../../../components/feedback/Banner';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Card from '../../../components/layout/Card';
 import {spacing} from '../../../theme';
 import {formatCount} from '../../../utils/text';
 import CountChips from './CountChips';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 
-import Screen from '../../../components/Screen';
-import ScrollContent from '../../../components/ScrollContent';
+import Screen from '../../../components/layout/Screen';
+import ScrollContent from '../../../components/layout/ScrollContent';
 import {useDocumentPicker} from '../shared/useDocumentPicker';
 import ColumnMappingSheet from './ColumnMappingSheet';
 import ImportButton from './ImportButton';

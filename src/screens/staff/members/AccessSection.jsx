@@ -3,8 +3,8 @@ import PaperAirplaneIcon from 'react-native-heroicons/outline/PaperAirplaneIcon'
 import ShieldCheckIcon from 'react-native-heroicons/outline/ShieldCheckIcon';
 import ShieldExclamationIcon from 'react-native-heroicons/outline/ShieldExclamationIcon';
 
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
+import Section from '../../../components/layout/Section';
+import RowGroup from '../../../components/lists/RowGroup';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {
   useGrantStaffRoleMutation,

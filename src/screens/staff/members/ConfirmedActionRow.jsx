@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {ActivityIndicator} from 'react-native';
 
-import DeferredConfirmSheet from '../../../components/DeferredConfirmSheet';
-import ListRow from '../../../components/ListRow';
-import {showToast} from '../../../components/toast';
+import {showToast} from '../../../components/feedback/toast';
+import ListRow from '../../../components/lists/ListRow';
+import DeferredConfirmSheet from '../../../components/sheets/DeferredConfirmSheet';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useTheme} from '../../../ThemeContext';
 

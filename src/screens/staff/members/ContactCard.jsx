@@ -1,6 +1,6 @@
-import ContactLinkRow from '../../../components/ContactLinkRow';
-import PersonRow from '../../../components/PersonRow';
-import RowGroup from '../../../components/RowGroup';
+import ContactLinkRow from '../../../components/lists/ContactLinkRow';
+import PersonRow from '../../../components/lists/PersonRow';
+import RowGroup from '../../../components/lists/RowGroup';
 
 /** @param {{member: import('../../../services/api/generated/schema').MemberDetail}} props */
 export default function ContactCard({member}) {

@@ -1,7 +1,7 @@
+import {showToast} from '../../../components/feedback/toast';
 import FormScreen from '../../../components/form/FormScreen';
-import PersonRow from '../../../components/PersonRow';
-import RowGroup from '../../../components/RowGroup';
-import {showToast} from '../../../components/toast';
+import PersonRow from '../../../components/lists/PersonRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import {useUpdateMembershipMutation} from '../../../services/api';
 import MembershipFields from './MembershipFields';
 import {buildMembershipInput, createMembershipValues, membershipSchema} from './membershipForm';

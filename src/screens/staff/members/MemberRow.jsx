@@ -1,6 +1,6 @@
-import Chip from '../../../components/Chip';
-import MembershipStatusChip from '../../../components/MembershipStatusChip';
-import PersonRow from '../../../components/PersonRow';
+import Chip from '../../../components/chips/Chip';
+import PersonRow from '../../../components/lists/PersonRow';
+import MembershipStatusChip from '../../../components/membership/MembershipStatusChip';
 import {joinWithDot} from '../../../utils/text';
 
 /** @param {{member: import('../../../services/api/generated/schema').MemberSummary}} props */

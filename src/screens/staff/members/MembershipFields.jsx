@@ -1,9 +1,9 @@
 import {useFormikContext} from 'formik';
 
-import Card from '../../../components/Card';
 import FormCheckbox from '../../../components/form/FormCheckbox';
 import FormDateTimeField from '../../../components/form/FormDateTimeField';
 import FormTextField from '../../../components/form/FormTextField';
+import Card from '../../../components/layout/Card';
 import TierSelect from './TierSelect';
 
 export default function MembershipFields({tiers}) {

@@ -4,10 +4,10 @@ import DocumentMinusIcon from 'react-native-heroicons/outline/DocumentMinusIcon'
 import PencilSquareIcon from 'react-native-heroicons/outline/PencilSquareIcon';
 import XCircleIcon from 'react-native-heroicons/outline/XCircleIcon';
 
-import ListRow from '../../../components/ListRow';
-import MembershipStatusChip from '../../../components/MembershipStatusChip';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
+import Section from '../../../components/layout/Section';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
+import MembershipStatusChip from '../../../components/membership/MembershipStatusChip';
 import {useCancelMemberInvoiceMutation, useEndMembershipMutation} from '../../../services/api';
 import {formatDate} from '../../../utils/dates';
 import {formatValidity, isLifetime} from '../../../utils/membership';

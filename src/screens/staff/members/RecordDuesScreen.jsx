@@ -1,13 +1,13 @@
 import {useFormikContext} from 'formik';
 import {object, string} from 'yup';
 
-import Banner from '../../../components/Banner';
-import Card from '../../../components/Card';
+import Banner from '../../../components/feedback/Banner';
+import {showToast} from '../../../components/feedback/toast';
 import FormScreen from '../../../components/form/FormScreen';
 import FormTextField from '../../../components/form/FormTextField';
-import PersonRow from '../../../components/PersonRow';
-import RowGroup from '../../../components/RowGroup';
-import {showToast} from '../../../components/toast';
+import Card from '../../../components/layout/Card';
+import PersonRow from '../../../components/lists/PersonRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import {useRecordDuesPaymentMutation} from '../../../services/api';
 import {formatCalendarDate} from '../../../utils/dates';
 import {formatAmountInput, parseAmount} from '../../../utils/money';

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import RectangleStackIcon from 'react-native-heroicons/outline/RectangleStackIcon';
 
-import EmptyState from '../../../components/EmptyState';
-import ListSkeleton from '../../../components/ListSkeleton';
-import QueryBoundary from '../../../components/QueryBoundary';
-import Screen from '../../../components/Screen';
+import EmptyState from '../../../components/feedback/EmptyState';
+import QueryBoundary from '../../../components/feedback/QueryBoundary';
+import Screen from '../../../components/layout/Screen';
+import ListSkeleton from '../../../components/skeletons/ListSkeleton';
 import {useListStaffTiersQuery} from '../../../services/api';
 
 /** Renders the screen `children(tiers)` once a tier exists, and until then one with `title`. */

@@ -4,13 +4,13 @@ import LinkIcon from 'react-native-heroicons/outline/LinkIcon';
 import ListBulletIcon from 'react-native-heroicons/outline/ListBulletIcon';
 import PhotoIcon from 'react-native-heroicons/outline/PhotoIcon';
 
-import Field from '../../../components/Field';
+import IconButton from '../../../components/buttons/IconButton';
+import Touchable from '../../../components/buttons/Touchable';
 import FormTextField from '../../../components/form/FormTextField';
 import {useFormField} from '../../../components/form/useFormField';
-import IconButton from '../../../components/IconButton';
-import ImageSourceSheet from '../../../components/ImageSourceSheet';
-import Text from '../../../components/Text';
-import Touchable from '../../../components/Touchable';
+import Field from '../../../components/inputs/Field';
+import ImageSourceSheet from '../../../components/sheets/ImageSourceSheet';
+import Text from '../../../components/text/Text';
 import {fonts, radii, sizes} from '../../../theme';
 import {useTheme} from '../../../ThemeContext';
 import {useImageUpload} from '../shared/useImageUpload';

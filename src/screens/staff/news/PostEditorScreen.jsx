@@ -4,12 +4,12 @@ import {FormikProvider, useFormik} from 'formik';
 import {useState} from 'react';
 import {object} from 'yup';
 
-import Button from '../../../components/Button';
-import ButtonRow from '../../../components/ButtonRow';
+import Button from '../../../components/buttons/Button';
+import ButtonRow from '../../../components/buttons/ButtonRow';
+import {showToast} from '../../../components/feedback/toast';
 import DiscardEditsGuard from '../../../components/form/DiscardEditsGuard';
 import FormError from '../../../components/form/FormError';
-import Screen from '../../../components/Screen';
-import {showToast} from '../../../components/toast';
+import Screen from '../../../components/layout/Screen';
 import {
   useCreatePostMutation,
   useDeletePostMutation,

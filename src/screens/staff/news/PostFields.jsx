@@ -2,12 +2,12 @@ import {useFormikContext} from 'formik';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import Card from '../../../components/Card';
 import FormSelect from '../../../components/form/FormSelect';
 import FormTextField from '../../../components/form/FormTextField';
-import PostArticle from '../../../components/PostArticle';
-import ScrollContent from '../../../components/ScrollContent';
-import SegmentedControl from '../../../components/SegmentedControl';
+import SegmentedControl from '../../../components/inputs/SegmentedControl';
+import Card from '../../../components/layout/Card';
+import ScrollContent from '../../../components/layout/ScrollContent';
+import PostArticle from '../../../components/news/PostArticle';
 import {spacing} from '../../../theme';
 import FormMarkdownField from './FormMarkdownField';
 

@@ -1,12 +1,12 @@
 import EnvelopeIcon from 'react-native-heroicons/outline/EnvelopeIcon';
 import {object, string} from 'yup';
 
-import Banner from '../../../components/Banner';
+import Banner from '../../../components/feedback/Banner';
 import FormCheckbox from '../../../components/form/FormCheckbox';
 import FormDateTimeField from '../../../components/form/FormDateTimeField';
 import FormSheet from '../../../components/form/FormSheet';
 import {useFormField} from '../../../components/form/useFormField';
-import SegmentedControl from '../../../components/SegmentedControl';
+import SegmentedControl from '../../../components/inputs/SegmentedControl';
 import {useGetOrganizationQuery} from '../../../services/api';
 import {formatCount} from '../../../utils/text';
 

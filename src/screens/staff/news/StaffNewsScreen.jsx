@@ -3,11 +3,11 @@ import NewspaperIcon from 'react-native-heroicons/outline/NewspaperIcon';
 import PencilSquareIcon from 'react-native-heroicons/outline/PencilSquareIcon';
 import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 
-import EmptyState from '../../../components/EmptyState';
-import FilterChips from '../../../components/FilterChips';
-import IconButton from '../../../components/IconButton';
-import PagedList from '../../../components/PagedList';
-import Screen from '../../../components/Screen';
+import IconButton from '../../../components/buttons/IconButton';
+import FilterChips from '../../../components/chips/FilterChips';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Screen from '../../../components/layout/Screen';
+import PagedList from '../../../components/lists/PagedList';
 import {useListStaffPostsInfiniteQuery} from '../../../services/api';
 import StaffPostRow from './StaffPostRow';
 

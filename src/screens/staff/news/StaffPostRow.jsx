@@ -2,9 +2,9 @@ import ClockIcon from 'react-native-heroicons/outline/ClockIcon';
 import EnvelopeIcon from 'react-native-heroicons/outline/EnvelopeIcon';
 import LockClosedIcon from 'react-native-heroicons/outline/LockClosedIcon';
 
-import Chip from '../../../components/Chip';
-import ChipRow from '../../../components/ChipRow';
-import PostRow, {POST_KINDS} from '../../../components/PostRow';
+import Chip from '../../../components/chips/Chip';
+import ChipRow from '../../../components/chips/ChipRow';
+import PostRow, {POST_KINDS} from '../../../components/news/PostRow';
 import {formatDateTime, formatRelativeTime} from '../../../utils/dates';
 import {formatNumber, joinWithDot} from '../../../utils/text';
 

@@ -1,6 +1,6 @@
-import Card from '../../../components/Card';
+import {showToast} from '../../../components/feedback/toast';
 import FormScreen from '../../../components/form/FormScreen';
-import {showToast} from '../../../components/toast';
+import Card from '../../../components/layout/Card';
 import {
   useGetOrganizationSettingsQuery,
   useUpdateOrganizationMutation,

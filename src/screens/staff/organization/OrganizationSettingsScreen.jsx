@@ -1,15 +1,15 @@
 import {StyleSheet} from 'react-native';
 
-import Card from '../../../components/Card';
-import ListRow from '../../../components/ListRow';
-import Logo from '../../../components/Logo';
-import ProfileSkeleton from '../../../components/ProfileSkeleton';
-import QueryBoundary from '../../../components/QueryBoundary';
-import RemoteImage from '../../../components/RemoteImage';
-import RowGroup from '../../../components/RowGroup';
-import Screen from '../../../components/Screen';
-import ScrollContent from '../../../components/ScrollContent';
-import Text from '../../../components/Text';
+import QueryBoundary from '../../../components/feedback/QueryBoundary';
+import Logo from '../../../components/graphics/Logo';
+import RemoteImage from '../../../components/graphics/RemoteImage';
+import Card from '../../../components/layout/Card';
+import Screen from '../../../components/layout/Screen';
+import ScrollContent from '../../../components/layout/ScrollContent';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
+import ProfileSkeleton from '../../../components/skeletons/ProfileSkeleton';
+import Text from '../../../components/text/Text';
 import {useGetOrganizationSettingsQuery} from '../../../services/api';
 import {radii, spacing} from '../../../theme';
 import {ORGANIZATION_SECTIONS} from './organizationSections';

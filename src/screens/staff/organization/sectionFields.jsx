@@ -3,7 +3,7 @@ import {useFormikContext} from 'formik';
 import FormEmailField from '../../../components/form/FormEmailField';
 import FormTagPicker from '../../../components/form/FormTagPicker';
 import FormTextField from '../../../components/form/FormTextField';
-import Text from '../../../components/Text';
+import Text from '../../../components/text/Text';
 import FormImageField from '../shared/FormImageField';
 import FormRegionalSelect from '../shared/FormRegionalSelect';
 

@@ -2,10 +2,10 @@ import {useState} from 'react';
 import ClockIcon from 'react-native-heroicons/outline/ClockIcon';
 import DocumentTextIcon from 'react-native-heroicons/outline/DocumentTextIcon';
 
-import Chip from '../../../components/Chip';
-import EmptyState from '../../../components/EmptyState';
-import PagedList from '../../../components/PagedList';
-import SearchField from '../../../components/SearchField';
+import Chip from '../../../components/chips/Chip';
+import EmptyState from '../../../components/feedback/EmptyState';
+import SearchField from '../../../components/inputs/SearchField';
+import PagedList from '../../../components/lists/PagedList';
 import {useSearchText} from '../../../hooks/useSearchText';
 import {useListOpenInvoicesInfiniteQuery} from '../../../services/api';
 import {formatCalendarDate, formatDate} from '../../../utils/dates';

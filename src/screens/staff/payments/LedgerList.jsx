@@ -3,12 +3,12 @@ import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import BanknotesIcon from 'react-native-heroicons/outline/BanknotesIcon';
 
-import Chip from '../../../components/Chip';
-import EmptyState from '../../../components/EmptyState';
-import FilterChips from '../../../components/FilterChips';
-import PagedList from '../../../components/PagedList';
-import Text from '../../../components/Text';
-import Touchable from '../../../components/Touchable';
+import Touchable from '../../../components/buttons/Touchable';
+import Chip from '../../../components/chips/Chip';
+import FilterChips from '../../../components/chips/FilterChips';
+import EmptyState from '../../../components/feedback/EmptyState';
+import PagedList from '../../../components/lists/PagedList';
+import Text from '../../../components/text/Text';
 import {useListLedgerEntriesInfiniteQuery} from '../../../services/api';
 import {spacing} from '../../../theme';
 import {formatDate} from '../../../utils/dates';

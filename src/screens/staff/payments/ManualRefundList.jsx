@@ -2,9 +2,9 @@ import {useState} from 'react';
 import ArrowUturnLeftIcon from 'react-native-heroicons/outline/ArrowUturnLeftIcon';
 import ClockIcon from 'react-native-heroicons/outline/ClockIcon';
 
-import Chip from '../../../components/Chip';
-import EmptyState from '../../../components/EmptyState';
-import PagedList from '../../../components/PagedList';
+import Chip from '../../../components/chips/Chip';
+import EmptyState from '../../../components/feedback/EmptyState';
+import PagedList from '../../../components/lists/PagedList';
 import {
   useListLedgerEntriesInfiniteQuery,
   useMarkRefundReturnedMutation,

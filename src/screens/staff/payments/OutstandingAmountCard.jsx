@@ -1,6 +1,6 @@
-import Button from '../../../components/Button';
-import Card from '../../../components/Card';
-import ChipRow from '../../../components/ChipRow';
+import Button from '../../../components/buttons/Button';
+import ChipRow from '../../../components/chips/ChipRow';
+import Card from '../../../components/layout/Card';
 import RecordSummary from './RecordSummary';
 
 /** An open invoice or a manual refund, with the action that settles it. `children` are chips. */

@@ -3,9 +3,9 @@ import {StyleSheet} from 'react-native';
 import ArrowUpTrayIcon from 'react-native-heroicons/outline/ArrowUpTrayIcon';
 import {useDispatch} from 'react-redux';
 
-import IconButton from '../../../components/IconButton';
-import Screen from '../../../components/Screen';
-import SegmentedControl from '../../../components/SegmentedControl';
+import IconButton from '../../../components/buttons/IconButton';
+import SegmentedControl from '../../../components/inputs/SegmentedControl';
+import Screen from '../../../components/layout/Screen';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {shareServerFile} from '../../../services/api/transfers';
 import {spacing} from '../../../theme';

@@ -3,11 +3,11 @@ import FlagIcon from 'react-native-heroicons/outline/FlagIcon';
 import ShieldCheckIcon from 'react-native-heroicons/outline/ShieldCheckIcon';
 import {useDispatch} from 'react-redux';
 
-import CardSkeleton from '../../../components/CardSkeleton';
-import EmptyState from '../../../components/EmptyState';
-import PagedList from '../../../components/PagedList';
-import Screen from '../../../components/Screen';
-import SegmentedControl from '../../../components/SegmentedControl';
+import EmptyState from '../../../components/feedback/EmptyState';
+import SegmentedControl from '../../../components/inputs/SegmentedControl';
+import Screen from '../../../components/layout/Screen';
+import PagedList from '../../../components/lists/PagedList';
+import CardSkeleton from '../../../components/skeletons/CardSkeleton';
 import {useListReportsInfiniteQuery} from '../../../services/api';
 import ReportCard from './ReportCard';
 import {deleteReportImages} from './reportImages';

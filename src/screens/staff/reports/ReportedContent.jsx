@@ -1,8 +1,8 @@
 import {useCallback} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 
-import Banner from '../../../components/Banner';
-import Text from '../../../components/Text';
+import Banner from '../../../components/feedback/Banner';
+import Text from '../../../components/text/Text';
 import {useThunkResult} from '../../../hooks/useThunkResult';
 import {radii, spacing} from '../../../theme';
 import {useTheme} from '../../../ThemeContext';

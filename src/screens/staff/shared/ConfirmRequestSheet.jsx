@@ -1,8 +1,8 @@
 import {useState} from 'react';
 
-import Banner from '../../../components/Banner';
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import {showToast} from '../../../components/toast';
+import Banner from '../../../components/feedback/Banner';
+import {showToast} from '../../../components/feedback/toast';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import {getErrorMessage} from '../../../utils/errors';
 
 /**

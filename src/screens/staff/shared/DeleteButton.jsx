@@ -3,7 +3,7 @@ import {useFormikContext} from 'formik';
 import {useState} from 'react';
 import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 
-import IconButton from '../../../components/IconButton';
+import IconButton from '../../../components/buttons/IconButton';
 import ConfirmRequestSheet from './ConfirmRequestSheet';
 
 /** The header button of a form. It asks, awaits `onDelete`, and leaves the screen. */

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 
-import ErrorState from '../../../components/ErrorState';
-import Screen from '../../../components/Screen';
+import ErrorState from '../../../components/feedback/ErrorState';
+import Screen from '../../../components/layout/Screen';
 import FormSkeleton from './FormSkeleton';
 
 export const FORM_QUERY_OPTIONS = {refetchOnMountOrArgChange: true};

@@ -3,12 +3,12 @@ import {useEffect, useState} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import PhotoIcon from 'react-native-heroicons/outline/PhotoIcon';
 
-import Field from '../../../components/Field';
-import Icon from '../../../components/Icon';
-import ImageSourceSheet from '../../../components/ImageSourceSheet';
-import RemoteImage from '../../../components/RemoteImage';
-import Text from '../../../components/Text';
-import Touchable from '../../../components/Touchable';
+import Touchable from '../../../components/buttons/Touchable';
+import Icon from '../../../components/graphics/Icon';
+import RemoteImage from '../../../components/graphics/RemoteImage';
+import Field from '../../../components/inputs/Field';
+import ImageSourceSheet from '../../../components/sheets/ImageSourceSheet';
+import Text from '../../../components/text/Text';
 import {radii, spacing} from '../../../theme';
 import {useTheme} from '../../../ThemeContext';
 import {useImageUpload} from './useImageUpload';

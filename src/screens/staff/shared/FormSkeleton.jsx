@@ -1,7 +1,7 @@
-import Card from '../../../components/Card';
-import Field from '../../../components/Field';
-import Skeleton from '../../../components/Skeleton';
-import SkeletonGroup from '../../../components/SkeletonGroup';
+import Field from '../../../components/inputs/Field';
+import Card from '../../../components/layout/Card';
+import Skeleton from '../../../components/skeletons/Skeleton';
+import SkeletonGroup from '../../../components/skeletons/SkeletonGroup';
 import {radii, sizes} from '../../../theme';
 
 const LABEL_WIDTHS = ['25%', '40%', '30%', '35%'];

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 
-import Card from '../../../components/Card';
-import Chip from '../../../components/Chip';
-import Text from '../../../components/Text';
+import Chip from '../../../components/chips/Chip';
+import Card from '../../../components/layout/Card';
+import Text from '../../../components/text/Text';
 import {spacing} from '../../../theme';
 
 /** Two `tiles` of `{label, value, chip?, onPress?}`, which stack if their text needs the width. */

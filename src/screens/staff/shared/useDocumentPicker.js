@@ -1,4 +1,4 @@
-import {showToast} from '../../../components/toast';
+import {showToast} from '../../../components/feedback/toast';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useServices} from '../../../services/ServicesContext';
 

@@ -4,15 +4,15 @@ import ArrowUpIcon from 'react-native-heroicons/outline/ArrowUpIcon';
 import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 
-import {BENEFIT_ICONS} from '../../../components/benefitIcons';
-import Button from '../../../components/Button';
-import Card from '../../../components/Card';
+import Button from '../../../components/buttons/Button';
+import IconButton from '../../../components/buttons/IconButton';
 import FormSelect from '../../../components/form/FormSelect';
 import FormTextField from '../../../components/form/FormTextField';
-import IconButton from '../../../components/IconButton';
-import IconCircle from '../../../components/IconCircle';
-import Section from '../../../components/Section';
-import Text from '../../../components/Text';
+import IconCircle from '../../../components/graphics/IconCircle';
+import Card from '../../../components/layout/Card';
+import Section from '../../../components/layout/Section';
+import {BENEFIT_ICONS} from '../../../components/membership/benefitIcons';
+import Text from '../../../components/text/Text';
 import {spacing} from '../../../theme';
 import {createEmptyBenefit, MAX_BENEFIT_COUNT} from './tierForm';
 

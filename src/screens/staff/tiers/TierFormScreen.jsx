@@ -1,14 +1,14 @@
 import {useFormikContext} from 'formik';
 
-import Card from '../../../components/Card';
+import QueryBoundary from '../../../components/feedback/QueryBoundary';
+import {showToast} from '../../../components/feedback/toast';
 import FormCheckbox from '../../../components/form/FormCheckbox';
 import FormScreen from '../../../components/form/FormScreen';
 import FormSelect from '../../../components/form/FormSelect';
 import FormTextField from '../../../components/form/FormTextField';
-import ListSkeleton from '../../../components/ListSkeleton';
-import QueryBoundary from '../../../components/QueryBoundary';
-import Screen from '../../../components/Screen';
-import {showToast} from '../../../components/toast';
+import Card from '../../../components/layout/Card';
+import Screen from '../../../components/layout/Screen';
+import ListSkeleton from '../../../components/skeletons/ListSkeleton';
 import {
   useCreateTierMutation,
   useDeleteTierMutation,

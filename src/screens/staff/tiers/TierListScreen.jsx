@@ -1,14 +1,14 @@
 import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 import RectangleStackIcon from 'react-native-heroicons/outline/RectangleStackIcon';
 
-import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
-import ListRow from '../../../components/ListRow';
-import ListSkeleton from '../../../components/ListSkeleton';
-import QueryBoundary from '../../../components/QueryBoundary';
-import RowGroup from '../../../components/RowGroup';
-import Screen from '../../../components/Screen';
-import ScrollContent from '../../../components/ScrollContent';
+import Button from '../../../components/buttons/Button';
+import EmptyState from '../../../components/feedback/EmptyState';
+import QueryBoundary from '../../../components/feedback/QueryBoundary';
+import Screen from '../../../components/layout/Screen';
+import ScrollContent from '../../../components/layout/ScrollContent';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
+import ListSkeleton from '../../../components/skeletons/ListSkeleton';
 import {useListStaffTiersQuery} from '../../../services/api';
 import {formatDues} from '../../../utils/membership';
 import {formatCount, joinWithDot} from '../../../utils/text';

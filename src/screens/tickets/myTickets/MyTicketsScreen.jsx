@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import TicketIcon from 'react-native-heroicons/outline/TicketIcon';
 
-import EmptyState from '../../../components/EmptyState';
-import ListSkeleton from '../../../components/ListSkeleton';
-import PagedList from '../../../components/PagedList';
-import QueryBoundary from '../../../components/QueryBoundary';
-import Screen from '../../../components/Screen';
-import ScrollContent from '../../../components/ScrollContent';
-import SegmentedControl from '../../../components/SegmentedControl';
+import EmptyState from '../../../components/feedback/EmptyState';
+import QueryBoundary from '../../../components/feedback/QueryBoundary';
+import SegmentedControl from '../../../components/inputs/SegmentedControl';
+import Screen from '../../../components/layout/Screen';
+import ScrollContent from '../../../components/layout/ScrollContent';
+import PagedList from '../../../components/lists/PagedList';
+import ListSkeleton from '../../../components/skeletons/ListSkeleton';
 import {useGetMyTicketsQuery, useListPastTicketEventsInfiniteQuery} from '../../../services/api';
 import {formatDate} from '../../../utils/dates';
 import {joinWithDot} from '../../../utils/text';

@@ -3,9 +3,9 @@ import QueueListIcon from 'react-native-heroicons/outline/QueueListIcon';
 import SparklesIcon from 'react-native-heroicons/outline/SparklesIcon';
 import TicketIcon from 'react-native-heroicons/outline/TicketIcon';
 
-import Chip from '../../../components/Chip';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
+import Chip from '../../../components/chips/Chip';
+import Section from '../../../components/layout/Section';
+import RowGroup from '../../../components/lists/RowGroup';
 import {formatCount} from '../../../utils/text';
 import EventRow from '../EventRow';
 import HoldCountdown from '../HoldCountdown';

@@ -1,9 +1,9 @@
 import {useFormikContext} from 'formik';
 
-import Card from '../../../components/Card';
 import FormEmailField from '../../../components/form/FormEmailField';
 import FormTextField from '../../../components/form/FormTextField';
-import Section from '../../../components/Section';
+import Card from '../../../components/layout/Card';
+import Section from '../../../components/layout/Section';
 
 export default function AttendeeFields({hasEmailFields}) {
   const {attendees} = useFormikContext().values;

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 
-import Button from '../../../components/Button';
-import DeferredConfirmSheet from '../../../components/DeferredConfirmSheet';
+import Button from '../../../components/buttons/Button';
+import DeferredConfirmSheet from '../../../components/sheets/DeferredConfirmSheet';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useLeaveWaitlistMutation} from '../../../services/api';

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import TicketIcon from 'react-native-heroicons/outline/TicketIcon';
 
-import EmptyState from '../../../components/EmptyState';
-import Screen from '../../../components/Screen';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Screen from '../../../components/layout/Screen';
 
 const TEXTS_BY_RESTRICTION = {
   event_cancelled: {title: 'This event was cancelled', message: 'Every payment is refunded.'},

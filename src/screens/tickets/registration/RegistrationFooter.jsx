@@ -1,10 +1,10 @@
 import {useFormikContext} from 'formik';
 import {StyleSheet, View} from 'react-native';
 
-import Banner from '../../../components/Banner';
-import Button from '../../../components/Button';
+import Button from '../../../components/buttons/Button';
+import Banner from '../../../components/feedback/Banner';
 import FormError from '../../../components/form/FormError';
-import Text from '../../../components/Text';
+import Text from '../../../components/text/Text';
 import {useAcceptsCards} from '../../../hooks/useAcceptsCards';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {spacing} from '../../../theme';

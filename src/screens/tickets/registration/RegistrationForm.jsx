@@ -1,15 +1,15 @@
 import {useFormikContext} from 'formik';
 import QueueListIcon from 'react-native-heroicons/outline/QueueListIcon';
 
-import Banner from '../../../components/Banner';
+import Banner from '../../../components/feedback/Banner';
 import DiscardEditsGuard from '../../../components/form/DiscardEditsGuard';
 import FormSwitch from '../../../components/form/FormSwitch';
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
-import Screen from '../../../components/Screen';
-import ScrollContent from '../../../components/ScrollContent';
-import Section from '../../../components/Section';
-import Stepper from '../../../components/Stepper';
+import Stepper from '../../../components/inputs/Stepper';
+import Screen from '../../../components/layout/Screen';
+import ScrollContent from '../../../components/layout/ScrollContent';
+import Section from '../../../components/layout/Section';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import EventRow from '../EventRow';
 import {formatEventInstant, isFuture} from '../eventTimes';
 import AttendeeFields from './AttendeeFields';

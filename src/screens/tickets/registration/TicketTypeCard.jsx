@@ -1,5 +1,5 @@
-import Chip from '../../../components/Chip';
-import RadioCard from '../../../components/RadioCard';
+import Chip from '../../../components/chips/Chip';
+import RadioCard from '../../../components/inputs/RadioCard';
 import {formatPrice} from '../../../utils/money';
 import {formatNumber, joinWithDot} from '../../../utils/text';
 

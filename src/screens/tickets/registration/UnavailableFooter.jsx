@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 
-import Banner from '../../../components/Banner';
-import Button from '../../../components/Button';
+import Button from '../../../components/buttons/Button';
+import Banner from '../../../components/feedback/Banner';
 import {formatEventInstant} from '../eventTimes';
 import {hasOpenWaitlist} from './ticketTypes';
 import WaitlistFooter from './WaitlistFooter';

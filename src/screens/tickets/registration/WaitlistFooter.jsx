@@ -1,5 +1,5 @@
-import Banner from '../../../components/Banner';
-import Button from '../../../components/Button';
+import Button from '../../../components/buttons/Button';
+import Banner from '../../../components/feedback/Banner';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useJoinWaitlistMutation} from '../../../services/api';

@@ -1,5 +1,5 @@
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import {showToast} from '../../../components/toast';
+import {showToast} from '../../../components/feedback/toast';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useCancelOwnTicketMutation} from '../../../services/api';
 import {formatMoney} from '../../../utils/money';

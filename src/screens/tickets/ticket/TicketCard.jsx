@@ -1,12 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
 
-import Card from '../../../components/Card';
-import Chip from '../../../components/Chip';
-import EventCover from '../../../components/EventCover';
-import FontScaleLimit from '../../../components/FontScaleLimit';
-import QrCode from '../../../components/QrCode';
-import Text from '../../../components/Text';
+import Chip from '../../../components/chips/Chip';
+import EventCover from '../../../components/graphics/EventCover';
+import QrCode from '../../../components/graphics/QrCode';
+import Card from '../../../components/layout/Card';
+import FontScaleLimit from '../../../components/text/FontScaleLimit';
+import Text from '../../../components/text/Text';
 import {spacing} from '../../../theme';
 import {formatTicketCode} from '../../../utils/ticketCodes';
 import {formatEventInstant} from '../eventTimes';

@@ -8,9 +8,9 @@ import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 import UsersIcon from 'react-native-heroicons/outline/UsersIcon';
 import XCircleIcon from 'react-native-heroicons/outline/XCircleIcon';
 
-import ActionSheet from '../../../components/ActionSheet';
-import Text from '../../../components/Text';
-import {showToast} from '../../../components/toast';
+import {showToast} from '../../../components/feedback/toast';
+import ActionSheet from '../../../components/sheets/ActionSheet';
+import Text from '../../../components/text/Text';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useSetTicketListingMutation} from '../../../services/api';

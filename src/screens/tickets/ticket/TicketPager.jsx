@@ -3,8 +3,8 @@ import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import ChevronLeftIcon from 'react-native-heroicons/outline/ChevronLeftIcon';
 import ChevronRightIcon from 'react-native-heroicons/outline/ChevronRightIcon';
 
-import IconButton from '../../../components/IconButton';
-import Text from '../../../components/Text';
+import IconButton from '../../../components/buttons/IconButton';
+import Text from '../../../components/text/Text';
 import {useReduceMotion} from '../../../hooks/useReduceMotion';
 import {spacing} from '../../../theme';
 import TicketCard from './TicketCard';

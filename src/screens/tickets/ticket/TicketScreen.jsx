@@ -3,13 +3,13 @@ import ChatBubbleLeftRightIcon from 'react-native-heroicons/outline/ChatBubbleLe
 import EllipsisHorizontalIcon from 'react-native-heroicons/outline/EllipsisHorizontalIcon';
 import TicketIcon from 'react-native-heroicons/outline/TicketIcon';
 
-import Button from '../../../components/Button';
-import CardSkeleton from '../../../components/CardSkeleton';
-import EmptyState from '../../../components/EmptyState';
-import IconButton from '../../../components/IconButton';
-import QueryBoundary from '../../../components/QueryBoundary';
-import Screen from '../../../components/Screen';
-import ScrollContent from '../../../components/ScrollContent';
+import Button from '../../../components/buttons/Button';
+import IconButton from '../../../components/buttons/IconButton';
+import EmptyState from '../../../components/feedback/EmptyState';
+import QueryBoundary from '../../../components/feedback/QueryBoundary';
+import Screen from '../../../components/layout/Screen';
+import ScrollContent from '../../../components/layout/ScrollContent';
+import CardSkeleton from '../../../components/skeletons/CardSkeleton';
 import {isInaccessible} from '../../../utils/errors';
 import TicketMenu from './TicketMenu';
 import TicketPager from './TicketPager';

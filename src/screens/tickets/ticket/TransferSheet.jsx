@@ -1,9 +1,9 @@
 import {object} from 'yup';
 
+import {showToast} from '../../../components/feedback/toast';
 import FormEmailField from '../../../components/form/FormEmailField';
 import FormSheet from '../../../components/form/FormSheet';
 import FormTextField from '../../../components/form/FormTextField';
-import {showToast} from '../../../components/toast';
 import {useTransferTicketMutation} from '../../../services/api';
 import {holderEmailSchema, holderNameSchema} from '../holderSchemas';
 

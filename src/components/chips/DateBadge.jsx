@@ -1,0 +1,33 @@
+import {StyleSheet, View} from 'react-native';
+
+import {radii} from '../../theme';
+import {useTheme} from '../../ThemeContext';
+import {formatDayOfMonth, formatMonth} from '../../utils/dates';
+import FontScaleLimit from '../text/FontScaleLimit';
+import Text from '../text/Text';
+
+/** `background` is a key of `colors`: 'surface' on a cover, 'surfaceMuted' on a card. */
+export default function DateBadge({instant, timeZone, background = 'surfaceMuted'}) {
+  const {colors} = useTheme();
+
+  return (
+    <FontScaleLimit>
+      <View style={[styles.badge, {backgroundColor: colors[background]}]}>
+        <Text variant="overline" color="textSecondary">
+          {formatMonth(instant, timeZone)}
+        </Text>
+        <Text variant="title">{formatDayOfMonth(instant, timeZone)}</Text>
+      </View>
+    </FontScaleLimit>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    width: 50,
+    height: 54,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.button,
+  },
+});

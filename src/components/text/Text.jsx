@@ -1,0 +1,19 @@
+import {Text as NativeText} from 'react-native';
+
+import {typography} from '../../theme';
+import {useTheme} from '../../ThemeContext';
+import {useMaxFontScale} from './FontScaleLimit';
+
+/** `variant` is a key of `typography`, and `color` is a key of the theme's `colors`. */
+export default function Text({variant = 'body', color = 'text', style, ...textProps}) {
+  const {colors} = useTheme();
+  const maxFontScale = useMaxFontScale(variant);
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxFontScale}
+      style={[typography[variant], {color: colors[color]}, style]}
+      {...textProps}
+    />
+  );
+}
