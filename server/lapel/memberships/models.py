@@ -29,7 +29,10 @@ class MembershipTier(Base):
     currency: Mapped[str]
 
     benefits: Mapped[list["Benefit"]] = relationship(
-        lazy="raise", order_by="Benefit.position", cascade="all, delete-orphan"
+        back_populates="membership_tier",
+        lazy="raise",
+        order_by="Benefit.position",
+        cascade="all, delete-orphan",
     )
 
 
@@ -44,6 +47,15 @@ class Benefit(Base):
     title: Mapped[str]
     description: Mapped[EmptyText]
     icon: Mapped[BenefitIcon] = mapped_column(default=BenefitIcon.STAR)
+
+    # A benefit is loaded only through its tier, which is then in the session.
+    membership_tier: Mapped[MembershipTier] = relationship(
+        back_populates="benefits", lazy="raise_on_sql"
+    )
+
+    @property
+    def tier(self) -> str:
+        return self.membership_tier.name
 
 
 class Membership(Base):

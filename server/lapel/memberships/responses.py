@@ -27,8 +27,13 @@ from lapel.organization.service import get_current_date, get_organization
 from lapel.settings import Settings
 
 
-async def build_dues_payments(db: AsyncSession, user_id: UUID) -> list[PastDuesPayment]:
-    return list(map(PastDuesPayment.model_validate, await list_dues_payments(db, user_id)))
+async def build_dues_payments(
+    db: AsyncSession, user_id: UUID, membership: Membership | None
+) -> list[PastDuesPayment]:
+    return [
+        PastDuesPayment.build_from(payment, membership_id=membership.id if membership else None)
+        for payment in await list_dues_payments(db, user_id)
+    ]
 
 
 async def build_dues_invoice(
@@ -69,7 +74,7 @@ async def build_membership_detail(
         timezone=organization.timezone,
         verification_url=f"{settings.public_url}/memberships/{membership.verification_token}",
         invoice=await build_dues_invoice(db, user.id, organization.payment_instructions),
-        payments=await build_dues_payments(db, user.id),
+        payments=await build_dues_payments(db, user.id, membership),
     )
 
 
@@ -78,7 +83,7 @@ async def build_membership(db: AsyncSession, settings: Settings, user: User) -> 
     membership = await find_membership(db, user.id)
     if membership is None:
         return NoMembership(
-            needs_verification=False, payments=await build_dues_payments(db, user.id)
+            needs_verification=False, payments=await build_dues_payments(db, user.id, membership)
         )
     if is_awaiting_verification(membership, user):
         return NoMembership(needs_verification=True, payments=[])
@@ -93,5 +98,5 @@ async def build_member_detail(db: AsyncSession, settings: Settings, user: User) 
         user,
         membership=membership and await build_membership_detail(db, settings, user, membership),
         next_expiry_date=compute_next_expiry_date(expiry_date, await get_current_date(db)),
-        payments=await build_dues_payments(db, user.id),
+        payments=await build_dues_payments(db, user.id, membership),
     )

@@ -31,6 +31,7 @@ class TermRequest(RequestSchema):
 
 class BenefitDetail(ResponseSchema):
     id: UUID
+    tier: str
     title: str
     description: str
     icon: BenefitIcon
@@ -50,6 +51,7 @@ class TierOffer(TierDetail):
 
 class PastDuesPayment(ResponseSchema):
     id: UUID
+    membership_id: UUID | None = Field(description="The payer's current membership, if any.")
     description: str
     amount_cents: int
     currency: str
