@@ -59,10 +59,16 @@ const messageHistorySlice = createSlice({
       delete histories[conversationId];
     },
     latestPageLoaded: createHistoryReducer((history, {page}) => {
-      const laterChanges = current(history.messages).filter(
+      const knownMessages = current(history.messages);
+      const laterChanges = knownMessages.filter(
         message => message.updatedSequenceNumber > page.updatedSequenceNumber,
       );
-      const messages = [...page.items].reverse();
+      // Two synchronizations can overlap, and the second must not re-render the rows of the first.
+      const isLoaded = history.updatedSequenceNumber !== null;
+      const repeatedMessages = knownMessages.filter(
+        ({id}) => isLoaded && page.items.some(item => item.id === id),
+      );
+      const messages = mergeMessages(repeatedMessages, page.items);
       history.messages = applyChanges({messages, olderCursor: page.nextCursor}, laterChanges);
       history.olderCursor = page.nextCursor;
       history.updatedSequenceNumber = page.updatedSequenceNumber;

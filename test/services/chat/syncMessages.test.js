@@ -58,6 +58,18 @@ test('after more than 1,000 changes the history restarts at the latest page', as
   expect(getSequenceNumbers()).toEqual(createRange(952, 1001));
 });
 
+test('overlapping synchronizations keep the identity of each message', async () => {
+  dispatch(deviceConnectivityChanged(false));
+  addMessages(1);
+  await dispatch(restoreHistory(CONVERSATION_ID));
+  const messageObjects = new Set();
+  environment.store.subscribe(() => getMessages().forEach(message => messageObjects.add(message)));
+
+  await Promise.all([1, 2].map(() => dispatch(syncMessages(CONVERSATION_ID))));
+
+  expect(messageObjects.size).toBe(1);
+});
+
 test('a changed block list reloads the history', async () => {
   await dispatch(syncMessages(CONVERSATION_ID));
   const changes = {
