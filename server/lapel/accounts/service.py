@@ -1,3 +1,4 @@
+import secrets
 from uuid import UUID
 
 from sqlalchemy import select
@@ -10,6 +11,8 @@ from lapel.accounts.schemas import ProfileUpdate, SignUpRequest
 from lapel.clock import get_current_time
 from lapel.errors import InvalidInputError, NotFoundError
 from lapel.files.service import delete_image
+
+CARD_TOKEN_BYTES = 16
 
 
 class EmailTakenError(InvalidInputError):
@@ -60,6 +63,10 @@ def update_profile(user: User, profile: ProfileUpdate) -> None:
     user.needs_profile_setup = False
     if profile.accepts_terms and user.terms_accepted_at is None:
         user.terms_accepted_at = get_current_time()
+
+
+def reset_card_token(user: User) -> None:
+    user.card_token = secrets.token_hex(CARD_TOKEN_BYTES)
 
 
 async def replace_photo(db: AsyncSession, user: User, image_id: UUID | None) -> None:

@@ -13,7 +13,7 @@ from lapel.accounts.invitations import delete_invitations
 from lapel.accounts.models import AuthSession, ChallengePurpose, User
 from lapel.accounts.passwords import verify_password
 from lapel.accounts.schemas import ChallengeAnswer
-from lapel.accounts.service import find_user_by_email, lock_or_create_user
+from lapel.accounts.service import find_user_by_email, lock_or_create_user, reset_card_token
 from lapel.accounts.sessions import create_session, revoke_sessions
 from lapel.clock import get_current_time
 from lapel.errors import AuthenticationError, NotAllowedError
@@ -71,6 +71,7 @@ async def clear_credentials(db: AsyncSession, user: User) -> None:
     """Revoke the credentials of `user`, which may predate the verification of `user.email`."""
     user.password_hash = None
     user.pending_email = None
+    reset_card_token(user)
     await revoke_sessions(db, user.id)
 
 

@@ -31,7 +31,7 @@ async def get_attendee_listing(db: Database, user: CurrentUser, event_id: UUID) 
     return await attendees.get_listing(db, user, event_id)
 
 
-@router.put("/events/{event_id}/attendee-listing")
+@router.put("/events/{event_id}/attendee-listing", tags=["registrations"])
 async def update_attendee_listing(
     db: Database, user: CurrentUser, event_id: UUID, body: AttendeeListingUpdate
 ) -> AttendeeListing:

@@ -1,6 +1,7 @@
 from fastapi import APIRouter, Response
 
 from lapel.accounts.dependencies import CurrentUser
+from lapel.accounts.service import reset_card_token
 from lapel.connections import cards
 from lapel.connections.exports import VCARD_MEDIA_TYPE, serialize_vcard
 from lapel.connections.schemas import BusinessCard
@@ -19,7 +20,7 @@ async def get_card(context: Context, user: CurrentUser) -> BusinessCard:
 
 @router.post("/me/card/reset")
 async def reset_card(context: Context, user: CurrentUser) -> BusinessCard:
-    cards.reset_card_token(user)
+    reset_card_token(user)
     return cards.build_card(user, context.settings.public_url)
 
 

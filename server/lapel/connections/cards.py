@@ -1,7 +1,5 @@
 """Business cards. Holding a card's token is the permission to read it."""
 
-import secrets
-
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -9,15 +7,9 @@ from lapel.accounts.models import User
 from lapel.connections.schemas import BusinessCard
 from lapel.errors import NotFoundError
 
-CARD_TOKEN_BYTES = 16
-
 
 def build_card(user: User, public_url: str) -> BusinessCard:
     return BusinessCard(card_token=user.card_token, url=f"{public_url}/cards/{user.card_token}")
-
-
-def reset_card_token(user: User) -> None:
-    user.card_token = secrets.token_hex(CARD_TOKEN_BYTES)
 
 
 async def find_card_owner(db: AsyncSession, card_token: str) -> User | None:

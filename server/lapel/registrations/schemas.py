@@ -40,10 +40,6 @@ class TicketTransfer(RequestSchema):
     email: EmailAddress
 
 
-class TicketListing(RequestSchema):
-    is_listed: bool
-
-
 class TicketDetail(ResponseSchema):
     id: UUID
     registration_id: UUID

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.models import User
-from lapel.errors import InvalidInputError, NotAllowedError
+from lapel.errors import InvalidInputError
 from lapel.registrations.confirmation import deliver_ticket
 from lapel.registrations.holders import publish_access_change
 from lapel.registrations.schemas import TicketTransfer
@@ -17,16 +17,6 @@ async def rename_holder(db: AsyncSession, user: User, ticket_id: UUID, name: str
     access = await lock_ticket(db, user, ticket_id)
     require_self_service(access, access.change_deadline)
     access.ticket.holder_name = name
-    return access
-
-
-async def set_listing(
-    db: AsyncSession, user: User, ticket_id: UUID, *, is_listed: bool
-) -> TicketAccess:
-    access = await lock_ticket(db, user, ticket_id)
-    if not access.is_holder:
-        raise NotAllowedError("holder_only", "Only the attendee can join the attendee list.")
-    access.ticket.is_listed = is_listed
     return access
 
 

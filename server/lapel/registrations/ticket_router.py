@@ -13,7 +13,6 @@ from lapel.registrations.schemas import (
     HolderName,
     MyTickets,
     TicketDetail,
-    TicketListing,
     TicketTransfer,
 )
 
@@ -42,14 +41,6 @@ async def rename_ticket_holder(
     db: Database, user: CurrentUser, ticket_id: UUID, body: HolderName
 ) -> TicketDetail:
     return build_ticket_detail(await ticket_changes.rename_holder(db, user, ticket_id, body.name))
-
-
-@router.put("/tickets/{ticket_id}/listing")
-async def set_ticket_listing(
-    db: Database, user: CurrentUser, ticket_id: UUID, body: TicketListing
-) -> TicketDetail:
-    access = await ticket_changes.set_listing(db, user, ticket_id, is_listed=body.is_listed)
-    return build_ticket_detail(access)
 
 
 @router.post("/tickets/{ticket_id}/transfer")

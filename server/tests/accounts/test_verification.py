@@ -52,6 +52,16 @@ async def test_first_verification_elsewhere_clears_the_pending_email(
     assert response.json()["user"]["pendingEmail"] is None
 
 
+async def test_first_verification_elsewhere_resets_the_card_link(
+    anonymous_client, token, unverified_client
+):
+    card = (await unverified_client.get("/me/card")).json()
+
+    await verify_token(anonymous_client, token)
+
+    assert (await anonymous_client.get(card["url"])).status_code == 404
+
+
 async def test_later_link_keeps_the_password(anonymous_client, request_challenge, user):
     await verify_token(anonymous_client, (await request_challenge()).token)
 

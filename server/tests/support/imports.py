@@ -2,6 +2,7 @@
 
 import json
 
+from lapel.csv_writing import unescape_cell
 from tests.support.spreadsheets import create_csv_bytes, read_csv_response
 
 EMAIL = "zoe@example.org"
@@ -47,7 +48,8 @@ async def import_members(client, *row_overrides, **fields):
 async def fetch_member(client, email=EMAIL):
     """Return the member export's row for `email`, or None."""
     rows = read_csv_response(await client.get("/staff/members.csv"))
-    return next((row for row in rows if row["email"] == email), None)
+    row = next((row for row in rows if row["email"] == email), None)
+    return row and {column_name: unescape_cell(cell) for column_name, cell in row.items()}
 
 
 async def post_agenda(client, event, content, **fields):

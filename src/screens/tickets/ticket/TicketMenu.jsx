@@ -13,7 +13,7 @@ import ActionSheet from '../../../components/sheets/ActionSheet';
 import Text from '../../../components/text/Text';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useIsOnline} from '../../../hooks/useIsOnline';
-import {useSetTicketListingMutation} from '../../../services/api';
+import {useUpdateAttendeeListingMutation} from '../../../services/api';
 import {formatEventInstant, isFuture} from '../eventTimes';
 import CancelTicketSheet from './CancelTicketSheet';
 import RenameSheet from './RenameSheet';
@@ -33,10 +33,10 @@ export default function TicketMenu({isVisible, event, ticket, paymentId, onClose
   const isOffline = !useIsOnline();
   // A sheet keeps the ticket that it was opened for, even if a refetch changes the visible one.
   const [sheet, setSheet] = useState({name: null, ticket});
-  const [setTicketListing] = useSetTicketListingMutation();
+  const [updateListing] = useUpdateAttendeeListingMutation();
   const [toggleListing] = useAsyncAction(async () => {
     const isListed = !ticket.isListed;
-    await setTicketListing({ticketId: ticket.id, ticketListing: {isListed}}).unwrap();
+    await updateListing({eventId: event.id, attendeeListingUpdate: {isListed}}).unwrap();
     showToast({message: isListed ? 'You’re in the attendee list' : 'You left the attendee list'});
   });
 
