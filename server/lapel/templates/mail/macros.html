@@ -14,7 +14,7 @@
   {% for label, value in rows %}
   <tr>
     <td valign="top" width="30%" style="padding: 6px 12px 6px 0; color: #586784; overflow-wrap: normal;">{{ label }}</td>
-    <td style="padding: 6px 0; font-weight: 700;">{{ value }}</td>
+    <td valign="top" style="padding: 6px 0; font-weight: 700;">{{ value }}</td>
   </tr>
   {% endfor %}
 </table>
