@@ -40,7 +40,7 @@ test('staff publish an event that a member can register for', async ({db, openAp
 
   const [event] = await db.query('SELECT id FROM events');
   const memberPage = await openApp(await createMember(db), {path: `/events/${event.id}/view`});
-  await expect(memberPage.getByRole('button', {name: '9:00 AM CDT'})).toBeVisible();
+  await expect(memberPage.getByRole('button', {name: '9:00 AM – 10:00 AM CDT'})).toBeVisible();
   await expect(memberPage.getByRole('button', {name: 'Register'})).toBeEnabled();
 });
 
