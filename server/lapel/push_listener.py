@@ -18,7 +18,7 @@ from lapel.notifications.push_delivery import (
     list_notification_pushes,
 )
 from lapel.outages import get_log_level
-from lapel.pubsub.listener import listen_for_events
+from lapel.pubsub.listener import listen_for_events, stop_listener_task
 from lapel.pubsub.service import PublishedEvent, Topic
 
 logger = logging.getLogger(__name__)
@@ -64,5 +64,4 @@ async def run_push_listeners(context: AppContext) -> AsyncIterator[None]:
         yield
     finally:
         for task in tasks:
-            task.cancel()
-        await asyncio.gather(*tasks, return_exceptions=True)
+            await stop_listener_task(task)

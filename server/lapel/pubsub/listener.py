@@ -11,6 +11,7 @@ from lapel.pubsub.service import CHANNEL, PublishedEvent
 APPLICATION_NAME = "lapel-listener"
 PROBE_INTERVAL_SECONDS = 5
 RESPONSE_TIMEOUT_SECONDS = 10
+CANCEL_INTERVAL_SECONDS = 0.2
 
 
 @asynccontextmanager
@@ -53,3 +54,10 @@ async def read_events(
         if payload is None:
             raise ConnectionError("The LISTEN connection closed.")
         yield PublishedEvent.model_validate_json(payload)
+
+
+async def stop_listener_task(task: asyncio.Task[None]) -> None:
+    # In Python 3.11, the pool's `wait_for` discards a cancellation that races with a checkout.
+    while not task.done():
+        task.cancel()
+        await asyncio.wait([task], timeout=CANCEL_INTERVAL_SECONDS)

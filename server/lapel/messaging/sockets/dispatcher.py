@@ -13,7 +13,7 @@ from lapel.database import create_session_factory
 from lapel.messaging.sockets import conversation_events, user_events
 from lapel.messaging.sockets.registry import SocketRegistry
 from lapel.outages import get_log_level
-from lapel.pubsub.listener import listen_for_events
+from lapel.pubsub.listener import listen_for_events, stop_listener_task
 from lapel.pubsub.service import Topic
 
 logger = logging.getLogger(__name__)
@@ -64,5 +64,4 @@ async def run_dispatcher(context: AppContext, registry: SocketRegistry) -> Async
         yield
     finally:
         registry.listening.clear()
-        task.cancel()
-        await asyncio.wait([task])
+        await stop_listener_task(task)
