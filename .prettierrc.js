@@ -5,4 +5,6 @@ module.exports = {
   printWidth: 100,
   singleQuote: true,
   trailingComma: 'all',
+  // Unwrapped prose also keeps wide tables free of padding.
+  proseWrap: 'never',
 };

@@ -39,6 +39,8 @@ module.exports = defineConfig({
         '--disable-gpu',
         '--disable-quic',
         '--disable-sync',
+        // A phone does not hint fonts, and hinting makes word spacing uneven.
+        '--font-render-hinting=none',
       ],
     },
   },
