@@ -20,6 +20,5 @@ export const OUTBOX_HANDLERS = {
   cardScan: cardScanHandler,
   checkin: scanOutboxHandler,
   connectionEdit: connectionEditHandler,
-  // One line for each entry type.
   star: starOutboxHandler,
 };

@@ -13,7 +13,7 @@ export function getReconnectDelayMs(failureCount) {
   return MIN_RECONNECT_DELAY_MS + Math.random() * jitterRangeMs;
 }
 
-/** Keeps one authenticated socket open from `connect` until `disconnect`. */
+/** Keeps one authenticated socket open from `connectSocket` until `disconnectSocket`. */
 export function createSocketClient({WebSocket, url, token, onFrame, onClose}) {
   let socket = null;
   let isAuthenticated = false;
@@ -63,7 +63,7 @@ export function createSocketClient({WebSocket, url, token, onFrame, onClose}) {
   }
 
   /** Connects at once, without the remaining backoff, or tests the connection that is open. */
-  function connect() {
+  function connectSocket() {
     if (socket) {
       sendPing();
       return;
@@ -77,7 +77,7 @@ export function createSocketClient({WebSocket, url, token, onFrame, onClose}) {
     awaitResponse();
   }
 
-  function disconnect() {
+  function disconnectSocket() {
     clearTimeout(timer);
     if (socket) {
       Object.assign(socket, {onopen: null, onmessage: null, onclose: null}).close();
@@ -89,10 +89,10 @@ export function createSocketClient({WebSocket, url, token, onFrame, onClose}) {
   }
 
   function scheduleReconnect() {
-    disconnect();
-    replaceTimer(connect, getReconnectDelayMs(failureCount));
+    disconnectSocket();
+    replaceTimer(connectSocket, getReconnectDelayMs(failureCount));
     failureCount += 1;
   }
 
-  return {connect, disconnect, sendFrame};
+  return {connectSocket, disconnectSocket, sendFrame};
 }

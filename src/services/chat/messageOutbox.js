@@ -51,10 +51,10 @@ export function queueMessage({conversationId, body, imageFile}) {
 function waitForAction(predicate) {
   return dispatch =>
     new Promise(resolve => {
-      const timer = setTimeout(() => settle(null), ACKNOWLEDGEMENT_TIMEOUT_MS);
-      const unsubscribe = dispatch(addListener({predicate, effect: settle}));
+      const timer = setTimeout(() => finishWaiting(null), ACKNOWLEDGEMENT_TIMEOUT_MS);
+      const unsubscribe = dispatch(addListener({predicate, effect: finishWaiting}));
 
-      function settle(action) {
+      function finishWaiting(action) {
         clearTimeout(timer);
         unsubscribe();
         resolve(action);

@@ -36,7 +36,7 @@ function addConnectionListeners(startListening, client) {
       api.internalActions.onFocus.match(action) ||
       hasReconnected(action, state, previousState),
     effect: (action, {getState}) =>
-      getState().connectivity.isDeviceOnline ? client.connect() : client.disconnect(),
+      getState().connectivity.isDeviceOnline ? client.connectSocket() : client.disconnectSocket(),
   });
 
   startListening({
@@ -111,11 +111,11 @@ export function startChat(token) {
     addOutboxCleanup(startListening);
 
     if (getState().connectivity.isDeviceOnline) {
-      client.connect();
+      client.connectSocket();
     }
     return () => {
       unsubscribeFunctions.forEach(unsubscribe => unsubscribe({cancelActive: true}));
-      client.disconnect();
+      client.disconnectSocket();
     };
   };
 }

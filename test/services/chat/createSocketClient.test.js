@@ -28,7 +28,7 @@ beforeEach(() => {
     onFrame: jest.fn(),
     onClose: jest.fn(),
   });
-  client.connect();
+  client.connectSocket();
 });
 
 afterEach(() => {
@@ -76,25 +76,25 @@ test('reconnection has no attempt limit', () => {
   expect(sockets).toHaveLength(101);
 });
 
-test('connect skips the remaining backoff', () => {
+test('connectSocket skips the remaining backoff', () => {
   sockets[0].onclose();
 
-  client.connect();
+  client.connectSocket();
 
   expect(sockets).toHaveLength(2);
 });
 
-test('connect tests an open socket instead of opening another', () => {
+test('connectSocket tests an open socket instead of opening another', () => {
   receiveFrame('auth:success');
 
-  client.connect();
+  client.connectSocket();
 
   expect(sockets).toHaveLength(1);
   expect(sockets[0].send).toHaveBeenCalledWith('{"type":"ping"}');
 });
 
-test('disconnect leaves no timer', () => {
-  client.disconnect();
+test('disconnectSocket leaves no timer', () => {
+  client.disconnectSocket();
 
   expect(jest.getTimerCount()).toBe(0);
 });
