@@ -76,7 +76,7 @@ export function createNotifications() {
   let undeliveredData = null;
 
   async function handleEvent({type, detail}) {
-    // iOS reports the press that launched the app both here and in `getInitialNotification`.
+    // iOS can report the press that launched the app both here and in `getInitialNotification`.
     if (type !== EventType.PRESS || detail.initialNotification) {
       return;
     }
