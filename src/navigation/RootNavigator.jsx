@@ -17,6 +17,9 @@ import {usePendingLinks} from './usePendingLinks';
 
 const Stack = createNativeStackNavigator();
 
+// React Native's StatusBar component has no effect in an app built with the iOS 27 SDK.
+const SCREEN_OPTIONS = {headerShown: false, statusBarStyle: 'light'};
+
 export default function RootNavigator() {
   const {colors, isDark} = useTheme();
   const isSessionRestored = useSelector(selectIsSessionRestored);
@@ -45,7 +48,7 @@ export default function RootNavigator() {
       onReady={openPendingLinks}
       onStateChange={openPendingLinks}>
       {user && <SessionEffects />}
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {Object.entries(getAvailableRoutes(user)).map(([name, {component, options}]) => (
           <Stack.Screen key={name} name={name} component={component} options={options} />
         ))}

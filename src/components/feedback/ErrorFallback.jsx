@@ -1,4 +1,4 @@
-import {StatusBar, StyleSheet, View} from 'react-native';
+import {Platform, StatusBar, StyleSheet, View} from 'react-native';
 import ExclamationTriangleIcon from 'react-native-heroicons/outline/ExclamationTriangleIcon';
 
 import {useTheme} from '../../ThemeContext';
@@ -9,7 +9,10 @@ export default function ErrorFallback({onRetry}) {
 
   return (
     <View style={[styles.container, {backgroundColor: colors.background}]}>
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {/* On iOS, view controllers own the status bar, and without the navigator it adapts itself. */}
+      {Platform.OS === 'android' && (
+        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      )}
       <EmptyState
         icon={ExclamationTriangleIcon}
         title="Something went wrong"

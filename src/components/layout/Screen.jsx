@@ -1,5 +1,5 @@
 import {useMemo, useState} from 'react';
-import {Animated, KeyboardAvoidingView, StatusBar, StyleSheet, View} from 'react-native';
+import {Animated, KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useIsOnline} from '../../hooks/useIsOnline';
@@ -50,7 +50,6 @@ export default function Screen({
 
   return (
     <ScreenContext value={screenLayout}>
-      <StatusBar barStyle="light-content" />
       <KeyboardAvoidingView
         behavior="padding"
         // The keyboard covers the home bar, so the footer's safe-area padding goes behind it.

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {KeyboardAvoidingView, ScrollView, StatusBar, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import BackButton from '../../components/buttons/BackButton';
@@ -28,7 +28,6 @@ export default function AuthLayout({title, subtitle, hasBackButton = false, chil
     <KeyboardAvoidingView
       behavior="padding"
       style={[styles.screen, {backgroundColor: colors.header}]}>
-      <StatusBar barStyle="light-content" />
       <RingPattern centerX="50%" centerY={insets.top + brandTop + LOGO_SIZE / 2} />
       <ScrollView
         bounces={false}

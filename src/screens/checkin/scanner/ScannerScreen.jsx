@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import {StatusBar, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import BoltIcon from 'react-native-heroicons/outline/BoltIcon';
 import SolidBoltIcon from 'react-native-heroicons/solid/BoltIcon';
 import {useDispatch} from 'react-redux';
@@ -67,7 +67,6 @@ export default function ScannerScreen({navigation, route}) {
 
   return (
     <View style={[styles.screen, {backgroundColor: colors.background}]}>
-      <StatusBar barStyle="light-content" />
       <ScannerHeader list={list} isOverCamera={hasCamera} right={hasCamera && torchButton}>
         <SyncStatus eventId={eventId} list={list} hasDownloadFailed={Boolean(error)} />
       </ScannerHeader>
