@@ -14,7 +14,9 @@ const COMPRESSION_OPTIONS = {
 
 export const compressor = {
   async compressImage(file) {
-    const uri = await ImageCompressor.compress(file.uri, COMPRESSION_OPTIONS);
+    const outputUri = await ImageCompressor.compress(file.uri, COMPRESSION_OPTIONS);
+    // Android returns `file:/path`, which react-native-fs does not recognize as a URI.
+    const uri = outputUri.replace(/^file:\/+/, 'file:///');
     const [{size}, {width, height}] = await Promise.all([
       stat(convertUriToPath(uri)),
       Image.getSize(uri),

@@ -26,3 +26,13 @@ test('compressImage describes the compressed file, not the original', async () =
     height: 1200,
   });
 });
+
+test('compressImage accepts the single-slash file URI that Android returns', async () => {
+  const uri = await fileSystem.writeTextFile('compressed.jpg', '12345');
+  ImageCompressor.compress.mockResolvedValue(uri.replace('file:///', 'file:/'));
+  jest.spyOn(Image, 'getSize').mockResolvedValue({width: 1600, height: 1200});
+
+  const file = await compressor.compressImage({uri: 'file:///cache/1.jpg'});
+
+  expect(file).toMatchObject({uri, size: 5});
+});
