@@ -35,6 +35,11 @@ async function requestPermission() {
   return getPermission();
 }
 
+// notifee parses the title and the body as HTML on Android.
+function escapeText(text) {
+  return Platform.OS === 'android' ? text?.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
+}
+
 async function buildNotification({id, title, body, data}, channel) {
   const channelId = await notifee.createChannel({
     ...channel,
@@ -43,8 +48,8 @@ async function buildNotification({id, title, body, data}, channel) {
   });
   return {
     id,
-    title,
-    body,
+    title: escapeText(title),
+    body: escapeText(body),
     data,
     android: {channelId, smallIcon: 'ic_notification', pressAction: {id: 'default'}},
     ios: {sound: 'default'},

@@ -64,6 +64,18 @@ test('displayNotification passes the notification to the system', async () => {
   );
 });
 
+test('displayNotification escapes HTML only where the system parses it', async () => {
+  const text = 'Q&A with <ana@example.org>';
+  const expectedText = Platform.select({ios: text, android: 'Q&amp;A with &lt;ana@example.org>'});
+  mockAuthorizationStatus(AuthorizationStatus.AUTHORIZED);
+
+  await createNotifications().displayNotification({...NOTIFICATION, title: text, body: text});
+
+  expect(NotifeeApiModule.displayNotification).toHaveBeenCalledWith(
+    expect.objectContaining({title: expectedText, body: expectedText}),
+  );
+});
+
 test('displayNotification shows nothing without the permission', async () => {
   mockAuthorizationStatus(AuthorizationStatus.DENIED);
 
