@@ -8,7 +8,6 @@ import {ABORT_ERROR, createResponseError, OFFLINE_ERROR, TIMEOUT_ERROR} from '..
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 
 const httpClient = axios.create({
-  timeout: REQUEST_TIMEOUT_MS,
   validateStatus: () => true,
   paramsSerializer: {indexes: null},
   transitional: {clarifyTimeoutError: true},
@@ -25,9 +24,9 @@ export function getAuthorizationHeaders(token) {
 
 /**
  * Sends one request as the signed-in user, bypassing every cache. `axiosOptions` holds `url`,
- * `method`, `params`, `timeout` and so on. Resolves with the body, or rejects with an ApiError.
+ * `method`, `params`, `signal` and so on. Resolves with the body, or rejects with an ApiError.
  */
-export function sendRequest({body, ...axiosOptions}) {
+export function sendRequest({body, timeout = REQUEST_TIMEOUT_MS, ...axiosOptions}) {
   return async (dispatch, getState, {serverUrl}) => {
     const token = selectToken(getState());
 
@@ -37,6 +36,7 @@ export function sendRequest({body, ...axiosOptions}) {
       }
     }
 
+    const startTime = Date.now();
     let response;
     try {
       response = await httpClient.request({
@@ -44,12 +44,14 @@ export function sendRequest({body, ...axiosOptions}) {
         baseURL: serverUrl,
         headers: {...axiosOptions.headers, ...getAuthorizationHeaders(token)},
         data: body,
+        timeout,
       });
     } catch (error) {
       if (axios.isCancel(error)) {
         throw ABORT_ERROR;
       }
-      if (error.code === 'ETIMEDOUT') {
+      // On Android, React Native reports an expired `timeout` as a network error.
+      if (error.code === 'ETIMEDOUT' || Date.now() - startTime >= timeout) {
         throw TIMEOUT_ERROR;
       }
       reportReachability(false);

@@ -7,6 +7,10 @@ import {setUpTestEnvironment} from '../../support/setUpTestEnvironment';
 const environment = setUpTestEnvironment();
 const post = createPost();
 const POST_ROUTE = `GET /posts/${post.id}`;
+const FAKE_TIMER_OPTIONS = {
+  advanceTimers: true,
+  doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+};
 
 function openPost() {
   return renderApp(environment, {path: `/posts/${post.id}/view`});
@@ -22,10 +26,7 @@ async function cachePostAndQuit() {
 afterEach(() => jest.useRealTimers());
 
 test('a request times out after 15 seconds', async () => {
-  jest.useFakeTimers({
-    advanceTimers: true,
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-  });
+  jest.useFakeTimers(FAKE_TIMER_OPTIONS);
   const requestReceived = new Promise(resolve => {
     environment.server.setHandler(POST_ROUTE, () => new Promise(() => resolve()));
   });
@@ -34,6 +35,18 @@ test('a request times out after 15 seconds', async () => {
   await act(() => requestReceived);
 
   await act(() => jest.advanceTimersByTimeAsync(15_000));
+
+  expect(await screen.findByText('This is taking too long. Try again.')).toBeOnTheScreen();
+});
+
+test('a network error after 15 seconds counts as a timeout', async () => {
+  jest.useFakeTimers(FAKE_TIMER_OPTIONS);
+  environment.server.setHandler(POST_ROUTE, () => {
+    jest.setSystemTime(Date.now() + 15_000);
+    environment.server.httpServer.closeAllConnections();
+  });
+
+  await openPost();
 
   expect(await screen.findByText('This is taking too long. Try again.')).toBeOnTheScreen();
 });
