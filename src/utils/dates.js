@@ -11,6 +11,7 @@ export const DAY_MS = 24 * HOUR_MS;
 
 const FORMAT_OPTIONS = {
   time: {hour: 'numeric', minute: '2-digit'},
+  time24Hour: {hour: '2-digit', minute: '2-digit', hourCycle: 'h23'},
   timeWithZone: {hour: 'numeric', minute: '2-digit', timeZoneName: 'short'},
   date: {month: 'short', day: 'numeric', year: 'numeric'},
   numericDate: {month: '2-digit', day: '2-digit', year: 'numeric'},
@@ -98,6 +99,13 @@ export function formatCalendarDate(calendarDate) {
 export function getDayKey(instant, timeZone) {
   const [month, day, year] = formatInstant('numericDate', instant, timeZone).split('/');
   return `${year}-${month}-${day}`;
+}
+
+/** Returns the date and time of `instant` in `timeZone`, to the minute, as if they were in UTC. */
+export function getWallTimeMs(instant, timeZone) {
+  const [hour, minute] = formatInstant('time24Hour', instant, timeZone).split(':').map(Number);
+  // Hermes on Android can format midnight as hour 24.
+  return Date.parse(getDayKey(instant, timeZone)) + (hour % 24) * HOUR_MS + minute * MINUTE_MS;
 }
 
 /** Both arguments are 'YYYY-MM-DD'. The result is negative if `endDate` is the earlier one. */

@@ -1,10 +1,6 @@
-import dayjs from 'dayjs';
-import timezonePlugin from 'dayjs/plugin/timezone';
-import utcPlugin from 'dayjs/plugin/utc';
 import {string} from 'yup';
 
-dayjs.extend(utcPlugin);
-dayjs.extend(timezonePlugin);
+import {getWallTimeMs} from '../../../utils/dates';
 
 /** An ISO instant that must be later than the sibling field `startName`, if both are set. */
 export function createEndTimeSchema(startName) {
@@ -23,8 +19,12 @@ export function addMilliseconds(instant, durationMs) {
 
 /** Returns the instant at which a clock in `nextZone` reads what `instant` does in `previousZone`. */
 export function changeTimeZone(instant, previousZone, nextZone) {
-  const wallTime = dayjs(instant).tz(previousZone).format('YYYY-MM-DDTHH:mm');
-  return dayjs.tz(wallTime, nextZone).toISOString();
+  // dayjs's timezone plugin is wrong on iOS, where Hermes labels the 1 of "GMT+1" as the minute.
+  const getOffsetMs = timeMs => getWallTimeMs(timeMs, nextZone) - timeMs;
+  const wallTimeMs = getWallTimeMs(instant, previousZone);
+  // The first estimate can lie on the other side of a daylight saving transition.
+  const estimateMs = wallTimeMs - getOffsetMs(wallTimeMs);
+  return new Date(wallTimeMs - getOffsetMs(estimateMs)).toISOString();
 }
 
 /** "America/New_York" gives "New York". */
