@@ -2,7 +2,7 @@ import asyncio
 import logging
 import smtplib
 from collections.abc import Sequence
-from time import monotonic
+from time import monotonic, sleep, thread_time
 from uuid import UUID
 
 from sqlalchemy import delete
@@ -11,7 +11,7 @@ from lapel.clock import get_current_time
 from lapel.context import AppContext
 from lapel.mail.models import BulkMailContent, MailPriority, OutgoingMail
 from lapel.mail.rendering import render_message
-from lapel.mail.service import CLAIM_DURATION, claim_due_mail, record_attempt
+from lapel.mail.service import BATCH_SIZE, CLAIM_DURATION, claim_due_mail, record_attempt
 from lapel.mail.smtp import open_smtp_connection
 from lapel.organization.models import Organization
 from lapel.organization.service import get_organization
@@ -22,6 +22,8 @@ logger = logging.getLogger(__name__)
 FIRST_PERMANENT_REPLY_CODE = 500
 # A batch must end within its claim, or another worker sends it again.
 MAX_BATCH_DURATION = CLAIM_DURATION / 4
+# Rendering holds the GIL. A pause of this multiple of its CPU time leaves requests three quarters.
+BACKLOG_PAUSE_FACTOR = 3
 
 
 def is_permanent_refusal(error: Exception) -> bool:
@@ -53,8 +55,11 @@ def deliver_batch(
     try:
         with open_smtp_connection(context.settings.smtp_url) as connection:
             for mail in mails:
+                start_cpu_time = thread_time()
                 if deliver_mail(connection, mail, organization, context):
                     finished_ids.add(mail.id)
+                if len(mails) == BATCH_SIZE and mail.priority != MailPriority.URGENT:
+                    sleep((thread_time() - start_cpu_time) * BACKLOG_PAUSE_FACTOR)
                 if context.shutdown_event.is_set() or monotonic() >= deadline:
                     break
     except OSError as error:

@@ -3,6 +3,7 @@
 from email import policy
 from email.message import EmailMessage
 from email.utils import format_datetime, parseaddr
+from functools import lru_cache
 from io import BytesIO
 
 import qrcode
@@ -16,12 +17,24 @@ from lapel.templating import template_environment
 
 # At the default of 78 characters, a long List-Unsubscribe URL is folded into encoded words.
 MESSAGE_POLICY = policy.SMTP.clone(max_line_length=998)
+# PostgreSQL cannot store NUL, so no content contains it.
+UNSUBSCRIBE_PLACEHOLDER = "\x00"
+
+convert_shared_html = lru_cache(maxsize=4)(convert_to_plain_text)
 
 
 def render_qr_code(value: str) -> bytes:
     buffer = BytesIO()
     qrcode.make(value, box_size=12).save(buffer)
     return buffer.getvalue()
+
+
+def render_plain_text(mail: OutgoingMail, html: str) -> str:
+    if not (mail.bulk_content and mail.unsubscribe_path):
+        return convert_to_plain_text(html)
+    # The copies of a bulk mail differ only in this path, and conversion is half of their cost.
+    text = convert_shared_html(html.replace(mail.unsubscribe_path, UNSUBSCRIBE_PLACEHOLDER))
+    return text.replace(UNSUBSCRIBE_PLACEHOLDER, mail.unsubscribe_path)
 
 
 def render_body(mail: OutgoingMail, organization: Organization, public_url: str) -> EmailMessage:
@@ -41,7 +54,7 @@ def render_body(mail: OutgoingMail, organization: Organization, public_url: str)
         attach_qr_code=attach_qr_code,
     )
     message = EmailMessage()
-    message.set_content(convert_to_plain_text(html), cte="quoted-printable")
+    message.set_content(render_plain_text(mail, html), cte="quoted-printable")
     message.add_alternative(html, subtype="html", cte="quoted-printable")
     _, html_part = message.iter_parts()
     for content_id, png in qr_codes_by_content_id.items():

@@ -12,7 +12,7 @@ from lapel.mail.service import DEFAULT_LIFETIME
 from lapel.news.jobs import deliver_due_posts
 from lapel.notifications.models import Notification
 from tests.support.factories import create_membership, create_user
-from tests.support.smtp import get_html
+from tests.support.smtp import get_html, get_text
 
 POST_BODY = {
     "kind": "newsletter",
@@ -83,6 +83,16 @@ async def test_one_click_unsubscribe_stops_the_next_mail(
     await publish_post(title="Summer letter")
 
     assert await inbox.fetch_messages(member.email) == [message]
+
+
+async def test_plain_text_has_the_recipients_own_unsubscribe_link(
+    publish_post, member, attendee, inbox
+):
+    await publish_post()
+
+    for user in (member, attendee):
+        [message] = await inbox.fetch_messages(user.email)
+        assert f"/unsubscribe/news/{user.unsubscribe_token}" in get_text(message)
 
 
 async def test_members_post_reaches_member(db, publish_post, member, inbox):
