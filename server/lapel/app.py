@@ -12,6 +12,7 @@ from lapel.accounts.upload_authorization import UploadAuthorizationMiddleware
 from lapel.context import AppContext
 from lapel.database import create_database_engine, create_session_factory
 from lapel.http.body_limit import BodyLimitMiddleware
+from lapel.http.cache_control import NoStoreMiddleware
 from lapel.http.error_handlers import ErrorResponse, install_error_handlers
 from lapel.http.request_log import RequestLogMiddleware
 from lapel.integrations import load_integrations
@@ -72,6 +73,7 @@ def create_app(
     install_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(UploadAuthorizationMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     for router in ROUTERS:
         app.include_router(router)
