@@ -24,6 +24,19 @@ async def execute_on_server(database_url: str, statement: str) -> object:
         await connection.close()
 
 
+async def drop_database(server_url: str, name: str) -> None:
+    try:
+        await execute_on_server(server_url, f"DROP DATABASE {name} WITH (FORCE)")
+    except asyncpg.InsufficientPrivilegeError:
+        # An ordinary role's FORCE fails on an autovacuum worker, which a plain DROP stops.
+        await execute_on_server(
+            server_url,
+            "SELECT count(pg_terminate_backend(pid)) FROM pg_stat_activity"
+            f" WHERE datname = '{name}' AND usename = current_user",
+        )
+        await execute_on_server(server_url, f"DROP DATABASE {name}")
+
+
 @contextmanager
 def create_temporary_database(
     server_url: str, name_prefix: str, template_name: str | None = None
@@ -38,4 +51,4 @@ def create_temporary_database(
         apply_migrations(database_url)
         yield database_url
     finally:
-        asyncio.run(execute_on_server(server_url, f"DROP DATABASE {name} WITH (FORCE)"))
+        asyncio.run(drop_database(server_url, name))
