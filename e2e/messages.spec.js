@@ -83,6 +83,40 @@ test('a queued photo survives a restart and opens full screen for the recipient'
   await expect(recipientPage.getByRole('img', {name: 'Full-size photo'})).toBeAttached();
 });
 
+test('a conversation read offline is marked read after reconnection', async ({chat, openApp}) => {
+  const page = await openApp(chat.recipient);
+  await page.getByRole('tab', {name: 'Messages'}).click();
+  const senderPage = await openApp(chat.sender, {path: chat.path});
+  await sendMessage(senderPage, 'Coffee afterwards?');
+  const unreadRow = page.getByRole('button', {name: 'Amara Okafor, 1 unread'});
+  await unreadRow.waitFor();
+  await goOffline(page);
+
+  await unreadRow.click();
+  await getMessageList(page).getByText('Coffee afterwards?').waitFor();
+  await page.getByRole('button', {name: 'Back'}).click();
+  await goOnline(page);
+
+  await expect(getMessageList(senderPage).getByText(/^Read /)).toBeVisible();
+  await expect(page.getByRole('tab', {name: 'Messages', exact: true})).toBeVisible();
+});
+
+test('a message that is not on the phone stays unread offline', async ({chat, db, openApp}) => {
+  await insertMessages(db, chat.id, chat.sender, 1);
+  const page = await openApp(chat.recipient);
+  await page.getByRole('tab', {name: 'Messages'}).click();
+  await sendMessage(await openApp(chat.sender, {path: chat.path}), 'Coffee afterwards?');
+  const unreadRow = page.getByRole('button', {name: 'Amara Okafor, 2 unread'});
+  await unreadRow.waitFor();
+  await goOffline(page);
+
+  await unreadRow.click();
+  await getMessageList(page).getByText('Coffee afterwards?').waitFor();
+  await page.getByRole('button', {name: 'Back'}).click();
+
+  await expect(unreadRow).toBeVisible();
+});
+
 test('a message and a deletion missed offline appear after reconnection', async ({
   chat,
   db,

@@ -1,6 +1,6 @@
 import {addListener} from '@reduxjs/toolkit';
 
-import {typingExpired} from '../../store/chatSlice';
+import {selectIsChatConnected, typingExpired} from '../../store/chatSlice';
 import {
   deviceConnectivityChanged,
   hasReconnected,
@@ -67,13 +67,19 @@ function addTypingExpiry(startListening) {
   });
 }
 
-/** Throttles `read` frames, because every reader of a busy room would send one for each message. */
+/**
+ * Defers `read` frames while the socket is disconnected. Also throttles them, because every reader
+ * of a busy room would send one for each message.
+ */
 function addReadSender(startListening) {
   const latestSequenceNumbers = new Map();
 
   startListening({
     actionCreator: conversationRead,
-    async effect({payload: {conversationId, sequenceNumber}}, {delay, dispatch}) {
+    async effect(
+      {payload: {conversationId, sequenceNumber}},
+      {condition, delay, dispatch, getState},
+    ) {
       const isThrottled = latestSequenceNumbers.has(conversationId);
       latestSequenceNumbers.set(conversationId, sequenceNumber);
       if (isThrottled) {
@@ -81,6 +87,9 @@ function addReadSender(startListening) {
       }
       let sentNumber;
       while (sentNumber !== latestSequenceNumbers.get(conversationId)) {
+        if (!selectIsChatConnected(getState())) {
+          await condition(matchFrames('auth:success'));
+        }
         sentNumber = latestSequenceNumbers.get(conversationId);
         dispatch(sendFrame({type: 'read', conversationId, sequenceNumber: sentNumber}));
         await delay(READ_INTERVAL_MS);

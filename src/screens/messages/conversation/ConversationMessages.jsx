@@ -20,6 +20,13 @@ const EMPTY_MESSAGES = {
   event_room: 'Attendees and staff who join this room see what you write here.',
 };
 
+function hasEveryUnreadMessage({lastReadSequenceNumber, lastSequenceNumber}, messages) {
+  const unreadMessages = messages.filter(
+    ({sequenceNumber}) => sequenceNumber > lastReadSequenceNumber,
+  );
+  return unreadMessages.length === lastSequenceNumber - lastReadSequenceNumber;
+}
+
 /** `sync` is the result of `useMessageSync`. */
 export default function ConversationMessages({conversation, sync}) {
   const {id: conversationId, type, peerReadMarker} = conversation;
@@ -27,8 +34,11 @@ export default function ConversationMessages({conversation, sync}) {
   const {messages, olderCursor} = useSelector(state => selectHistory(state, conversationId)) ?? {};
   const pendingMessages = usePendingMessages(conversationId, currentUserId);
   const {unreadRange, error, synchronize} = sync;
-  const isSynchronized = unreadRange !== null && !error;
-  useReadMarker(conversationId, isSynchronized ? messages?.at(-1)?.sequenceNumber : undefined);
+  // After a failed synchronization the history can lack messages, which must stay unread.
+  const canMarkRead = error
+    ? hasEveryUnreadMessage(conversation, messages ?? [])
+    : unreadRange !== null;
+  useReadMarker(conversationId, canMarkRead ? messages?.at(-1)?.sequenceNumber : undefined);
 
   const rows = useMemo(
     () =>

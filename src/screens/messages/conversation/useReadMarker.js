@@ -24,8 +24,9 @@ export function useReadMarker(conversationId, sequenceNumber) {
     }
   }, [conversationId, dispatch, isVisible]);
 
+  // `isConnected` is a dependency so that a reconnection repeats a frame that a dead socket lost.
   useEffect(() => {
-    if (isVisible && isConnected && sequenceNumber) {
+    if (isVisible && sequenceNumber) {
       dispatch(conversationRead({conversationId, sequenceNumber}));
     }
   }, [conversationId, dispatch, isConnected, isVisible, sequenceNumber]);
