@@ -11,6 +11,7 @@ import ScrollContent from '../../components/layout/ScrollContent';
 import MembershipPrompt from '../../components/membership/MembershipPrompt';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useMembership} from '../../hooks/useMembership';
+import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import {useUnreadNotificationCount} from '../../hooks/useUnreadNotificationCount';
 import {useGetHomeQuery, useGetOrganizationQuery} from '../../services/api';
 import {hasBlockingError} from '../../utils/errors';
@@ -26,6 +27,7 @@ export default function HomeScreen({navigation}) {
   const homeQuery = useGetHomeQuery();
   const unreadCount = useUnreadNotificationCount();
   const {membership, query: membershipQuery} = useMembership();
+  useRefetchOnFocus(membershipQuery);
   const openEvents = () => navigation.navigate('Events');
 
   return (

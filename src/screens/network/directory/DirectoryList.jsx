@@ -10,7 +10,12 @@ import ScrollContent from '../../../components/layout/ScrollContent';
 import PagedList from '../../../components/lists/PagedList';
 import PersonRow from '../../../components/lists/PersonRow';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
-import {useGetOrganizationQuery, useSearchDirectoryInfiniteQuery} from '../../../services/api';
+import {useRefetchOnFocus} from '../../../hooks/useRefetchOnFocus';
+import {
+  useGetAccountQuery,
+  useGetOrganizationQuery,
+  useSearchDirectoryInfiniteQuery,
+} from '../../../services/api';
 import {formatTag} from '../../../utils/text';
 import NoMatchesState from '../NoMatchesState';
 
@@ -83,6 +88,8 @@ export default function DirectoryList({query, onClearSearch}) {
 
 function JoinInvitation() {
   const navigation = useNavigation();
+  // Staff can grant the membership while the app is open, which changes the account's `role`.
+  useRefetchOnFocus(useGetAccountQuery());
 
   return (
     <ScrollContent>
