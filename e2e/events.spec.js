@@ -63,6 +63,17 @@ test('an ended event is under Past events', async ({db, openApp}) => {
   await expect(page.getByRole('button', {name: event.title})).toBeVisible();
 });
 
+test('“Browse the full agenda” scrolls the event to its sessions', async ({db, openApp}) => {
+  const [attendee, event] = [await createAttendee(db), await createEvent(db)];
+  await createTicket(db, attendee, event);
+  const session = await createSession(db, event);
+  const page = await openApp(attendee, {path: `/events/${event.id}/my-agenda`});
+
+  await page.getByRole('button', {name: 'Browse the full agenda'}).click();
+
+  await expect(page.getByRole('button', {name: `Star ${session.title}`})).toBeInViewport();
+});
+
 test('ical.js reads what staff typed from the calendar file', async ({db, openApp}) => {
   const startsAt = new Date('2099-03-18T13:00:00Z');
   const description = `${TYPED_TEXT}\n\n END:VEVENT\n\t${TYPED_TEXT}`;

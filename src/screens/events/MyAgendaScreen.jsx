@@ -31,7 +31,8 @@ export default function MyAgendaScreen({navigation, route}) {
   );
   const browseAction = {
     label: 'Browse the full agenda',
-    onPress: () => navigation.navigate('EventDetail', {eventId}, {pop: true}),
+    onPress: () =>
+      navigation.navigate('EventDetail', {eventId, scrollsToAgenda: true}, {pop: true}),
   };
 
   function renderContent() {

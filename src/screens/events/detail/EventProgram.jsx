@@ -1,5 +1,6 @@
+import {useNavigation, useRoute} from '@react-navigation/native';
 import {AnimatedFlashList} from '@shopify/flash-list';
-import {useContext, useMemo, useRef, useState} from 'react';
+import {useContext, useEffect, useMemo, useRef, useState} from 'react';
 import {Animated, StyleSheet, View} from 'react-native';
 
 import EmptyState from '../../../components/feedback/EmptyState';
@@ -21,10 +22,13 @@ const getItemId = item => item.id;
 
 /** One virtualized list: the overview is its header, and the selected tab supplies its rows. */
 export default function EventProgram({event, agendaQuery, onRefresh}) {
+  const navigation = useNavigation();
+  const {scrollsToAgenda} = useRoute().params;
   const {scrollOffset} = useContext(ScreenContext);
   const toolbarHeight = useToolbarHeight();
   const listRef = useRef(null);
-  const overviewHeightRef = useRef(0);
+  const [overviewHeight, setOverviewHeight] = useState(0);
+  const tabsOffset = overviewHeight - toolbarHeight;
   const [refreshEvent, isRefreshing] = useAsyncAction(onRefresh);
   const [tabName, setTabName] = useState('agenda');
 
@@ -43,13 +47,20 @@ export default function EventProgram({event, agendaQuery, onRefresh}) {
     [scrollOffset],
   );
 
+  useEffect(() => {
+    if (scrollsToAgenda && hasFilters && tabsOffset > 0) {
+      listRef.current.scrollToOffset({offset: tabsOffset});
+      navigation.setParams({scrollsToAgenda: false});
+    }
+  }, [hasFilters, navigation, scrollsToAgenda, tabsOffset]);
+
   function measureOverview({nativeEvent}) {
-    overviewHeightRef.current = nativeEvent.layout.height;
+    setOverviewHeight(nativeEvent.layout.height);
   }
 
   // Keeps the search field and its results above the keyboard.
   function scrollToTabs() {
-    listRef.current.scrollToOffset({offset: overviewHeightRef.current - toolbarHeight});
+    listRef.current.scrollToOffset({offset: tabsOffset});
   }
 
   return (
