@@ -61,6 +61,26 @@ test('acceptance 5: the first scan is green and the second is amber', async ({db
   await expectResult(page, AMBER, `Already checked in at ${time}`);
 });
 
+test('an open ticket shows its check-in', async ({createApiClient, db, openApp}) => {
+  const staffClient = await createApiClient(await createStaff(db));
+  const page = await openApp(attendee, {path: `/events/${event.id}/ticket`});
+  await page.getByText('Confirmed').waitFor();
+
+  await staffClient.post('/checkin', {eventId: event.id, ticketCode: ticket.ticketCode});
+
+  await expect(page.getByText(/^Checked in/)).toBeVisible();
+});
+
+test('a name that has no ticket prefills the form that issues one', async ({db, openApp}) => {
+  const page = await openScanner(openApp, await createStaff(db), event);
+  await page.getByRole('button', {name: 'Find by name'}).click();
+  await page.getByRole('searchbox').fill('Walter Inman');
+
+  await page.getByRole('button', {name: 'Issue a ticket'}).click();
+
+  await expect(page.getByLabel('Full name')).toHaveValue('Walter Inman');
+});
+
 test('acceptance 6: a ticket for another event is red', async ({db, openApp}) => {
   const otherEvent = await createEvent(db, {title: 'CFO Dinner'});
   const page = await openScanner(openApp, await createStaff(db), otherEvent);

@@ -80,9 +80,7 @@ export default function Screen({
             style={[
               styles.footer,
               {paddingBottom: footerInset},
-              background === 'header'
-                ? {borderColor: colors.header}
-                : {backgroundColor: colors.surface, borderColor: colors.border},
+              {backgroundColor: colors.surface, borderColor: colors.border},
             ]}>
             <FontScaleLimit maxScale={MAX_FOOTER_FONT_SCALE}>{footer}</FontScaleLimit>
           </View>

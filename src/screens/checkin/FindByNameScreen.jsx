@@ -55,7 +55,7 @@ export default function FindByNameScreen({navigation, route}) {
             action={
               query && {
                 label: 'Issue a ticket',
-                onPress: () => navigation.navigate('StaffIssueTicket', {eventId}),
+                onPress: () => navigation.navigate('StaffIssueTicket', {eventId, holderName: text}),
               }
             }
           />

@@ -28,9 +28,9 @@ const issuanceSchema = object({
   ticketTypeId: string().required('Choose a ticket type.'),
 });
 
-function createInitialValues(event) {
+function createInitialValues(event, holderName) {
   return {
-    name: '',
+    name: holderName,
     email: '',
     ticketTypeId: event.ticketTypes.find(({sold, capacity}) => sold < capacity)?.id ?? '',
     isComplimentary: false,
@@ -45,7 +45,8 @@ function buildTicketTypeOption({id, name, priceCents, currency, capacity, sold})
 }
 
 export default function IssueTicketScreen({navigation, route}) {
-  const eventQuery = useGetStaffEventQuery({eventId: route.params.eventId}, FORM_QUERY_OPTIONS);
+  const {eventId, holderName = ''} = route.params;
+  const eventQuery = useGetStaffEventQuery({eventId}, FORM_QUERY_OPTIONS);
   const [issueTicket] = useIssueTicketMutation();
   const [issuanceId] = useState(() => nanoid());
 
@@ -63,7 +64,7 @@ export default function IssueTicketScreen({navigation, route}) {
           overline={event.title}
           title={TITLE}
           submitLabel="Issue ticket"
-          initialValues={createInitialValues(event)}
+          initialValues={createInitialValues(event, holderName)}
           validationSchema={issuanceSchema}
           onSubmit={submitIssuance}>
           <Card>

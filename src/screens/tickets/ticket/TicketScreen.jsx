@@ -56,16 +56,6 @@ export default function TicketScreen({navigation, route}) {
             onPress={() => setIsMenuOpen(true)}
           />
         )
-      }
-      footer={
-        eventTickets && (
-          <Button
-            label="Join event room"
-            icon={ChatBubbleLeftRightIcon}
-            variant="accent"
-            onPress={() => navigation.navigate('Conversation', {eventId})}
-          />
-        )
       }>
       <QueryBoundary query={ticketsQuery} skeleton={<CardSkeleton cardCount={1} />}>
         {({event, tickets, paymentIds}) => (
@@ -76,6 +66,13 @@ export default function TicketScreen({navigation, route}) {
                 tickets={tickets}
                 index={ticketIndex}
                 onIndexChange={setPageIndex}
+              />
+              {/* A footer would cover part of the QR code in a short window. */}
+              <Button
+                label="Join event room"
+                icon={ChatBubbleLeftRightIcon}
+                variant="accent"
+                onPress={() => navigation.navigate('Conversation', {eventId})}
               />
             </ScrollContent>
             <TicketMenu
