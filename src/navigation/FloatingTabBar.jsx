@@ -1,4 +1,4 @@
-import {Platform, StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import Touchable from '../components/buttons/Touchable';
 import CountBadge from '../components/chips/CountBadge';
@@ -9,6 +9,8 @@ import {useTheme} from '../ThemeContext';
 
 const ICON_SIZE = 22;
 const MAX_LABEL_SCALE = 1.2;
+// In a narrower window, the longest label does not fit a pill of one fifth of the bar.
+const MIN_WINDOW_WIDTH_FOR_EQUAL_TABS = 360;
 
 // The iOS inset includes empty space above the home indicator. The Android inset has none.
 const INSET_ADJUSTMENT = Platform.OS === 'android' ? spacing.sm : -spacing.md;
@@ -56,6 +58,7 @@ function Tab({options, isFocused, onPress}) {
   const {colors} = useTheme();
   const {title, tabBarIcon, tabBarBadge} = options;
   const color = isFocused ? 'onPrimary' : 'textSecondary';
+  const hasEqualWidth = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_EQUAL_TABS;
 
   return (
     <Touchable
@@ -63,7 +66,11 @@ function Tab({options, isFocused, onPress}) {
       aria-label={tabBarBadge ? `${title}, ${tabBarBadge} unread` : title}
       aria-selected={isFocused}
       onPress={onPress}
-      style={[styles.tab, {backgroundColor: isFocused ? colors.primary : colors.surface}]}>
+      style={[
+        styles.tab,
+        hasEqualWidth && styles.equalTab,
+        {backgroundColor: isFocused ? colors.primary : colors.surface},
+      ]}>
       <View aria-hidden>
         {tabBarIcon({focused: isFocused, color: colors[color], size: ICON_SIZE})}
       </View>
@@ -109,6 +116,7 @@ const styles = StyleSheet.create({
     gap: 2,
     borderRadius: radii.pill,
   },
+  equalTab: {flexBasis: 0, paddingHorizontal: spacing.xs},
   label: {fontSize: 11, lineHeight: 14},
   badge: {position: 'absolute', top: 1, left: '50%', marginLeft: 6},
 });

@@ -3,7 +3,7 @@ import SignalSlashIcon from 'react-native-heroicons/outline/SignalSlashIcon';
 import FontScaleLimit from '../text/FontScaleLimit';
 import Banner from './Banner';
 
-export default function OfflineBanner({message = 'Showing what was last saved', style}) {
+export default function OfflineBanner({message = 'Showing saved content', style}) {
   return (
     <FontScaleLimit>
       <Banner

@@ -119,7 +119,13 @@ const styles = StyleSheet.create({
   card: {borderRadius: radii.card},
   face: {gap: spacing.xxl, padding: spacing.xl, borderRadius: radii.card, overflow: 'hidden'},
   topRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.md},
-  bottomRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.md},
+  bottomRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    gap: spacing.md,
+  },
   organization: {
     flexGrow: 1,
     flexShrink: 1,

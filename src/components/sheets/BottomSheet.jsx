@@ -119,7 +119,7 @@ export default function BottomSheet({
             ) : (
               children
             )}
-            {footer && <View style={styles.content}>{footer}</View>}
+            {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
           </SheetContent>
         </Animated.View>
         {isVisible && <ToastHost />}
@@ -208,4 +208,5 @@ const styles = StyleSheet.create({
   },
   title: {flexShrink: 1},
   content: {gap: 14, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg},
+  footer: {paddingTop: spacing.sm},
 });

@@ -7,6 +7,8 @@ import {
 import {formatZonedTime} from '../../utils/events';
 import {joinWithDot} from '../../utils/text';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** "8:52 AM" today, and "Mar 18, 8:52 AM" on another day. */
 export function formatScanTime(instant, timeZone) {
   return getDayKey(instant, timeZone) === getDayKey(Date.now(), timeZone)
@@ -41,7 +43,8 @@ export function describeOutcome(outcome, timeZone) {
     return {tone: 'success', title, message: describeSeat(ticket)};
   }
   if (result === 'already_checked_in') {
-    const title = `Already checked in at ${formatScanTime(checkedInAt, timeZone)}`;
+    const scanTime = formatScanTime(checkedInAt, timeZone).replaceAll(' ', NO_BREAK_SPACE);
+    const title = `Already checked in at ${scanTime}`;
     return {tone: 'warning', title, message: joinWithDot(ticket.holderName, ticket.ticketTypeName)};
   }
   return {tone: 'danger', title: 'Invalid / wrong event', message: describeRejection(outcome)};

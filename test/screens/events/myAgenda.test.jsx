@@ -103,7 +103,7 @@ test('muting Events cancels the reminders', async () => {
 test('a session that starts during another is marked', async () => {
   await openMyAgenda([session, createSession({id: 'session-2', startsAt: '2099-03-18T13:30:00Z'})]);
 
-  expect(await screen.findByText('Overlaps 9:00 AM')).toBeOnTheScreen();
+  expect(await screen.findByText('Overlaps 9:00')).toBeOnTheScreen();
 });
 
 test('consecutive sessions do not overlap', async () => {

@@ -43,7 +43,7 @@ export default function PersonalSchedule({sessions, timeZone}) {
         {overlap && (
           <Chip
             icon={ExclamationTriangleIcon}
-            label={`Overlaps ${formatTime(overlap.startsAt, timeZone)}`}
+            label={`Overlaps ${formatTime(overlap.startsAt, timeZone).split(' ')[0]}`}
             tone="warning"
           />
         )}

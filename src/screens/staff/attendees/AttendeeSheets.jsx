@@ -98,6 +98,7 @@ export default function AttendeeSheets({eventId, timeZone, attendee, sheetName, 
             onPress: () => onSheetChange('cancellation'),
           },
         ]}
+        closeLabel="Done"
         {...getSheetProps('menu')}>
         <DetailTable rows={buildDetailRows(attendee, timeZone)} />
       </ActionSheet>

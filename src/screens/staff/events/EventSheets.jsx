@@ -52,6 +52,7 @@ export default function EventSheets({event, sheetName, onSheetChange}) {
       <ActionSheet
         {...getSheetProps('menu')}
         title={event.title}
+        closeLabel="Done"
         actions={listMenuItems(event).map(item => ({
           ...item,
           onPress: () => onSheetChange(item.name),
