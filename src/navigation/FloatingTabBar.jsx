@@ -10,7 +10,7 @@ import {useTheme} from '../ThemeContext';
 const ICON_SIZE = 22;
 const MAX_LABEL_SCALE = 1.2;
 // In a narrower window, the longest label does not fit a pill of one fifth of the bar.
-const MIN_WINDOW_WIDTH_FOR_EQUAL_TABS = 360;
+const MIN_WINDOW_WIDTH_FOR_EQUAL_TABS = 375;
 
 // The iOS inset includes empty space above the home indicator. The Android inset has none.
 const INSET_ADJUSTMENT = Platform.OS === 'android' ? spacing.sm : -spacing.md;
@@ -58,7 +58,8 @@ function Tab({options, isFocused, onPress}) {
   const {colors} = useTheme();
   const {title, tabBarIcon, tabBarBadge} = options;
   const color = isFocused ? 'onPrimary' : 'textSecondary';
-  const hasEqualWidth = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_EQUAL_TABS;
+  const {width, fontScale} = useWindowDimensions();
+  const hasEqualWidth = width / fontScale >= MIN_WINDOW_WIDTH_FOR_EQUAL_TABS;
 
   return (
     <Touchable
