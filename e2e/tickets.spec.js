@@ -71,6 +71,18 @@ test('a new ticket shows after an offline cold start', async ({db, openApp}) => 
   await expect(getQrCode(page)).toBeVisible();
 });
 
+test('Registration leads a ticket holder to their ticket', async ({db, openApp}) => {
+  const [holder, event] = [await createAttendee(db), await createEvent(db)];
+  await createTicketType(db, event);
+  await createTicket(db, holder, event);
+  const page = await openApp(holder, {path: `/events/${event.id}/register`});
+  await page.getByText('You already have a ticket.').waitFor();
+
+  await pressButton(page, 'Show ticket');
+
+  await expect(getQrCode(page)).toBeVisible();
+});
+
 test('a transferred ticket moves to the other account', async ({db, openApp}) => {
   const [holder, recipient] = [await createAttendee(db), await createAttendee(db)];
   const event = await createEvent(db);

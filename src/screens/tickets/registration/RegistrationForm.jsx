@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useFormikContext} from 'formik';
 import QueueListIcon from 'react-native-heroicons/outline/QueueListIcon';
 
@@ -33,6 +34,7 @@ export default function RegistrationForm({
   onQuantityChange,
   onRefresh,
 }) {
+  const navigation = useNavigation();
   const quantity = useFormikContext().values.attendees.length;
   const isPaid = ticketType.priceCents > 0;
   const offerExpiresAt = ticketType.waitlistEntry?.offerExpiresAt;
@@ -52,6 +54,16 @@ export default function RegistrationForm({
         <RowGroup>
           <EventRow event={options.event} />
         </RowGroup>
+        {options.hasTicket && ticketType.restriction !== 'already_registered' && (
+          <Banner
+            tone="success"
+            title="You already have a ticket."
+            action={{
+              label: 'Show ticket',
+              onPress: () => navigation.popTo('Ticket', {eventId: options.event.id}),
+            }}
+          />
+        )}
         {hasHoldEnded && (
           <Banner
             tone="warning"
