@@ -38,6 +38,20 @@ test('staff remove a reported message', async ({chat, db, openApp}) => {
   await expect(getMessageList(page).getByText('Message deleted')).toBeVisible();
 });
 
+test('an open dashboard counts a new report', async ({chat, createApiClient, db, openApp}) => {
+  const api = await createApiClient(chat.recipient);
+  const page = await openApp(await createStaff(db), {
+    path: '/staff',
+    beforeLaunch: newPage => newPage.clock.install(),
+  });
+  await page.getByText('Active members').waitFor();
+
+  await api.post('/reports', {userId: chat.sender.id, reason: 'harassment'});
+  await page.clock.fastForward('00:15');
+
+  await expect(page.getByRole('button', {name: 'Reports 1'})).toBeVisible();
+});
+
 test('a block replaces the composer until it is lifted', async ({chat, openApp}) => {
   const page = await openApp(chat.recipient, {path: chat.path});
 

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import BanknotesIcon from 'react-native-heroicons/outline/BanknotesIcon';
 import BuildingLibraryIcon from 'react-native-heroicons/outline/BuildingLibraryIcon';
 import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
@@ -19,6 +19,7 @@ import ListRow from '../../../components/lists/ListRow';
 import RowGroup from '../../../components/lists/RowGroup';
 import {useRefetchOnFocus} from '../../../hooks/useRefetchOnFocus';
 import {useGetDashboardQuery, useGetReportSummaryQuery} from '../../../services/api';
+import {SECOND_MS} from '../../../utils/dates';
 import CheckinCards from './CheckinCards';
 import CreateMenu from './CreateMenu';
 import DashboardSkeleton from './DashboardSkeleton';
@@ -27,10 +28,17 @@ import MemberOverview from './MemberOverview';
 import RevenueChart from './RevenueChart';
 import SetupChecklist from './SetupChecklist';
 
+const POLLING_INTERVAL_MS = 15 * SECOND_MS;
+
 export default function StaffToolsScreen() {
-  const dashboardQuery = useGetDashboardQuery();
+  const isFocused = useIsFocused();
+  const pollingOptions = {
+    pollingInterval: isFocused ? POLLING_INTERVAL_MS : 0,
+    skipPollingIfUnfocused: true,
+  };
+  const dashboardQuery = useGetDashboardQuery(undefined, pollingOptions);
   const {currentData: dashboard, error, refetch} = dashboardQuery;
-  const reportsQuery = useGetReportSummaryQuery();
+  const reportsQuery = useGetReportSummaryQuery(undefined, pollingOptions);
   useRefetchOnFocus(reportsQuery);
 
   if (error?.status === 403) {
