@@ -1,4 +1,4 @@
-import {changeTimeZone} from '../../../src/screens/staff/shared/times';
+import {changeTimeZone} from '../../../src/screens/staff/common/times';
 
 test.each([
   ['a whole-hour offset', '2027-03-18T09:30', 'Europe/Berlin', '+01:00'],

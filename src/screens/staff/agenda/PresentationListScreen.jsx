@@ -15,8 +15,8 @@ import PresentationRow from '../../../components/lists/PresentationRow';
 import RowGroup from '../../../components/lists/RowGroup';
 import ListSkeleton from '../../../components/skeletons/ListSkeleton';
 import {useDeletePresentationMutation, useGetAgendaQuery} from '../../../services/api';
-import ConfirmRequestSheet from '../shared/ConfirmRequestSheet';
-import {useDocumentPicker} from '../shared/useDocumentPicker';
+import ConfirmRequestSheet from '../common/ConfirmRequestSheet';
+import {useDocumentPicker} from '../common/useDocumentPicker';
 import PresentationUploadSheet from './PresentationUploadSheet';
 
 const MAX_FILE_MEGABYTES = 100;

@@ -13,11 +13,11 @@ import {
 } from '../../../services/api';
 import {MINUTE_MS} from '../../../utils/dates';
 import {createTextSchema} from '../../../utils/forms';
-import {createFormValues} from '../shared/createFormValues';
-import DeleteButton from '../shared/DeleteButton';
-import FormBoundary, {FORM_QUERY_OPTIONS} from '../shared/FormBoundary';
-import FormTimeRange from '../shared/FormTimeRange';
-import {addMilliseconds, endTimeSchema, startTimeSchema} from '../shared/times';
+import {createFormValues} from '../common/createFormValues';
+import DeleteButton from '../common/DeleteButton';
+import FormBoundary, {FORM_QUERY_OPTIONS} from '../common/FormBoundary';
+import FormTimeRange from '../common/FormTimeRange';
+import {addMilliseconds, endTimeSchema, startTimeSchema} from '../common/times';
 import SessionSpeakersField from './SessionSpeakersField';
 
 const DEFAULT_DURATION_MS = 45 * MINUTE_MS;

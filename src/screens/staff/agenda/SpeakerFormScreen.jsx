@@ -12,10 +12,10 @@ import {
   useUpdateSpeakerMutation,
 } from '../../../services/api';
 import {createTextSchema} from '../../../utils/forms';
-import {createFormValues} from '../shared/createFormValues';
-import DeleteButton from '../shared/DeleteButton';
-import FormBoundary, {FORM_QUERY_OPTIONS} from '../shared/FormBoundary';
-import FormImageField from '../shared/FormImageField';
+import {createFormValues} from '../common/createFormValues';
+import DeleteButton from '../common/DeleteButton';
+import FormBoundary, {FORM_QUERY_OPTIONS} from '../common/FormBoundary';
+import FormImageField from '../common/FormImageField';
 
 const EMPTY_SPEAKER = {name: '', title: '', company: '', bio: '', photoImageId: null};
 

@@ -14,7 +14,7 @@ import {formatDateTime} from '../../../utils/dates';
 import {formatPrice} from '../../../utils/money';
 import {joinWithDot} from '../../../utils/text';
 import {formatTicketCode} from '../../../utils/ticketCodes';
-import MarkReceivedSheet from '../shared/MarkReceivedSheet';
+import MarkReceivedSheet from '../common/MarkReceivedSheet';
 import CancelSeatSheet from './CancelSeatSheet';
 
 function buildDetailRows(attendee, timeZone) {

@@ -18,7 +18,7 @@ import {getPhase} from '../../../utils/events';
 import {createTextSchema} from '../../../utils/forms';
 import {formatMoney, formatPrice} from '../../../utils/money';
 import {formatNumber, joinWithDot} from '../../../utils/text';
-import FormBoundary, {FORM_QUERY_OPTIONS} from '../shared/FormBoundary';
+import FormBoundary, {FORM_QUERY_OPTIONS} from '../common/FormBoundary';
 
 const TITLE = 'Issue a ticket';
 

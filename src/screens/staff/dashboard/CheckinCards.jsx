@@ -9,7 +9,7 @@ import Text from '../../../components/text/Text';
 import {useCurrentTime} from '../../../hooks/useCurrentTime';
 import {spacing} from '../../../theme';
 import {HOUR_MS, MINUTE_MS} from '../../../utils/dates';
-import {describeCheckIns} from '../shared/eventFigures';
+import {describeCheckIns} from '../common/eventFigures';
 
 const CHECKIN_LEAD_TIME_MS = 3 * HOUR_MS;
 

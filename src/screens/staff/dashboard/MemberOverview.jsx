@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 
 import {formatCount, formatNumber} from '../../../utils/text';
-import StatTileRow from '../shared/StatTileRow';
+import StatTileRow from '../common/StatTileRow';
 import {formatCompactNumber} from './formatCompactNumber';
 import MonthlyChart from './MonthlyChart';
 

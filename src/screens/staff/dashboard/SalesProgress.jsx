@@ -1,7 +1,7 @@
 import ProgressBar from '../../../components/feedback/ProgressBar';
 import Field from '../../../components/inputs/Field';
 import {getPhase} from '../../../utils/events';
-import {describeCheckIns, describeSales} from '../shared/eventFigures';
+import {describeCheckIns, describeSales} from '../common/eventFigures';
 
 /**
  * Check-ins from the first scan or the start of the event, and seats sold before that.

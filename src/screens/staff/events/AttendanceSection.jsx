@@ -6,7 +6,7 @@ import Section from '../../../components/layout/Section';
 import ListRow from '../../../components/lists/ListRow';
 import RowGroup from '../../../components/lists/RowGroup';
 import {formatCount} from '../../../utils/text';
-import {describeCheckIns} from '../shared/eventFigures';
+import {describeCheckIns} from '../common/eventFigures';
 
 /** @param {{event: import('../../../services/api/generated/schema').StaffEventDetail}} props */
 export default function AttendanceSection({event}) {

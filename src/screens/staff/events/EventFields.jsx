@@ -8,9 +8,9 @@ import Card from '../../../components/layout/Card';
 import Section from '../../../components/layout/Section';
 import RowGroup from '../../../components/lists/RowGroup';
 import {useGetOrganizationQuery} from '../../../services/api';
-import FormImageField from '../shared/FormImageField';
-import FormRegionalSelect from '../shared/FormRegionalSelect';
-import FormTimeRange from '../shared/FormTimeRange';
+import FormImageField from '../common/FormImageField';
+import FormRegionalSelect from '../common/FormRegionalSelect';
+import FormTimeRange from '../common/FormTimeRange';
 import {applyTimeZone} from './eventForm';
 
 /** `changeEffects` goes below the time and venue. */

@@ -1,6 +1,6 @@
 import {formatMoney} from '../../../utils/money';
 import {formatNumber} from '../../../utils/text';
-import StatTileRow from '../shared/StatTileRow';
+import StatTileRow from '../common/StatTileRow';
 
 /** @param {{event: import('../../../services/api/generated/schema').StaffEventDetail}} props */
 export default function EventFigureTiles({event}) {

@@ -13,8 +13,8 @@ import {
   useUpdateEventMutation,
 } from '../../../services/api';
 import {formatCount} from '../../../utils/text';
-import {createFormValues} from '../shared/createFormValues';
-import FormBoundary, {FORM_QUERY_OPTIONS} from '../shared/FormBoundary';
+import {createFormValues} from '../common/createFormValues';
+import FormBoundary, {FORM_QUERY_OPTIONS} from '../common/FormBoundary';
 import EventFields from './EventFields';
 import {EMPTY_EVENT, eventSchema, isSameInstant, notifiesTicketHolders} from './eventForm';
 

@@ -11,7 +11,7 @@ import {
   useUnpublishEventMutation,
 } from '../../../services/api';
 import {getPhase} from '../../../utils/events';
-import ConfirmRequestSheet from '../shared/ConfirmRequestSheet';
+import ConfirmRequestSheet from '../common/ConfirmRequestSheet';
 import CancelEventSheet from './CancelEventSheet';
 import DuplicateEventSheet from './DuplicateEventSheet';
 

@@ -18,7 +18,7 @@ import {useSearchText} from '../../../hooks/useSearchText';
 import {useListStaffEventsInfiniteQuery} from '../../../services/api';
 import {formatDate} from '../../../utils/dates';
 import {joinWithDot} from '../../../utils/text';
-import {describeSales} from '../shared/eventFigures';
+import {describeSales} from '../common/eventFigures';
 import EventStatusChip from './EventStatusChip';
 
 const STATUS_OPTIONS = [

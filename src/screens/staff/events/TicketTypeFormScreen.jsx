@@ -15,9 +15,9 @@ import {
   useUpdateTicketTypeMutation,
 } from '../../../services/api';
 import {formatNumber} from '../../../utils/text';
-import DeleteButton from '../shared/DeleteButton';
-import FormBoundary, {FORM_QUERY_OPTIONS} from '../shared/FormBoundary';
-import FormRegionalSelect from '../shared/FormRegionalSelect';
+import DeleteButton from '../common/DeleteButton';
+import FormBoundary, {FORM_QUERY_OPTIONS} from '../common/FormBoundary';
+import FormRegionalSelect from '../common/FormRegionalSelect';
 import {
   buildTicketTypeInput,
   createTicketTypeSchema,

@@ -7,7 +7,7 @@ import RowGroup from '../../../components/lists/RowGroup';
 import {formatMonthDay} from '../../../utils/dates';
 import {formatPrice} from '../../../utils/money';
 import {joinWithDot} from '../../../utils/text';
-import {describeSales} from '../shared/eventFigures';
+import {describeSales} from '../common/eventFigures';
 
 function describeSalePeriod({salesStartAt, salesEndAt}, timeZone) {
   if (Date.parse(salesStartAt) > Date.now()) {

@@ -1,7 +1,7 @@
 import {object} from 'yup';
 
 import {createTextSchema} from '../../../utils/forms';
-import {changeTimeZone, endTimeSchema, startTimeSchema} from '../shared/times';
+import {changeTimeZone, endTimeSchema, startTimeSchema} from '../common/times';
 
 const INSTANT_FIELD_NAMES = ['startsAt', 'endsAt', 'changeDeadline', 'refundDeadline'];
 

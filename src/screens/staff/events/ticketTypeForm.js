@@ -3,8 +3,8 @@ import {object, string} from 'yup';
 import {createTextSchema} from '../../../utils/forms';
 import {formatAmountInput, parseAmount} from '../../../utils/money';
 import {formatNumber} from '../../../utils/text';
-import {createFormValues} from '../shared/createFormValues';
-import {createEndTimeSchema} from '../shared/times';
+import {createFormValues} from '../common/createFormValues';
+import {createEndTimeSchema} from '../common/times';
 
 const EMPTY_TICKET_TYPE = {name: '', memberOnly: false, salesStartAt: null, salesEndAt: null};
 

@@ -2,7 +2,7 @@ import {useState} from 'react';
 
 import Screen from '../../../components/layout/Screen';
 import ScrollContent from '../../../components/layout/ScrollContent';
-import {useDocumentPicker} from '../shared/useDocumentPicker';
+import {useDocumentPicker} from '../common/useDocumentPicker';
 import ColumnMappingSheet from './ColumnMappingSheet';
 import ImportButton from './ImportButton';
 import ImportIntroduction from './ImportIntroduction';

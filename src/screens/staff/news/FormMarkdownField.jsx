@@ -13,7 +13,7 @@ import ImageSourceSheet from '../../../components/sheets/ImageSourceSheet';
 import Text from '../../../components/text/Text';
 import {fonts, radii, sizes} from '../../../theme';
 import {useTheme} from '../../../ThemeContext';
-import {useImageUpload} from '../shared/useImageUpload';
+import {useImageUpload} from '../common/useImageUpload';
 import {insertImage, insertLink, toggleEmphasis, toggleLineMarker} from './markdownEdits';
 
 const TEXT_TOOLS = [

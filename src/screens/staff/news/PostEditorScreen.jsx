@@ -17,9 +17,9 @@ import {
   useUpdatePostMutation,
 } from '../../../services/api';
 import {createSubmitHandler, createTextSchema} from '../../../utils/forms';
-import {createFormValues} from '../shared/createFormValues';
-import DeleteButton from '../shared/DeleteButton';
-import FormBoundary, {FORM_QUERY_OPTIONS} from '../shared/FormBoundary';
+import {createFormValues} from '../common/createFormValues';
+import DeleteButton from '../common/DeleteButton';
+import FormBoundary, {FORM_QUERY_OPTIONS} from '../common/FormBoundary';
 import PostFields from './PostFields';
 import PublishPostSheet from './PublishPostSheet';
 

@@ -5,7 +5,7 @@ import {
   useGetOrganizationSettingsQuery,
   useUpdateOrganizationMutation,
 } from '../../../services/api';
-import FormBoundary, {FORM_QUERY_OPTIONS} from '../shared/FormBoundary';
+import FormBoundary, {FORM_QUERY_OPTIONS} from '../common/FormBoundary';
 import {ORGANIZATION_SECTIONS} from './organizationSections';
 
 function selectSectionValues(settings, validationSchema) {

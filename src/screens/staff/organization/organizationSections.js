@@ -7,7 +7,7 @@ import {array, object, string} from 'yup';
 import {emailSchema} from '../../../utils/accountSchemas';
 import {createTextSchema} from '../../../utils/forms';
 import {formatTag, joinWithDot} from '../../../utils/text';
-import {formatTimeZoneName} from '../shared/times';
+import {formatTimeZoneName} from '../common/times';
 import {
   InterestFields,
   MAX_INSTRUCTIONS_LENGTH,

@@ -4,8 +4,8 @@ import FormEmailField from '../../../components/form/FormEmailField';
 import FormTagPicker from '../../../components/form/FormTagPicker';
 import FormTextField from '../../../components/form/FormTextField';
 import Text from '../../../components/text/Text';
-import FormImageField from '../shared/FormImageField';
-import FormRegionalSelect from '../shared/FormRegionalSelect';
+import FormImageField from '../common/FormImageField';
+import FormRegionalSelect from '../common/FormRegionalSelect';
 
 const URL_FIELD_PROPS = {
   placeholder: 'https://',

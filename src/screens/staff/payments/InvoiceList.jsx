@@ -9,7 +9,7 @@ import PagedList from '../../../components/lists/PagedList';
 import {useSearchText} from '../../../hooks/useSearchText';
 import {useListOpenInvoicesInfiniteQuery} from '../../../services/api';
 import {formatCalendarDate, formatDate} from '../../../utils/dates';
-import MarkReceivedSheet from '../shared/MarkReceivedSheet';
+import MarkReceivedSheet from '../common/MarkReceivedSheet';
 import OutstandingAmountCard from './OutstandingAmountCard';
 
 export default function InvoiceList() {

@@ -11,7 +11,7 @@ import {
 } from '../../../services/api';
 import {formatDate} from '../../../utils/dates';
 import {formatMoney} from '../../../utils/money';
-import ConfirmRequestSheet from '../shared/ConfirmRequestSheet';
+import ConfirmRequestSheet from '../common/ConfirmRequestSheet';
 import OutstandingAmountCard from './OutstandingAmountCard';
 
 export default function ManualRefundList() {

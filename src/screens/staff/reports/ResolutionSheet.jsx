@@ -1,5 +1,5 @@
 import {useResolveReportMutation} from '../../../services/api';
-import ConfirmRequestSheet from '../shared/ConfirmRequestSheet';
+import ConfirmRequestSheet from '../common/ConfirmRequestSheet';
 
 function getConfirmations({messageId, reportedUser}) {
   const removalText = messageId ? 'The message is removed too. ' : '';

@@ -15,7 +15,7 @@ import {
   useGetOrganizationQuery,
   useUpdateTierMutation,
 } from '../../../services/api';
-import DeleteButton from '../shared/DeleteButton';
+import DeleteButton from '../common/DeleteButton';
 import BenefitFields from './BenefitFields';
 import {buildTierInput, createTierValues, tierSchema} from './tierForm';
 
