@@ -22,6 +22,8 @@ const PLATFORMS = ['android', 'ios', 'native'];
 
 // The native adapters' tests run on both platforms, unless the file name ends in `.<platform>.test`.
 module.exports = {
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   testTimeout: 30000,
   projects: [
     {

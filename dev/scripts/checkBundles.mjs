@@ -1,6 +1,7 @@
 // Compiles each platform's release bundle to Hermes bytecode, and checks its size and sources.
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, readFileSync, statSync} from 'node:fs';
+import {availableParallelism} from 'node:os';
 import {relative} from 'node:path';
 
 const OUTPUT_DIRECTORY = 'output/bundles';
@@ -24,7 +25,11 @@ function buildBundle(platform) {
     `--sourcemap-output=${sourceMapPath}`,
   ];
   const hermesOptions = ['-w', '-O', '-output-source-map', '-emit-binary', '-out', bytecodePath];
-  execFileSync('react-native', ['bundle', ...bundleOptions], {stdio: 'inherit'});
+  execFileSync(
+    'react-native',
+    ['bundle', `--max-workers=${availableParallelism()}`, ...bundleOptions],
+    {stdio: 'inherit'},
+  );
   execFileSync(HERMES_PATH, [...hermesOptions, bundlePath], {stdio: 'inherit'});
 
   const {sources} = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
