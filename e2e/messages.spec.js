@@ -3,6 +3,7 @@ import {createAttendee, createConnection, createEvent, createTicket} from './sup
 import {expect, test as baseTest} from './support/fixtures';
 import {getMessageList, insertMessages, openMessageMenu, sendMessage} from './support/messages';
 import {holdRequests} from './support/routes';
+import {waitForStableDocument} from './support/pageScripts';
 
 const KEYBOARD_HEIGHT = 336;
 
@@ -79,7 +80,11 @@ test('a queued photo survives a restart and opens full screen for the recipient'
   await goOnline(senderPage);
 
   const recipientPage = await openApp(chat.recipient, {path: chat.path});
-  await recipientPage.getByRole('button', {name: 'Photo', exact: true}).click();
+  const thumbnail = recipientPage.getByRole('button', {name: 'Photo', exact: true});
+  // The row exists before the list has laid it out, and a press during layout can be lost.
+  await thumbnail.locator('img').waitFor({state: 'attached'});
+  await recipientPage.evaluate(waitForStableDocument);
+  await thumbnail.click();
   await expect(recipientPage.getByRole('img', {name: 'Full-size photo'})).toBeAttached();
 });
 
