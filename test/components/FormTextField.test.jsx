@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import {Formik} from 'formik';
 import {TextInput} from 'react-native';
 
@@ -16,6 +16,12 @@ async function renderForm(formikProps) {
   );
 }
 
+function getFocusedLabels() {
+  return TextInput.prototype.focus.mock.contexts.map(input => input.props['aria-label']);
+}
+
+beforeEach(() => TextInput.prototype.focus.mockClear());
+
 test('hides the error of an untouched field', async () => {
   await renderForm({initialErrors: {email: 'Enter your email.'}});
 
@@ -31,12 +37,11 @@ test('shows the error after the field loses focus', async () => {
 });
 
 test('the return key focuses the field nextName', async () => {
-  const focus = jest.spyOn(TextInput.prototype, 'focus');
   await renderForm();
 
   fireEvent(screen.getByLabelText('Email'), 'submitEditing');
 
-  expect(focus.mock.contexts.map(input => input.props['aria-label'])).toEqual(['Password']);
+  expect(getFocusedLabels()).toEqual(['Password']);
 });
 
 test('the return key submits the form from a field with submitsForm', async () => {
@@ -46,4 +51,23 @@ test('the return key submits the form from a field with submitsForm', async () =
   fireEvent(screen.getByLabelText('Password'), 'submitEditing');
 
   await waitFor(() => expect(onSubmit).toHaveBeenCalled());
+});
+
+test('a failed submission focuses the first invalid field', async () => {
+  await renderForm({validate: () => ({password: 'Enter a password.', email: 'Enter your email.'})});
+
+  fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+
+  await waitFor(() => expect(getFocusedLabels()).toEqual(['Email']));
+});
+
+test("keeps the server's error when another field loses focus", async () => {
+  const onSubmit = async (values, formik) => formik.setFieldError('email', 'Already in use.');
+  await renderForm({onSubmit});
+  fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+  await screen.findByText('Already in use.');
+
+  await fireEventAsync(screen.getByLabelText('Password'), 'blur');
+
+  expect(screen.getByText('Already in use.')).toBeVisible();
 });

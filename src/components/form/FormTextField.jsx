@@ -1,4 +1,5 @@
-import {useFormikContext} from 'formik';
+import {getIn, useFormikContext} from 'formik';
+import {useEffect, useEffectEvent} from 'react';
 
 import TextField from '../inputs/TextField';
 import {useFormField} from './useFormField';
@@ -32,6 +33,20 @@ export default function FormTextField({
   function registerInput(input) {
     inputs.set(name, input);
   }
+
+  const focusIfFirstInvalid = useEffectEvent(() => {
+    const firstInvalidName = [...inputs.keys()].find(key => getIn(formik.errors, key));
+    if (name === firstInvalidName) {
+      inputs.get(name).focus();
+    }
+  });
+
+  // Focus scrolls a field into view, so the error of a failed submission is never off the screen.
+  useEffect(() => {
+    if (formik.submitCount > 0 && !formik.isSubmitting) {
+      focusIfFirstInvalid();
+    }
+  }, [formik.isSubmitting, formik.submitCount]);
 
   function getReturnKeyProps() {
     if (fieldProps.multiline) {
