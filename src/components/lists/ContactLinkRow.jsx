@@ -5,9 +5,19 @@ import {useServices} from '../../services/ServicesContext';
 import {showToast} from '../feedback/toast';
 import ListRow from './ListRow';
 
+function buildEmailUrl(email) {
+  return `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
+}
+
+/** "(212) 555-0100 ext. 12" gives "tel:2125550100,12". A comma makes the dialer pause. */
+function buildPhoneUrl(phone) {
+  const numberAndExtension = phone.split(/x/i);
+  return `tel:${numberAndExtension.map(part => part.replace(/[^\d+]/g, '')).join(',')}`;
+}
+
 const LINK_TYPES = {
-  email: {icon: EnvelopeIcon, label: 'Email', buildUrl: email => `mailto:${email}`},
-  phone: {icon: PhoneIcon, label: 'Phone', buildUrl: phone => `tel:${phone.replace(/\s/g, '')}`},
+  email: {icon: EnvelopeIcon, label: 'Email', buildUrl: buildEmailUrl},
+  phone: {icon: PhoneIcon, label: 'Phone', buildUrl: buildPhoneUrl},
 };
 
 /** Opens `address` on a press and copies it on a long press. `type` is 'email' or 'phone'. */
