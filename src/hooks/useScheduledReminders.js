@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 
 import {useServices} from '../services/ServicesContext';
+import {useIsAppActive} from './useIsAppActive';
 
 // iOS keeps 64 scheduled notifications, which the event, session and follow-up groups share.
 const MAX_REMINDERS_PER_GROUP = 20;
@@ -27,10 +28,12 @@ async function replaceReminders(notifications, groupName, reminders) {
  */
 export function useScheduledReminders(groupName, reminders) {
   const {notifications} = useServices();
+  const isAppActive = useIsAppActive();
 
+  // Each change of `isAppActive` replaces the delivered reminders with those beyond the limit.
   useEffect(() => {
     if (reminders) {
       replaceReminders(notifications, groupName, reminders);
     }
-  }, [groupName, notifications, reminders]);
+  }, [groupName, isAppActive, notifications, reminders]);
 }

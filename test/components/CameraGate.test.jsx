@@ -1,8 +1,8 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {AppState} from 'react-native';
 
 import CameraGate from '../../src/components/camera/CameraGate';
 import {createTestServices} from '../standIns/createTestServices';
+import {resetAppState, setAppState} from '../support/appState';
 import {renderComponent} from './renderComponent';
 
 function renderGate(permission, props) {
@@ -11,17 +11,7 @@ function renderGate(permission, props) {
   return renderComponent(<CameraGate purpose="scan cards" {...props} />, {services});
 }
 
-async function setAppState(state) {
-  AppState.currentState = state;
-  await act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)),
-  );
-}
-
-beforeEach(() => {
-  AppState.currentState = 'active';
-  AppState.addEventListener.mockClear();
-});
+beforeEach(resetAppState);
 
 test('scans after the first prompt is accepted', async () => {
   const onCodeScanned = jest.fn();
