@@ -17,7 +17,9 @@ const FORMAT_OPTIONS = {
   numericDate: {month: '2-digit', day: '2-digit', year: 'numeric'},
   monthDay: {month: 'short', day: 'numeric'},
   dayLabel: {weekday: 'short', month: 'short', day: 'numeric'},
+  dayLabelWithYear: {weekday: 'short', month: 'short', day: 'numeric', year: 'numeric'},
   weekday: {weekday: 'short'},
+  year: {year: 'numeric'},
   month: {month: 'short'},
   dayOfMonth: {day: 'numeric'},
 };
@@ -58,6 +60,10 @@ export function formatMonthDay(instant, timeZone) {
   return formatInstant('monthDay', instant, timeZone);
 }
 
+function formatYear(instant, timeZone) {
+  return formatInstant('year', instant, timeZone);
+}
+
 /** "Mar" */
 export function formatMonth(instant, timeZone) {
   return formatInstant('month', instant, timeZone);
@@ -78,11 +84,18 @@ export function formatDateTime(instant, timeZone) {
   return `${formatMonthDay(instant, timeZone)}, ${formatTime(instant, timeZone)}`;
 }
 
-/** "Thu, Mar 18" within one day, otherwise "Thu, Mar 18 – Fri, Mar 19". */
-export function formatDateRange(startsAt, endsAt, timeZone) {
-  const startLabel = formatDayLabel(startsAt, timeZone);
-  const isSameDay = getDayKey(startsAt, timeZone) === getDayKey(endsAt, timeZone);
-  return isSameDay ? startLabel : `${startLabel} – ${formatDayLabel(endsAt, timeZone)}`;
+/** "Thu, Mar 18" or "Thu, Mar 18 – Fri, Mar 19", followed by the year unless it is the current one. */
+export function formatDateRange(startsAt, endsAt, timeZone, now = Date.now()) {
+  // An end at midnight belongs to the day before.
+  const lastInstant = new Date(endsAt) - 1;
+  const isSameDay = getDayKey(startsAt, timeZone) === getDayKey(lastInstant, timeZone);
+  const isCurrentYear = formatYear(lastInstant, timeZone) === formatYear(now, timeZone);
+  const endLabel = formatInstant(
+    isCurrentYear ? 'dayLabel' : 'dayLabelWithYear',
+    lastInstant,
+    timeZone,
+  );
+  return isSameDay ? endLabel : `${formatDayLabel(startsAt, timeZone)} – ${endLabel}`;
 }
 
 /** "9:00 AM – 9:45 AM" */

@@ -32,9 +32,16 @@ test('formatCalendarDate applies no time zone', () => {
 
 test.each([
   ['2027-03-19T02:00:00Z', 'Thu, Mar 18'],
+  ['2027-03-19T04:00:00Z', 'Thu, Mar 18'],
   ['2027-03-19T21:00:00Z', 'Thu, Mar 18 – Fri, Mar 19'],
 ])('formatDateRange ending at %s is %j', (endsAt, expected) => {
-  expect(formatDateRange(INSTANT, endsAt, NEW_YORK)).toBe(expected);
+  expect(formatDateRange(INSTANT, endsAt, NEW_YORK, INSTANT)).toBe(expected);
+});
+
+test('formatDateRange names a year other than the current one', () => {
+  const now = '2028-01-10T12:00:00Z';
+
+  expect(formatDateRange(INSTANT, '2027-03-19T02:00:00Z', NEW_YORK, now)).toBe('Thu, Mar 18, 2027');
 });
 
 describe('formatTimeZoneSuffix', () => {
