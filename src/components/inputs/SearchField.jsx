@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import MagnifyingGlassIcon from 'react-native-heroicons/outline/MagnifyingGlassIcon';
 import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
 
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {radii, spacing} from '../../theme';
 import {useTheme} from '../../ThemeContext';
 import IconButton from '../buttons/IconButton';
@@ -13,16 +14,19 @@ const VARIANT_COLORS = {
   surface: {background: 'surfaceMuted', text: 'text', secondary: 'textSecondary'},
 };
 
-/** `placeholder` is also the accessible name. */
+const SHORT_PLACEHOLDER = 'Search';
+
+/** `placeholder` is also the accessible name. It cannot wrap, so large text gets a short one. */
 export default function SearchField({
   value,
   onChangeText,
-  placeholder = 'Search',
+  placeholder = SHORT_PLACEHOLDER,
   variant = 'header',
   style,
   ...inputProps
 }) {
   const {colors} = useTheme();
+  const isTextLarge = useIsTextLarge();
   const {background, text, secondary} = VARIANT_COLORS[variant];
 
   return (
@@ -31,7 +35,7 @@ export default function SearchField({
       <Input
         role="searchbox"
         aria-label={placeholder}
-        placeholder={placeholder}
+        placeholder={isTextLarge ? SHORT_PLACEHOLDER : placeholder}
         value={value}
         onChangeText={onChangeText}
         color={text}
