@@ -33,6 +33,8 @@ from lapel.clock import get_current_time
 POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 14
 CONNECT_TIMEOUT_SECONDS = 10
+# The app gives up after 15 s. A longer wait would only keep a connection from other requests.
+LOCK_TIMEOUT_SECONDS = 14
 # The service has more distinct statements than the default sizes of 100 and 500 hold.
 PREPARED_STATEMENT_CACHE_SIZE = 300
 COMPILED_STATEMENT_CACHE_SIZE = 1500
@@ -90,7 +92,7 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         connect_args={
             "dsn": database_url,
             "timeout": CONNECT_TIMEOUT_SECONDS,
-            "server_settings": {"jit": "off"},
+            "server_settings": {"jit": "off", "lock_timeout": f"{LOCK_TIMEOUT_SECONDS}s"},
             "prepared_statement_cache_size": PREPARED_STATEMENT_CACHE_SIZE,
         },
         pool_size=POOL_SIZE,

@@ -31,6 +31,11 @@ async def database_proxy(app, context):
 
 
 @pytest.fixture
+def short_lock_timeout(monkeypatch):
+    monkeypatch.setattr("lapel.database.LOCK_TIMEOUT_SECONDS", 0.05)
+
+
+@pytest.fixture
 def full_upload_directory(context, tmp_path, monkeypatch):
     monkeypatch.setattr(context.settings, "upload_directory", tmp_path / "uploads")
     monkeypatch.setattr(os, "fsync", Mock(side_effect=DISK_FULL_ERROR))
@@ -70,6 +75,16 @@ async def test_transient_database_error_is_503(anonymous_client, monkeypatch, co
     monkeypatch.setattr(health_router, "select", Mock(return_value=failing_statement))
 
     response = await anonymous_client.get("/health")
+
+    assert response.status_code == 503
+
+
+async def test_request_that_cannot_get_a_lock_is_503(
+    db, attendee_client, short_lock_timeout, database_proxy
+):
+    await db.execute(text("SELECT FROM users FOR UPDATE"))
+
+    response = await attendee_client.put("/me", json={"name": "Amara Okafor"})
 
     assert response.status_code == 503
 
