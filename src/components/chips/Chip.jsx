@@ -17,12 +17,7 @@ export default function Chip({label, icon, tone = 'neutral', onPress, style, ...
   const content = (
     <>
       {icon && <Icon icon={icon} size={14} color={foreground} />}
-      <Text
-        variant="chip"
-        color={foreground}
-        numberOfLines={1}
-
-        style={styles.label}>
+      <Text variant="chip" color={foreground} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
     </>

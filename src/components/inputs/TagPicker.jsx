@@ -27,7 +27,6 @@ export default function TagPicker({
   canAddTags = false,
   addLabel = 'Add a tag',
   maxCount = Infinity,
-
   error,
   hint,
   onChange,

@@ -85,11 +85,9 @@ function CharacterCounter({text, limit}) {
   const count = countCodePoints(text);
 
   return (
-    <Text
-      variant="caption"
-      color={
-        count > limit ? 'danger' : 'textSecondary'
-      }>{`${formatNumber(count)} / ${formatNumber(limit)}`}</Text>
+    <Text variant="caption" color={count > limit ? 'danger' : 'textSecondary'}>
+      {formatNumber(count)} / {formatNumber(limit)}
+    </Text>
   );
 }
 

@@ -60,7 +60,6 @@ export default function Screen({
             title={title}
             overline={overline}
             variant={variant}
-
             right={headerRight}
             extension={extension}>
             {headerContent}

@@ -10,7 +10,6 @@ export default function ScreenHeader({
   title,
   overline,
   variant = 'standard',
-
   right,
   extension,
   children,

@@ -39,7 +39,6 @@ export default function ScrollContent({onRefresh, gap = spacing.md, children, ..
   return (
     <Animated.ScrollView
       keyboardShouldPersistTaps="handled"
-
       scrollEventThrottle={16}
       onScroll={handleScroll}
       refreshControl={

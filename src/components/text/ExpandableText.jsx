@@ -7,12 +7,7 @@ import {useMaxFontScale} from './FontScaleLimit';
 import Text from './Text';
 
 /** Truncates the string `children` to `numberOfLines`, with "Read more" if that hides any of it. */
-export default function ExpandableText({
-  numberOfLines = 3,
-
-  style,
-  children,
-}) {
+export default function ExpandableText({numberOfLines = 3, style, children}) {
   const {fontScale} = useWindowDimensions();
   const [isExpanded, setIsExpanded] = useState(false);
   const [overflowingText, setOverflowingText] = useState(null);
