@@ -47,7 +47,7 @@ export default function RootNavigator() {
       theme={navigationTheme}
       onReady={openPendingLinks}
       onStateChange={openPendingLinks}>
-      {user && <SessionEffects />}
+      {user && !user.needsSignUpReview && <SessionEffects />}
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {Object.entries(getAvailableRoutes(user)).map(([name, {component, options}]) => (
           <Stack.Screen key={name} name={name} component={component} options={options} />

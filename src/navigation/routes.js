@@ -1,4 +1,4 @@
-import {authLinkRoutes, signedOutRoutes} from '../screens/auth/routes';
+import {authLinkRoutes, signedOutRoutes, signUpReviewRoutes} from '../screens/auth/routes';
 import {checkinRoutes} from '../screens/checkin/routes';
 import {eventsRoutes} from '../screens/events/routes';
 import {membershipRoutes} from '../screens/membership/routes';
@@ -38,6 +38,9 @@ export const LINK_PATHS_BY_ROUTE_NAME = Object.fromEntries(
 export function getAvailableRoutes(user) {
   if (!user) {
     return {...signedOutRoutes, ...authLinkRoutes};
+  }
+  if (user.needsSignUpReview) {
+    return {...signUpReviewRoutes, ...authLinkRoutes};
   }
   const mainRoutes = user.needsProfileSetup ? profileSetupRoutes : signedInRoutes;
   return {...mainRoutes, ...credentialRoutes, ...authLinkRoutes};

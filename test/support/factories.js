@@ -28,6 +28,7 @@ export function createAccount(overrides) {
     hasPassword: true,
     hasAcceptedTerms: true,
     needsProfileSetup: false,
+    needsSignUpReview: false,
     sessionId: 'session-1',
     isIdentityConfirmed: false,
     bio: null,

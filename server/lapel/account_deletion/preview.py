@@ -5,13 +5,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from lapel.account_deletion.schemas import CancelledSeat, DeletionPreview
 from lapel.accounts.models import User
 from lapel.accounts.staff_accounts import require_not_last_staff
+from lapel.assignments.service import require_verified_assignments
 from lapel.checkout.withdrawal import (
     build_involved_condition,
     find_withdrawn_tickets,
     is_refundable,
 )
 from lapel.errors import LapelError
-from lapel.memberships.service import find_membership, require_verified_assignments
+from lapel.memberships.service import find_membership
 from lapel.memberships.status import is_awaiting_verification
 from lapel.payments.service import PaymentInProgressError, has_pending_payment
 from lapel.registrations.locking import SELECT_REGISTRATIONS

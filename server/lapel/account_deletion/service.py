@@ -4,22 +4,21 @@ from sqlalchemy import delete, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.challenges import delete_challenges
+from lapel.accounts.credentials import clear_credentials
 from lapel.accounts.models import DELETED_USER_NAME, Block, User
 from lapel.accounts.service import find_user_by_email, replace_photo
-from lapel.accounts.sign_in import clear_credentials
 from lapel.accounts.staff_accounts import require_not_last_staff
+from lapel.assignments.service import claim_assignments, require_verified_assignments
 from lapel.checkout.withdrawal import withdraw_user
 from lapel.clock import get_current_time
 from lapel.connections.models import Connection
 from lapel.events.models import SessionStar
 from lapel.mail.models import OutgoingMail
-from lapel.memberships.service import require_verified_assignments
 from lapel.memberships.terms import end_membership
 from lapel.messaging.digests import delete_queued_digests
 from lapel.messaging.erasure import anonymize_user_messages
 from lapel.moderation.models import Report
 from lapel.notifications.models import Notification
-from lapel.registrations.holders import claim_assigned_tickets
 from lapel.registrations.notices import anonymize_queued_ticket_mail
 
 # The rows that one of these columns assigns to a user concern nobody else.
@@ -47,11 +46,24 @@ async def clear_report_details(db: AsyncSession, user: User, *, erases_messages:
 def clear_profile(user: User) -> None:
     user.name = DELETED_USER_NAME
     user.email = user.title = user.company = user.bio = user.phone = None
+    user.withheld_sharing = None
     user.interests = []
     user.muted_categories = []
     user.directory_visible = user.shares_contact_details = False
     user.has_staff_role = user.is_email_verified = False
     user.deleted_at = get_current_time()
+
+
+async def erase_user(db: AsyncSession, user: User, *, erases_messages: bool) -> None:
+    """Erase the profile, credentials and activity of the locked `user`, but not their purchases."""
+    await clear_report_details(db, user, erases_messages=erases_messages)
+    await anonymize_user_messages(db, user.id, erases_messages=erases_messages)
+    await delete_queued_digests(db, user.id)
+    for column in OWNER_COLUMNS:
+        await db.execute(delete(column.class_).where(column == user.id))
+    await replace_photo(db, user, None)
+    await clear_credentials(db, user)
+    clear_profile(user)
 
 
 async def delete_account(db: AsyncSession, user: User, *, erases_messages: bool) -> None:
@@ -66,21 +78,13 @@ async def delete_account(db: AsyncSession, user: User, *, erases_messages: bool)
 
     await withdraw_user(db, user)
     await end_membership(db, user.id)
-    await clear_report_details(db, user, erases_messages=erases_messages)
-    await anonymize_user_messages(db, user.id, erases_messages=erases_messages)
     await anonymize_queued_ticket_mail(db, user)
-    await delete_queued_digests(db, user.id)
     await delete_queued_mail(db, user)
-    for column in OWNER_COLUMNS:
-        await db.execute(delete(column.class_).where(column == user.id))
-    await replace_photo(db, user, None)
-    await clear_credentials(db, user)
-    clear_profile(user)
+    await erase_user(db, user, erases_messages=erases_messages)
 
 
 async def delete_account_by_email(db: AsyncSession, email: str, *, erases_messages: bool) -> None:
     """Delete the account of `email`, if it has one. The caller has proved control of `email`."""
     if user := await find_user_by_email(db, email):
-        user.is_email_verified = True
-        await claim_assigned_tickets(db, user)
+        await claim_assignments(db, user)
         await delete_account(db, user, erases_messages=erases_messages)

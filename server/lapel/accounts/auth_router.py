@@ -17,10 +17,10 @@ from lapel.accounts.schemas import (
 )
 from lapel.accounts.service import create_account
 from lapel.accounts.sessions import create_session, revoke_session, revoke_sessions
-from lapel.accounts.sign_in import sign_in_with_challenge, sign_in_with_password
+from lapel.accounts.sign_in import sign_in_with_password
 from lapel.http.dependencies import Context, Database
 from lapel.mail.dependencies import SEND_URGENT_MAIL
-from lapel.registrations.holders import claim_assigned_tickets
+from lapel.verification.service import sign_in_with_challenge
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
@@ -70,7 +70,6 @@ async def verify_link(
 ) -> SignInResponse:
     secret_key = context.settings.secret_key
     auth_session = await sign_in_with_challenge(db, secret_key, body, current_session)
-    await claim_assigned_tickets(db, auth_session.user)
     return await build_sign_in_response(db, secret_key, auth_session)
 
 

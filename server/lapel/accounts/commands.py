@@ -3,13 +3,11 @@ from typing import Annotated
 
 import typer
 from pydantic import ValidationError
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.schemas import StaffAccountRequest
-from lapel.accounts.staff_accounts import create_staff_account
 from lapel.commands import run_in_transaction
-from lapel.registrations.holders import claim_assigned_tickets
 from lapel.settings import load_settings
+from lapel.verification.service import create_staff_account
 
 
 def read_password(*, uses_stdin: bool) -> str:
@@ -34,9 +32,5 @@ def create_staff(
         problems = [f"{item['loc'][0]}: {item['msg']}" for item in error.errors()]
         raise SystemExit("; ".join(problems)) from None
 
-    async def save_account(db: AsyncSession) -> None:
-        user = await create_staff_account(db, request)
-        await claim_assigned_tickets(db, user)
-
-    run_in_transaction(settings, save_account)
+    run_in_transaction(settings, lambda db: create_staff_account(db, request))
     typer.echo(f"{request.email} can now sign in as staff.")

@@ -1,4 +1,4 @@
-"""Changes to the password and email address of a signed-in user."""
+"""Changes to the password and email address of an account."""
 
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -12,7 +12,7 @@ from lapel.accounts.challenges import (
 from lapel.accounts.models import AuthSession, ChallengePurpose, User
 from lapel.accounts.passwords import hash_password
 from lapel.accounts.schemas import ChallengeAnswer
-from lapel.accounts.service import EmailTakenError, find_user_by_email, get_email
+from lapel.accounts.service import EmailTakenError, find_user_by_email, get_email, reset_card_token
 from lapel.accounts.sessions import lock_session_user, revoke_sessions
 from lapel.errors import InvalidInputError
 from lapel.mail.service import enqueue_mail
@@ -28,6 +28,14 @@ def send_security_notice(db: AsyncSession, user: User, subject: str, body: str) 
             template_name="notice",
             variables={"body": body},
         )
+
+
+async def clear_credentials(db: AsyncSession, user: User) -> None:
+    """Revoke the password, pending address, card link and sessions of `user`."""
+    user.password_hash = None
+    user.pending_email = None
+    reset_card_token(user)
+    await revoke_sessions(db, user.id)
 
 
 async def change_password(db: AsyncSession, auth_session: AuthSession, password: str) -> None:
@@ -80,7 +88,6 @@ async def complete_email_change(
     )
     user.email = email
     user.pending_email = None
-    user.is_email_verified = True
     try:
         await db.flush()
     except IntegrityError:

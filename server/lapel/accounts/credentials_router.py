@@ -2,20 +2,22 @@ from fastapi import APIRouter
 
 from lapel.accounts import credentials, identity
 from lapel.accounts.dependencies import CurrentSession, CurrentUser
-from lapel.accounts.responses import build_account
+from lapel.accounts.responses import build_account, build_sign_in_response
 from lapel.accounts.schemas import (
     Account,
     ChallengeAnswer,
     EmailChange,
     IdentityProof,
     PasswordChange,
+    SignInResponse,
 )
 from lapel.accounts.service import get_email
 from lapel.accounts.sessions import lock_session_user
+from lapel.assignments.service import claim_assignments, require_verified_assignments
 from lapel.http.dependencies import Context, Database
 from lapel.mail.dependencies import SEND_URGENT_MAIL
-from lapel.memberships.service import require_verified_assignments
-from lapel.registrations.holders import claim_assigned_tickets, update_holder_email
+from lapel.registrations.holders import update_holder_email
+from lapel.verification import sign_up_review
 
 router = APIRouter(prefix="/me", tags=["accounts"])
 
@@ -73,5 +75,19 @@ async def complete_email_change(
     await require_verified_assignments(db, user)
     await credentials.complete_email_change(db, context.settings.secret_key, user, body)
     await update_holder_email(db, user)
-    await claim_assigned_tickets(db, user)
+    await claim_assignments(db, user)
     return await build_account(db, auth_session)
+
+
+@router.post("/sign-up/confirmation")
+async def confirm_sign_up(db: Database, auth_session: CurrentSession) -> Account:
+    await sign_up_review.confirm_sign_up(db, auth_session)
+    return await build_account(db, auth_session)
+
+
+@router.post("/sign-up/rejection")
+async def reject_sign_up(
+    db: Database, context: Context, auth_session: CurrentSession
+) -> SignInResponse:
+    new_session = await sign_up_review.reject_sign_up(db, auth_session)
+    return await build_sign_in_response(db, context.settings.secret_key, new_session)

@@ -1,8 +1,10 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import TypedDict
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Computed, ForeignKey, Index, Text, and_, text
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -34,6 +36,14 @@ class ChallengePurpose(StrEnum):
     INVITATION = "invitation"
     EMAIL_CHANGE = "email_change"
     IDENTITY_CONFIRMATION = "identity_confirmation"
+
+
+class WithheldSharing(TypedDict):
+    """What an account shared before its sign-up review began."""
+
+    card_connection_ids: list[str]
+    directory_visible: bool
+    shares_contact_details: bool
 
 
 class User(Base):
@@ -70,6 +80,7 @@ class User(Base):
     # False for an imported or invited account until its owner first signs in.
     is_claimed: Mapped[FalseByDefault]
     needs_profile_setup: Mapped[FalseByDefault]
+    withheld_sharing: Mapped[WithheldSharing | None] = mapped_column(JSONB(none_as_null=True))
     terms_accepted_at: Mapped[datetime | None]
     # Values of `NotificationCategory`.
     muted_categories: Mapped[TextArray]
@@ -86,6 +97,10 @@ class User(Base):
     search_vector: Mapped[str] = create_search_column("name", "company", "join_words(interests)")
     # Only staff may search by email address.
     staff_search_vector: Mapped[str] = create_search_column("name", "company", "email")
+
+    @property
+    def needs_sign_up_review(self) -> bool:
+        return self.withheld_sharing is not None
 
     @hybrid_property
     def is_staff(self) -> bool:

@@ -48,6 +48,7 @@ class Account(PersonSummary):
     has_password: bool
     has_accepted_terms: bool
     needs_profile_setup: bool
+    needs_sign_up_review: bool = Field(description="Ask the user whether they signed up, first.")
     bio: str | None
     phone: str | None
     interests: list[str]

@@ -4,25 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.models import User
-from lapel.accounts.passwords import hash_password
-from lapel.accounts.schemas import StaffAccountRequest
-from lapel.accounts.service import lock_or_create_user
-from lapel.accounts.sign_in import clear_credentials
 from lapel.errors import InvalidInputError
-
-
-async def create_staff_account(db: AsyncSession, request: StaffAccountRequest) -> User:
-    """Create a verified staff user. An existing account is promoted and signed out everywhere."""
-    password_hash = await hash_password(request.password)
-    user = await lock_or_create_user(db, request.email)
-    await clear_credentials(db, user)
-    user.name = request.name
-    user.password_hash = password_hash
-    user.has_staff_role = True
-    user.is_email_verified = True
-    user.is_claimed = True
-    user.suspended_at = None
-    return user
 
 
 async def require_not_last_staff(db: AsyncSession, user_id: UUID) -> None:

@@ -1,6 +1,6 @@
 """The statements of a data export. Each names its columns, so that no secret is exported."""
 
-from sqlalchemy import bindparam, exists, select
+from sqlalchemy import bindparam, select
 
 from lapel.accounts.models import AuthSession, Block, User
 from lapel.events.models import AgendaSession, Event, SessionStar, TicketType
@@ -16,14 +16,6 @@ from lapel.registrations.models import Registration, Ticket, WaitlistEntry
 
 USER_ID = bindparam("user_id", type_=User.id.type)
 EVENT_TITLE = Event.title.label("event")
-
-# A ticket that staff sold to an address belongs to the account only once that is verified.
-IS_OWN_PAYMENT = (Payment.user_id == USER_ID) & ~exists().where(
-    Registration.id == Payment.purchase_id,
-    Registration.is_staff_issued,
-    User.id == Registration.user_id,
-    ~User.is_email_verified,
-)
 
 SECTION_STATEMENTS: dict[str, RowStatement] = {
     "memberships": select(
@@ -51,11 +43,11 @@ SECTION_STATEMENTS: dict[str, RowStatement] = {
         Payment.status,
         Payment.created_at,
     )
-    .where(IS_OWN_PAYMENT)
+    .where(Payment.user_id == USER_ID)
     .order_by(Payment.created_at),
     "refunds": select(Refund.payment_id, Refund.amount_cents, Refund.status, Refund.created_at)
     .join(Payment)
-    .where(IS_OWN_PAYMENT),
+    .where(Payment.user_id == USER_ID),
     "registrations": select(
         EVENT_TITLE, Registration.quantity, Registration.status, Registration.created_at
     )

@@ -12,11 +12,11 @@ from pydantic_core import to_json
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.models import User
+from lapel.assignments.service import require_verified_assignments
 from lapel.connections.contacts import list_all_connections
 from lapel.data_export.sections import SECTION_STATEMENTS
 from lapel.files.encoding import ImageVariant
 from lapel.files.service import get_image_path
-from lapel.memberships.service import require_verified_assignments
 
 CHUNK_SIZE_BYTES = 256 * 1024
 PROFILE_COLUMN_NAMES = [

@@ -91,6 +91,20 @@ class Membership(Base):
     tier: Mapped[MembershipTier] = relationship(lazy="raise")
 
 
+class DeferredUpgrade(Base):
+    """Imported values that a bought membership takes once its owner's address is verified."""
+
+    __tablename__ = "deferred_upgrades"
+
+    membership_id: Mapped[UUID] = mapped_column(
+        ForeignKey("memberships.id", ondelete="CASCADE"), primary_key=True
+    )
+    tier_id: Mapped[UUID] = mapped_column(ForeignKey("membership_tiers.id"))
+    start_date: Mapped[date | None]
+    # Null for a lifetime membership.
+    expiry_date: Mapped[date | None]
+
+
 class MemberNumberCounter(Base):
     """One row. It keeps the number of an ended membership from being allocated again."""
 

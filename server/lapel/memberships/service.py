@@ -1,12 +1,11 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from lapel.accounts.models import User
-from lapel.errors import NotAllowedError
 from lapel.memberships.member_numbers import allocate_member_numbers
 from lapel.memberships.models import Membership, MembershipTier
 from lapel.memberships.status import is_awaiting_verification
@@ -75,17 +74,3 @@ async def list_dues_payments(db: AsyncSession, user_id: UUID) -> Sequence[Paymen
         .execution_options(populate_existing=True)
     )
     return result.all()
-
-
-async def require_verified_assignments(db: AsyncSession, user: User) -> None:
-    """Refuse if a membership or the staff role awaits the verification of `user.email`.
-
-    The address may be another person's, so `user` must not move, export or delete those.
-    """
-    if user.is_email_verified:
-        return
-    has_assigned_membership = await db.scalar(
-        select(exists().where(Membership.user_id == user.id, Membership.requires_verification))
-    )
-    if user.has_staff_role or has_assigned_membership:
-        raise NotAllowedError("verification_required", "Verify your current email address first.")

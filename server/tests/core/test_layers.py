@@ -15,12 +15,13 @@ DOMAINS = [
     *["audit", "notifications", "payments"],
     *["memberships", "events"],
     "registrations",
-    *["checkin", "connections", "news"],
+    *["assignments", "checkin", "connections", "news"],
     "messaging",
     *["checkout", "moderation", "exports", "dashboard", "home"],
     "event_editing",
     "imports",
     *["account_deletion", "data_export"],
+    "verification",
 ]
 # These modules handle requests and commands, so they may call any service.
 ENTRY_POINT_SUFFIXES = ("router.py", "responses.py", "commands.py")

@@ -1,6 +1,7 @@
 import AuthLinkScreen from './AuthLinkScreen';
 import CodeEntryScreen from './CodeEntryScreen';
 import SignInScreen from './SignInScreen';
+import SignUpReviewScreen from './SignUpReviewScreen';
 import SignUpScreen from './SignUpScreen';
 
 export const signedOutRoutes = {
@@ -8,5 +9,7 @@ export const signedOutRoutes = {
   SignUp: {component: SignUpScreen},
   CodeEntry: {component: CodeEntryScreen},
 };
+
+export const signUpReviewRoutes = {SignUpReview: {component: SignUpReviewScreen}};
 
 export const authLinkRoutes = {AuthLink: {component: AuthLinkScreen, path: 'auth/link/:token'}};

@@ -32,9 +32,7 @@ export function useAuthLink(token) {
       navigation.goBack();
       showToast({message: user.isEmailVerified ? 'You’re signed in.' : 'Email verified'});
     }
-    // A first verification on another device clears the password chosen at sign-up.
-    const wasPasswordCleared = link.purpose === 'verification' && !session.user.hasPassword;
-    if (link.purpose === 'password_reset' || wasPasswordCleared) {
+    if (link.purpose === 'password_reset') {
       dispatch(openPasswordForm());
     }
   }

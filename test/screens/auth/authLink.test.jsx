@@ -47,8 +47,8 @@ test('a verification link of the signed-in account is sent with its bearer token
   ]);
 });
 
-test('a verification that cleared the password asks for a new one', async () => {
-  setLink('verification', createAccount({hasPassword: false, isIdentityConfirmed: true}));
+test('a reset link asks for a new password', async () => {
+  setLink('password_reset', createAccount({isIdentityConfirmed: true}));
 
   await renderApp(environment, {path, user: null});
 

@@ -311,6 +311,7 @@ def upgrade() -> None:
         sa.Column("has_staff_role", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("is_claimed", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("needs_profile_setup", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("withheld_sharing", postgresql.JSONB(none_as_null=True), nullable=True),
         sa.Column("terms_accepted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column(
             "muted_categories", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False
@@ -698,6 +699,23 @@ def upgrade() -> None:
         "memberships",
         ["numeric_member_number"],
         unique=False,
+    )
+    op.create_table(
+        "deferred_upgrades",
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("tier_id", sa.Uuid(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=True),
+        sa.Column("expiry_date", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_deferred_upgrades_membership_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["tier_id"], ["membership_tiers.id"], name=op.f("fk_deferred_upgrades_tier_id")
+        ),
+        sa.PrimaryKeyConstraint("membership_id", name=op.f("pk_deferred_upgrades")),
     )
     op.create_table(
         "notifications",
@@ -1471,6 +1489,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_table("deferred_upgrades")
     op.drop_index(op.f("ix_memberships_numeric_member_number"), table_name="memberships")
     op.drop_index(
         op.f("ix_memberships_is_pending"),
