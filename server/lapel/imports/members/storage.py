@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import literal, select, true, update
+from sqlalchemy import case, literal, select, true, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -18,8 +18,9 @@ from lapel.imports.batches import (
 from lapel.imports.members.parsing import Profile
 from lapel.imports.members.planning import MemberPlan, MembershipValues, StoredPerson
 from lapel.imports.text import normalize_name
+from lapel.memberships.deferred_upgrades import IS_UNVERIFIED_PURCHASE
 from lapel.memberships.member_numbers import allocate_member_numbers
-from lapel.memberships.models import Membership, MembershipTier
+from lapel.memberships.models import DeferredUpgrade, Membership, MembershipTier
 from lapel.memberships.terms import delete_unneeded_terms
 from lapel.organization.service import get_organization
 
@@ -30,9 +31,22 @@ MEMBERSHIP_COLUMNS: Columns = [
     Membership.start_date,
     Membership.expiry_date,
 ]
-SELECT_PEOPLE = select(
-    User.email, *PROFILE_COLUMNS, User.is_claimed, Membership.is_pending, *MEMBERSHIP_COLUMNS
-).outerjoin_from(User, Membership)
+UPGRADE_COLUMNS: Columns = [
+    DeferredUpgrade.tier_id,
+    DeferredUpgrade.start_date,
+    DeferredUpgrade.expiry_date,
+]
+# A deferred upgrade counts as stored, so that a repeated import changes nothing.
+UPGRADED_VALUES = [
+    case((DeferredUpgrade.tier_id.is_(None), getattr(Membership, column.key)), else_=column)
+    for column in UPGRADE_COLUMNS
+]
+SELECT_PEOPLE = (
+    select(User.email, *PROFILE_COLUMNS, User.is_claimed)
+    .add_columns(Membership.is_pending, Membership.member_number, *UPGRADED_VALUES)
+    .outerjoin_from(User, Membership)
+    .outerjoin(DeferredUpgrade)
+)
 
 
 async def lock_users(db: AsyncSession, emails: Sequence[str]) -> None:
@@ -106,12 +120,28 @@ async def insert_memberships(db: AsyncSession, memberships: list[MembershipValue
         await db.execute(insert(Membership).from_select(column_names, rows, include_defaults=False))
 
 
+async def defer_upgrades(db: AsyncSession, memberships: list[MembershipValues]) -> None:
+    for batch in build_batch_tables(memberships, [User.email, *UPGRADE_COLUMNS]):
+        rows = select(
+            Membership.id.label("membership_id"),
+            *(batch.c[column.key] for column in UPGRADE_COLUMNS),
+        ).where(Membership.user_id == User.id, User.email == batch.c.email, IS_UNVERIFIED_PURCHASE)
+        statement = insert(DeferredUpgrade).from_select(rows.selected_columns.keys(), rows)
+        await db.execute(
+            statement.on_conflict_do_update(
+                index_elements=[DeferredUpgrade.membership_id],
+                set_={column.key: statement.excluded[column.key] for column in UPGRADE_COLUMNS},
+            )
+        )
+
+
 async def update_memberships(db: AsyncSession, memberships: list[MembershipValues]) -> None:
     await assign_member_numbers(db, memberships)
     for batch in build_batch_tables(memberships, [User.email, *MEMBERSHIP_COLUMNS]):
         await db.execute(
             update(Membership)
             .where(Membership.user_id == User.id, User.email == batch.c.email)
+            .where(~IS_UNVERIFIED_PURCHASE)
             .values(
                 is_pending=False,
                 requires_verification=Membership.requires_verification | Membership.is_pending,
@@ -136,5 +166,6 @@ async def save_plan(db: AsyncSession, plan: MemberPlan) -> None:
     await db.flush()
     await save_profiles(db, plan.profiles)
     await discard_query_plans(db)
+    await defer_upgrades(db, plan.changed_memberships)
     await update_memberships(db, plan.changed_memberships)
     await insert_memberships(db, plan.new_memberships)
