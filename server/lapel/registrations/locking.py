@@ -3,7 +3,8 @@
 Every transaction takes them in one order: user, event, registration, ticket, payment, ticket type,
 waitlist entry. Rows of one table are locked by ascending id. A registration's lock covers its
 tickets and payments, and a ticket type's lock covers its waitlist. The event lock is shared,
-except when staff edit or cancel the event.
+except when staff edit or cancel the event. The user lock is shared too, and excludes the deletion
+of that account.
 """
 
 from collections.abc import Sequence
@@ -14,6 +15,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
 from lapel.accounts.models import User
+from lapel.accounts.sessions import SignInRequiredError
 from lapel.errors import NotFoundError
 from lapel.events.models import Event, TicketType
 from lapel.registrations.models import Registration, WaitlistEntry
@@ -23,10 +25,22 @@ SELECT_REGISTRATIONS = select(Registration).options(
     joinedload(Registration.ticket_type, innerjoin=True),
     selectinload(Registration.tickets),
 )
+LOCK_ACTIVE_USERS = (
+    select(User.id).where(User.is_active).order_by(User.id).with_for_update(read=True)
+)
 
 
 def build_buyer_condition(user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
     return and_(Registration.user_id == user_id, ~Registration.is_staff_issued)
+
+
+async def lock_users(db: AsyncSession, actor: User, recipient_email: str | None) -> None:
+    """Lock `actor` and the account of `recipient_email`. Raise if `actor` is no longer active."""
+    is_involved = User.id == actor.id
+    if recipient_email:
+        is_involved |= User.email == recipient_email
+    if actor.id not in (await db.scalars(LOCK_ACTIVE_USERS.where(is_involved))).all():
+        raise SignInRequiredError
 
 
 async def lock_event(db: AsyncSession, event_id: UUID) -> Event:

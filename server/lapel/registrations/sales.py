@@ -8,12 +8,14 @@ from sqlalchemy import bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.models import User
+from lapel.accounts.sessions import SignInRequiredError
 from lapel.clock import get_current_time
 from lapel.errors import InvalidInputError, NotAllowedError, NotFoundError
 from lapel.events.models import Event, TicketType
 from lapel.memberships.status import SELECT_MEMBER_ID
 from lapel.registrations.availability import IS_ACTIVE_OFFER
 from lapel.registrations.expiry import SELECT_EVENT_IDS_WITH_EXPIRED_SEATS, release_expired_seats
+from lapel.registrations.locking import LOCK_ACTIVE_USERS
 from lapel.registrations.models import Registration, RegistrationStatus, WaitlistEntry
 
 
@@ -66,8 +68,12 @@ SELECT_SALES = select(
     IS_ON_WAITLIST.where(IS_ACTIVE_OFFER).label("has_offer"),
     HAS_FREE_REGISTRATION.label("has_free_registration"),
 ).join_from(TicketType, Event)
+# PostgreSQL evaluates the columns of a row before it locks the row, so the user is locked first.
 LOCK_SALE = (
-    SELECT_SALES.add_columns(Event.id.in_(SELECT_EVENT_IDS_WITH_EXPIRED_SEATS))
+    SELECT_SALES.add_columns(
+        LOCK_ACTIVE_USERS.where(User.id == bindparam("user_id")).exists().label("is_user_active"),
+        Event.id.in_(SELECT_EVENT_IDS_WITH_EXPIRED_SEATS),
+    )
     .where(TicketType.id == bindparam("ticket_type_id"))
     .with_for_update(of=Event, read=True, key_share=True)
     .execution_options(populate_existing=True)
@@ -75,13 +81,15 @@ LOCK_SALE = (
 
 
 async def prepare_sale(db: AsyncSession, user: User, ticket_type_id: UUID) -> Sale:
-    """Take the event's shared lock, after committing the release of its expired seats."""
+    """Lock `user` and the event, after committing the release of the event's expired seats."""
     while True:
         result = await db.execute(LOCK_SALE, {"user_id": user.id, "ticket_type_id": ticket_type_id})
         row = result.one_or_none()
         if row is None or not (row.Event.published or user.is_staff):
             raise NotFoundError("ticket")
-        *sale_fields, has_expired_seats = row
+        *sale_fields, is_user_active, has_expired_seats = row
+        if not is_user_active:
+            raise SignInRequiredError
         if not has_expired_seats:
             return Sale(*sale_fields)
         await release_expired_seats(db, row.Event.id)

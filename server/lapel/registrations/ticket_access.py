@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from lapel.accounts.models import User
 from lapel.clock import get_current_time
 from lapel.errors import InvalidInputError, NotAllowedError, NotFoundError
-from lapel.registrations.locking import lock_registrations
+from lapel.registrations.locking import lock_registrations, lock_users
 from lapel.registrations.models import Registration, Ticket, TicketStatus
 
 STATUS_REFUSALS = {
@@ -63,7 +63,10 @@ class TicketAccess:
         return self.registration.event.refund_deadline if is_refundable else None
 
 
-async def lock_ticket(db: AsyncSession, user: User, ticket_id: UUID) -> TicketAccess:
+async def lock_ticket(
+    db: AsyncSession, user: User, ticket_id: UUID, *, recipient_email: str | None = None
+) -> TicketAccess:
+    await lock_users(db, user, recipient_email)
     registration_id = select(Ticket.registration_id).where(Ticket.id == ticket_id)
     for registration in await lock_registrations(db, Registration.id.in_(registration_id)):
         ticket = next(ticket for ticket in registration.tickets if ticket.id == ticket_id)

@@ -24,7 +24,7 @@ async def transfer_ticket(
     db: AsyncSession, user: User, ticket_id: UUID, transfer: TicketTransfer
 ) -> TicketAccess:
     """Give the seat to another person under a new code, which only that person sees."""
-    access = await lock_ticket(db, user, ticket_id)
+    access = await lock_ticket(db, user, ticket_id, recipient_email=transfer.email)
     ticket = access.ticket
     if transfer.email == user.email:
         raise InvalidInputError("own_address", "Enter the other person’s address.", field="email")

@@ -3,12 +3,14 @@
 import asyncio
 
 from lapel.registrations.jobs import release_expired_holds
+from lapel.registrations.locking import lock_event
 from tests.support.checkout import (
     GUEST,
     create_refundable_ticket_type,
     fetch_sold_count,
     post_payment,
     post_registration,
+    wait_until_blocked,
 )
 from tests.support.factories import create_user
 from tests.support.seat_invariants import assert_invariants
@@ -43,3 +45,15 @@ async def test_event_cancellation_during_a_sale_keeps_the_invariants(
 
     await assert_invariants(context, ticket_type.event_id)
     assert await fetch_sold_count(db, ticket_type) == 0
+
+
+async def test_sale_locks_the_user_before_the_event(db, attendee, attendee_client):
+    ticket_type = await create_refundable_ticket_type(db)
+    await db.refresh(attendee, with_for_update=True)
+    request = asyncio.create_task(post_registration(attendee_client, ticket_type))
+    await wait_until_blocked(db)
+
+    await lock_event(db, ticket_type.event_id)
+    await db.commit()
+
+    assert (await request).status_code == 201
