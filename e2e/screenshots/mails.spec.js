@@ -29,6 +29,7 @@ const SAMPLE_MAILS = {
     subject: 'Your ticket for Annual Finance Summit',
     sender: null,
     ticket_type_name: 'Member pass',
+    seat_count: 1,
     tickets: [
       {holder: {name: 'Amara Okafor'}, code: '7KQ2M9XD4TVB', grouped_code: '7KQ2-M9XD-4TVB'},
     ],

@@ -69,9 +69,11 @@ def send_tickets_mail(
         sender={"name": sender.name, "email": sender.email} if sender else None,
         is_transferred=tickets[0].is_transferred,
         ticket_type_name=registration.ticket_type.name,
+        seat_count=registration.quantity,
         tickets=[
             {
                 "holder": {"name": ticket.holder_name, "email": ticket.holder_email},
+                "seat_number": ticket.seat_number,
                 "code": ticket.ticket_code,
                 "grouped_code": format_ticket_code(ticket.ticket_code),
             }

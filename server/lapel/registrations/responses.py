@@ -14,6 +14,7 @@ from lapel.registrations.ticket_access import TicketAccess
 def build_ticket_detail(access: TicketAccess) -> TicketDetail:
     return TicketDetail.build_from(
         access.ticket,
+        seat_count=access.registration.quantity,
         ticket_type_name=access.registration.ticket_type.name,
         ticket_code=access.ticket.ticket_code if access.can_see_code else None,
         is_holder=access.is_holder,

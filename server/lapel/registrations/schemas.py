@@ -45,6 +45,7 @@ class TicketDetail(ResponseSchema):
     registration_id: UUID
     event_id: UUID
     seat_number: int
+    seat_count: int
     ticket_type_name: str
     status: TicketStatus
     holder_name: str

@@ -4,7 +4,7 @@ import pytest
 
 from lapel.clock import get_current_time
 from lapel.registrations.holders import claim_assigned_tickets, has_valid_ticket
-from lapel.registrations.models import TicketStatus
+from lapel.registrations.models import Ticket, TicketStatus
 from lapel.registrations.ticket_codes import format_ticket_code
 from tests.support.checkout import GUEST, buy_tickets, fetch_tickets
 from tests.support.factories import create_event, create_ticket, create_ticket_type, create_user
@@ -18,6 +18,12 @@ EVERY_CHANGE = pytest.mark.parametrize(
 @pytest.fixture
 async def ticket(db, attendee):
     return await create_ticket(db, attendee, is_listed=True)
+
+
+@pytest.fixture
+async def second_seat(db, attendee_client):
+    registration = await buy_tickets(attendee_client, await create_ticket_type(db), quantity=2)
+    return await db.get_one(Ticket, registration["tickets"][1]["id"])
 
 
 async def transfer_ticket(client, ticket, recipient):
@@ -38,6 +44,25 @@ async def test_new_holder_is_mailed_the_code(db, attendee_client, member, inbox,
     await db.refresh(ticket)
     [message] = await inbox.fetch_messages(member.email)
     assert format_ticket_code(ticket.ticket_code) in get_text(message)
+
+
+async def test_transferred_seat_has_the_scanner_number(
+    attendee_client, member, member_client, staff_client, second_seat
+):
+    await transfer_ticket(attendee_client, second_seat, member)
+
+    [ticket] = await fetch_tickets(member_client)
+    scan = {"eventId": ticket["eventId"], "ticketCode": ticket["ticketCode"]}
+    scanned_ticket = (await staff_client.post("/checkin", json=scan)).json()["ticket"]
+    assert (ticket["seatNumber"], ticket["seatCount"]) == (2, 2)
+    assert (scanned_ticket["seatNumber"], scanned_ticket["seatCount"]) == (2, 2)
+
+
+async def test_transfer_mail_names_the_seat(attendee_client, member, inbox, second_seat):
+    await transfer_ticket(attendee_client, second_seat, member)
+
+    [message] = await inbox.fetch_messages(member.email)
+    assert "Seat 2 of 2" in get_text(message)
 
 
 async def test_buyer_never_sees_a_transferred_code(db, attendee_client, member, ticket):

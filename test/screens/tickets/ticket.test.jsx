@@ -16,12 +16,16 @@ async function signInWithTicket() {
   await waitFor(() => expect(getScheduledNotifications()).toHaveLength(2));
 }
 
-async function openTicketOptions(ticketOverrides) {
+async function openTicket(ticketOverrides) {
   environment.server.setResponse(
     'GET /me/tickets',
     createMyTickets([createTicket(ticketOverrides)]),
   );
   await renderApp(environment, {path: TICKET_PATH});
+}
+
+async function openTicketOptions(ticketOverrides) {
+  await openTicket(ticketOverrides);
   await pressControl('Ticket options');
 }
 
@@ -43,6 +47,12 @@ test('reminders are scheduled a day and an hour before the event', async () => {
     Date.parse('2099-03-17T13:00:00Z'),
     Date.parse('2099-03-18T12:00:00Z'),
   ]);
+});
+
+test('the only ticket of a guest has its seat number in the order', async () => {
+  await openTicket({seatNumber: 2, seatCount: 3});
+
+  expect(await screen.findByText('2 of 3')).toBeOnTheScreen();
 });
 
 test('no change is offered after its deadline', async () => {

@@ -6,6 +6,8 @@ export function createTicket(overrides) {
     id: 'ticket-1',
     registrationId: 'registration-1',
     ticketTypeName: 'Member pass',
+    seatNumber: 1,
+    seatCount: 1,
     status: 'confirmed',
     holderName: 'Amara Okafor',
     ticketCode: '7KQ2M9XD4TVB',

@@ -16,7 +16,7 @@ import Perforation from './Perforation';
 const MAX_TICKET_FONT_SCALE = 1.3;
 
 /** @param {{ticket: import('../../../services/api/generated/schema').TicketDetail}} props */
-export default function TicketCard({event, ticket, seatLabel}) {
+export default function TicketCard({event, ticket}) {
   const statusLabel = ticket.checkedInAt
     ? `Checked in ${formatEventInstant(ticket.checkedInAt, event)}`
     : 'Confirmed';
@@ -42,7 +42,11 @@ export default function TicketCard({event, ticket, seatLabel}) {
             value={formatEventInstant(event.startsAt, event)}
             style={styles.wideField}
           />
-          <TicketField label="Seat" value={seatLabel} style={styles.narrowField} />
+          <TicketField
+            label="Seat"
+            value={`${ticket.seatNumber} of ${ticket.seatCount}`}
+            style={styles.narrowField}
+          />
         </View>
         <Perforation />
         <View style={styles.codeSection}>

@@ -29,19 +29,14 @@ export default function TicketPager({event, tickets, index, onIndexChange}) {
         ref={scrollViewRef}
         horizontal
         pagingEnabled
-
         scrollEnabled={tickets.length > 1}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
         onScroll={handleScroll}
         style={styles.pager}>
-        {tickets.map((ticket, ticketIndex) => (
+        {tickets.map(ticket => (
           <View key={ticket.id} style={[styles.page, {width}]}>
-            <TicketCard
-              event={event}
-              ticket={ticket}
-              seatLabel={`${ticketIndex + 1} of ${tickets.length}`}
-            />
+            <TicketCard event={event} ticket={ticket} />
           </View>
         ))}
       </ScrollView>
