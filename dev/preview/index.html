@@ -7,6 +7,7 @@
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="./fonts.css" />
     <link rel="stylesheet" href="./preview.css" />
+    <link rel="stylesheet" href="./desktop.css" />
   </head>
   <body>
     <div id="root"></div>

@@ -20,21 +20,6 @@ body,
   padding-bottom: 34px !important;
 }
 
-.desktop {
-  display: grid;
-  flex: 1;
-  place-items: center;
-  background: #dde2ec;
-}
-
-.phone-frame {
-  width: 390px;
-  height: min(844px, 100vh - 48px);
-  border: 10px solid #0b1220;
-  border-radius: 56px;
-  box-shadow: 0 24px 64px rgb(11 18 32 / 30%);
-}
-
 .camera-input {
   position: absolute;
   inset: 0;

@@ -20,11 +20,13 @@ const {
 } = process.env;
 const PORTS = {SERVER_PORT, METRO_PORT, PREVIEW_PORT, INBOX_PORT, SMTP_PORT};
 const SERVER_URL = `http://localhost:${SERVER_PORT}`;
+const INBOX_URL = `http://localhost:${INBOX_PORT}`;
 
 const ENVIRONMENT = {
   PUBLIC_URL: SERVER_URL,
   SMTP_URL: `smtp://${HOST}:${SMTP_PORT}`,
   VITE_SERVER_URL: SERVER_URL,
+  VITE_INBOX_URL: INBOX_URL,
   ...process.env,
 };
 
@@ -101,7 +103,7 @@ function printSummary() {
   console.log(`
   Preview     http://localhost:${PREVIEW_PORT}
   Server      ${SERVER_URL}
-  Mail inbox  http://localhost:${INBOX_PORT}
+  Mail inbox  ${INBOX_URL}
   Metro       http://localhost:${METRO_PORT}
 
 ${loginLines.join('\n')}
@@ -111,6 +113,7 @@ Lapel is ready. Press Ctrl-C to stop.
 }
 
 await exitIfPortIsBusy();
+console.log('Preparing the database…');
 runPythonModule('dev.prepare_database');
 runPythonModule('dev.seed');
 

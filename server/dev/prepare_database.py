@@ -24,7 +24,10 @@ async def create_database_if_missing(database_url: str) -> None:
 
 def prepare_database(database_url: str) -> None:
     """Exit with one line that names the remedy if PostgreSQL is unreachable or refuses."""
-    url = make_url(database_url)
+    try:
+        url = make_url(database_url)
+    except ValueError:
+        raise SystemExit("DATABASE_URL has an invalid port.") from None
     try:
         asyncio.run(create_database_if_missing(database_url))
     except OSError:
@@ -33,8 +36,8 @@ def prepare_database(database_url: str) -> None:
         ) from None
     except asyncpg.InvalidAuthorizationSpecificationError:
         raise SystemExit(
-            f"PostgreSQL refused the login of {url.username}. Create the role with "
-            f"`createuser --createdb --pwprompt {url.username}`, or set DATABASE_URL."
+            f"PostgreSQL refused the login of {url.username}. Set DATABASE_URL to a valid login, "
+            f"or create the role with `createuser --createdb --pwprompt {url.username}`."
         ) from None
     except asyncpg.InsufficientPrivilegeError:
         raise SystemExit(
