@@ -51,6 +51,8 @@ async function provideServerEnvironment({databaseUrl, mailServer}, provide, work
     PUBLIC_URL: `http://${HOST}:${await getPort()}`,
     SMTP_URL: mailServer.smtpUrl,
     MAIL_FROM: 'Lapel <lapel@example.org>',
+    APP_STORE_URL: 'https://example.org/app-store',
+    PLAY_STORE_URL: 'https://example.org/google-play',
     UPLOAD_DIRECTORY: join(workerInfo.project.outputDir, `uploads-${workerInfo.workerIndex}`),
   });
 }

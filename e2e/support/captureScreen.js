@@ -6,13 +6,24 @@ import {scaleText, waitForStableDocument} from './pageScripts';
 const OUTPUT_DIRECTORY = 'output/screenshots';
 const NARROW_VIEWPORT = {width: 320, height: 693};
 const LARGE_FONT_SCALE = 2;
+const MIN_DOCUMENT_HEIGHT = 560;
+const DOCUMENT_VARIANTS = {
+  wide: {colorScheme: 'light', width: 820},
+  narrow: {colorScheme: 'light', width: NARROW_VIEWPORT.width},
+  dark: {colorScheme: 'dark', width: 390},
+  light: {colorScheme: 'light', width: 390},
+};
 const FAILING_IMPACTS = ['serious', 'critical'];
 // This rule concerns a browser's keyboard scrolling, which a phone does not have.
 const INAPPLICABLE_RULES = ['scrollable-region-focusable'];
 
-async function saveScreenshot(page, fileName) {
+async function saveScreenshot(page, fileName, options) {
   await page.evaluate(waitForStableDocument);
-  await page.screenshot({path: `${OUTPUT_DIRECTORY}/${fileName}.png`, animations: 'disabled'});
+  await page.screenshot({
+    path: `${OUTPUT_DIRECTORY}/${fileName}.png`,
+    animations: 'disabled',
+    ...options,
+  });
 }
 
 async function setFontScale(page, fontScale) {
@@ -61,8 +72,14 @@ export async function captureScreen(page, name, {isLoading = false} = {}) {
   await setFontScale(page, 1);
 }
 
-/** Saves a whole document that has no variants, such as a mail, and checks its accessibility. */
+/** Like `captureScreen`, for the full length of a mail or a public page. */
 export async function captureDocument(page, name) {
-  await page.screenshot({path: `${OUTPUT_DIRECTORY}/${name}.png`, fullPage: true});
-  await checkAccessibility(page, name);
+  for (const [variant, {colorScheme, width}] of Object.entries(DOCUMENT_VARIANTS)) {
+    await page.emulateMedia({colorScheme});
+    await page.setViewportSize({width, height: MIN_DOCUMENT_HEIGHT});
+    await saveScreenshot(page, `${name}.${variant}`, {fullPage: true});
+    if (variant === colorScheme) {
+      await checkAccessibility(page, `${name}.${variant}`);
+    }
+  }
 }

@@ -31,6 +31,7 @@ from lapel.files.router import router as files_router
 from lapel.home.router import router as home_router
 from lapel.http.app_link_router import router as app_link_router
 from lapel.http.health_router import router as health_router
+from lapel.http.root_router import router as root_router
 from lapel.imports.staff_router import router as imports_router
 from lapel.memberships.router import router as memberships_router
 from lapel.memberships.staff_router import router as staff_members_router
@@ -97,4 +98,5 @@ ROUTERS = [
     imports_router,
     exports_router,
     dashboard_router,
+    root_router,
 ]

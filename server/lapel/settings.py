@@ -34,6 +34,7 @@ def validate_host_and_port(url: str) -> str:
 
 SecretKey = Annotated[str, Field(min_length=32), AfterValidator(validate_key_entropy)]
 SmtpUrl = Annotated[str, Field(pattern=r"^smtps?://"), AfterValidator(validate_host_and_port)]
+StoreUrl = Annotated[str, Field(pattern=r"^https://\S+$")]
 PublicUrl = Annotated[
     str,
     Field(pattern=r"^https?://\S+$"),
@@ -59,6 +60,9 @@ class Settings(BaseSettings):
     android_application_id: str = "org.lapel.app"
     # Comma-separated SHA-256 fingerprints of the signing certificates.
     android_certificate_fingerprints: str | None = None
+    # The public pages link to these listings.
+    app_store_url: StoreUrl | None = None
+    play_store_url: StoreUrl | None = None
 
 
 def load_settings() -> Settings:

@@ -1,8 +1,10 @@
 """The Jinja environment of mails and pages."""
 
+from zoneinfo import ZoneInfo
+
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
-from lapel.formatting import format_date, format_instant, format_money
+from lapel.formatting import format_date, format_instant
 
 template_environment = Environment(
     loader=PackageLoader("lapel"),
@@ -12,5 +14,5 @@ template_environment = Environment(
     lstrip_blocks=True,
 )
 template_environment.globals.update(
-    format_date=format_date, format_instant=format_instant, format_money=format_money
+    format_date=format_date, format_instant=format_instant, ZoneInfo=ZoneInfo
 )

@@ -1,11 +1,12 @@
-"""Converts every failure to the body `{code, message, fieldErrors?}`."""
+"""Converts every failure to the body `{code, message, fieldErrors?}`, or to a page."""
 
 import logging
-from collections.abc import Mapping
+from collections.abc import Awaitable, Callable, Mapping
+from functools import partial
 from http import HTTPStatus
 from typing import Any
 
-from fastapi import FastAPI, Request
+from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy.exc import DBAPIError
@@ -13,6 +14,7 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from lapel import errors
+from lapel.http.pages import render_error_page
 from lapel.http.request_log import REQUEST_ID_HEADER
 from lapel.logs import current_request_id
 from lapel.outages import get_sqlstate, is_outage
@@ -41,6 +43,8 @@ FIELD_MESSAGES = {
     "less_than_equal": "Enter {le} or less.",
 }
 SQLSTATE_DATA_EXCEPTION_CLASS = "22"
+
+ErrorHandler = Callable[[Request, Any], Awaitable[JSONResponse]]
 
 
 class ErrorResponse(ResponseSchema):
@@ -110,17 +114,33 @@ async def handle_database_error(request: Request, error: DBAPIError) -> JSONResp
 
 
 async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
-    response = build_error_response(500, "internal_error", "Something went wrong. Try again.")
-    # This response does not pass through RequestLogMiddleware.
-    response.headers[REQUEST_ID_HEADER] = current_request_id.get() or ""
+    return build_error_response(500, "internal_error", "Something went wrong. Try again.")
+
+
+HANDLERS_BY_ERROR_TYPE: dict[type[Exception], ErrorHandler] = {
+    errors.LapelError: handle_refusal,
+    RequestValidationError: handle_validation_error,
+    HTTPException: handle_http_exception,
+    DBAPIError: handle_database_error,
+    OSError: handle_outage,
+    PoolTimeoutError: handle_outage,
+    Exception: handle_unexpected_error,
+}
+
+
+async def negotiate_error_response(
+    handler: ErrorHandler, request: Request, error: Exception
+) -> Response:
+    """Return the JSON response of `handler`, or a page with the same status for a browser."""
+    response: Response = await handler(request, error)
+    if "text/html" in request.headers.get("Accept", ""):
+        response = await render_error_page(request.app.state.context, response.status_code)
+    if response.status_code == HTTPStatus.INTERNAL_SERVER_ERROR:
+        # This response does not pass through RequestLogMiddleware.
+        response.headers[REQUEST_ID_HEADER] = current_request_id.get() or ""
     return response
 
 
 def install_error_handlers(app: FastAPI) -> None:
-    app.exception_handler(errors.LapelError)(handle_refusal)
-    app.exception_handler(RequestValidationError)(handle_validation_error)
-    app.exception_handler(HTTPException)(handle_http_exception)
-    app.exception_handler(DBAPIError)(handle_database_error)
-    app.exception_handler(OSError)(handle_outage)
-    app.exception_handler(PoolTimeoutError)(handle_outage)
-    app.exception_handler(Exception)(handle_unexpected_error)
+    for error_type, handler in HANDLERS_BY_ERROR_TYPE.items():
+        app.add_exception_handler(error_type, partial(negotiate_error_response, handler))

@@ -74,6 +74,10 @@ def render_message(
     message["Subject"] = " ".join(mail.subject.split()).replace("=?", "= ?")
     message["Date"] = format_datetime(get_current_time())
     message["Message-ID"] = f"<{mail.id}@{sender_domain}>"
+    # Asks recipients' servers not to send out-of-office replies (RFC 3834).
+    message["Auto-Submitted"] = "auto-generated"
+    if organization.support_email:
+        message["Reply-To"] = organization.support_email
     if mail.unsubscribe_path:
         message["List-Unsubscribe"] = f"<{settings.public_url}{mail.unsubscribe_path}>"
         message["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"

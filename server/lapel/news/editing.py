@@ -10,9 +10,11 @@ from lapel.clock import get_current_time
 from lapel.database import assign_columns
 from lapel.errors import InvalidInputError, NotFoundError
 from lapel.files.models import Image
+from lapel.news.markdown import build_excerpt
 from lapel.news.models import Post, PostImage
 from lapel.news.schemas import NewPost, PostInput, PostStatus, StaffPostSummary
-from lapel.news.service import SELECT_SUMMARIES
+from lapel.news.service import SELECT_SUMMARIES, build_post_path
+from lapel.notifications.models import Notification
 from lapel.organization.service import CURRENT_TIME
 from lapel.pagination import Page, PageRequest, fetch_page
 
@@ -54,11 +56,15 @@ def compute_publication_time(post: Post, values: PostInput) -> datetime | None:
     return values.scheduled_at
 
 
-async def link_images(db: AsyncSession, post: Post) -> None:
-    image_ids = set(map(UUID, IMAGE_ID_PATTERN.findall(post.body)))
+async def update_derived_data(db: AsyncSession, post: Post) -> None:
+    """Set the excerpt, the cover and the `PostImage` rows from `post.body`."""
+    image_ids = [UUID(text) for text in IMAGE_ID_PATTERN.findall(post.body)]
     rows = select(literal(post.id), Image.id).where(Image.id.in_(image_ids), Image.is_public)
     await db.execute(delete(PostImage).where(PostImage.post_id == post.id))
-    await db.execute(insert(PostImage).from_select(["post_id", "image_id"], rows))
+    insertion = insert(PostImage).from_select(["post_id", "image_id"], rows)
+    public_ids = await db.scalars(insertion.returning(PostImage.image_id))
+    post.cover_image_id = min(public_ids, key=image_ids.index, default=None)
+    post.excerpt = build_excerpt(post.body)
 
 
 async def update_post(db: AsyncSession, post_id: UUID, values: PostInput) -> Post:
@@ -68,7 +74,7 @@ async def update_post(db: AsyncSession, post_id: UUID, values: PostInput) -> Pos
         raise NotFoundError("post")
     post.published_at = compute_publication_time(post, values)
     assign_columns(post, values.model_dump(include=CONTENT_FIELDS))
-    await link_images(db, post)
+    await update_derived_data(db, post)
     return post
 
 
@@ -89,3 +95,4 @@ async def create_post(db: AsyncSession, values: NewPost) -> Post:
 
 async def delete_post(db: AsyncSession, post_id: UUID) -> None:
     await db.execute(delete(Post).where(Post.id == post_id))
+    await db.execute(delete(Notification).where(Notification.path == build_post_path(post_id)))

@@ -12,6 +12,7 @@ from lapel.memberships.models import Membership
 from lapel.memberships.status import HAS_MEMBER_RIGHTS, STATUS_CONDITIONS, MembershipStatus
 from lapel.news.markdown import render_markdown
 from lapel.news.models import IS_UNDELIVERED, Post, PostAudience
+from lapel.news.service import build_post_path
 from lapel.notifications.service import notify_users
 
 # `notify_users` reads back an id for each recipient, which blocks the event loop in a large batch.
@@ -35,7 +36,7 @@ async def notify_audience(db: AsyncSession, post: Post) -> None:
             NotificationCategory.NEWS,
             title=post.title,
             body=f"Read the new {post.kind}.",
-            path=f"/posts/{post.id}/view",
+            path=build_post_path(post.id),
         )
 
 
@@ -53,7 +54,11 @@ async def mail_audience(db: AsyncSession, post: Post, public_url: str) -> int:
         recipients,
         subject=post.title,
         template_name="post",
-        variables={"post_id": post.id, "body_html": str(render_markdown(post.body, public_url))},
+        variables={
+            "post_id": post.id,
+            "excerpt": post.excerpt,
+            "body_html": str(render_markdown(post.body, public_url)),
+        },
     )
 
 

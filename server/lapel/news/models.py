@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from lapel.database import Base, CreatedAt, FalseByDefault, PrimaryKey
+from lapel.database import Base, CreatedAt, EmptyText, FalseByDefault, PrimaryKey
 
 IS_UNDELIVERED = text("(needs_notification OR (sends_mail AND mail_recipient_count IS NULL))")
 
@@ -33,6 +33,11 @@ class Post(Base):
     title: Mapped[str]
     # Markdown.
     body: Mapped[str]
+    # The first paragraph and the first uploaded image of `body`, for lists and link previews.
+    excerpt: Mapped[EmptyText]
+    cover_image_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("images.id", ondelete="SET NULL")
+    )
     # Null for a draft, and in the future for a scheduled post.
     published_at: Mapped[datetime | None]
     created_at: Mapped[CreatedAt]

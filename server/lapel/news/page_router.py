@@ -3,6 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
 
+from lapel.files.urls import build_image_url
 from lapel.http.dependencies import Context, Database
 from lapel.http.pages import render_page
 from lapel.news.markdown import render_markdown
@@ -19,5 +20,11 @@ async def get_post_page(db: Database, context: Context, post_id: UUID) -> HTMLRe
         return await render_page(
             db, context.settings, "private_post", status_code=404, post_id=post_id
         )
-    body = render_markdown(post.body, context.settings.public_url)
-    return await render_page(db, context.settings, "post", post=post, body=body)
+    return await render_page(
+        db,
+        context.settings,
+        "post",
+        post=post,
+        body=render_markdown(post.body, context.settings.public_url),
+        cover_url=build_image_url(post.cover_image_id),
+    )

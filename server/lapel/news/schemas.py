@@ -6,6 +6,7 @@ from uuid import UUID
 from pydantic import Field, computed_field
 
 from lapel.clock import get_current_time
+from lapel.files.urls import build_thumbnail_url
 from lapel.news.models import PostAudience, PostKind
 from lapel.schemas import ClientId, Instant, RequestSchema, ResponseSchema, Title
 
@@ -21,7 +22,13 @@ class PostSummary(ResponseSchema):
     kind: PostKind
     audience: PostAudience
     title: str
+    excerpt: str
+    cover_image_id: UUID | None = Field(exclude=True)
     published_at: datetime | None
+
+    @computed_field
+    def cover_thumbnail_url(self) -> str | None:
+        return build_thumbnail_url(self.cover_image_id)
 
 
 class PostDetail(PostSummary):

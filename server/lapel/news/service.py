@@ -11,7 +11,25 @@ from lapel.news.models import Post, PostAudience, PostKind
 from lapel.news.schemas import PostSummary
 from lapel.pagination import Page, PageRequest, fetch_page
 
-SELECT_SUMMARIES = select(Post.id, Post.kind, Post.audience, Post.title, Post.published_at)
+SELECT_SUMMARIES = select(
+    Post.id,
+    Post.kind,
+    Post.audience,
+    Post.title,
+    Post.excerpt,
+    Post.cover_image_id,
+    Post.published_at,
+)
+
+
+class PostNotFoundError(NotFoundError):
+    def __init__(self) -> None:
+        super().__init__("post")
+        self.message = "This post is for members only, or it was removed."
+
+
+def build_post_path(post_id: UUID) -> str:
+    return f"/posts/{post_id}/view"
 
 
 def build_readable_condition(reader: User) -> ColumnElement[bool]:
@@ -45,7 +63,7 @@ async def get_post(db: AsyncSession, reader: User, post_id: UUID) -> Post:
         statement = statement.where(build_readable_condition(reader))
     post = await db.scalar(statement)
     if post is None:
-        raise NotFoundError("post")
+        raise PostNotFoundError
     return post
 
 

@@ -1,7 +1,3 @@
-h2 {
-  font-size: 17px;
-}
-
 ul {
   display: grid;
   gap: 6px;

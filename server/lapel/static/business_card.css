@@ -18,12 +18,3 @@
   justify-content: center;
   gap: 6px;
 }
-
-.biography {
-  white-space: pre-line;
-}
-
-.contact-detail {
-  display: grid;
-  text-decoration: none;
-}

@@ -22,7 +22,7 @@
   --surface-muted: #edf0f6;
   --text: #16233f;
   --text-secondary: #586784;
-  --border: #e3e8f1;
+  --border: #d5dce9;
   --success: #146c45;
   --success-surface: #dff5e9;
   --warning: #7a4e00;
@@ -41,7 +41,7 @@
     --surface-muted: #233049;
     --text: #eef2fa;
     --text-secondary: #9fadc8;
-    --border: #2a3853;
+    --border: #34446a;
     --success: #6fdca5;
     --success-surface: #123526;
     --warning: #f2c14e;
@@ -68,10 +68,8 @@ body {
 
 header {
   display: flex;
-  align-items: center;
   justify-content: center;
-  gap: 12px;
-  padding: 32px 20px 88px;
+  padding: 28px 20px 84px;
   border-radius: 0 0 32px 32px;
   background:
     repeating-radial-gradient(
@@ -86,6 +84,14 @@ header {
   font-weight: 700;
 }
 
+header a {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  min-height: 44px;
+  text-decoration: none;
+}
+
 header img {
   flex: none;
   border-radius: 50%;
@@ -94,25 +100,53 @@ header img {
 
 main {
   display: grid;
+  grid-template-columns: 100%;
   gap: 12px;
-  max-width: 520px;
+  max-width: 560px;
   margin: -60px auto 0;
-  padding: 0 16px 40px;
+  padding: 0 16px;
+}
+
+footer {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+  padding: 12px 16px 24px;
+  font-size: 13px;
+}
+
+footer a {
+  padding: 11px 12px;
 }
 
 h1 {
-  font-size: 26px;
-  line-height: 32px;
+  font-size: min(26px, 7vw);
+  line-height: 1.25;
   letter-spacing: -0.4px;
 }
 
 h2 {
-  font-size: 20px;
-  line-height: 26px;
+  font-size: 17px;
+  line-height: 23px;
+}
+
+small {
+  display: block;
+  font-size: 13px;
+  line-height: 18px;
 }
 
 a {
   color: inherit;
+}
+
+:focus-visible {
+  outline: 2px solid var(--text-secondary);
+}
+
+a:active,
+button:active {
+  opacity: 0.7;
 }
 
 label {
@@ -139,6 +173,7 @@ input:not([type='checkbox']) {
 
 .card {
   display: grid;
+  grid-template-columns: 100%;
   gap: 16px;
   padding: 24px 20px;
   border-radius: 20px;
@@ -151,6 +186,53 @@ input:not([type='checkbox']) {
   text-wrap: balance;
 }
 
+.multiline {
+  white-space: pre-line;
+}
+
+.icon {
+  width: 50%;
+  height: 50%;
+  fill: none;
+  stroke: currentcolor;
+  stroke-width: 1.7;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+
+.icon-circle {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 44px;
+  height: 44px;
+  border-radius: 50%;
+}
+
+.message {
+  display: grid;
+  justify-items: center;
+  gap: 8px;
+  padding-bottom: 8px;
+  text-align: center;
+  text-wrap: balance;
+}
+
+.message .icon-circle {
+  width: 88px;
+  height: 88px;
+  margin: 20px 0 24px;
+  outline: 1px solid var(--border);
+  outline-offset: 14px;
+}
+
+.row {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  text-decoration: none;
+}
+
 .secondary {
   color: var(--text-secondary);
 }
@@ -161,7 +243,7 @@ input:not([type='checkbox']) {
   justify-content: center;
   width: 100%;
   min-height: 52px;
-  padding: 8px 16px;
+  padding: 8px 12px;
   border: 0;
   border-radius: 14px;
   background: var(--primary);
@@ -170,6 +252,12 @@ input:not([type='checkbox']) {
   font-weight: 700;
   text-decoration: none;
   cursor: pointer;
+}
+
+.button-row {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(150px, 1fr));
+  gap: 8px;
 }
 
 .chip {

@@ -10,6 +10,7 @@ from lapel.clock import get_current_time
 from lapel.mail.jobs import send_due_mail
 from lapel.mail.models import MailPriority
 from lapel.mail.service import claim_due_mail, enqueue_mail
+from lapel.organization.service import get_organization
 from tests.support.smtp import SmtpHandler, get_html, get_text, run_smtp_server
 
 RECIPIENT = "amara@example.org"
@@ -103,6 +104,32 @@ async def test_markup_in_variable_stays_text(db, inbox):
 
     assert "&lt;b&gt;R&amp;D&lt;/b&gt;" in get_html(message)
     assert "<b>R&D</b>" in get_text(message)
+
+
+async def test_line_breaks_in_a_variable_reach_both_parts(db, inbox):
+    await enqueue_notice(db, body="Keel Bank\nAccount 0048")
+
+    [message] = await inbox.fetch_messages(RECIPIENT)
+
+    assert "Keel Bank<br>Account 0048" in get_html(message)
+    assert "Account 0048" in get_text(message).splitlines()
+
+
+async def test_plain_text_omits_the_preheader(db, inbox):
+    await enqueue_notice(db, body="See you at nine.")
+
+    [message] = await inbox.fetch_messages(RECIPIENT)
+
+    assert get_text(message).count("See you at nine.") == 1
+
+
+async def test_replies_go_to_the_support_address(db, inbox):
+    (await get_organization(db)).support_email = "office@example.org"
+    await enqueue_notice(db)
+
+    [message] = await inbox.fetch_messages(RECIPIENT)
+
+    assert message["Reply-To"] == "office@example.org"
 
 
 async def test_line_break_in_subject_adds_no_header(db, inbox):

@@ -43,6 +43,14 @@ async def test_publishing_notifies_readers(db, publish_post, attendee):
     assert await list_notification_paths(db, attendee) == [f"/posts/{post['id']}/view"]
 
 
+async def test_deleting_a_post_deletes_its_notifications(db, publish_post, staff_client, attendee):
+    kept_post, deleted_post = await publish_post(), await publish_post()
+
+    await staff_client.delete(f"/staff/posts/{deleted_post['id']}")
+
+    assert await list_notification_paths(db, attendee) == [f"/posts/{kept_post['id']}/view"]
+
+
 async def test_mail_is_optional(publish_post, member, inbox):
     await publish_post(sendsMail=False)
 

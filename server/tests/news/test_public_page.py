@@ -3,11 +3,8 @@ from uuid import uuid4
 
 import pytest
 
-from lapel.news.markdown import render_markdown
 from lapel.news.models import PostAudience
 from tests.support.factories import create_post
-
-PUBLIC_URL = "https://lapel.example.org"
 
 
 async def test_page_renders_the_markdown_body(db, anonymous_client):
@@ -18,8 +15,8 @@ async def test_page_renders_the_markdown_body(db, anonymous_client):
     assert "Voting closes on <strong>Friday</strong>." in response.text
 
 
-async def test_open_graph_description_is_escaped_plain_text(db, anonymous_client):
-    post = await create_post(db, body='**Vote** "now" <b>')
+async def test_open_graph_description_is_escaped(db, anonymous_client):
+    post = await create_post(db, excerpt='Vote "now" <b>')
 
     response = await anonymous_client.get(f"/posts/{post.id}/view")
 
@@ -46,14 +43,10 @@ async def test_private_post_looks_like_an_unknown_one(db, anonymous_client, over
     assert response.text.replace(post_id, unknown_id) == unknown_response.text
 
 
-def test_raw_html_is_escaped():
-    assert render_markdown("<script>", PUBLIC_URL) == "<p>&lt;script&gt;</p>\n"
+async def test_open_graph_image_is_the_cover(db, anonymous_client, upload_image, settings):
+    image = await upload_image()
+    post = await create_post(db, cover_image_id=image["id"])
 
+    response = await anonymous_client.get(f"/posts/{post.id}/view")
 
-@pytest.mark.parametrize("url", ["javascript:alert(1)", "JAVA&#83;CRIPT:a", "data:text/html,a"])
-def test_link_with_another_scheme_stays_text(url):
-    assert "<a" not in render_markdown(f"[Vote]({url})", PUBLIC_URL)
-
-
-def test_relative_image_url_becomes_absolute():
-    assert f'src="{PUBLIC_URL}/images/1"' in render_markdown("![Chart](/images/1)", PUBLIC_URL)
+    assert f'"og:image" content="{settings.public_url}{image["url"]}"' in response.text

@@ -1,50 +1,35 @@
 import {useCallback, useMemo} from 'react';
-import {Text} from 'react-native';
 import MarkdownDisplay, {MarkdownIt} from 'react-native-markdown-display';
 
 import {useOpenUrl} from '../../hooks/useOpenUrl';
+import {useServices} from '../../services/ServicesContext';
 import {fonts, spacing, typography} from '../../theme';
 import {useTheme} from '../../ThemeContext';
-import MarkdownImage from './MarkdownImage';
+import {resolveServerUrl} from '../../utils/resolveServerUrl';
+import {MARKDOWN_RULES} from './markdownRules';
 
-const ALLOWED_LINK = /^(https?:\/\/|mailto:)/i;
-const ALLOWED_IMAGE = /^(https?:\/\/|\/)/i;
+const ALLOWED_URL = /^(https?:\/\/|mailto:|\/)/i;
 
-const parser = MarkdownIt({typographer: true, linkify: true});
+// The library's default parser has `typographer` on, which turns "501(c)(3)" into "501©(3)".
+const parser = MarkdownIt({linkify: true});
+parser.validateLink = url => ALLOWED_URL.test(url);
 
-// The library's image rule spreads `key` into props, which React 19 rejects.
-function renderImage({key, attributes, content}) {
-  return ALLOWED_IMAGE.test(attributes.src) ? (
-    <MarkdownImage key={key} url={attributes.src} description={attributes.alt || content} />
-  ) : null;
-}
-
-function renderLink({key, attributes}, children, parents, markdownStyles, onLinkPress) {
-  return (
-    <Text
-      key={key}
-      role="link"
-      onPress={() => onLinkPress(attributes.href)}
-      style={markdownStyles.link}>
-      {children}
-    </Text>
-  );
-}
-
-const RULES = {image: renderImage, link: renderLink};
-
-/** Renders the Markdown string `children`. Only http, https and mailto links open. */
+/** Renders the Markdown string `children`. A link that is not `ALLOWED_URL` stays text. */
 export default function Markdown({children}) {
   const {colors} = useTheme();
+  const {serverUrl} = useServices();
   const openUrl = useOpenUrl();
   const markdownStyles = useMemo(() => createMarkdownStyles(colors), [colors]);
 
-  const openLink = useCallback(url => ALLOWED_LINK.test(url) && openUrl(url), [openUrl]);
+  const openLink = useCallback(
+    url => openUrl(resolveServerUrl(serverUrl, url)),
+    [openUrl, serverUrl],
+  );
 
   return (
     <MarkdownDisplay
       markdownit={parser}
-      rules={RULES}
+      rules={MARKDOWN_RULES}
       style={markdownStyles}
       onLinkPress={openLink}>
       {children}
@@ -56,7 +41,7 @@ function createMarkdownStyles(colors) {
   const headingMargins = {marginTop: spacing.md, marginBottom: spacing.sm};
   const minorHeading = {...typography.label, ...headingMargins};
   const code = {backgroundColor: colors.surfaceMuted, borderWidth: 0, fontSize: 14};
-  const list = {marginBottom: spacing.md};
+  const list = {marginBottom: spacing.sm};
 
   return {
     body: {...typography.body, lineHeight: 23, color: colors.text},
@@ -85,8 +70,8 @@ function createMarkdownStyles(colors) {
     code_block: {...code, marginBottom: spacing.md},
     fence: {...code, marginBottom: spacing.md},
     hr: {marginVertical: spacing.md, backgroundColor: colors.border},
-    table: {marginBottom: spacing.md, borderColor: colors.border},
-    th: {fontFamily: fonts.bold},
+    th: {paddingLeft: 0, fontFamily: fonts.bold},
+    td: {paddingLeft: 0},
     tr: {borderColor: colors.border},
   };
 }

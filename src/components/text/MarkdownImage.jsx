@@ -26,6 +26,7 @@ export default function MarkdownImage({url, description}) {
   return (
     <RemoteImage
       url={absoluteUrl}
+      role="img"
       accessible={Boolean(description)}
       aria-label={description}
       style={[styles.image, {aspectRatio, backgroundColor: colors.surfaceMuted}]}

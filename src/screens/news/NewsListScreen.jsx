@@ -5,14 +5,16 @@ import FilterChips from '../../components/chips/FilterChips';
 import EmptyState from '../../components/feedback/EmptyState';
 import Screen from '../../components/layout/Screen';
 import PagedList from '../../components/lists/PagedList';
-import PostRow from '../../components/news/PostRow';
 import {useListPostsInfiniteQuery} from '../../services/api';
+import PostCard from './PostCard';
+import PostSkeleton from './PostSkeleton';
 
 const KIND_OPTIONS = [
   {value: null, label: 'All'},
   {value: 'announcement', label: 'Announcements'},
   {value: 'newsletter', label: 'Newsletters'},
 ];
+const EMPTY_TITLES = {announcement: 'No announcements yet', newsletter: 'No newsletters yet'};
 
 export default function NewsListScreen({navigation}) {
   const [kind, setKind] = useState(null);
@@ -22,9 +24,11 @@ export default function NewsListScreen({navigation}) {
     <Screen title="News">
       <PagedList
         query={postsQuery}
+        variant="cards"
+        skeleton={<PostSkeleton cardCount={4} lineCount={2} isInline />}
         header={<FilterChips label="Kind" options={KIND_OPTIONS} value={kind} onChange={setKind} />}
         renderItem={post => (
-          <PostRow
+          <PostCard
             post={post}
             onPress={() => navigation.navigate('PostDetail', {postId: post.id})}
           />
@@ -32,7 +36,7 @@ export default function NewsListScreen({navigation}) {
         emptyState={
           <EmptyState
             icon={NewspaperIcon}
-            title="No news yet"
+            title={EMPTY_TITLES[kind] ?? 'No news yet'}
             message="Announcements and newsletters appear here when they’re published."
             action={{
               label: 'Browse events',

@@ -3,8 +3,8 @@ import QueryBoundary from '../../components/feedback/QueryBoundary';
 import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
 import PostArticle from '../../components/news/PostArticle';
-import DetailSkeleton from '../../components/skeletons/DetailSkeleton';
 import {useGetPostQuery} from '../../services/api';
+import PostSkeleton from './PostSkeleton';
 
 export default function PostDetailScreen({route}) {
   const {postId} = route.params;
@@ -15,7 +15,7 @@ export default function PostDetailScreen({route}) {
     <Screen
       title="News"
       headerRight={title && <ShareButton title={title} path={`/posts/${postId}/view`} />}>
-      <QueryBoundary query={postQuery} skeleton={<DetailSkeleton />}>
+      <QueryBoundary query={postQuery} skeleton={<PostSkeleton cardCount={1} lineCount={10} />}>
         {post => (
           <ScrollContent onRefresh={postQuery.refetch}>
             <PostArticle post={post} />

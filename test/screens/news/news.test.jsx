@@ -5,11 +5,17 @@ import {renderApp} from '../../support/renderApp';
 import {setUpTestEnvironment} from '../../support/setUpTestEnvironment';
 
 const environment = setUpTestEnvironment();
-const post = createPost();
+const post = createPost({excerpt: 'Three seats are open.'});
 
 beforeEach(() => {
   environment.server.setResponse('GET /posts', createPage([post]));
   environment.server.setResponse(`GET /posts/${post.id}`, post);
+});
+
+test('the list shows the excerpt of a post', async () => {
+  await renderApp(environment, {path: '/posts'});
+
+  expect(await screen.findByText(post.excerpt)).toBeOnTheScreen();
 });
 
 test('pressing a post opens its body', async () => {

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {createPage, createPost} from '../../support/factories';
 import {fillField, pressControl} from '../../support/formActions';
@@ -28,7 +28,7 @@ test('Preview renders the unsaved Markdown', async () => {
   await fillField('Text', '## Results');
   await pressControl('Preview', 'tab');
 
-  expect(screen.getByText('Results')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', {name: 'Results'})).toBeOnTheScreen();
 });
 
 test('a post without a title cannot be published', async () => {
@@ -39,6 +39,16 @@ test('a post without a title cannot be published', async () => {
 
   await screen.findByText('Enter a title.');
   expect(screen.queryByText('Publish post')).toBeNull();
+});
+
+test('publishing an invalid post from Preview shows the error', async () => {
+  await renderPost();
+  await fillField('Title', '');
+  await pressControl('Preview', 'tab');
+
+  await pressControl('Publish');
+
+  expect(await screen.findByText('Enter a title.')).toBeVisible();
 });
 
 test('scheduling sends the chosen time', async () => {
@@ -60,6 +70,26 @@ test('a mailed post says that it is not mailed again', async () => {
   await pressControl('Update');
 
   expect(await screen.findByText(/Emailed to 4,812 people/)).toBeOnTheScreen();
+});
+
+test('unpublishing saves a draft after a confirmation', async () => {
+  await renderPost({status: 'published'});
+
+  await pressControl('Unpublish');
+  await pressControl('Unpublish post');
+
+  const body = await waitForRequestBody(environment.server, 'PUT /staff/posts/post-1');
+  expect(body.status).toBe('draft');
+});
+
+test('a post cannot be published while its image uploads', async () => {
+  environment.services.compressor.compressImage.mockReturnValue(new Promise(() => {}));
+  await renderPost();
+
+  await pressControl('Image');
+  await pressControl(/library/);
+
+  await waitFor(() => expect(screen.getByRole('button', {name: 'Publish'})).toBeDisabled());
 });
 
 test('a retried creation repeats its client id', async () => {

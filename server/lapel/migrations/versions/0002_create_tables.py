@@ -102,6 +102,8 @@ def upgrade() -> None:
         ),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("excerpt", sa.Text(), server_default="", nullable=False),
+        sa.Column("cover_image_id", sa.Uuid(), nullable=True),
         sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column(
             "created_at",
@@ -113,6 +115,12 @@ def upgrade() -> None:
         sa.Column("needs_notification", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("sends_mail", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("mail_recipient_count", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["cover_image_id"],
+            ["images.id"],
+            name=op.f("fk_posts_cover_image_id"),
+            ondelete="SET NULL",
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
         sa.UniqueConstraint("client_id", name=op.f("uq_posts_client_id")),
     )

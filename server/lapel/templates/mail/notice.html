@@ -1,4 +1,6 @@
 {% extends "mail/base.html" %}
+{% from "mail/macros.html" import render_multiline_text %}
+{% block preheader %}{{ body | truncate(140) }}{% endblock %}
 {% block content %}
-<p style="white-space: pre-line;">{{ body }}</p>
+{{ render_multiline_text(body) }}
 {% endblock %}

@@ -1,5 +1,6 @@
 {% extends "mail/base.html" %}
-{% from "mail/macros.html" import render_button, render_details, render_subheading %}
+{% from "mail/macros.html" import render_button, render_details, render_panel, render_subheading %}
+{% block preheader %}{{ event_rows[1:] | map("last") | join(" · ") }}{% endblock %}
 {% block content %}
 <p>
   {% if sender %}
@@ -11,15 +12,18 @@
 </p>
 {{ render_details(event_rows) }}
 {% for ticket in tickets %}
-<div style="margin: 16px 0; padding: 8px 16px; border: 1px dashed #9FADC8; border-radius: 14px; text-align: center;">
-  <p style="margin: 8px 0 0;"><strong>{{ ticket.holder.name }}</strong> · {{ ticket_type_name }}{% if seat_count > 1 %} · Seat {{ ticket.seat_number }} of {{ seat_count }}{% endif %}</p>
-  <img src="{{ attach_qr_code(ticket.code) }}" alt="QR code of ticket {{ ticket.grouped_code }}" width="220" height="220">
-  <p style="margin: 0 0 8px; font-weight: 700; letter-spacing: 2px;">{{ ticket.grouped_code }}</p>
-</div>
+{% call render_panel() %}
+<p style="margin: 8px 0 12px; text-align: center;">
+  <strong style="font-size: 17px;">{{ ticket.holder.name }}</strong><br>
+  <span class="secondary" style="color: #586784;">{{ ticket_type_name }}{% if seat_count > 1 %} · Seat {{ ticket.seat_number }} of {{ seat_count }}{% endif %}</span>
+</p>
+<p style="margin: 0; text-align: center;"><img src="{{ attach_qr_code(ticket.code) }}" alt="QR code of ticket {{ ticket.grouped_code }}" width="220" height="220" style="border-radius: 12px;"></p>
+<p style="margin: 4px 0 8px; font-weight: bold; letter-spacing: 2px; text-align: center;">{{ ticket.grouped_code }}</p>
+{% endcall %}
 {% endfor %}
+{{ render_button("View event", public_url ~ "/events/" ~ event_id ~ "/view") }}
 {% if receipt_rows %}
 {{ render_subheading("Receipt") }}
 {{ render_details(receipt_rows) }}
 {% endif %}
-{{ render_button("View event", public_url ~ "/events/" ~ event_id ~ "/view") }}
 {% endblock %}

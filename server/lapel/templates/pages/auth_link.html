@@ -1,10 +1,10 @@
 {% extends "pages/base.html" %}
+{% from "pages/macros.html" import render_app_button, render_message %}
 {% block title %}Continue in the app{% endblock %}
 {% block content %}
-<section class="card centered">
-  <h1>Continue in the app</h1>
-  <p class="secondary">Open this link on a phone that has Lapel installed.</p>
-  <a class="button" href="lapel://auth/link/{{ token }}">Open Lapel</a>
+<section class="card">
+  {{ render_message("mobile", self.title(), "Open this link on a phone that has Lapel installed.") }}
+  {{ render_app_button("auth/link/" ~ token) }}
 </section>
 <section class="card centered">
   <p>

@@ -1,4 +1,5 @@
 {% extends "pages/base.html" %}
+{% from "pages/macros.html" import render_app_button, render_row %}
 {% set name_words = person.name.split() %}
 {% set position = [person.title, person.company] | select | join(" · ") %}
 {% block title %}{{ person.name }}{% endblock %}
@@ -6,6 +7,9 @@
 {{ super() }}
 <meta property="og:title" content="{{ person.name }}">
 <meta property="og:description" content="{{ position or organization.name }}">
+{% if photo_url %}
+<meta property="og:image" content="{{ public_url }}{{ photo_url }}">
+{% endif %}
 <link rel="stylesheet" href="/static/business_card.css">
 {% endblock %}
 {% block content %}
@@ -26,18 +30,16 @@
     {% for interest in person.interests %}<span class="chip">{{ interest | capitalize }}</span>{% endfor %}
   </p>
   {% endif %}
-  {% if person.bio %}<p class="biography">{{ person.bio }}</p>{% endif %}
-  <a class="button" href="/cards/{{ person.card_token }}.vcf">Save to contacts</a>
-  <a class="button muted" href="lapel://cards/{{ person.card_token }}">Open in Lapel</a>
+  {% if person.bio %}<p class="multiline">{{ person.bio }}</p>{% endif %}
+  <p class="button-row">
+    <a class="button" href="/cards/{{ person.card_token }}.vcf">Save to contacts</a>
+    {{ render_app_button("cards/" ~ person.card_token, "Open in the app", "muted") }}
+  </p>
 </section>
 <section class="card">
-  <a class="contact-detail" href="mailto:{{ person.email }}">
-    <strong>{{ person.email }}</strong><span class="secondary">Email</span>
-  </a>
+  <a class="row" href="mailto:{{ person.email | urlencode | replace('%40', '@') }}">{{ render_row("mail", person.email, "Email") }}</a>
   {% if person.phone %}
-  <a class="contact-detail" href="tel:{{ person.phone | replace(' ', '') }}">
-    <strong>{{ person.phone }}</strong><span class="secondary">Phone</span>
-  </a>
+  <a class="row" href="tel:{{ person.phone | replace(' ', '') }}">{{ render_row("mobile", person.phone, "Phone") }}</a>
   {% endif %}
 </section>
 {% endblock %}

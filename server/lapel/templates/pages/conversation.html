@@ -1,9 +1,9 @@
 {% extends "pages/base.html" %}
-{% block title %}Your messages{% endblock %}
+{% from "pages/macros.html" import render_app_button, render_message %}
+{% block title %}Reply in the app{% endblock %}
 {% block content %}
-<section class="card centered">
-  <h1>Reply in the app</h1>
-  <p class="secondary">On your phone, open Lapel and choose Messages.</p>
-  <a class="button" href="lapel://conversations/{{ conversation_id }}">Open Lapel</a>
+<section class="card">
+  {{ render_message("chat", self.title(), "On your phone, open Lapel and choose Messages.") }}
+  {{ render_app_button("conversations/" ~ conversation_id) }}
 </section>
 {% endblock %}

@@ -1,20 +1,20 @@
 {% extends "pages/base.html" %}
-{% set tone, label, explanation = {
-  "active": ("success", "Active", "This member is entitled to member benefits."),
-  "grace": ("warning", "Grace period", "Renewal is due. Member benefits still apply."),
-  "expired": ("danger", "Expired", "Member benefits no longer apply."),
-  "pending": ("muted", "Pending", "Member benefits start once the dues are paid."),
+{% from "pages/macros.html" import render_message, render_row %}
+{% set tone, icon_name, heading, explanation = {
+  "active": ("success", "check", "Active member", "Member benefits apply."),
+  "grace": ("warning", "check", "Grace period", "Renewal is due. Member benefits still apply."),
+  "expired": ("danger", "cross", "Expired", "Member benefits no longer apply."),
+  "pending": ("muted", "clock", "Pending", "Member benefits start once the dues are paid."),
 }[status] %}
 {% block title %}Membership check{% endblock %}
 {% block content %}
-<section class="card centered">
-  <p class="secondary">Membership check</p>
-  <h1>{{ name }}</h1>
-  <p><span class="chip">{{ tier }}</span></p>
+<section class="card">
+  {{ render_message(icon_name, heading, explanation, tone) }}
 </section>
-<section class="card centered {{ tone }}">
-  <h2>{{ label }}</h2>
-  <p>{{ explanation }}</p>
+<section class="card">
+  <p class="row">{{ render_row("person", name, "Name") }}</p>
+  <p class="row">{{ render_row("card", tier, "Membership tier") }}</p>
+  <p class="row">{{ render_row("calendar", format_date(today), "Date of this check") }}</p>
 </section>
-<p class="centered secondary">Checked on {{ format_date(today) }}</p>
 {% endblock %}
+{% block store_links %}{% endblock %}

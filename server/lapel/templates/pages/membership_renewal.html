@@ -1,9 +1,9 @@
 {% extends "pages/base.html" %}
-{% block title %}Your membership{% endblock %}
+{% from "pages/macros.html" import render_app_button, render_message %}
+{% block title %}Renew in the app{% endblock %}
 {% block content %}
-<section class="card centered">
-  <h1>Renew in the app</h1>
-  <p class="secondary">On your phone, open Lapel, choose Me and tap your membership card.</p>
-  <a class="button" href="lapel://membership">Open Lapel</a>
+<section class="card">
+  {{ render_message("card", self.title(), "On your phone, open Lapel, choose Me and tap your membership card.") }}
+  {{ render_app_button("membership") }}
 </section>
 {% endblock %}

@@ -1,9 +1,9 @@
 {% extends "pages/base.html" %}
+{% from "pages/macros.html" import render_app_button, render_message %}
 {% block title %}This post isn’t public{% endblock %}
 {% block content %}
-<section class="card centered">
-  <h1>This post isn’t public</h1>
-  <p class="secondary">If it was shared with members, sign in to the app to read it.</p>
-  <a class="button" href="lapel://posts/{{ post_id }}/view">Open in the app</a>
+<section class="card">
+  {{ render_message("lock", self.title(), "It’s for members only, or it was removed. Members read their news in the app.") }}
+  {{ render_app_button("posts/" ~ post_id ~ "/view") }}
 </section>
 {% endblock %}

@@ -24,7 +24,7 @@ const TEXT_TOOLS = [
 const ICON_TOOL_PROPS = {variant: 'plain', color: 'text'};
 
 /** A multiline text field with a toolbar that inserts Markdown at the selection. */
-export default function FormMarkdownField({name, label, ...fieldProps}) {
+export default function FormMarkdownField({name, label, onUploadingChange, ...fieldProps}) {
   const {colors} = useTheme();
   const {value, onChange} = useFormField(name);
   const inputRef = useRef(null);
@@ -35,6 +35,12 @@ export default function FormMarkdownField({name, label, ...fieldProps}) {
   const [forcedSelection, setForcedSelection] = useState(undefined);
   const [isPickingImage, setIsPickingImage] = useState(false);
   const [uploadImage, isUploading] = useImageUpload(image => applyEdit(insertImage, image.url));
+
+  async function addImage(file) {
+    onUploadingChange(true);
+    await uploadImage(file);
+    onUploadingChange(false);
+  }
 
   function changeText(text) {
     textRef.current = text;
@@ -106,7 +112,7 @@ export default function FormMarkdownField({name, label, ...fieldProps}) {
       <ImageSourceSheet
         isVisible={isPickingImage}
         title="Add an image"
-        onPick={uploadImage}
+        onPick={addImage}
         onClose={() => setIsPickingImage(false)}
       />
     </Field>
@@ -121,5 +127,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  input: {minHeight: 220},
+  // A long text scrolls inside the field, so that the toolbar stays above the keyboard.
+  input: {minHeight: 240, maxHeight: 240},
 });

@@ -10,6 +10,7 @@ import {showToast} from '../../../components/feedback/toast';
 import DiscardEditsGuard from '../../../components/form/DiscardEditsGuard';
 import FormError from '../../../components/form/FormError';
 import Screen from '../../../components/layout/Screen';
+import DeferredConfirmSheet from '../../../components/sheets/DeferredConfirmSheet';
 import {
   useCreatePostMutation,
   useDeletePostMutation,
@@ -60,7 +61,11 @@ function PostEditor({title, post, initialKind}) {
   const [updatePost] = useUpdatePostMutation();
   const [deletePost] = useDeletePostMutation();
   const [clientId] = useState(nanoid);
+  const [mode, setMode] = useState('write');
   const [isPublishing, setIsPublishing] = useState(false);
+  const [isUnpublishing, setIsUnpublishing] = useState(false);
+  const [isUploadingImage, setIsUploadingImage] = useState(false);
+  const isPublished = post?.status === 'published';
   const buttonLabels = BUTTON_LABELS[post?.status ?? 'draft'];
 
   async function savePost(postInput) {
@@ -68,7 +73,8 @@ function PostEditor({title, post, initialKind}) {
       ? updatePost({postId: post.id, postInput})
       : createPost({newPost: {...postInput, clientId}});
     await request.unwrap();
-    showToast({message: SUCCESS_MESSAGES[postInput.status]});
+    const isUpdate = isPublished && postInput.status === 'published';
+    showToast({message: isUpdate ? 'Post updated' : SUCCESS_MESSAGES[postInput.status]});
   }
 
   async function saveDraft(values) {
@@ -82,9 +88,13 @@ function PostEditor({title, post, initialKind}) {
     onSubmit: createSubmitHandler(saveDraft),
   });
 
-  function openPublishSheet() {
-    formik.setTouched({title: true, body: true});
-    setIsPublishing(postSchema.isValidSync(formik.values));
+  function runIfValid(action) {
+    if (postSchema.isValidSync(formik.values)) {
+      action();
+    } else {
+      formik.setTouched({title: true, body: true});
+      setMode('write');
+    }
   }
 
   async function publishPost(publication) {
@@ -114,17 +124,25 @@ function PostEditor({title, post, initialKind}) {
                 label={buttonLabels.secondary}
                 variant="secondary"
                 isBusy={formik.isSubmitting}
-                onPress={formik.submitForm}
+                disabled={isUploadingImage}
+                onPress={() =>
+                  runIfValid(isPublished ? () => setIsUnpublishing(true) : formik.submitForm)
+                }
               />
               <Button
                 label={buttonLabels.primary}
-                disabled={formik.isSubmitting}
-                onPress={openPublishSheet}
+                disabled={formik.isSubmitting || isUploadingImage}
+                onPress={() => runIfValid(() => setIsPublishing(true))}
               />
             </ButtonRow>
           </>
         }>
-        <PostFields publishedAt={post?.publishedAt} />
+        <PostFields
+          mode={mode}
+          onModeChange={setMode}
+          publishedAt={post?.publishedAt}
+          onUploadingChange={setIsUploadingImage}
+        />
         <DiscardEditsGuard />
         <PublishPostSheet
           isVisible={isPublishing}
@@ -133,6 +151,15 @@ function PostEditor({title, post, initialKind}) {
           onSubmit={publishPost}
           onSuccess={() => navigation.goBack()}
           onClose={() => setIsPublishing(false)}
+        />
+        <DeferredConfirmSheet
+          isVisible={isUnpublishing}
+          title="Unpublish this post?"
+          message="It goes back to your drafts, and shared links stop working. Publishing it again gives it a new date."
+          confirmLabel="Unpublish post"
+          isDestructive
+          onConfirm={formik.submitForm}
+          onClose={() => setIsUnpublishing(false)}
         />
       </Screen>
     </FormikProvider>

@@ -1,5 +1,4 @@
 import {useFormikContext} from 'formik';
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import FormSelect from '../../../components/form/FormSelect';
@@ -21,16 +20,15 @@ const KIND_OPTIONS = [
 ];
 const AUDIENCE_OPTIONS = [
   {value: 'everyone', label: 'Everyone', description: 'Also readable through a shared link'},
-  {value: 'members', label: 'Members only', description: 'Active and grace members, and staff'},
+  {value: 'members', label: 'Members only', description: 'Current members and staff'},
 ];
 
-export default function PostFields({publishedAt}) {
+export default function PostFields({mode, publishedAt, onModeChange, onUploadingChange}) {
   const {values} = useFormikContext();
-  const [mode, setMode] = useState('write');
 
   return (
     <ScrollContent>
-      <SegmentedControl options={MODE_OPTIONS} value={mode} onChange={setMode} />
+      <SegmentedControl options={MODE_OPTIONS} value={mode} onChange={onModeChange} />
       {mode === 'preview' && (
         <PostArticle post={{...values, title: values.title || 'Untitled', publishedAt}} />
       )}
@@ -38,7 +36,12 @@ export default function PostFields({publishedAt}) {
       <View style={mode === 'write' ? styles.fields : styles.hidden}>
         <Card style={styles.card}>
           <FormTextField name="title" label="Title" />
-          <FormMarkdownField name="body" label="Text" placeholder="What would you like to share?" />
+          <FormMarkdownField
+            name="body"
+            label="Text"
+            placeholder="What would you like to share?"
+            onUploadingChange={onUploadingChange}
+          />
         </Card>
         <Card style={styles.card}>
           <FormSelect name="kind" label="Kind" options={KIND_OPTIONS} />

@@ -11,8 +11,8 @@ import {useGetOrganizationQuery} from '../../../services/api';
 import {formatCount} from '../../../utils/text';
 
 const AUDIENCE_MESSAGES = {
-  everyone: 'Everyone can read it. Readers are notified the first time it’s published.',
-  members: 'Only members can read it. They’re notified the first time it’s published.',
+  everyone: 'Everyone can read it, also outside the app.',
+  members: 'Only members can read it.',
 };
 const CONFIRM_LABELS = {published: 'Publish post', scheduled: 'Schedule post'};
 const STATUS_OPTIONS = [
@@ -39,11 +39,14 @@ export default function PublishPostSheet({post, audience, ...sheetProps}) {
       ? {status, scheduledAt: publishedAt}
       : {status: 'published', scheduledAt: null};
   const isPublished = status === 'published';
+  const notificationMessage = isPublished
+    ? 'Readers aren’t notified again.'
+    : 'Readers are notified once.';
 
   return (
     <FormSheet
       title={isPublished ? 'Update this post?' : 'Publish this post?'}
-      message={AUDIENCE_MESSAGES[audience]}
+      message={`${AUDIENCE_MESSAGES[audience]} ${notificationMessage}`}
       confirmLabel={isPublished ? 'Update post' : values => CONFIRM_LABELS[values.status]}
       initialValues={{...schedule, sendsMail}}
       validationSchema={publicationSchema}

@@ -8,7 +8,7 @@ import FilterChips from '../../../components/chips/FilterChips';
 import EmptyState from '../../../components/feedback/EmptyState';
 import Screen from '../../../components/layout/Screen';
 import PagedList from '../../../components/lists/PagedList';
-import {useListStaffPostsInfiniteQuery} from '../../../services/api';
+import {useGetOrganizationQuery, useListStaffPostsInfiniteQuery} from '../../../services/api';
 import StaffPostRow from './StaffPostRow';
 
 const STATUS_OPTIONS = [
@@ -26,6 +26,7 @@ const EMPTY_TITLES = {
 export default function StaffNewsScreen({navigation}) {
   const [status, setStatus] = useState(null);
   const postsQuery = useListStaffPostsInfiniteQuery({status});
+  const {data: organization} = useGetOrganizationQuery();
 
   function openEditor(postId) {
     navigation.navigate('PostEditor', {postId});
@@ -45,7 +46,13 @@ export default function StaffNewsScreen({navigation}) {
             onChange={setStatus}
           />
         }
-        renderItem={post => <StaffPostRow post={post} onPress={() => openEditor(post.id)} />}
+        renderItem={post => (
+          <StaffPostRow
+            post={post}
+            timeZone={organization?.timezone}
+            onPress={() => openEditor(post.id)}
+          />
+        )}
         emptyState={
           <EmptyState
             icon={NewspaperIcon}

@@ -4,8 +4,9 @@ import LockClosedIcon from 'react-native-heroicons/outline/LockClosedIcon';
 
 import Chip from '../../../components/chips/Chip';
 import ChipRow from '../../../components/chips/ChipRow';
-import PostRow, {POST_KINDS} from '../../../components/news/PostRow';
-import {formatDateTime, formatRelativeTime} from '../../../utils/dates';
+import {POST_KINDS} from '../../../components/news/postKinds';
+import PostRow from '../../../components/news/PostRow';
+import {formatDateTime, formatRelativeTime, formatTimeZoneSuffix} from '../../../utils/dates';
 import {formatNumber, joinWithDot} from '../../../utils/text';
 
 const STATUS_CHIPS = {
@@ -14,17 +15,22 @@ const STATUS_CHIPS = {
   published: {label: 'Published', tone: 'success'},
 };
 
+function formatPublicationTime({status, publishedAt}, timeZone) {
+  return status === 'scheduled'
+    ? formatDateTime(publishedAt, timeZone) + formatTimeZoneSuffix(publishedAt, timeZone)
+    : formatRelativeTime(publishedAt);
+}
+
 /** @param {{post: import('../../../services/api/generated/schema').StaffPostSummary}} props */
-export default function StaffPostRow({post, onPress}) {
+export default function StaffPostRow({post, timeZone, onPress}) {
   const {status, publishedAt, mailRecipientCount} = post;
-  const formatPublicationTime = status === 'scheduled' ? formatDateTime : formatRelativeTime;
 
   return (
     <PostRow
       post={post}
       subtitle={joinWithDot(
         POST_KINDS[post.kind].label,
-        publishedAt && formatPublicationTime(publishedAt),
+        publishedAt && formatPublicationTime(post, timeZone),
       )}
       onPress={onPress}>
       <ChipRow>

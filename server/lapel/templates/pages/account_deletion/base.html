@@ -24,10 +24,12 @@
     </ul>
   </div>
 </section>
-<form class="card" method="post" action="{% block action %}{% endblock %}">
+{# The fragment scrolls to the next step, which is below the first screen on a phone. #}
+<form id="form" class="card" method="post" action="{% block action %}{% endblock %}#form">
   {% if error_message is defined %}
   <p class="error danger" role="alert">{{ error_message }}</p>
   {% endif %}
   {% block fields %}{% endblock %}
 </form>
 {% endblock %}
+{% block store_links %}{% endblock %}
