@@ -9,7 +9,7 @@ import {fileSystem} from './fileSystem';
 import {imagePicker} from './imagePicker';
 import {keychain} from './keychain';
 import {linking} from './linking';
-import {createNetwork} from './network';
+import {network} from './network';
 import {createNotifications} from './notifications';
 import {share} from './share';
 import {storage} from './storage';
@@ -21,7 +21,7 @@ export function createNativeServices({serverUrl, tokenizeCard, pushService}) {
     serverUrl,
     keychain,
     storage,
-    network: createNetwork(serverUrl),
+    network,
     WebSocket,
     linking,
     share,

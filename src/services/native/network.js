@@ -1,20 +1,23 @@
 import NetInfo from '@react-native-community/netinfo';
+import {AppState} from 'react-native';
 
-export function createNetwork(serverUrl) {
-  NetInfo.configure({
-    reachabilityUrl: `${serverUrl}/health`,
-    reachabilityMethod: 'GET',
-    reachabilityTest: async response => response.status === 200,
-    // Android's own check tells whether the internet is reachable, not whether the server is.
-    useNativeReachability: false,
-  });
+// The app's own requests tell whether the server is reachable. NetInfo's check would call Google,
+// and on Android `isInternetReachable` is false on any network that blocks Google.
+NetInfo.configure({reachabilityShouldRun: () => false});
 
-  return {
-    subscribe(listener) {
-      // `isInternetReachable` is null while the reachability request is in flight.
-      return NetInfo.addEventListener(({isConnected, isInternetReachable}) =>
-        listener(isConnected !== false && isInternetReachable !== false),
-      );
-    },
-  };
-}
+export const network = {
+  subscribe(listener) {
+    const unsubscribeFromNetwork = NetInfo.addEventListener(({type}) => listener(type !== 'none'));
+    // iOS does not report a change that happens while the app is in the background.
+    const appStateSubscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        NetInfo.refresh();
+      }
+    });
+
+    return () => {
+      unsubscribeFromNetwork();
+      appStateSubscription.remove();
+    };
+  },
+};

@@ -17,10 +17,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: {open: jest.fn()},
 }));
 
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
-);
-
 jest.mock('react-native-compressor', () => ({Image: {compress: jest.fn()}}));
 
 jest.mock('react-native-contacts', () => ({addContact: jest.fn(), requestPermission: jest.fn()}));
@@ -50,7 +46,14 @@ jest.mock('react-native-vision-camera-barcode-scanner', () => ({
 
 jest.mock('react-native-webview', () => ({WebView: 'WebView'}));
 
-// These three libraries validate and normalize arguments in JavaScript, so that part stays real.
+// These libraries process arguments and results in JavaScript, so that part stays real.
+NativeModules.RNCNetInfo = {
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+  configure: jest.fn(),
+  getCurrentState: jest.fn(async () => ({type: 'wifi', isConnected: true})),
+};
+
 NativeModules.RNShare = {
   getConstants: () => ({}),
   isBase64File: async () => false,

@@ -1,27 +1,52 @@
 import './mockNativeLibraries';
 
 import NetInfo from '@react-native-community/netinfo';
+import {AppState, DeviceEventEmitter, NativeModules} from 'react-native';
 
-import {createNetwork} from '../../../src/services/native/network';
+import {network} from '../../../src/services/native/network';
 
-const SERVER_URL = 'https://lapel.example.org';
+const CONNECTED_STATE = {type: 'wifi', isConnected: true};
+const DISCONNECTED_STATE = {type: 'none', isConnected: false};
 
-test('the reachability check calls the server', () => {
-  createNetwork(SERVER_URL);
+const listener = jest.fn();
+let unsubscribe;
 
-  expect(NetInfo.configure.mock.lastCall[0].reachabilityUrl).toBe(`${SERVER_URL}/health`);
+global.fetch = jest.fn(() => new Promise(() => {}));
+
+function emitNativeState(state) {
+  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', state);
+}
+
+beforeEach(async () => {
+  unsubscribe = network.subscribe(listener);
+  await NetInfo.refresh();
 });
 
+afterEach(() => unsubscribe());
+
 test.each([
-  [{isConnected: true, isInternetReachable: true}, true],
-  [{isConnected: true, isInternetReachable: null}, true],
-  [{isConnected: true, isInternetReachable: false}, false],
-  [{isConnected: false, isInternetReachable: null}, false],
-])('the state %j gives isOnline %s', (state, expectedIsOnline) => {
-  const listener = jest.fn();
-  createNetwork(SERVER_URL).subscribe(listener);
+  [CONNECTED_STATE, true],
+  [{...CONNECTED_STATE, isInternetReachable: false}, true],
+  [{type: 'unknown', isConnected: false}, true],
+  [DISCONNECTED_STATE, false],
+])('the native state %j gives isOnline %s', (state, expectedIsOnline) => {
+  emitNativeState(state);
 
-  NetInfo.addEventListener.mock.lastCall[0](state);
+  expect(listener).toHaveBeenLastCalledWith(expectedIsOnline);
+});
 
-  expect(listener).toHaveBeenCalledWith(expectedIsOnline);
+test('a connection causes no reachability request', () => {
+  emitNativeState(CONNECTED_STATE);
+
+  expect(fetch).not.toHaveBeenCalled();
+});
+
+test('returning to the foreground reports a connection that began in the background', async () => {
+  emitNativeState(DISCONNECTED_STATE);
+  NativeModules.RNCNetInfo.getCurrentState.mockResolvedValueOnce(CONNECTED_STATE);
+  const nextReport = new Promise(resolve => listener.mockImplementationOnce(resolve));
+
+  AppState.addEventListener.mock.lastCall[1]('active');
+
+  expect(await nextReport).toBe(true);
 });
