@@ -29,7 +29,7 @@ export function createBlobFileSystem({blobsByPath, createUri, readBlob}) {
 
   async function listFilePaths(path) {
     const allPaths = [...(await blobsByPath.keys())];
-    return allPaths.filter(filePath => path === '' || `${filePath}/`.startsWith(`${path}/`));
+    return allPaths.filter(filePath => `${filePath}/`.startsWith(`${path}/`));
   }
 
   async function deletePath(path) {
@@ -40,7 +40,7 @@ export function createBlobFileSystem({blobsByPath, createUri, readBlob}) {
   return {
     getFileUri,
     deletePath,
-    deleteAll: () => deletePath(''),
+    deleteTemporaryFiles: async () => {},
     copyFile: async (uri, path) => writeBlob(path, await readBlob(uri)),
     writeTextFile: (path, text) => writeBlob(path, new Blob([text])),
     readTextFile: async path => (await blobsByPath.get(path))?.text() ?? null,

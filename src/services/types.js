@@ -123,7 +123,7 @@
  * @property {(path: string) => Promise<?string>} readTextFile Null if the file does not exist.
  * @property {(path: string) => Promise<number>} getSize Bytes in a file or directory; 0 if missing.
  * @property {(path: string) => Promise<void>} deletePath Deletes a file or directory, if it exists.
- * @property {() => Promise<void>} deleteAll
+ * @property {() => Promise<void>} deleteTemporaryFiles Deletes each LocalFile and shared copy.
  * @property {(file: {uri: string, name: string, type: string}) => Promise<unknown>} createUploadPart
  *   Resolves with the value for `FormData.append`.
  */

@@ -2,6 +2,7 @@ import {errorCodes, keepLocalCopy, pick, types} from '@react-native-documents/pi
 import {Platform} from 'react-native';
 
 import {sanitizeFileName} from './filePaths';
+import {moveToTemporaryDirectory} from './fileSystem';
 
 const DEFAULT_MIME_TYPE = 'application/octet-stream';
 
@@ -39,7 +40,7 @@ async function copyToCache(pickedDocument) {
     throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
   }
   return {
-    uri: copy.localUri,
+    uri: await moveToTemporaryDirectory(copy.localUri),
     name,
     type: pickedDocument.type ?? DEFAULT_MIME_TYPE,
     size: pickedDocument.size ?? 0,

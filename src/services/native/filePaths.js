@@ -2,15 +2,15 @@ import {CachesDirectoryPath, DocumentDirectoryPath} from '@dr.pogodin/react-nati
 
 export const ROOT_DIRECTORY = `${DocumentDirectoryPath}/lapel`;
 
-export const SHARE_DIRECTORY = `${CachesDirectoryPath}/shared`;
+export const TEMPORARY_DIRECTORY = `${CachesDirectoryPath}/lapel`;
 
 export function convertPathToUri(absolutePath) {
   return `file://${absolutePath.split('/').map(encodeURIComponent).join('/')}`;
 }
 
-// react-native-fs strips `file://` without decoding the rest. It reads `content://` URIs as they are.
+// react-native-fs neither decodes a URI nor recognizes the `file:/path` form of Java.
 export function convertUriToPath(uri) {
-  return uri.startsWith('file://') ? decodeURIComponent(uri.slice('file://'.length)) : uri;
+  return decodeURIComponent(uri.replace(/^file:\/+/, '/'));
 }
 
 export function sanitizeFileName(fileName) {

@@ -1,6 +1,6 @@
 import * as FS from '@dr.pogodin/react-native-fs';
 
-import {convertPathToUri, convertUriToPath, ROOT_DIRECTORY, SHARE_DIRECTORY} from './filePaths';
+import {convertPathToUri, convertUriToPath, ROOT_DIRECTORY, TEMPORARY_DIRECTORY} from './filePaths';
 
 const CONNECTION_TIMEOUT_MS = 15000;
 const PROGRESS_INTERVAL_MS = 200;
@@ -50,6 +50,13 @@ export async function writeAtomically(absolutePath, write) {
       pendingWritesByPath.delete(absolutePath);
     }
   }
+}
+
+/** Moves a library's output file to where `deleteTemporaryFiles` finds it. Resolves with its URI. */
+export function moveToTemporaryDirectory(uri) {
+  const path = convertUriToPath(uri);
+  const fileName = path.split('/').pop();
+  return writeAtomically(`${TEMPORARY_DIRECTORY}/${fileName}`, toFile => FS.moveFile(path, toFile));
 }
 
 function runDownload({url, headers, toFile, onProgress}) {
@@ -115,9 +122,7 @@ export const fileSystem = {
 
   deletePath: path => deleteIfExists(resolvePath(path)),
 
-  async deleteAll() {
-    await Promise.all([ROOT_DIRECTORY, SHARE_DIRECTORY].map(deleteIfExists));
-  },
+  deleteTemporaryFiles: () => deleteIfExists(TEMPORARY_DIRECTORY),
 
   createUploadPart: async ({uri, name, type}) => ({uri, name, type}),
 };

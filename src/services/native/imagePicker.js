@@ -1,6 +1,7 @@
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 
 import {camera} from './camera';
+import {moveToTemporaryDirectory} from './fileSystem';
 
 // With these options both platforms re-encode HEIC as JPEG, within the server's pixel limit.
 const PICKER_OPTIONS = {
@@ -9,14 +10,17 @@ const PICKER_OPTIONS = {
   maxWidth: 2560,
   maxHeight: 2560,
   quality: 0.9,
+  // Swiping the default sheet away can invoke the library's callback twice, which crashes on iOS.
+  presentationStyle: 'fullScreen',
 };
 
 // iOS reports JPEG as `image/jpg`, and Android keeps a HEIC source's type after re-encoding it.
 const JPEG_TYPE_ALIASES = ['image/jpg', 'image/heic', 'image/heif'];
 
-function createLocalFile({uri, type: reportedType, fileSize, width, height}) {
+async function createLocalFile({uri: pickedUri, type: reportedType, fileSize, width, height}) {
   const type =
     !reportedType || JPEG_TYPE_ALIASES.includes(reportedType) ? 'image/jpeg' : reportedType;
+  const uri = await moveToTemporaryDirectory(pickedUri);
   return {uri, name: `photo.${type.split('/')[1]}`, type, size: fileSize, width, height};
 }
 
@@ -34,8 +38,9 @@ export const imagePicker = {
     if (errorCode === 'permission') {
       return {status: 'denied'};
     }
-    return assets?.[0]
-      ? {status: 'picked', file: createLocalFile(assets[0])}
+    // A photo that cannot be read, such as one in iCloud while offline, has no dimensions.
+    return assets?.[0]?.width > 0
+      ? {status: 'picked', file: await createLocalFile(assets[0])}
       : {status: 'unavailable'};
   },
 };

@@ -2,8 +2,10 @@ import {copyFile} from '@dr.pogodin/react-native-fs';
 import {Platform} from 'react-native';
 import Share from 'react-native-share';
 
-import {convertUriToPath, sanitizeFileName, SHARE_DIRECTORY} from './filePaths';
+import {convertUriToPath, sanitizeFileName, TEMPORARY_DIRECTORY} from './filePaths';
 import {writeAtomically} from './fileSystem';
+
+const SHARE_DIRECTORY = `${TEMPORARY_DIRECTORY}/shared`;
 
 export const share = {
   async shareLink({title, message, url}) {

@@ -3,20 +3,28 @@ import './mockNativeLibraries';
 import {NativeModules, Platform} from 'react-native';
 
 import {documentPicker} from '../../../src/services/native/documentPicker';
+import {TEMPORARY_DIRECTORY} from '../../../src/services/native/filePaths';
+import {createLibraryFile} from './createLibraryFile';
 
 const {pick, keepLocalCopy} = NativeModules.RNDocumentPicker;
 
-beforeEach(() => {
+beforeEach(async () => {
+  const localUri = await createLibraryFile('members.csv');
   pick.mockResolvedValue([
     {uri: 'content://documents/7', name: 'members.csv', type: 'text/csv', size: 12},
   ]);
-  keepLocalCopy.mockResolvedValue([{status: 'success', localUri: 'file:///cache/members.csv'}]);
+  keepLocalCopy.mockResolvedValue([{status: 'success', localUri}]);
 });
 
-test('a picked document is returned as a local copy', async () => {
+test('a picked document is returned as a temporary copy', async () => {
   expect(await documentPicker.pickDocument('spreadsheet')).toEqual({
     status: 'picked',
-    file: {uri: 'file:///cache/members.csv', name: 'members.csv', type: 'text/csv', size: 12},
+    file: {
+      uri: `file://${TEMPORARY_DIRECTORY}/members.csv`,
+      name: 'members.csv',
+      type: 'text/csv',
+      size: 12,
+    },
   });
 });
 

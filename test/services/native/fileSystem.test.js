@@ -2,7 +2,8 @@ import './mockNativeLibraries';
 
 import * as FS from '@dr.pogodin/react-native-fs';
 
-import {fileSystem} from '../../../src/services/native/fileSystem';
+import {fileSystem, moveToTemporaryDirectory} from '../../../src/services/native/fileSystem';
+import {createLibraryFile} from './createLibraryFile';
 
 const DOWNLOAD = {url: 'https://lapel.example.org/pages/1', path: 'slides/1.jpg'};
 
@@ -17,7 +18,7 @@ function mockResponse(statusCode, body) {
   });
 }
 
-afterEach(() => fileSystem.deleteAll());
+afterEach(() => fileSystem.deletePath(''));
 
 test('downloadFile stores the response body at the path', async () => {
   mockResponse(200, 'page');
@@ -105,4 +106,12 @@ test('deletePath deletes a directory with its files', async () => {
 
 test('deletePath accepts a missing path', async () => {
   await expect(fileSystem.deletePath('missing')).resolves.toBeUndefined();
+});
+
+test('deleteTemporaryFiles leaves no copy of a picked file', async () => {
+  await moveToTemporaryDirectory(await createLibraryFile('members.csv'));
+
+  await fileSystem.deleteTemporaryFiles();
+
+  expect(await FS.readDir(FS.CachesDirectoryPath)).toEqual([]);
 });

@@ -1,8 +1,8 @@
 import './mockNativeLibraries';
 
-import {CachesDirectoryPath} from '@dr.pogodin/react-native-fs';
 import {NativeModules, Platform} from 'react-native';
 
+import {TEMPORARY_DIRECTORY} from '../../../src/services/native/filePaths';
 import {fileSystem} from '../../../src/services/native/fileSystem';
 import {share} from '../../../src/services/native/share';
 
@@ -28,13 +28,22 @@ test('shareLink resolves when the sheet is dismissed', async () => {
   await expect(share.shareLink(LINK)).resolves.toBeUndefined();
 });
 
-test('shareFile shares a copy in the cache directory under fileName', async () => {
+test('shareFile shares a temporary copy under fileName', async () => {
   const uri = await fileSystem.writeTextFile('export.tmp', 'name,email');
-  const expectedUrl = `file://${CachesDirectoryPath}/shared/Q1-Q2%20members.csv`;
+  const expectedUrl = `file://${TEMPORARY_DIRECTORY}/shared/Q1-Q2%20members.csv`;
 
   await share.shareFile({uri, mimeType: 'text/csv', fileName: 'Q1/Q2 members.csv'});
 
   expect(RNShare.open.mock.lastCall[0]).toMatchObject(
     Platform.select({ios: {urls: [expectedUrl]}, android: {url: expectedUrl}}),
   );
+});
+
+test('shareFile resolves when the sheet is dismissed', async () => {
+  const uri = await fileSystem.writeTextFile('export.tmp', 'name,email');
+  RNShare.open.mockResolvedValue({success: false});
+
+  const sharing = share.shareFile({uri, mimeType: 'text/csv', fileName: 'members.csv'});
+
+  await expect(sharing).resolves.toBeUndefined();
 });
