@@ -11,6 +11,7 @@ import {ScreenContext} from './ScreenContext';
 import ScreenHeader from './ScreenHeader';
 
 const DEFAULT_OVERLAP = 64;
+const OFFLINE_BANNER_HEIGHT = 48;
 const MAX_FOOTER_FONT_SCALE = 1.4;
 
 /**
@@ -39,8 +40,10 @@ export default function Screen({
   const isOnline = useIsOnline();
   const [scrollOffset] = useState(() => new Animated.Value(0));
 
-  const extension = overlap === true ? DEFAULT_OVERLAP : overlap || 0;
-  const isContentOnHeader = extension > 0;
+  const hasOfflineBanner = !isOnline && offlineMessage !== null;
+  const isContentOnHeader = Boolean(overlap);
+  const overlapHeight = overlap === true ? DEFAULT_OVERLAP : overlap;
+  const bannerHeight = hasOfflineBanner ? OFFLINE_BANNER_HEIGHT : 0;
   const hasFooter = Boolean(footer);
   const footerInset = Math.max(insets.bottom, spacing.md);
   const screenLayout = useMemo(
@@ -61,13 +64,13 @@ export default function Screen({
             overline={overline}
             variant={variant}
             right={headerRight}
-            extension={extension}>
+            extension={isContentOnHeader ? overlapHeight + bannerHeight : 0}>
             {headerContent}
           </ScreenHeader>
         ) : (
           header
         )}
-        {!isOnline && offlineMessage !== null && (
+        {hasOfflineBanner && (
           <OfflineBanner
             message={offlineMessage}
             style={isContentOnHeader ? styles.bannerOnHeader : styles.banner}
