@@ -5,16 +5,14 @@ from uuid import UUID
 from sqlalchemy import Executable, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from lapel.accounts.models import User
 from lapel.events.agenda_schemas import (
     Agenda,
     AgendaSessionDetail,
     PresentationDetail,
     SpeakerDetail,
 )
-from lapel.events.models import AgendaSession, Presentation, SessionSpeaker, Speaker
+from lapel.events.models import AgendaSession, Event, Presentation, SessionSpeaker, Speaker
 from lapel.events.schemas import EventSummary
-from lapel.events.service import get_event
 
 SELECT_SESSION_SUMMARIES = select(
     AgendaSession.id,
@@ -66,9 +64,9 @@ async def list_speakers(db: AsyncSession, event_id: UUID) -> list[SpeakerDetail]
     return [SpeakerDetail(**speaker) for speaker in speakers]
 
 
-async def get_agenda(db: AsyncSession, viewer: User, event_id: UUID) -> Agenda:
+async def build_agenda(db: AsyncSession, event: Event) -> Agenda:
     return Agenda(
-        event=EventSummary.model_validate(await get_event(db, viewer, event_id)),
-        sessions=await list_sessions(db, event_id),
-        speakers=await list_speakers(db, event_id),
+        event=EventSummary.model_validate(event),
+        sessions=await list_sessions(db, event.id),
+        speakers=await list_speakers(db, event.id),
     )

@@ -1,11 +1,12 @@
 from uuid import UUID
 
 from fastapi import APIRouter
-from fastapi.responses import FileResponse
+from fastapi.responses import FileResponse, Response
 
 from lapel.accounts.dependencies import CurrentUser
 from lapel.errors import NotFoundError
-from lapel.events import agenda, stars
+from lapel.events import stars
+from lapel.events.agenda_cache import get_agenda_json
 from lapel.events.agenda_schemas import Agenda, StarredSessions
 from lapel.events.presentation_files import get_original_name, get_page_name
 from lapel.events.presentations import get_presentation, get_presentation_directory
@@ -17,9 +18,9 @@ FILE_HEADERS = {"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"
 router = APIRouter()
 
 
-@router.get("/events/{event_id}/agenda", tags=["agenda"])
-async def get_agenda(db: Database, user: CurrentUser, event_id: UUID) -> Agenda:
-    return await agenda.get_agenda(db, user, event_id)
+@router.get("/events/{event_id}/agenda", response_model=Agenda, tags=["agenda"])
+async def get_agenda(db: Database, user: CurrentUser, event_id: UUID) -> Response:
+    return Response(await get_agenda_json(db, user, event_id), media_type="application/json")
 
 
 # With both tags, a schedule change refetches the stars, and a star does not refetch the agenda.
