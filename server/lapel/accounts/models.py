@@ -56,6 +56,7 @@ class User(Base):
         Index(None, "staff_search_vector", postgresql_using="gin"),
         Index(None, "has_staff_role", postgresql_where=text("has_staff_role")),
         Index(None, "suspended_at", postgresql_where=text("suspended_at IS NOT NULL")),
+        Index(None, "deleted_at", postgresql_where=text("deleted_at IS NOT NULL")),
     )
 
     id: Mapped[PrimaryKey]

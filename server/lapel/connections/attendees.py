@@ -7,7 +7,6 @@ from sqlalchemy import (
     ColumnElement,
     Grouping,
     Integer,
-    and_,
     any_,
     bindparam,
     cast,
@@ -34,15 +33,14 @@ VIEWER_INTERESTS = bindparam("interests", type_=User.interests.type)
 SELECT_LISTED_HOLDER_IDS = select(Ticket.holder_user_id).where(
     Ticket.event_id == bindparam("event_id"), Ticket.is_listed, IS_VALID_TICKET
 )
-# With an array, PostgreSQL reads the users in one pass over their primary key.
-IS_FELLOW_ATTENDEE = and_(
-    User.id == any_(func.array(SELECT_LISTED_HOLDER_IDS.scalar_subquery())),
-    User.id != VIEWER_ID,
-    User.is_active,
-    ~build_block_condition(User.id, VIEWER_ID),
+# Few users are inactive, so excluding them is faster than reading the row of every holder.
+SELECT_ATTENDEE_IDS = SELECT_LISTED_HOLDER_IDS.where(
+    Ticket.holder_user_id != VIEWER_ID,
+    Ticket.holder_user_id.not_in(select(User.id).where(~User.is_active).correlate(None)),
+    ~build_block_condition(Ticket.holder_user_id, VIEWER_ID),
 )
 IS_OWN_CONNECTION = Connection.owner_id == VIEWER_ID
-IS_CONTACT = User.id.in_(select(Connection.contact_user_id).where(IS_OWN_CONNECTION))
+SELECT_CONTACT_IDS = select(Connection.contact_user_id).where(IS_OWN_CONNECTION)
 INTEREST = func.unnest(User.interests).column_valued("interest")
 SHARED_INTERESTS = func.array(
     select(INTEREST).where(any_(VIEWER_INTERESTS) == INTEREST).scalar_subquery()
@@ -53,20 +51,25 @@ SELECT_ATTENDEES = select(
     select(Connection.id)
     .where(IS_OWN_CONNECTION, Connection.contact_user_id == User.id)
     .label("connection_id"),
-).where(IS_FELLOW_ATTENDEE)
+)
+ATTENDEE_ID = SELECT_ATTENDEE_IDS.distinct().subquery().c.holder_user_id
 SELECT_LISTING = select(
     SELECT_LISTED_HOLDER_IDS.where(Ticket.holder_user_id == VIEWER_ID).exists().label("is_listed"),
-    func.count().label("attendee_count"),
-    func.count().filter(IS_CONTACT).label("contact_count"),
-).where(IS_FELLOW_ATTENDEE)
+    func.count(ATTENDEE_ID).label("attendee_count"),
+    func.count().filter(ATTENDEE_ID.in_(SELECT_CONTACT_IDS)).label("contact_count"),
+)
 
 
 @cache
 def select_attendees(*, has_query: bool, contacts_only: bool) -> RowStatement:
-    statement = SELECT_ATTENDEES
+    attendee_ids = SELECT_ATTENDEE_IDS
+    if contacts_only:
+        attendee_ids = attendee_ids.where(Ticket.holder_user_id.in_(SELECT_CONTACT_IDS))
+    # With a join instead of the array, PostgreSQL would read every user.
+    statement = SELECT_ATTENDEES.where(User.id == any_(func.array(attendee_ids.scalar_subquery())))
     if has_query:
         statement = statement.where(User.search_vector.bool_op("@@")(SEARCH_QUERY))
-    return statement.where(IS_CONTACT) if contacts_only else statement
+    return statement
 
 
 @cache

@@ -1,5 +1,6 @@
 import pytest
 
+from lapel.clock import get_current_time
 from lapel.registrations.models import TicketStatus
 from tests.support.factories import create_connection, create_event, create_ticket, create_user
 from tests.support.responses import get_item_values
@@ -101,6 +102,24 @@ async def test_counts_exclude_unlisted_contact(db, event, viewer, client, add_at
     response = await client.get(f"/events/{event.id}/attendee-listing")
 
     assert response.json() == {"isListed": False, "attendeeCount": 2, "contactCount": 1}
+
+
+async def test_holder_of_two_seats_is_counted_once(db, event, client, add_attendee):
+    await create_ticket(db, await add_attendee("Ada"), event, is_listed=True)
+
+    response = await client.get(f"/events/{event.id}/attendee-listing")
+
+    assert response.json()["attendeeCount"] == 1
+
+
+@pytest.mark.parametrize("column_name", ["suspended_at", "deleted_at"])
+async def test_inactive_holder_is_not_counted(db, event, client, column_name):
+    holder = await create_user(db, **{column_name: get_current_time()})
+    await create_ticket(db, holder, event, is_listed=True)
+
+    response = await client.get(f"/events/{event.id}/attendee-listing")
+
+    assert response.json()["attendeeCount"] == 0
 
 
 @pytest.mark.parametrize("is_listed", [True, False])

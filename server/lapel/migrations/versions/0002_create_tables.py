@@ -425,6 +425,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("suspended_at IS NOT NULL"),
     )
+    op.create_index(
+        op.f("ix_users_deleted_at"),
+        "users",
+        ["deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
     op.create_table(
         "agenda_sessions",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -1532,6 +1539,11 @@ def downgrade() -> None:
         op.f("ix_users_suspended_at"),
         table_name="users",
         postgresql_where=sa.text("suspended_at IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_users_deleted_at"),
+        table_name="users",
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
     )
     op.drop_index(op.f("ix_users_staff_search_vector"), table_name="users", postgresql_using="gin")
     op.drop_index(op.f("ix_users_sort_name_id"), table_name="users")
