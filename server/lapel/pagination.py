@@ -106,6 +106,16 @@ async def fetch_page_rows(
     return page_rows, encode_cursor(page_rows[-1][-len(sort_key) :]) if has_next_page else None
 
 
+def validate_rows(
+    rows: Sequence[Row[*tuple[Any, ...]]], item_schema: type[ItemT], sort_key_length: int
+) -> list[ItemT]:
+    column_names = rows[0]._fields if rows else ()
+    if len(column_names) == sort_key_length + 1:
+        return [item_schema.model_validate(row[0]) for row in rows]
+    # `Row._asdict` takes three times as long as the validation.
+    return [item_schema.model_validate(dict(zip(column_names, row, strict=True))) for row in rows]
+
+
 async def fetch_page(
     db: AsyncSession,
     statement: RowStatement,
@@ -128,7 +138,4 @@ async def fetch_page(
         is_descending=is_descending,
         parameters=parameters,
     )
-    sources = [row[0] if len(row) == len(sort_key) + 1 else row._asdict() for row in rows]
-    return Page(
-        items=[item_schema.model_validate(source) for source in sources], next_cursor=next_cursor
-    )
+    return Page(items=validate_rows(rows, item_schema, len(sort_key)), next_cursor=next_cursor)

@@ -66,7 +66,8 @@ async def list_changed_tickets(
         raise NotFoundError("event")
     event, conflict_count, sync_token = row
 
-    statement = SELECT_TICKETS.where(Ticket.event_id == event_id)
+    # The second condition keeps the join from reading the registrations of every event.
+    statement = SELECT_TICKETS.where(Ticket.event_id == event_id, Registration.event_id == event_id)
     # The upper bounds exclude the ids of another cluster, from which the database was restored.
     if 0 < since <= sync_token:
         statement = statement.where(Ticket.transaction_id.between(since, SNAPSHOT_XMAX))
