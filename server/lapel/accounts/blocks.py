@@ -11,7 +11,7 @@ from lapel.accounts.schemas import PersonSummary
 from lapel.pagination import Page, PageRequest, fetch_page
 from lapel.pubsub.service import Topic, publish_event
 
-UserIdExpression = UUID | SQLColumnExpression[UUID]
+UserIdExpression = UUID | SQLColumnExpression[UUID | None]
 
 
 def build_block_condition(

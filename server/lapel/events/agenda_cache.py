@@ -3,7 +3,6 @@
 An entry is never stale: each request compares its checksum with that of the current rows.
 """
 
-from decimal import Decimal
 from typing import Any, NamedTuple
 from uuid import UUID
 
@@ -20,7 +19,7 @@ MAX_ENTRY_COUNT = 32
 
 
 class CacheEntry(NamedTuple):
-    checksum: Decimal | None
+    checksum: int
     agenda_json: bytes
 
 
@@ -46,8 +45,8 @@ ROW_VERSIONS = union_all(
 SELECT_CHECKSUM = select(func.sum(func.hashtextextended(ROW_VERSIONS.c.version, 0)))
 
 
-async def fetch_checksum(db: AsyncSession, event_id: UUID) -> Decimal | None:
-    return await db.scalar(SELECT_CHECKSUM, {"event_id": event_id})
+async def fetch_checksum(db: AsyncSession, event_id: UUID) -> int:
+    return int(await db.scalar(SELECT_CHECKSUM, {"event_id": event_id}) or 0)
 
 
 def store_entry(event_id: UUID, entry: CacheEntry) -> None:
