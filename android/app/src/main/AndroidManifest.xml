@@ -81,8 +81,8 @@
                 <data android:host="${serverHost}" />
                 <data android:pathPrefix="/auth/link/" />
                 <data android:pathPrefix="/cards/" />
-                <data android:pathPrefix="/events/" />
-                <data android:pathPrefix="/posts/" />
+                <data android:pathPattern="/events/.*/view" />
+                <data android:pathPattern="/posts/.*/view" />
             </intent-filter>
         </activity>
     </application>
