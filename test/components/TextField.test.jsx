@@ -16,3 +16,9 @@ test('"Show password" reveals the text', async () => {
 
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
 });
+
+test('a multiline field leaves scrolling to its screen', async () => {
+  await renderComponent(<TextField label="Bio" value="" multiline />);
+
+  expect(screen.getByLabelText('Bio')).toHaveProp('scrollEnabled', false);
+});

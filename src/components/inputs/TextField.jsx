@@ -59,6 +59,8 @@ export default function TextField({
           color={editable ? 'text' : 'textSecondary'}
           editable={editable}
           multiline={multiline}
+          // iOS moves a multiline input above the keyboard only if the input itself cannot scroll.
+          scrollEnabled={!multiline}
           secureTextEntry={secureTextEntry && !isRevealed}
           {...(secureTextEntry && {autoCapitalize: 'none', autoCorrect: false})}
           onFocus={handleFocus}
@@ -93,6 +95,6 @@ function CharacterCounter({text, limit}) {
 
 const styles = StyleSheet.create({
   input: {paddingHorizontal: 14, paddingVertical: spacing.md},
-  multilineInput: {minHeight: 112, maxHeight: 240, textAlignVertical: 'top'},
+  multilineInput: {minHeight: 112, textAlignVertical: 'top'},
   trailing: {minWidth: sizes.touchTarget, alignItems: 'center', marginRight: spacing.xs},
 });
