@@ -15,6 +15,9 @@ const MIN_WINDOW_WIDTH_FOR_EQUAL_TABS = 375;
 // The iOS inset includes empty space above the home indicator. The Android inset has none.
 const INSET_ADJUSTMENT = Platform.OS === 'android' ? spacing.sm : -spacing.md;
 
+// VoiceOver ignores the `tablist` and `tab` roles.
+const BAR_ROLE_PROPS = Platform.OS === 'ios' ? {accessibilityRole: 'tabbar'} : {role: 'tablist'};
+
 /** The `tabBar` of the bottom tab navigator. Screens clear it with `useContentBottomInset`. */
 export default function FloatingTabBar({state, descriptors, navigation, insets}) {
   const {colors} = useTheme();
@@ -39,7 +42,7 @@ export default function FloatingTabBar({state, descriptors, navigation, insets})
         endOffset={0.6}
       />
       <View
-        role="tablist"
+        {...BAR_ROLE_PROPS}
         style={[styles.bar, {backgroundColor: colors.surface, borderColor: colors.floatingBorder}]}>
         {state.routes.map((route, index) => (
           <Tab
@@ -118,6 +121,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   equalTab: {flexBasis: 0, paddingHorizontal: spacing.xs},
-  label: {fontSize: 11, lineHeight: 14},
+  label: {fontSize: 11},
   badge: {position: 'absolute', top: 1, left: '50%', marginLeft: 6},
 });

@@ -19,3 +19,9 @@ test('FontScaleLimit lowers the maximum scale', async () => {
 
   expect(screen.getByText('Agenda')).toHaveProp('maxFontSizeMultiplier', 1.2);
 });
+
+test('text that adjusts its size to fit has no fixed line height', async () => {
+  await renderComponent(<Text adjustsFontSizeToFit>Agenda</Text>);
+
+  expect(screen.getByText('Agenda')).toHaveStyle({lineHeight: null});
+});

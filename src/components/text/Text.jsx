@@ -1,4 +1,4 @@
-import {Text as NativeText} from 'react-native';
+import {StyleSheet, Text as NativeText} from 'react-native';
 
 import {typography} from '../../theme';
 import {useTheme} from '../../ThemeContext';
@@ -12,8 +12,18 @@ export default function Text({variant = 'body', color = 'text', style, ...textPr
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScale}
-      style={[typography[variant], {color: colors[color]}, style]}
+      style={[
+        typography[variant],
+        {color: colors[color]},
+        style,
+        textProps.adjustsFontSizeToFit && styles.fitted,
+      ]}
       {...textProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // With a fixed line height, a rounding error makes iOS shrink fitted text to 4 points.
+  fitted: {lineHeight: null},
+});
