@@ -37,7 +37,8 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     paddingHorizontal: spacing.xs,
   },
-  title: {flexGrow: 1, flexShrink: 1},
+  // With `flexShrink`, Yoga would give the title a flex basis of 0, and the action would never wrap.
+  title: {flexGrow: 1, maxWidth: '100%'},
   // The negative margin keeps the 44-point touch target from increasing the header's height.
   action: {marginVertical: -spacing.sm},
 });

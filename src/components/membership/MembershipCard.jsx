@@ -128,7 +128,7 @@ const styles = StyleSheet.create({
   },
   organization: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     flexBasis: 180,
     flexDirection: 'row',
     alignItems: 'center',
@@ -136,6 +136,6 @@ const styles = StyleSheet.create({
   },
   organizationName: {flex: 1},
   // With no flex basis, a long name or large text moves the QR code to the next line.
-  texts: {flexGrow: 1, flexShrink: 1, gap: 2},
+  texts: {flexGrow: 1, maxWidth: '100%', gap: 2},
   qrCode: {alignSelf: 'flex-end'},
 });
