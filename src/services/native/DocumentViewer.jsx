@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useReducer, useState} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
 import {WebView} from 'react-native-webview';
 
@@ -30,8 +30,13 @@ ${images.join('\n')}`;
 
 function FileViewer({uri}) {
   const {colors} = useTheme();
+  const [reloadCount, reloadFile] = useReducer(count => count + 1, 0);
   return (
     <WebView
+      // The system can end the WebView's process to free memory, which leaves the view blank.
+      key={reloadCount}
+      onContentProcessDidTerminate={reloadFile}
+      onRenderProcessGone={reloadFile}
       source={{uri}}
       originWhitelist={ALLOWED_ORIGINS}
       allowFileAccess

@@ -1,7 +1,7 @@
 import './mockNativeLibraries';
 
 import {readFile} from '@dr.pogodin/react-native-fs';
-import {render, screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, render, screen, waitFor} from '@testing-library/react-native';
 
 import DocumentViewer from '../../../src/services/native/DocumentViewer';
 import {convertUriToPath} from '../../../src/services/native/filePaths';
@@ -35,3 +35,15 @@ test('an Office file is loaded directly', async () => {
 
   expect(source).toEqual({uri: 'file:///slides.pptx'});
 });
+
+test.each(['contentProcessDidTerminate', 'renderProcessGone'])(
+  'the WebView is replaced after %s',
+  eventName => {
+    render(<DocumentViewer fileUri="file:///slides.pptx" />);
+    const webView = screen.UNSAFE_getByType('WebView');
+
+    fireEvent(webView, eventName);
+
+    expect(webView).not.toBeOnTheScreen();
+  },
+);
