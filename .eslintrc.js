@@ -79,6 +79,13 @@ module.exports = {
             message: 'Metro bundles every export. Import each icon from its own file.',
           })),
         ],
+        'no-restricted-properties': [
+          'error',
+          ...['fromAsync', 'groupBy', 'toSorted'].map(property => ({
+            property,
+            message: 'Hermes does not implement it.',
+          })),
+        ],
         'no-restricted-syntax': [
           'error',
           {selector: "Literal[value='web']", message: 'The app has no web platform.'},
