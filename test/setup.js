@@ -10,3 +10,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// The preset's version calls `jest.now()`, which logs an error in a frame that follows the last test.
+global.requestAnimationFrame = callback => setTimeout(() => callback(Date.now()));

@@ -7,7 +7,7 @@ export function setUpTestEnvironment() {
   const environment = {};
 
   beforeEach(async () => {
-    // Real HTTP responses and timers update the app outside of `act`, as in an end-to-end test.
+    // Real responses and timers also arrive between two awaits of a test, where no `act` can wrap them.
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     environment.server = await startApiServer();
     environment.server.setResponse('GET /organization', createOrganization());

@@ -1,7 +1,7 @@
 import './mockNativeLibraries';
 
 import {render, screen, waitFor} from '@testing-library/react-native';
-import {AppRegistry} from 'react-native';
+import {AppRegistry, NativeModules} from 'react-native';
 
 import {name as appName, serverHost} from '../../../app.json';
 import {SERVER_URL} from '../../../src/config';
@@ -15,19 +15,29 @@ jest.mock('axios', () => {
 });
 global.WebSocket = jest.fn();
 
-function loadRootComponent() {
+Object.assign(NativeModules.DevSettings, {addListener: jest.fn(), removeListeners: jest.fn()});
+NativeModules.SourceCode.getConstants = () => ({
+  scriptURL: 'http://localhost:8081/dev/index.bundle',
+});
+
+function loadRootComponent(requireEntryPoint) {
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-  require('../../../index');
-  const [, getComponent] = registerComponent.mock.calls.find(([name]) => name === appName);
+  requireEntryPoint();
+  const [, getComponent] = registerComponent.mock.calls.findLast(([name]) => name === appName);
   return getComponent();
 }
 
-const Root = loadRootComponent();
+const ReleaseRoot = loadRootComponent(() => require('../../../index'));
+const DebugRoot = loadRootComponent(() => require('../../../dev/index'));
 
 test('index.js boots to Sign in on a fresh install', async () => {
-  render(<Root />);
+  render(<ReleaseRoot />);
 
   await waitFor(() => expect(screen.UNSAFE_queryByType(SignInScreen)).not.toBeNull());
+});
+
+test('dev/index.js uses the server on the host of Metro', () => {
+  expect(DebugRoot().props.services.serverUrl).toBe('http://localhost:8000');
 });
 
 test('serverHost is a host name without a scheme, port or path', () => {
