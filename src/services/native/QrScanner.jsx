@@ -44,6 +44,8 @@ export default function QrScanner({isActive, isTorchOn, onCodeScanned, onUnavail
   return (
     <Camera
       style={style}
+      // Android's default preview, a SurfaceView, supports neither layering nor transparency.
+      implementationMode="compatible"
       device={device}
       outputs={[output]}
       isActive={isActive}

@@ -42,6 +42,18 @@ test('a refused prompt is denied even if the system would prompt again', async (
   expect(await camera.requestPermission()).toBe('denied');
 });
 
+test('an accepted prompt is granted', async () => {
+  VisionCamera.requestCameraPermission.mockResolvedValue(true);
+
+  expect(await camera.requestPermission()).toBe('granted');
+});
+
+test('QrScanner has a preview that can be clipped and covered', async () => {
+  await renderScanner({});
+
+  expect(screen.root).toHaveProp('implementationMode', 'compatible');
+});
+
 test('QrScanner reports the code in a frame', async () => {
   const {onCodeScanned} = await renderScanner({});
 
