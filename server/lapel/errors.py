@@ -12,6 +12,10 @@ class LapelError(Exception):
         self.message = message
         self.field = field
 
+    def __reduce__(self) -> tuple[object, ...]:
+        """Unpickle without `__init__`, whose parameters differ in each subclass."""
+        return Exception.__new__, (type(self), *self.args), vars(self)
+
 
 class AuthenticationError(LapelError):
     """The credentials are missing, wrong or revoked."""

@@ -5,16 +5,13 @@ PDFium runs in a subprocess, because a PDF of 2 KB can make it hang, exhaust mem
 
 import errno
 import subprocess
-import sys
 from enum import IntEnum
 from pathlib import Path
 
 from lapel.errors import InvalidInputError, TooLargeError
+from lapel.subprocesses import run_module
 
 MAX_PAGE_COUNT = 500
-RENDER_TIMEOUT_SECONDS = 180
-# From this directory, `python -m` finds the package whether or not it is installed.
-IMPORT_ROOT = Path(__file__).parents[2]
 
 
 class ExitCode(IntEnum):
@@ -27,11 +24,8 @@ class ExitCode(IntEnum):
 
 
 def run_subprocess(pdf_path: Path) -> int:
-    command = [sys.executable, "-m", "lapel.events.pdf_subprocess", str(pdf_path.resolve())]
     try:
-        process = subprocess.run(
-            command, cwd=IMPORT_ROOT, stderr=subprocess.DEVNULL, timeout=RENDER_TIMEOUT_SECONDS
-        )
+        process = run_module("lapel.events.pdf_subprocess", str(pdf_path.resolve()))
     except subprocess.TimeoutExpired:
         return ExitCode.TOO_COMPLEX
     # A negative code is a signal: PDFium aborts when an allocation fails.

@@ -1,6 +1,5 @@
 """The program that `render_pdf` runs. It writes the page images beside the PDF in its argument."""
 
-import resource
 import sys
 from contextlib import closing
 from io import BytesIO
@@ -10,27 +9,13 @@ import pypdfium2
 from pypdfium2.raw import FPDF_ERR_PASSWORD, FPDF_ERR_SECURITY
 
 from lapel.errors import is_disk_full
-from lapel.events.pdf_rendering import MAX_PAGE_COUNT, RENDER_TIMEOUT_SECONDS, ExitCode
+from lapel.events.pdf_rendering import MAX_PAGE_COUNT, ExitCode
 from lapel.events.presentation_files import copy_to_path, get_page_name
 from lapel.files.encoding import encode_jpeg
+from lapel.subprocesses import limit_resources
 
 MAX_PAGE_WIDTH_PIXELS = 1600
 MAX_PAGE_HEIGHT_PIXELS = 2400
-MAX_ADDRESS_SPACE_BYTES = 1024**3
-
-
-def lower_resource_limit(resource_id: int, limit: int) -> None:
-    current_limit, _ = resource.getrlimit(resource_id)
-    if current_limit == resource.RLIM_INFINITY or current_limit > limit:
-        resource.setrlimit(resource_id, (limit, limit))
-
-
-def limit_resources() -> None:
-    lower_resource_limit(resource.RLIMIT_CORE, 0)
-    # The CPU limit also applies after the worker that enforces the timeout is killed.
-    lower_resource_limit(resource.RLIMIT_CPU, RENDER_TIMEOUT_SECONDS)
-    if sys.platform == "linux":
-        lower_resource_limit(resource.RLIMIT_AS, MAX_ADDRESS_SPACE_BYTES)
 
 
 def render_page(page: pypdfium2.PdfPage) -> bytes:

@@ -21,6 +21,7 @@ DATE_TOKEN = re.compile(r"\d+|[^\W\d_]+")
 TIME_START = re.compile(r"(?:^|[ T])(?=\d{1,2}(?::\d\d| ?[ap]\.?m\b))", re.IGNORECASE)
 SERIAL_NUMBER = re.compile(r"\d{5}(\.\d+)?")
 SERIAL_NUMBER_EPOCH = date(1899, 12, 30)
+SECONDS_PER_DAY = 86_400
 COMPACT_DATE = re.compile(r"(\d{4})(\d\d)(\d\d)")
 # Two-digit years denote 1950 to 2049.
 CENTURY_PIVOT = 50
@@ -35,6 +36,9 @@ class DateCandidates(NamedTuple):
 
 
 def split_date_and_time(text: str) -> tuple[str, str]:
+    if SERIAL_NUMBER.fullmatch(text):
+        days, seconds = divmod(round(float(text) * SECONDS_PER_DAY), SECONDS_PER_DAY)
+        return str(SERIAL_NUMBER_EPOCH + timedelta(days)), str(timedelta(seconds=seconds))
     date_text, *time_texts = TIME_START.split(text, maxsplit=1)
     return date_text, "".join(time_texts)
 
@@ -52,8 +56,6 @@ def build_date(year_text: str, month_text: str, day_text: str) -> date | None:
 
 def split_date_parts(text: str) -> list[str]:
     """Return the numbers and month name of `text`, without a weekday or an ordinal suffix."""
-    if SERIAL_NUMBER.fullmatch(text):
-        return (SERIAL_NUMBER_EPOCH + timedelta(days=float(text))).isoformat().split("-")
     if match := COMPACT_DATE.fullmatch(text):
         return list(match.groups())
     return [

@@ -1,18 +1,11 @@
 """What the parsers of both imports share."""
 
-import asyncio
-from collections.abc import Callable
-from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
-from typing import Generic, TypeVar, TypeVarTuple
+from typing import Generic, TypeVar
 
 from lapel.imports.schemas import ImportLayout, ImportReport, RowError
 
 RecordT = TypeVar("RecordT")
-ResultT = TypeVar("ResultT")
-ArgumentsT = TypeVarTuple("ArgumentsT")
-
-import_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="import")
 
 
 @dataclass
@@ -44,9 +37,3 @@ class ParsedFile(Generic[RecordT]):
         return ImportReport.build_from(
             counts, row_errors=row_errors, notes=notes, layout=self.layout
         )
-
-
-async def run_in_import_thread(
-    function: Callable[[*ArgumentsT], ResultT], *arguments: *ArgumentsT
-) -> ResultT:
-    return await asyncio.get_running_loop().run_in_executor(import_executor, function, *arguments)

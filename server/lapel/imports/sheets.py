@@ -2,11 +2,11 @@
 
 import csv
 import io
+import math
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
 from functools import partial
-from typing import BinaryIO
 from zipfile import ZipFile
 
 import charset_normalizer
@@ -15,14 +15,13 @@ import xlrd
 from openpyxl.cell.read_only import ReadOnlyCell
 from openpyxl.worksheet.worksheet import Worksheet
 
-from lapel.errors import LapelError, TooLargeError
+from lapel.errors import LapelError
 from lapel.imports.errors import InvalidFileError
-from lapel.imports.xlsx_limits import MEGABYTE, check_archive_limits, count_largest_sheet_rows
+from lapel.imports.limits import validate_xlsx_archive
 
-MAX_FILE_MEGABYTES = 50
-MAX_LINE_LENGTH = 1_000_000
 XLSX_SIGNATURE = b"PK\x03\x04"
 XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"
+# In order of preference.
 TEXT_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 CSV_DELIMITERS = ",;\t|"
 UNREADABLE_MESSAGE = "This file can’t be read. Save it as CSV UTF-8 or XLSX, without a password."
@@ -34,22 +33,23 @@ class Sheet:
 
     read_rows: Callable[[], Iterator[list[str]]]
     is_delimited: bool = False
-    # The non-empty rows that the file is known to have before any is read.
-    known_row_count: int = 0
 
 
-def read_content(source: BinaryIO) -> bytes:
-    """Return the bytes of a workbook unchanged, and those of a text file as UTF-8."""
-    content = source.read(MAX_FILE_MEGABYTES * MEGABYTE + 1)
-    if len(content) > MAX_FILE_MEGABYTES * MEGABYTE:
-        raise TooLargeError("too_large", f"That’s too large. The limit is {MAX_FILE_MEGABYTES} MB.")
-    if content.startswith((XLSX_SIGNATURE, XLS_SIGNATURE)):
+def is_workbook(content: bytes) -> bool:
+    return content.startswith((XLSX_SIGNATURE, XLS_SIGNATURE))
+
+
+def normalize_encoding(content: bytes) -> bytes:
+    """Return a workbook unchanged, and a text file as UTF-8."""
+    if is_workbook(content):
         return content
-    # The default threshold rejects a list of names that has many accented capitals.
-    text = charset_normalizer.from_bytes(content, cp_isolation=TEXT_ENCODINGS, threshold=1).best()
-    if text is None:
+    # The library's scores are for prose: they reject a list of names, or misread it as cp1252.
+    matches = charset_normalizer.from_bytes(
+        content, cp_isolation=TEXT_ENCODINGS, threshold=math.inf, preemptive_behaviour=False
+    )
+    if not matches:
         raise InvalidFileError(UNREADABLE_MESSAGE)
-    return text.output()
+    return min(matches, key=lambda match: TEXT_ENCODINGS.index(match.encoding)).output()
 
 
 @contextmanager
@@ -57,15 +57,10 @@ def translate_workbook_errors() -> Iterator[None]:
     # For a damaged file, openpyxl and xlrd raise almost any built-in exception type.
     try:
         yield
-    except LapelError:
+    except (LapelError, MemoryError):
         raise
     except Exception as error:
         raise InvalidFileError(UNREADABLE_MESSAGE) from error
-
-
-def check_row_length(length: int) -> None:
-    if length > MAX_LINE_LENGTH:
-        raise InvalidFileError(f"A row is too long. The limit is {MAX_LINE_LENGTH:,} characters.")
 
 
 def format_value(value: object) -> str:
@@ -91,20 +86,17 @@ def read_xlsx_rows(worksheet: Worksheet) -> Iterator[list[str]]:
         # Some exporters declare the dimensions A1:A1, which would hide every other cell.
         worksheet.reset_dimensions()
         for cells in worksheet.iter_rows():
-            texts = [format_xlsx_cell(cell) for cell in cells]
-            check_row_length(sum(map(len, texts)))
-            yield texts
+            yield [format_xlsx_cell(cell) for cell in cells]
 
 
 def open_xlsx_sheets(content: bytes) -> list[Sheet]:
     with ZipFile(io.BytesIO(content)) as archive:
-        check_archive_limits(archive)
-        row_count = count_largest_sheet_rows(archive)
+        validate_xlsx_archive(archive)
     workbook = openpyxl.load_workbook(
         io.BytesIO(content), read_only=True, data_only=True, keep_links=False
     )
     return [
-        Sheet(partial(read_xlsx_rows, worksheet), known_row_count=row_count)
+        Sheet(partial(read_xlsx_rows, worksheet))
         for worksheet in workbook.worksheets
         if worksheet.sheet_state == "visible"
     ]
@@ -137,15 +129,10 @@ def open_xls_sheets(content: bytes) -> list[Sheet]:
     ]
 
 
-def read_lines(content: bytes) -> Iterator[str]:
-    for line in io.TextIOWrapper(io.BytesIO(content), encoding="utf-8", newline=""):
-        check_row_length(len(line))
-        yield line
-
-
 def read_csv_rows(content: bytes, delimiter: str) -> Iterator[list[str]]:
+    lines = io.TextIOWrapper(io.BytesIO(content), encoding="utf-8", newline="")
     # Without `strict`, an unclosed quotation mark would merge the following rows into one cell.
-    rows = csv.reader(read_lines(content), delimiter=delimiter, skipinitialspace=True, strict=True)
+    rows = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
     row_number = 1
     try:
         for cells in rows:
@@ -159,7 +146,7 @@ def read_csv_rows(content: bytes, delimiter: str) -> Iterator[list[str]]:
 
 
 def open_sheets(content: bytes) -> list[Sheet]:
-    """Return every sheet that could hold the table. `content` is the result of `read_content`."""
+    """Return every sheet that could hold the table. Text `content` must be UTF-8."""
     with translate_workbook_errors():
         if content.startswith(XLSX_SIGNATURE):
             return open_xlsx_sheets(content)

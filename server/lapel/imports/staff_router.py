@@ -25,6 +25,10 @@ class ImportForm(ImportOptions):
         description="Column names by field name. An empty name leaves the field out.",
     )
 
+    def get_options(self) -> ImportOptions:
+        """Return the form without `file`, which cannot be passed to a subprocess."""
+        return ImportOptions.model_validate(dict(self))
+
 
 class ImportErrorResponse(ErrorResponse):
     layout: ImportLayout | None = Field(
@@ -56,12 +60,15 @@ async def run_import(
 async def create_member_import(
     db: Database, staff_user: StaffUser, form: ImportBody
 ) -> ImportReport | JSONResponse:
-    return await run_import(db, import_members(db, form.file.file, form, actor_id=staff_user.id))
+    operation = import_members(db, form.file.file, form.get_options(), actor_id=staff_user.id)
+    return await run_import(db, operation)
 
 
 @router.post("/events/{event_id}/agenda-imports", tags=["events"], response_model=ImportReport)
 async def create_agenda_import(
     db: Database, staff_user: StaffUser, event_id: UUID, form: ImportBody
 ) -> ImportReport | JSONResponse:
-    operation = import_agenda(db, event_id, form.file.file, form, actor_id=staff_user.id)
+    operation = import_agenda(
+        db, event_id, form.file.file, form.get_options(), actor_id=staff_user.id
+    )
     return await run_import(db, operation)

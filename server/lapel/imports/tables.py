@@ -8,20 +8,14 @@ from lapel.csv_writing import unescape_cell
 from lapel.formatting import format_date
 from lapel.imports.columns import Header, ImportField, build_layout, find_header, map_columns
 from lapel.imports.dates import find_date_candidates
-from lapel.imports.errors import (
-    MAX_ROW_COUNT,
-    InvalidFileError,
-    OptionRequiredError,
-    TooManyRowsError,
-)
+from lapel.imports.errors import InvalidFileError, OptionRequiredError
+from lapel.imports.limits import MAX_ROW_COUNT, TooManyRowsError
 from lapel.imports.schemas import DateOrder, ImportLayout, ImportOptions, RowError
 from lapel.imports.sheets import open_sheets
 from lapel.imports.text import clean_line, clean_paragraphs, quote_text
 
 # The last row of an Excel sheet. It bounds the scan of empty rows, which `MAX_ROW_COUNT` ignores.
 MAX_ROW_NUMBER = 1_048_576
-# A workbook stores a repeated string once, so its size does not bound its text.
-MAX_TEXT_LENGTH = 100_000_000
 EXTRA_CELLS_MESSAGE = "This row has more cells than the header. Check its commas and quotes"
 
 
@@ -50,19 +44,13 @@ def require_columns(layout: ImportLayout) -> None:
 
 def read_data_rows(header: Header) -> Iterator[tuple[int, list[str]]]:
     """Yield the number and cells of each non-empty row below `header`."""
-    if header.sheet.known_row_count - header.row_number > MAX_ROW_COUNT:
-        raise TooManyRowsError
-    row_count = text_length = 0
+    row_count = 0
     for row_number, cells in enumerate(header.sheet.read_rows(), 1):
         if row_number > header.row_number and any(map(str.strip, cells)):
             row_count += 1
-            text_length += sum(map(len, cells))
             yield row_number, cells
         if row_count > MAX_ROW_COUNT or row_number > MAX_ROW_NUMBER:
             raise TooManyRowsError
-        if text_length > MAX_TEXT_LENGTH:
-            message = f"This file has too much text. The limit is {MAX_TEXT_LENGTH:,} characters."
-            raise InvalidFileError(message)
     if row_count == 0:
         raise InvalidFileError("This file has column names but no rows.")
 

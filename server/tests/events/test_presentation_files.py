@@ -6,8 +6,9 @@ from uuid import uuid4
 import pytest
 from PIL import Image
 
+from lapel import subprocesses
 from lapel.errors import InvalidInputError, NotFoundError, TooLargeError
-from lapel.events import pdf_rendering, presentations
+from lapel.events import presentations
 from lapel.events.presentation_files import COMPOUND_FILE_SIGNATURE
 from lapel.files.jobs import delete_scheduled_files
 from tests.support.agenda import (
@@ -113,7 +114,7 @@ async def test_pdf_that_exhausts_memory_is_refused(store_file):
 
 
 async def test_pdf_that_exceeds_the_render_timeout_is_refused(store_file, monkeypatch):
-    monkeypatch.setattr(pdf_rendering, "RENDER_TIMEOUT_SECONDS", 0.01)
+    monkeypatch.setattr(subprocesses, "TIMEOUT_SECONDS", 0.01)
 
     with pytest.raises(InvalidInputError, match="too complex"):
         await store_file(create_pdf_bytes(page_count=500))

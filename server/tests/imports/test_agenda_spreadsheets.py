@@ -41,7 +41,9 @@ async def fetch_times(client, event):
         {"Date": "", "Start": "2041-03-18T18:00:00+01:00", "End": "2041-03-18T18:30:00Z"},
         {"Start": "1:00–2:30 PM", "End": ""},
         {"Start": "13:00-14:30", "End": ""},
+        {"Date": "", "Start": "51578.5416666667", "End": "51578.6041666667"},
         {"End": "", "Duration": "90"},
+        {"End": "", "Duration": "90.0"},
         {"End": "", "Duration": "1 h 30 min"},
     ],
 )

@@ -53,6 +53,12 @@ async def test_file_variant_gives_the_same_member(staff_client, variant):
     assert (await fetch_member(staff_client)).items() >= MEMBER_ROW.items()
 
 
+async def test_utf_8_that_is_also_valid_windows_1252_is_read_as_utf_8(staff_client):
+    await post_members(staff_client, f"Name,Email\nЕлена,{EMAIL}".encode())
+
+    assert (await fetch_member(staff_client))["name"] == "Елена"
+
+
 @pytest.mark.parametrize(
     ("values", "expected_message"),
     [
@@ -112,8 +118,9 @@ async def test_one_unambiguous_date_decides_for_its_column(staff_client):
     assert (await fetch_member(staff_client))["expiryDate"] == "2041-01-04"
 
 
-async def test_unrecognized_email_column_returns_the_columns_to_choose_from(staff_client):
-    response = await post_members(staff_client, f"Nom;Courriel\nZoë;{EMAIL}".encode())
+@pytest.mark.parametrize("create_file", [create_csv_bytes, create_xlsx_bytes])
+async def test_unrecognized_email_column_returns_the_columns(staff_client, create_file):
+    response = await post_members(staff_client, create_file([["Nom", "Courriel"], ["Zoë", EMAIL]]))
 
     assert response.status_code == 422
     assert response.json()["layout"]["columns"][1] == {"name": "Courriel", "sampleValue": EMAIL}

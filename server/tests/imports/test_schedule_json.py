@@ -146,7 +146,11 @@ async def test_invalid_session_is_skipped_with_its_cause(import_schedule, values
 
 @pytest.mark.parametrize(
     ("content", "expected_text"),
-    [(b'{"talks": []}', "frab or pretalx"), (b'// Draft\n{"schedule": {}}', "valid JSON")],
+    [
+        (b'{"talks": []}', "frab or pretalx"),
+        pytest.param(b'{"a": ' + b"[" * 10_000, "frab or pretalx", id="deep nesting"),
+        (b'// Draft\n{"schedule": {}}', "valid JSON"),
+    ],
 )
 async def test_other_json_is_refused_with_its_cause(staff_client, event, content, expected_text):
     response = await post_agenda(staff_client, event, content)

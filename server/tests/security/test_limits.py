@@ -101,8 +101,8 @@ def assert_refusal(response, limit_text):
         (MEMBER_IMPORTS, lambda: bytes(51 * MEGABYTE), "50 MB"),
         (MEMBER_IMPORTS, lambda: b"Email\n" + b"a@example.org\n" * 100_001, "100,000 rows"),
         (MEMBER_IMPORTS, lambda: create_expanding_workbook(501), "500 MB uncompressed"),
-        (MEMBER_IMPORTS, lambda: create_expanding_workbook(499), "8 MB for one row"),
-        (AGENDA_IMPORTS, lambda: create_schedule(entry_count=17_000_000), "100,000 rows"),
+        (MEMBER_IMPORTS, lambda: create_expanding_workbook(499), "1 GB of memory"),
+        (AGENDA_IMPORTS, lambda: create_schedule(entry_count=17_000_000), "1 GB of memory"),
     ],
 )
 async def test_upload_past_a_limit_is_refused(upload_file, path, create_content, limit_text):

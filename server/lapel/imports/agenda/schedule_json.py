@@ -1,5 +1,6 @@
 """Parses the schedule.json that frab and pretalx export."""
 
+import json
 import re
 from datetime import datetime, timedelta
 from typing import Annotated, Any
@@ -9,7 +10,8 @@ from pydantic import AliasPath, BaseModel, BeforeValidator, Field, ValidationErr
 
 from lapel.imports.agenda.records import SessionRecord, SpeakerRecord
 from lapel.imports.dates import parse_date, split_date_and_time
-from lapel.imports.errors import MAX_ROW_COUNT, InvalidFileError, InvalidRowError, TooManyRowsError
+from lapel.imports.errors import InvalidFileError, InvalidRowError
+from lapel.imports.limits import MAX_ROW_COUNT, TooManyRowsError
 from lapel.imports.parsing import ParsedFile
 from lapel.imports.schemas import DateOrder
 from lapel.imports.sheets import format_value
@@ -19,8 +21,6 @@ from lapel.schemas import TIME_ZONE_NAMES
 
 OBJECT_START = re.compile(rb'^[\s\[]*\{\s*"[^"]', re.MULTILINE)
 PREFIX_BYTES = 256
-# A parsed value takes up to 100 times the bytes of its text.
-MAX_VALUE_COUNT = 40 * MAX_ROW_COUNT
 # pretalx writes a duration of a day or more as D:HH:MM.
 DURATION_WITH_DAYS = re.compile(r"([1-9]):(\d\d:\d\d)")
 
@@ -78,15 +78,12 @@ def is_json(content: bytes) -> bool:
 
 
 def read_conference(content: bytes) -> Conference:
-    # One of these bytes precedes each nested value.
-    if sum(map(content.count, b",[{")) > MAX_VALUE_COUNT:
-        raise TooManyRowsError
     try:
-        return Schedule.model_validate_json(content).conference
-    except ValidationError as error:
-        detail = error.errors(include_input=False)[0]
-        if detail["type"] == "json_invalid":
-            raise InvalidFileError(f"This isn’t valid JSON: {detail['ctx']['error']}.") from None
+        # `model_validate_json` takes twice the memory.
+        return Schedule.model_validate(json.loads(content)).conference
+    except json.JSONDecodeError as error:
+        raise InvalidFileError(f"This isn’t valid JSON. {error}.") from None
+    except (ValueError, RecursionError):
         raise InvalidFileError("This isn’t a frab or pretalx schedule.json.") from None
 
 

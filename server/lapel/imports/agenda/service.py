@@ -1,3 +1,4 @@
+from datetime import date
 from typing import BinaryIO
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -8,25 +9,19 @@ from lapel.audit.models import AuditCategory
 from lapel.audit.service import record_audit_entry
 from lapel.errors import NotFoundError
 from lapel.events.models import Event
+from lapel.imports.agenda.parsing import parse_agenda_file
 from lapel.imports.agenda.planning import AgendaPlan, plan_changes
 from lapel.imports.agenda.records import SessionRecord
-from lapel.imports.agenda.schedule_json import is_json, parse_schedule
-from lapel.imports.agenda.spreadsheet import parse_spreadsheet
 from lapel.imports.agenda.storage import load_stored_state, save_plan
-from lapel.imports.parsing import ParsedFile, run_in_import_thread
+from lapel.imports.execution import parse_file, run_in_import_thread
 from lapel.imports.schemas import ImportOptions, ImportReport
-from lapel.imports.sheets import read_content
 from lapel.imports.text import format_count
 from lapel.registrations.locking import lock_event
 
 
-def parse_agenda_file(
-    source: BinaryIO, event: Event, options: ImportOptions
-) -> ParsedFile[SessionRecord]:
-    content = read_content(source)
-    if is_json(content):
-        return parse_schedule(content, ZoneInfo(event.timezone))
-    return parse_spreadsheet(content, event, options)
+def find_single_date(event: Event, time_zone: ZoneInfo) -> date | None:
+    start_date = event.starts_at.astimezone(time_zone).date()
+    return start_date if event.ends_at.astimezone(time_zone).date() == start_date else None
 
 
 def build_notes(plan: AgendaPlan, records: list[SessionRecord], event: Event) -> list[str]:
@@ -55,14 +50,16 @@ async def import_agenda(
     event = await db.get(Event, event_id)
     if event is None:
         raise NotFoundError("event")
+    time_zone = ZoneInfo(event.timezone)
+    default_date = find_single_date(event, time_zone)
     # Releases the connection while the file is parsed.
     await db.commit()
-    agenda_file = await run_in_import_thread(parse_agenda_file, source, event, options)
+    agenda_file = await parse_file(parse_agenda_file, source, time_zone, default_date, options)
 
     if not options.dry_run:
         await lock_event(db, event_id)
     plan = await load_stored_state(db, event_id)
-    await run_in_import_thread(plan_changes, plan, agenda_file.records, ZoneInfo(event.timezone))
+    await run_in_import_thread(plan_changes, plan, agenda_file.records, time_zone)
     report = agenda_file.build_report(plan.counts, build_notes(plan, agenda_file.records, event))
     if options.dry_run:
         return report

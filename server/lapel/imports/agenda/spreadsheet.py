@@ -5,7 +5,6 @@ from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
-from lapel.events.models import Event
 from lapel.imports.agenda.records import SessionRecord, SpeakerRecord
 from lapel.imports.columns import ImportField
 from lapel.imports.dates import parse_date, split_date_and_time
@@ -116,22 +115,16 @@ def parse_row(values: dict[str, str], context: RowContext) -> SessionRecord:
     )
 
 
-def find_single_date(event: Event) -> date | None:
-    time_zone = ZoneInfo(event.timezone)
-    start_date = event.starts_at.astimezone(time_zone).date()
-    return start_date if event.ends_at.astimezone(time_zone).date() == start_date else None
-
-
 def parse_spreadsheet(
-    content: bytes, event: Event, options: ImportOptions
+    content: bytes, time_zone: ZoneInfo, default_date: date | None, options: ImportOptions
 ) -> ParsedFile[SessionRecord]:
     table = read_table(content, AGENDA_FIELDS, options)
     context = RowContext(
-        time_zone=ZoneInfo(event.timezone),
+        time_zone=time_zone,
         date_orders={
             name: determine_date_order(table, name, options) for name in ("date", "start", "end")
         },
-        default_date=find_single_date(event),
+        default_date=default_date,
         has_speakers=table.get_column_name("speakers") is not None,
     )
     agenda_file: ParsedFile[SessionRecord] = ParsedFile([], table.row_errors, table.layout)

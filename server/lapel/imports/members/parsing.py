@@ -2,7 +2,7 @@
 
 import re
 from datetime import date
-from typing import BinaryIO, NamedTuple
+from typing import NamedTuple
 
 from email_validator import SPECIAL_USE_DOMAIN_NAMES
 from pydantic import validate_email
@@ -12,7 +12,7 @@ from lapel.imports.errors import InvalidRowError
 from lapel.imports.members.fields import MEMBER_FIELDS
 from lapel.imports.parsing import ParsedFile
 from lapel.imports.schemas import DateOrder, ImportOptions
-from lapel.imports.sheets import read_content
+from lapel.imports.sheets import normalize_encoding
 from lapel.imports.tables import TableRow, determine_date_order, read_table
 from lapel.imports.text import normalize_keyword, quote_text, validate_length
 
@@ -126,8 +126,8 @@ def reject_duplicates(member_file: ParsedFile[MemberRecord]) -> None:
     member_file.records[:] = records_by_email.values()
 
 
-def parse_member_file(source: BinaryIO, options: ImportOptions) -> ParsedFile[MemberRecord]:
-    table = read_table(read_content(source), MEMBER_FIELDS, options)
+def parse_member_file(content: bytes, options: ImportOptions) -> ParsedFile[MemberRecord]:
+    table = read_table(normalize_encoding(content), MEMBER_FIELDS, options)
     start_order = determine_date_order(table, "startDate", options)
     expiry_order = determine_date_order(table, "expiryDate", options)
 

@@ -8,10 +8,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from lapel.audit.models import AuditCategory
 from lapel.audit.service import record_audit_entry
 from lapel.errors import InvalidInputError
+from lapel.imports.execution import parse_file, run_in_import_thread
 from lapel.imports.members.parsing import parse_member_file
 from lapel.imports.members.planning import MemberPlan, plan_changes
 from lapel.imports.members.storage import load_stored_state, lock_users, save_plan
-from lapel.imports.parsing import run_in_import_thread
 from lapel.imports.schemas import ImportOptions, ImportReport
 from lapel.imports.text import format_count
 from lapel.memberships.member_numbers import allocate_member_numbers
@@ -48,7 +48,7 @@ async def import_members(
     db: AsyncSession, source: BinaryIO, options: ImportOptions, *, actor_id: UUID | None
 ) -> ImportReport:
     """Write the valid rows of `source` in one transaction, which the caller commits."""
-    member_file = await run_in_import_thread(parse_member_file, source, options)
+    member_file = await parse_file(parse_member_file, source, options)
     emails = [record.profile.email for record in member_file.records]
     memberships = [record.membership for record in member_file.records if record.membership]
     member_numbers = [values.member_number for values in memberships if values.member_number]
