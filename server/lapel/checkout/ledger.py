@@ -1,13 +1,14 @@
 """Open invoices, payments and refunds as staff read them. Each list merges two tables."""
 
 from collections.abc import Iterable
+from operator import attrgetter
 from typing import TypeVar
 
-from sqlalchemy import ColumnElement, false, func, literal, null, or_, select, true
+from sqlalchemy import false, func, literal, null, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from lapel.accounts.models import User
 from lapel.audit.service import select_display_name
+from lapel.checkout.ledger_search import build_payment_conditions, match_invoice
 from lapel.checkout.staff_schemas import LedgerEntry, LedgerFilter, MoneyRecord, OpenInvoice
 from lapel.events.models import Event, TicketType
 from lapel.memberships.invoices import IS_OPEN_INVOICE
@@ -17,7 +18,6 @@ from lapel.payments.gateway import PaymentStatus
 from lapel.payments.models import IS_NOT_FAILED, Payment, PaymentMethod, PurchaseType, Refund
 from lapel.registrations.availability import IS_HOLD
 from lapel.registrations.models import Registration, RegistrationStatus
-from lapel.search import match_search_query
 
 RecordT = TypeVar("RecordT", bound=MoneyRecord)
 
@@ -54,12 +54,19 @@ SELECT_DUES_INVOICES = select(
     null().label("due_date"),
 ).where(IS_OPEN_INVOICE)
 
+INVOICE_REFERENCE = func.coalesce(
+    *(
+        select(model.invoice_reference).where(model.id == Payment.purchase_id).scalar_subquery()
+        for model in (Registration, MembershipTerm)
+    )
+)
 PURCHASE_COLUMNS = (
     Payment.id.label("payment_id"),
     select_display_name(Payment.user_id).label("payer_name"),
     Payment.description,
     Payment.currency,
     Payment.method,
+    INVOICE_REFERENCE.label("invoice_reference"),
 )
 SELECT_PAYMENTS = (
     select(Payment.id, Payment.created_at, Payment.amount_cents, Payment.status)
@@ -101,40 +108,30 @@ async def fetch_merged_page(
         )
         for statement in statements
     ]
-    records = [record for page in pages for record in page.items]
-    records.sort(key=lambda record: (record.created_at, record.id), reverse=True)
+    records_by_id = {record.id: record for page in pages for record in page.items}
+    records = sorted(records_by_id.values(), key=attrgetter("created_at", "id"), reverse=True)
     items = records[: page_request.limit]
     has_next_page = len(records) > len(items) or any(page.next_cursor for page in pages)
     next_cursor = encode_cursor([items[-1].created_at, items[-1].id]) if has_next_page else None
     return Page(items=items, next_cursor=next_cursor)
 
 
-def build_invoice_condition(statement: RowStatement, query: str) -> ColumnElement[bool]:
-    # Bank statements often drop the hyphen of a reference, or replace it with a space.
-    typed_reference = "".join(filter(str.isalnum, query)).upper()
-    reference = func.replace(statement.selected_columns.reference, "-", "")
-    # A join would let the planner scan every user instead of looking up each payer.
-    payer_vector = select(User.staff_search_vector).where(
-        User.id == statement.selected_columns.user_id
-    )
-    return or_(
-        match_search_query(payer_vector.scalar_subquery(), query),
-        reference.contains(typed_reference),
-    )
-
-
 async def list_open_invoices(
     db: AsyncSession, page_request: PageRequest, query: str
 ) -> Page[OpenInvoice]:
-    """`query` matches part of the reference, or words of the payer's name, company or email."""
     statements = [
-        statement.where(build_invoice_condition(statement, query)) if query else statement
+        statement.where(match_invoice(statement, query)) if query else statement
         for statement in (SELECT_TICKET_INVOICES, SELECT_DUES_INVOICES)
     ]
     return await fetch_merged_page(db, statements, page_request, OpenInvoice)
 
 
 async def list_ledger_entries(
-    db: AsyncSession, page_request: PageRequest, ledger_filter: LedgerFilter | None
+    db: AsyncSession, page_request: PageRequest, ledger_filter: LedgerFilter | None, query: str
 ) -> Page[LedgerEntry]:
-    return await fetch_merged_page(db, LEDGER_STATEMENTS[ledger_filter], page_request, LedgerEntry)
+    statements = [
+        statement.where(condition)
+        for statement in LEDGER_STATEMENTS[ledger_filter]
+        for condition in build_payment_conditions(query)
+    ]
+    return await fetch_merged_page(db, statements, page_request, LedgerEntry)

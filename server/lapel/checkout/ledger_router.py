@@ -20,9 +20,13 @@ async def list_open_invoices(
 
 @router.get("/ledger")
 async def list_ledger_entries(
-    db: Database, staff_user: StaffUser, paging: Paging, kind: LedgerFilter | None = None
+    db: Database,
+    staff_user: StaffUser,
+    paging: Paging,
+    kind: LedgerFilter | None = None,
+    query: SearchQuery = "",
 ) -> Page[LedgerEntry]:
-    return await ledger.list_ledger_entries(db, paging, kind)
+    return await ledger.list_ledger_entries(db, paging, kind, query)
 
 
 @router.post("/payments", status_code=204)

@@ -76,3 +76,4 @@ class LedgerEntry(MoneyRecord):
     payment_id: UUID
     method: PaymentMethod
     status: PaymentStatus
+    invoice_reference: str | None

@@ -4,17 +4,21 @@ from uuid import UUID
 
 from sqlalchemy import exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import selectinload
 
 from lapel.dashboard.event_sales import CAPACITY, CHECKED_IN_COUNT, SOLD_COUNT, TICKET_COUNT
 from lapel.dashboard.revenue import compute_event_revenue
 from lapel.errors import NotFoundError
-from lapel.event_editing.schemas import StaffEventDetail, StaffEventFilter, StaffEventSummary
-from lapel.events.models import AgendaSession, Event, Speaker
+from lapel.event_editing.schemas import (
+    StaffEventDetail,
+    StaffEventFilter,
+    StaffEventSummary,
+    TicketTypeSales,
+)
+from lapel.events.models import AgendaSession, Event, Speaker, TicketType
 from lapel.organization.models import Organization
 from lapel.organization.service import CURRENT_TIME
 from lapel.pagination import Page, PageRequest, fetch_page_rows
-from lapel.registrations.models import Registration
+from lapel.registrations.models import Registration, WaitlistEntry
 from lapel.search import match_search_query
 
 FILTER_CONDITIONS = {
@@ -32,6 +36,11 @@ DETAIL_COLUMNS = [
 ]
 HAS_REGISTRATIONS = exists().where(Registration.event_id == Event.id).label("has_registrations")
 DEFAULT_CURRENCY = select(Organization.currency).label("default_currency")
+WAITLIST_COUNT = (
+    select(func.count())
+    .where(WaitlistEntry.ticket_type_id == TicketType.id, WaitlistEntry.offer_expires_at.is_(None))
+    .scalar_subquery()
+)
 
 
 async def list_staff_events(
@@ -54,14 +63,30 @@ async def list_staff_events(
     return Page(items=items, next_cursor=next_cursor)
 
 
+async def list_ticket_type_sales(db: AsyncSession, event_id: UUID) -> list[TicketTypeSales]:
+    rows = await db.execute(
+        select(TicketType, WAITLIST_COUNT)
+        .where(TicketType.event_id == event_id)
+        .order_by(TicketType.created_at)
+    )
+    return [
+        TicketTypeSales.build_from(ticket_type, waitlist_count=waitlist_count)
+        for ticket_type, waitlist_count in rows
+    ]
+
+
 async def get_staff_event(db: AsyncSession, event_id: UUID) -> StaffEventDetail:
     result = await db.execute(
-        select(Event, HAS_REGISTRATIONS, DEFAULT_CURRENCY, *DETAIL_COLUMNS)
-        .where(Event.id == event_id)
-        .options(selectinload(Event.ticket_types))
+        select(Event, HAS_REGISTRATIONS, DEFAULT_CURRENCY, *DETAIL_COLUMNS).where(
+            Event.id == event_id
+        )
     )
     row = result.one_or_none()
     if row is None:
         raise NotFoundError("event")
-    revenue = await compute_event_revenue(db, event_id)
-    return StaffEventDetail.build_from(row.Event, **row._asdict(), revenue=revenue)
+    return StaffEventDetail.build_from(
+        row.Event,
+        **row._asdict(),
+        ticket_types=await list_ticket_type_sales(db, event_id),
+        revenue=await compute_event_revenue(db, event_id),
+    )

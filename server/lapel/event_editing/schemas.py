@@ -119,6 +119,10 @@ class StaffTicketType(ResponseSchema):
     sales_end_at: datetime | None
 
 
+class TicketTypeSales(StaffTicketType):
+    waitlist_count: int = Field(description="People who have not been offered a seat.")
+
+
 class StaffEventSummary(EventSummary):
     published: bool
     sold_count: int
@@ -134,7 +138,7 @@ class StaffEventDetail(StaffEventSummary):
     allows_invoice: bool
     change_deadline: datetime | None
     refund_deadline: datetime | None
-    ticket_types: list[StaffTicketType]
+    ticket_types: list[TicketTypeSales]
     ticket_count: int
     checked_in_count: int
     session_count: int

@@ -35,6 +35,7 @@ class Registration(Base):
     __table_args__ = (
         Index(None, "user_id", "event_id"),
         Index(None, "issuance_id", unique=True, postgresql_where=text("issuance_id IS NOT NULL")),
+        Index(None, "invoice_reference", postgresql_where=text("invoice_reference IS NOT NULL")),
         Index(None, "hold_expires_at", postgresql_where=text("hold_expires_at IS NOT NULL")),
         Index(
             ONE_HOLD_INDEX,

@@ -18,6 +18,10 @@ async def mark_received(client, invoice):
     (await client.post("/staff/payments", json=body)).raise_for_status()
 
 
+async def search_ledger(client, query):
+    return (await client.get("/staff/ledger", params={"query": query})).json()["items"]
+
+
 @pytest.fixture
 async def invoices(db, create_client, attendee_client, staff_client):
     """The dues invoice of Tomás Reyes, then the older ticket invoice of Noor Haddad."""
@@ -57,6 +61,12 @@ async def test_invoice_is_found_by_a_retyped_reference(staff_client, invoices):
     assert get_item_values(response, "payerName") == ["Noor Haddad"]
 
 
+async def test_start_of_a_name_is_not_read_as_a_reference(staff_client, invoices):
+    response = await staff_client.get("/staff/invoices", params={"query": "t"})
+
+    assert get_item_values(response, "payerName") == ["Tomás Reyes"]
+
+
 async def test_received_invoice_is_no_longer_open(staff_client, invoices):
     await mark_received(staff_client, invoices[0])
 
@@ -75,6 +85,32 @@ async def test_ledger_pages_hold_each_entry_once(staff_client, entries):
     response = await staff_client.get("/staff/ledger", params={"cursor": first_page["nextCursor"]})
 
     assert first_page["items"] + response.json()["items"] == entries
+
+
+async def test_ledger_is_searched_by_payer(staff_client, entries):
+    assert await search_ledger(staff_client, "tomas") == entries[2:]
+
+
+async def test_ticket_reference_finds_the_payment_and_its_refund(staff_client, invoices, entries):
+    assert await search_ledger(staff_client, invoices[1]["reference"]) == entries[:2]
+
+
+async def test_part_of_a_dues_reference_finds_the_payment(staff_client, invoices, entries):
+    assert await search_ledger(staff_client, invoices[0]["reference"][-6:].lower()) == entries[2:]
+
+
+async def test_receipt_number_finds_the_payment(staff_client, entries):
+    receipt = (await staff_client.get(f"/payments/{entries[2]['paymentId']}/receipt")).json()
+
+    assert await search_ledger(staff_client, receipt["receiptNumber"]) == entries[2:]
+
+
+async def test_payment_id_finds_the_payment(staff_client, entries):
+    assert await search_ledger(staff_client, entries[2]["paymentId"]) == entries[2:]
+
+
+async def test_ledger_entry_has_its_invoice_reference(invoices, entries):
+    assert entries[2]["invoiceReference"] == invoices[0]["reference"]
 
 
 async def test_ledger_omits_declined_payments(db, staff_client, attendee_client):

@@ -17,6 +17,12 @@ async def entry(db, attendee, ticket_type):
     return await save_row(db, WaitlistEntry(ticket_type_id=ticket_type.id, user_id=attendee.id))
 
 
+async def test_staff_see_how_many_people_wait(staff_client, event, entry):
+    response = await staff_client.get(f"/staff/events/{event.id}")
+
+    assert response.json()["ticketTypes"][0]["waitlistCount"] == 1
+
+
 async def test_earlier_start_shortens_an_offer(
     db, staff_client, event, event_body, ticket_type, entry
 ):

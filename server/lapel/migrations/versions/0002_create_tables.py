@@ -1166,6 +1166,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("hold_expires_at IS NOT NULL"),
     )
     op.create_index(
+        op.f("ix_registrations_invoice_reference"),
+        "registrations",
+        ["invoice_reference"],
+        unique=False,
+        postgresql_where=sa.text("invoice_reference IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_registrations_issuance_id"),
         "registrations",
         ["issuance_id"],
