@@ -24,11 +24,7 @@ test('member import', async ({db, openApp}) => {
   await page.getByRole('radio', {name: 'Day first'}).waitFor();
   await captureScreen(page, 'imports/date-order');
 
-  const releaseRequests = await holdRequests(page, '/staff/member-imports');
   await page.getByRole('radio', {name: 'Day first'}).click();
-  await captureScreen(page, 'imports/checking', {isLoading: true});
-
-  releaseRequests();
   await getButton(page, 'Download').waitFor();
   await captureScreen(page, 'imports/preview');
 
@@ -37,7 +33,13 @@ test('member import', async ({db, openApp}) => {
   await captureScreen(page, 'imports/columns');
 
   await getButton(page, 'Apply').click();
+  await getButton(page, 'Import 1,201 members').waitFor();
+  const releaseRequests = await holdRequests(page, '/staff/member-imports');
   await getButton(page, 'Import 1,201 members').click();
+  await page.getByText('Save 1,201 members').waitFor();
+  await captureScreen(page, 'imports/progress');
+
+  releaseRequests();
   await getButton(page, 'Done').waitFor();
   await captureScreen(page, 'imports/result');
 });
@@ -56,4 +58,8 @@ test('agenda import', async ({db, openApp}) => {
   await chooseFile(page, 'Choose a file', file);
   await getButton(page, 'Choose columns').waitFor();
   await captureScreen(page, 'imports/column-required');
+
+  await chooseFile(page, 'Replace file', createCsvFile('program.csv', ['Title,Start']));
+  await getButton(page, 'Choose another file').waitFor();
+  await captureScreen(page, 'imports/refused');
 });

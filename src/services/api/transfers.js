@@ -1,9 +1,16 @@
 import {selectCacheDirectory, selectToken} from '../../store/sessionSlice';
-import {MINUTE_MS} from '../../utils/dates';
+import {MINUTE_MS, SECOND_MS} from '../../utils/dates';
 import {createResponseError, OFFLINE_ERROR} from '../../utils/errors';
 import {getAuthorizationHeaders, sendRequest} from './request';
 
-const UPLOAD_TIMEOUT_MS = 10 * MINUTE_MS;
+// The server can work for minutes on an import or a PDF.
+const PROCESSING_TIMEOUT_MS = 10 * MINUTE_MS;
+const MIN_UPLOAD_BYTES_PER_SECOND = 25_000;
+
+/** On Android, a timeout covers the upload as well as the wait for the response. */
+function computeUploadTimeoutMs({size = 0}) {
+  return PROCESSING_TIMEOUT_MS + Math.round(size / MIN_UPLOAD_BYTES_PER_SECOND) * SECOND_MS;
+}
 
 /** Posts `file` and `fields` as multipart form data. `onProgress` receives a value from 0 to 1. */
 export function uploadFile({url, method = 'POST', file, fields = {}, signal, onProgress}) {
@@ -22,7 +29,7 @@ export function uploadFile({url, method = 'POST', file, fields = {}, signal, onP
         signal,
         // Android rejects a multipart body that has axios's default content type.
         headers: {'Content-Type': 'multipart/form-data'},
-        timeout: UPLOAD_TIMEOUT_MS,
+        timeout: computeUploadTimeoutMs(file),
         onUploadProgress: onProgress && (event => onProgress(Math.min(event.progress ?? 0, 1))),
       }),
     );

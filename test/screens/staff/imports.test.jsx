@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {PICKED_DOCUMENT} from '../../standIns/createTestServices';
 import {pressControl} from '../../support/formActions';
@@ -36,6 +36,25 @@ async function previewFile(overrides) {
   await chooseFile();
   await screen.findByText('Columns');
 }
+
+/** Starts the import. Resolves, once the server has the file, with a function that responds. */
+async function startHeldImport() {
+  let sendResponse;
+  const reply = new Promise(resolve => {
+    sendResponse = () => resolve({body: REPORT});
+  });
+  environment.server.setHandler(ROUTE, () => reply);
+  await pressControl('Import 4,915 members');
+  await waitForRequestBody(environment.server, ROUTE, 1);
+  return sendResponse;
+}
+
+function setPickedFileSize(megabytes) {
+  const file = {...PICKED_DOCUMENT, size: megabytes * 2 ** 20};
+  environment.services.documentPicker.pickDocument.mockResolvedValue({status: 'picked', file});
+}
+
+afterEach(() => jest.useRealTimers());
 
 test('a chosen file is previewed with a dry run', async () => {
   await previewFile();
@@ -77,6 +96,41 @@ test('Download shares every row that needs a fix, also those not listed', async 
   );
 });
 
+test('a running import names its steps with their row counts', async () => {
+  await previewFile();
+
+  await startHeldImport();
+
+  await screen.findByText(/^In progress/);
+  expect(screen.getByText('Check 4,916 rows')).toBeOnTheScreen();
+  expect(screen.getByText('Save 4,915 members')).toBeOnTheScreen();
+});
+
+test('the largest file can take half an hour on a slow connection', async () => {
+  setPickedFileSize(50);
+  await previewFile();
+  jest.useFakeTimers({
+    advanceTimers: true,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'setInterval', 'clearInterval'],
+  });
+  const sendResponse = await startHeldImport();
+
+  await act(() => jest.advanceTimersByTimeAsync(30 * 60_000));
+  sendResponse();
+
+  expect(await screen.findByText('4,915 members imported')).toBeOnTheScreen();
+});
+
+test('an import that outlasts its screen reports its result', async () => {
+  await previewFile();
+  const sendResponse = await startHeldImport();
+  await pressControl('Back');
+
+  sendResponse();
+
+  expect(await screen.findByText('4,915 members imported')).toBeOnTheScreen();
+});
+
 test('a failed import keeps the preview for another try', async () => {
   await previewFile();
   environment.server.setError(ROUTE, 503, {message: 'The server is busy.'});
@@ -99,8 +153,7 @@ test('a failed preview is retried without choosing the file again', async () => 
 });
 
 test('a file over the limit is not uploaded', async () => {
-  const file = {...PICKED_DOCUMENT, size: 51 * 2 ** 20};
-  environment.services.documentPicker.pickDocument.mockResolvedValue({status: 'picked', file});
+  setPickedFileSize(51);
 
   await chooseFile();
 

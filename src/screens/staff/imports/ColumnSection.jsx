@@ -13,14 +13,14 @@ import {spacing} from '../../../theme';
 const COLLAPSED_ROW_COUNT = 3;
 
 /** @param {{layout: import('../../../services/api/generated/schema').ImportLayout}} props */
-export default function ColumnSection({layout, disabled, onEdit}) {
+export default function ColumnSection({layout, onEdit}) {
   const [isExpanded, setIsExpanded] = useState(false);
   const fields = layout.fields.filter(field => field.columnName || field.isRequired);
   const isCollapsed = !isExpanded && fields.length > COLLAPSED_ROW_COUNT + 1;
   const visibleFields = isCollapsed ? fields.slice(0, COLLAPSED_ROW_COUNT) : fields;
 
   return (
-    <Section title="Columns" action={{label: 'Edit', disabled, onPress: onEdit}}>
+    <Section title="Columns" action={{label: 'Edit', onPress: onEdit}}>
       <RowGroup>
         {visibleFields.map(field => (
           <ColumnRow key={field.name} field={field} />

@@ -32,7 +32,7 @@ export default function ImportMembersScreen() {
       cacheTag="memberships"
       documentKind="spreadsheet"
       introduction={INTRODUCTION}
-      resultMessage="Nobody was emailed. Members claim their account by signing in with their email address."
+      resultMessage="Nobody was emailed. To invite them, send a newsletter by email: they sign in with their address."
     />
   );
 }

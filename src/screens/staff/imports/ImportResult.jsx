@@ -5,9 +5,8 @@ import Banner from '../../../components/feedback/Banner';
 import EmptyState from '../../../components/feedback/EmptyState';
 import Card from '../../../components/layout/Card';
 import {spacing} from '../../../theme';
-import {formatCount} from '../../../utils/text';
 import CountChips from './CountChips';
-import {countChanges} from './importReport';
+import {describeResult} from './importReport';
 import RowErrorSection from './RowErrorSection';
 
 /** @param {{report: import('../../../services/api/generated/schema').ImportReport}} props */
@@ -18,7 +17,7 @@ export default function ImportResult({report, noun, message}) {
         <EmptyState
           icon={CheckIcon}
           tone="success"
-          title={`${formatCount(countChanges(report), noun)} imported`}
+          title={describeResult(report, noun)}
           message={message}
           style={styles.summary}
         />

@@ -4,9 +4,11 @@ import Screen from '../../../components/layout/Screen';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import {useDocumentPicker} from '../common/useDocumentPicker';
 import ColumnMappingSheet from './ColumnMappingSheet';
+import FileCard from './FileCard';
 import ImportButton from './ImportButton';
 import ImportIntroduction from './ImportIntroduction';
 import ImportPreview from './ImportPreview';
+import ImportProgress from './ImportProgress';
 import ImportResult from './ImportResult';
 import {useFileImport} from './useFileImport';
 
@@ -22,19 +24,16 @@ export default function ImportScreen({
   introduction,
   resultMessage,
 }) {
-  const fileImport = useFileImport({url, cacheTag});
-  const {status, report, layout, previewFile, refreshPreview} = fileImport;
+  const fileImport = useFileImport({url, cacheTag, noun});
+  const {status, isBusy, report, layout, previewFile, refreshPreview} = fileImport;
   const [isMappingVisible, setIsMappingVisible] = useState(false);
   const [pickFile, isPicking] = useDocumentPicker({
     kind: documentKind,
     maxMegabytes: MAX_FILE_MEGABYTES,
     onPick: previewFile,
   });
-  const stepProps = {
-    fileImport,
-    onPickFile: pickFile,
-    onEditColumns: () => setIsMappingVisible(true),
-  };
+  const hasUnsavedFile = status !== 'idle' && status !== 'imported';
+  const editColumns = () => setIsMappingVisible(true);
 
   function applyColumnMapping(columnMapping) {
     setIsMappingVisible(false);
@@ -44,13 +43,25 @@ export default function ImportScreen({
   return (
     <Screen
       title={title}
-      footer={<ImportButton noun={noun} isPicking={isPicking} {...stepProps} />}>
+      footer={
+        <ImportButton
+          fileImport={fileImport}
+          noun={noun}
+          isPicking={isPicking}
+          onPickFile={pickFile}
+          onEditColumns={editColumns}
+        />
+      }>
       {/* The key scrolls each step to the top, where its progress or error is. */}
       <ScrollContent key={status}>
         {status === 'idle' && (
           <ImportIntroduction maxMegabytes={MAX_FILE_MEGABYTES} {...introduction} />
         )}
-        {status !== 'idle' && status !== 'imported' && <ImportPreview {...stepProps} />}
+        {hasUnsavedFile && <FileCard fileImport={fileImport} onPickFile={pickFile} />}
+        {isBusy && <ImportProgress fileImport={fileImport} noun={noun} />}
+        {hasUnsavedFile && !isBusy && (
+          <ImportPreview fileImport={fileImport} onEditColumns={editColumns} />
+        )}
         {status === 'imported' && (
           <ImportResult report={report} noun={noun} message={resultMessage} />
         )}

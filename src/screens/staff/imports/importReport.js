@@ -1,3 +1,5 @@
+import {formatCount} from '../../../utils/text';
+
 /** @typedef {import('../../../services/api/generated/schema').ImportReport} ImportReport */
 
 // Without it, Excel decodes the file in the system's legacy code page.
@@ -9,8 +11,14 @@ export function countChanges(report) {
 }
 
 /** @param {ImportReport} report */
-export function countRows(report) {
-  return countChanges(report) + report.unchangedCount + report.rowErrors.length;
+export function formatRowCount(report) {
+  const rowCount = countChanges(report) + report.unchangedCount + report.rowErrors.length;
+  return formatCount(rowCount, getRowLabel(report).toLowerCase());
+}
+
+/** "4,915 members imported" */
+export function describeResult(report, noun) {
+  return `${formatCount(countChanges(report), noun)} imported`;
 }
 
 /** A schedule.json has no layout, and its errors are numbered by session. */

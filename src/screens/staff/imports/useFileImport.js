@@ -1,21 +1,30 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useDispatch} from 'react-redux';
 
+import {showToast} from '../../../components/feedback/toast';
 import {invalidateTag} from '../../../services/api';
 import {uploadFile} from '../../../services/api/transfers';
+import {describeResult} from './importReport';
+
+const FAILURE_TOAST = {
+  message: 'The import didn’t finish. It’s safe to try again.',
+  tone: 'danger',
+};
 
 /**
  * Previews and imports one file. The server keeps no state, so each request uploads it again.
  * `status` is 'idle', 'checking', 'previewed', 'importing', 'imported' or 'failed'.
  */
-export function useFileImport({url, cacheTag}) {
+export function useFileImport({url, cacheTag, noun}) {
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const [state, setState] = useState({status: 'idle'});
-  const [progress, setProgress] = useState(0);
+  const [uploadProgress, setUploadProgress] = useState(0);
 
   function sendFile(file, fields) {
-    setProgress(0);
-    return dispatch(uploadFile({url, file, fields, onProgress: setProgress}));
+    setUploadProgress(0);
+    return dispatch(uploadFile({url, file, fields, onProgress: setUploadProgress}));
   }
 
   async function previewFile(file, options = {}) {
@@ -28,13 +37,22 @@ export function useFileImport({url, cacheTag}) {
     }
   }
 
+  function showToastIfUnfocused(toast) {
+    if (!navigation.isFocused()) {
+      showToast(toast);
+    }
+  }
+
   async function importFile() {
     const {file, options} = state;
     setState({...state, status: 'importing', error: undefined});
     try {
-      setState({status: 'imported', file, options, report: await sendFile(file, options)});
+      const report = await sendFile(file, options);
+      setState({status: 'imported', file, options, report});
+      showToastIfUnfocused({message: describeResult(report, noun)});
     } catch (error) {
       setState({...state, error});
+      showToastIfUnfocused(FAILURE_TOAST);
     }
     // Also after an error, because the server may have committed before its response was lost.
     dispatch(invalidateTag(cacheTag));
@@ -42,7 +60,8 @@ export function useFileImport({url, cacheTag}) {
 
   return {
     ...state,
-    progress,
+    isBusy: state.status === 'checking' || state.status === 'importing',
+    uploadProgress,
     layout: state.report?.layout ?? state.error?.layout,
     previewFile,
     importFile,
