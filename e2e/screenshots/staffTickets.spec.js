@@ -47,4 +47,8 @@ test('invoices, manual refunds and ledger', async ({db, openApp}) => {
     .first()
     .waitFor();
   await captureScreen(page, 'staff-tickets/ledger');
+
+  await page.getByRole('searchbox').fill('T-4XK9');
+  await page.getByText('No payment matches').waitFor();
+  await captureScreen(page, 'staff-tickets/ledger-no-match');
 });

@@ -23,7 +23,7 @@ export default function RevenueChart({revenue}) {
       currentMonthIndex={monthlyCents.length - 1}
       formatValue={amountCents => formatCompactNumber(convertToMajorUnits(amountCents, currency))}
       describeValue={amountCents => formatMoney(amountCents, currency)}
-      onPress={() => navigation.navigate('StaffPayments')}>
+      onPress={() => navigation.navigate('StaffPayments', {showsLedger: true})}>
       <View>
         <Text variant="display">{formatMoney(duesCents + ticketCents, currency)}</Text>
         <Text variant="caption" color="textSecondary">

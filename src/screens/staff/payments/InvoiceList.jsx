@@ -4,16 +4,21 @@ import DocumentTextIcon from 'react-native-heroicons/outline/DocumentTextIcon';
 
 import Chip from '../../../components/chips/Chip';
 import EmptyState from '../../../components/feedback/EmptyState';
-import SearchField from '../../../components/inputs/SearchField';
 import PagedList from '../../../components/lists/PagedList';
-import {useSearchText} from '../../../hooks/useSearchText';
 import {useListOpenInvoicesInfiniteQuery} from '../../../services/api';
 import {formatCalendarDate, formatDate} from '../../../utils/dates';
 import MarkReceivedSheet from '../common/MarkReceivedSheet';
 import OutstandingAmountCard from './OutstandingAmountCard';
 
-export default function InvoiceList() {
-  const {text, setText, query} = useSearchText();
+const EMPTY_STATE = (
+  <EmptyState
+    icon={DocumentTextIcon}
+    title="No open invoices"
+    message="Invoices for tickets and dues wait here until you mark them received."
+  />
+);
+
+export default function InvoiceList({query, noMatchState}) {
   const invoicesQuery = useListOpenInvoicesInfiniteQuery({query});
   const [sheet, setSheet] = useState(null);
 
@@ -39,26 +44,8 @@ export default function InvoiceList() {
       <PagedList
         query={invoicesQuery}
         variant="cards"
-        header={
-          <SearchField
-            variant="surface"
-            placeholder="Search reference or name"
-            value={text}
-            onChangeText={setText}
-          />
-        }
         renderItem={renderInvoice}
-        emptyState={
-          <EmptyState
-            icon={DocumentTextIcon}
-            title={query ? 'No open invoice matches' : 'No open invoices'}
-            message={
-              query
-                ? 'Try part of the reference. A paid invoice is in the ledger.'
-                : 'Invoices for tickets and dues wait here until you mark them received.'
-            }
-          />
-        }
+        emptyState={query ? noMatchState : EMPTY_STATE}
       />
       {sheet && (
         <MarkReceivedSheet {...sheet} onClose={() => setSheet({...sheet, isVisible: false})} />

@@ -14,8 +14,16 @@ import {formatMoney} from '../../../utils/money';
 import ConfirmRequestSheet from '../common/ConfirmRequestSheet';
 import OutstandingAmountCard from './OutstandingAmountCard';
 
-export default function ManualRefundList() {
-  const refundsQuery = useListLedgerEntriesInfiniteQuery({kind: 'to_return'});
+const EMPTY_STATE = (
+  <EmptyState
+    icon={ArrowUturnLeftIcon}
+    title="Nothing to refund"
+    message="Card refunds are automatic. Refunds of invoices and door payments wait here until you return the money."
+  />
+);
+
+export default function ManualRefundList({query, noMatchState}) {
+  const refundsQuery = useListLedgerEntriesInfiniteQuery({kind: 'to_return', query});
   const [sheet, setSheet] = useState(null);
 
   return (
@@ -31,13 +39,7 @@ export default function ManualRefundList() {
             <Chip icon={ClockIcon} label={`Owed since ${formatDate(refund.createdAt)}`} />
           </OutstandingAmountCard>
         )}
-        emptyState={
-          <EmptyState
-            icon={ArrowUturnLeftIcon}
-            title="Nothing to refund"
-            message="Card refunds are automatic. Refunds of invoices and door payments wait here until you return the money."
-          />
-        }
+        emptyState={query ? noMatchState : EMPTY_STATE}
       />
       {sheet && (
         <MarkReturnedSheet {...sheet} onClose={() => setSheet({...sheet, isVisible: false})} />

@@ -1,30 +1,44 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import ArrowUpTrayIcon from 'react-native-heroicons/outline/ArrowUpTrayIcon';
-import {useDispatch} from 'react-redux';
+import MagnifyingGlassIcon from 'react-native-heroicons/outline/MagnifyingGlassIcon';
 
 import IconButton from '../../../components/buttons/IconButton';
+import EmptyState from '../../../components/feedback/EmptyState';
+import SearchField from '../../../components/inputs/SearchField';
 import SegmentedControl from '../../../components/inputs/SegmentedControl';
 import Screen from '../../../components/layout/Screen';
-import {useAsyncAction} from '../../../hooks/useAsyncAction';
-import {shareServerFile} from '../../../services/api/transfers';
+import {useSearchText} from '../../../hooks/useSearchText';
 import {spacing} from '../../../theme';
+import {useCsvExport} from '../common/useCsvExport';
 import InvoiceList from './InvoiceList';
 import LedgerList from './LedgerList';
 import ManualRefundList from './ManualRefundList';
 
 const TABS = [
-  {value: 'invoices', label: 'Invoices', List: InvoiceList},
-  {value: 'refunds', label: 'To refund', List: ManualRefundList},
-  {value: 'ledger', label: 'Ledger', List: LedgerList},
+  {value: 'invoices', label: 'Invoices', noun: 'open invoice', List: InvoiceList},
+  {value: 'refunds', label: 'To refund', noun: 'open refund', List: ManualRefundList},
+  {value: 'ledger', label: 'Ledger', noun: 'payment', List: LedgerList},
 ];
-const EXPORT_FILE = {url: '/staff/payments.csv', fileName: 'payments.csv', mimeType: 'text/csv'};
 
-export default function PaymentsScreen() {
-  const dispatch = useDispatch();
-  const [tabName, setTabName] = useState('invoices');
-  const [exportLedger, isExporting] = useAsyncAction(() => dispatch(shareServerFile(EXPORT_FILE)));
-  const {List} = TABS.find(tab => tab.value === tabName);
+export default function PaymentsScreen({route}) {
+  const {text, setText, query} = useSearchText();
+  const [tabName, setTabName] = useState(route.params?.showsLedger ? 'ledger' : 'invoices');
+  const [exportLedger, isExporting] = useCsvExport('/staff/payments.csv');
+  const {List, noun} = TABS.find(tab => tab.value === tabName);
+
+  const noMatchState = (
+    <EmptyState
+      icon={MagnifyingGlassIcon}
+      title={`No ${noun} matches`}
+      message="Try a name, an email address, an invoice reference or a receipt number."
+      action={
+        tabName === 'ledger'
+          ? {label: 'Search open invoices', onPress: () => setTabName('invoices')}
+          : {label: 'Search the ledger', onPress: () => setTabName('ledger')}
+      }
+    />
+  );
 
   return (
     <Screen
@@ -36,9 +50,12 @@ export default function PaymentsScreen() {
           isBusy={isExporting}
           onPress={exportLedger}
         />
+      }
+      headerContent={
+        <SearchField placeholder="Search payer or reference" value={text} onChangeText={setText} />
       }>
       <SegmentedControl options={TABS} value={tabName} onChange={setTabName} style={styles.tabs} />
-      <List />
+      <List query={query} noMatchState={noMatchState} />
     </Screen>
   );
 }
