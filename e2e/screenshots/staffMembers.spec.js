@@ -7,9 +7,20 @@ test('member list and the form for a new member', async ({db, openApp}) => {
   await page.getByRole('button', {name: /Amara Okafor/}).waitFor();
   await captureScreen(page, 'staff-members/list');
 
+  await page.getByRole('radio', {name: 'In grace'}).click();
+  await page.getByRole('button', {name: /Amara Okafor/}).waitFor({state: 'hidden'});
+  await captureScreen(page, 'staff-members/list-grace');
+
   await page.getByRole('button', {name: 'Add a member'}).click();
   await page.getByLabel('Full name').waitFor();
   await captureScreen(page, 'staff-members/add');
+});
+
+test('active member', async ({db, openApp}) => {
+  const path = `/staff/members/${(await findUser(db, 'Amara Okafor')).id}`;
+  const page = await openApp(await findUser(db, 'Grace Lindqvist'), {path});
+  await page.getByRole('button', {name: 'Record a payment'}).waitFor();
+  await captureScreen(page, 'staff-members/detail');
 });
 
 test('member with an open invoice, and the payment form', async ({db, openApp}) => {
@@ -17,7 +28,7 @@ test('member with an open invoice, and the payment form', async ({db, openApp}) 
   const page = await openApp(await findUser(db, 'Grace Lindqvist'), {path});
   const paymentRow = page.getByRole('button', {name: 'Mark invoice received'});
   await paymentRow.waitFor();
-  await captureScreen(page, 'staff-members/detail');
+  await captureScreen(page, 'staff-members/detail-invoiced');
 
   await paymentRow.click();
   await page.getByLabel('Amount (USD)').waitFor();

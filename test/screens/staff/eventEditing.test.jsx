@@ -1,6 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
-import {createSession, serveEvent} from '../../support/eventFactories';
+import {createSession, createTicketType, serveEvent} from '../../support/eventFactories';
 import {createPerson} from '../../support/factories';
 import {fillField, pressControl} from '../../support/formActions';
 import {renderApp} from '../../support/renderApp';
@@ -74,6 +74,14 @@ test('a capacity below the seats sold is refused at its field', async () => {
   await pressControl('Save ticket type');
 
   expect(await screen.findByText(/Enter at least 40/)).toBeOnTheScreen();
+});
+
+test('a ticket type shows the length of its waitlist', async () => {
+  await renderEvent('', {
+    ticketTypes: [createTicketType({sold: 9, capacity: 9, waitlistCount: 3})],
+  });
+
+  expect(await screen.findByText('3 on the waitlist')).toBeOnTheScreen();
 });
 
 test('an event with registrations offers no deletion', async () => {

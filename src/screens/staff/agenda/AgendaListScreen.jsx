@@ -33,6 +33,7 @@ export default function AgendaListScreen({
 
   return (
     <Screen
+      overline={agenda?.event.title}
       title={title}
       headerRight={<IconButton icon={PlusIcon} {...createAction} />}
       headerContent={

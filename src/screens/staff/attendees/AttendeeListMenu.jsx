@@ -4,21 +4,15 @@ import ArrowUpTrayIcon from 'react-native-heroicons/outline/ArrowUpTrayIcon';
 import EllipsisHorizontalIcon from 'react-native-heroicons/outline/EllipsisHorizontalIcon';
 import ExclamationTriangleIcon from 'react-native-heroicons/outline/ExclamationTriangleIcon';
 import MegaphoneIcon from 'react-native-heroicons/outline/MegaphoneIcon';
-import {useDispatch} from 'react-redux';
 
 import IconButton from '../../../components/buttons/IconButton';
 import ActionSheet from '../../../components/sheets/ActionSheet';
-import {useAsyncAction} from '../../../hooks/useAsyncAction';
-import {shareServerFile} from '../../../services/api/transfers';
+import {useCsvExport} from '../common/useCsvExport';
 
 export default function AttendeeListMenu({eventId}) {
   const navigation = useNavigation();
-  const dispatch = useDispatch();
   const [isVisible, setIsVisible] = useState(false);
-  const [exportAttendees, isExporting] = useAsyncAction(() => {
-    const url = `/staff/events/${eventId}/attendees.csv`;
-    return dispatch(shareServerFile({url, fileName: 'attendees.csv', mimeType: 'text/csv'}));
-  });
+  const [exportAttendees, isExporting] = useCsvExport(`/staff/events/${eventId}/attendees.csv`);
 
   return (
     <>

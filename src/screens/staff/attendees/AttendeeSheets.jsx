@@ -82,7 +82,7 @@ export default function AttendeeSheets({eventId, timeZone, attendee, sheetName, 
             onPress: undoAttendeeCheckin,
           },
           hasOpenInvoice && {
-            label: 'Record payment',
+            label: 'Mark invoice received',
             icon: BanknotesIcon,
             onPress: () => onSheetChange('payment'),
           },

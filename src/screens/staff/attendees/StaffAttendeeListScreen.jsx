@@ -1,11 +1,9 @@
 import {useState} from 'react';
 import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
-import TicketIcon from 'react-native-heroicons/outline/TicketIcon';
 import UsersIcon from 'react-native-heroicons/outline/UsersIcon';
 
 import Button from '../../../components/buttons/Button';
 import Chip from '../../../components/chips/Chip';
-import ChipRow from '../../../components/chips/ChipRow';
 import FilterChips from '../../../components/chips/FilterChips';
 import EmptyState from '../../../components/feedback/EmptyState';
 import SearchField from '../../../components/inputs/SearchField';
@@ -46,12 +44,10 @@ export default function StaffAttendeeListScreen({navigation, route}) {
     return (
       <PersonRow
         person={{id: attendee.id, name: attendee.holderName}}
-        onPress={() => setSelection({attendee, sheetName: 'menu'})}>
-        <ChipRow>
-          <Chip {...TICKET_STATUSES[attendee.status]} />
-          <Chip icon={TicketIcon} label={attendee.ticketTypeName} />
-        </ChipRow>
-      </PersonRow>
+        subtitle={attendee.ticketTypeName}
+        trailing={<Chip {...TICKET_STATUSES[attendee.status]} />}
+        onPress={() => setSelection({attendee, sheetName: 'menu'})}
+      />
     );
   }
 

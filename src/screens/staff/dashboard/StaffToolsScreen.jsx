@@ -82,7 +82,7 @@ export default function StaffToolsScreen() {
         {dashboard?.events.length > 0 && <EventSalesSection events={dashboard.events} />}
         <Section title="Administration">
           <RowGroup>
-            <AreaRow icon={RectangleStackIcon} title="Tiers" routeName="StaffTiers" />
+            <AreaRow icon={RectangleStackIcon} title="Tiers and benefits" routeName="StaffTiers" />
             <AreaRow
               icon={BuildingLibraryIcon}
               title="Organization"

@@ -16,7 +16,7 @@ export default function CancelEventSheet({event, ...sheetProps}) {
   return (
     <FormSheet
       title="Cancel this event?"
-      message={`This cancels ${formatCount(event.ticketCount, 'ticket')}, tells the holders and refunds every payment. It can’t be undone.`}
+      message={`This cancels ${formatCount(event.ticketCount, 'ticket')} for good and tells the holders. Cards are refunded automatically, and other payments wait under Payments for you to return.`}
       confirmLabel="Cancel and refund"
       cancelLabel="Keep the event"
       isDestructive

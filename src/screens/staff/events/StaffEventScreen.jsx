@@ -43,7 +43,7 @@ export default function StaffEventScreen({route}) {
             {!isDraft && <AttendanceSection event={event} />}
             <TicketTypeSection event={event} />
             <ProgramSection event={event} />
-            {isDraft && <AttendanceSection event={event} />}
+            {isDraft && event.hasRegistrations && <AttendanceSection event={event} />}
           </ScrollContent>
         )}
       </QueryBoundary>

@@ -1,12 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import PlusCircleIcon from 'react-native-heroicons/outline/PlusCircleIcon';
 
+import Chip from '../../../components/chips/Chip';
 import Section from '../../../components/layout/Section';
 import ListRow from '../../../components/lists/ListRow';
 import RowGroup from '../../../components/lists/RowGroup';
 import {formatMonthDay} from '../../../utils/dates';
 import {formatPrice} from '../../../utils/money';
-import {joinWithDot} from '../../../utils/text';
+import {formatNumber, joinWithDot} from '../../../utils/text';
 import {describeSales} from '../common/eventFigures';
 
 function describeSalePeriod({salesStartAt, salesEndAt}, timeZone) {
@@ -32,15 +33,10 @@ export default function TicketTypeSection({event}) {
     <Section title="Tickets">
       <RowGroup>
         {event.ticketTypes.map(ticketType => (
-          <ListRow
+          <TicketTypeRow
             key={ticketType.id}
-            title={ticketType.name}
-            subtitle={joinWithDot(
-              describeSales({soldCount: ticketType.sold, capacity: ticketType.capacity}).label,
-              ticketType.memberOnly && 'Members only',
-              describeSalePeriod(ticketType, event.timezone),
-            )}
-            value={formatPrice(ticketType.priceCents, ticketType.currency)}
+            ticketType={ticketType}
+            timeZone={event.timezone}
             onPress={isEditable ? () => openForm(ticketType.id) : undefined}
           />
         ))}
@@ -54,5 +50,26 @@ export default function TicketTypeSection({event}) {
         )}
       </RowGroup>
     </Section>
+  );
+}
+
+/** @param {{ticketType: import('../../../services/api/generated/schema').TicketTypeSales}} props */
+function TicketTypeRow({ticketType, timeZone, onPress}) {
+  const {name, priceCents, currency, sold, capacity, memberOnly, waitlistCount} = ticketType;
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={joinWithDot(
+        describeSales({soldCount: sold, capacity}).label,
+        memberOnly && 'Members only',
+        describeSalePeriod(ticketType, timeZone),
+      )}
+      value={formatPrice(priceCents, currency)}
+      onPress={onPress}>
+      {waitlistCount > 0 && (
+        <Chip tone="warning" label={`${formatNumber(waitlistCount)} on the waitlist`} />
+      )}
+    </ListRow>
   );
 }

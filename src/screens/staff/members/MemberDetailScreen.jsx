@@ -18,6 +18,7 @@ export default function MemberDetailScreen({route}) {
       <QueryBoundary query={memberQuery} skeleton={<ListSkeleton />}>
         {member => (
           <ScrollContent onRefresh={memberQuery.refetch}>
+            <ContactCard member={member} />
             {member.suspendedAt && (
               <Banner
                 tone="danger"
@@ -25,10 +26,9 @@ export default function MemberDetailScreen({route}) {
                 message="This person can’t sign in."
               />
             )}
-            <ContactCard member={member} />
             <MembershipSection member={member} />
-            <AccessSection member={member} />
             <DuesHistory title="Dues payments" payments={member.payments} />
+            <AccessSection member={member} />
           </ScrollContent>
         )}
       </QueryBoundary>

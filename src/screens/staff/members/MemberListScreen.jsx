@@ -4,8 +4,8 @@ import ArrowUpTrayIcon from 'react-native-heroicons/outline/ArrowUpTrayIcon';
 import EllipsisHorizontalIcon from 'react-native-heroicons/outline/EllipsisHorizontalIcon';
 import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 import UsersIcon from 'react-native-heroicons/outline/UsersIcon';
-import {useDispatch} from 'react-redux';
 
+import Button from '../../../components/buttons/Button';
 import IconButton from '../../../components/buttons/IconButton';
 import FilterChips from '../../../components/chips/FilterChips';
 import EmptyState from '../../../components/feedback/EmptyState';
@@ -13,32 +13,30 @@ import SearchField from '../../../components/inputs/SearchField';
 import Screen from '../../../components/layout/Screen';
 import PagedList from '../../../components/lists/PagedList';
 import ActionSheet from '../../../components/sheets/ActionSheet';
-import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useSearchText} from '../../../hooks/useSearchText';
 import {useListMembersInfiniteQuery} from '../../../services/api';
-import {shareServerFile} from '../../../services/api/transfers';
+import {useCsvExport} from '../common/useCsvExport';
 import MemberRow from './MemberRow';
 
 const STATUS_OPTIONS = [
-  {value: null, label: 'Everyone'},
+  {value: null, label: 'All'},
   {value: 'active', label: 'Active'},
   {value: 'renewal_due', label: 'Renewal due'},
-  {value: 'grace', label: 'Grace period'},
+  {value: 'grace', label: 'In grace'},
   {value: 'expired', label: 'Expired'},
   {value: 'pending', label: 'Pending'},
   {value: 'non_member', label: 'Non-members'},
   {value: 'staff', label: 'Staff'},
   {value: 'suspended', label: 'Suspended'},
 ];
-const EXPORT_FILE = {url: '/staff/members.csv', fileName: 'members.csv', mimeType: 'text/csv'};
+const EXPIRY_FILTERS = ['renewal_due', 'grace', 'expired'];
 
 export default function MemberListScreen({navigation, route}) {
-  const dispatch = useDispatch();
   const {text, setText, query} = useSearchText();
   const [status, setStatus] = useState(route.params?.status ?? null);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const membersQuery = useListMembersInfiniteQuery({query, status});
-  const [exportMembers, isExporting] = useAsyncAction(() => dispatch(shareServerFile(EXPORT_FILE)));
+  const [exportMembers, isExporting] = useCsvExport('/staff/members.csv');
 
   function clearFilters() {
     setText('');
@@ -49,25 +47,25 @@ export default function MemberListScreen({navigation, route}) {
     <Screen
       title="Members"
       headerRight={
-        <>
-          <IconButton
-            icon={PlusIcon}
-            label="Add a member"
-            onPress={() => navigation.navigate('StaffMemberForm')}
-          />
-          <IconButton
-            icon={EllipsisHorizontalIcon}
-            label="Import or export"
-            isBusy={isExporting}
-            onPress={() => setIsMenuVisible(true)}
-          />
-        </>
+        <IconButton
+          icon={EllipsisHorizontalIcon}
+          label="Import or export"
+          isBusy={isExporting}
+          onPress={() => setIsMenuVisible(true)}
+        />
       }
       headerContent={
         <SearchField
           placeholder="Search name, email or number"
           value={text}
           onChangeText={setText}
+        />
+      }
+      footer={
+        <Button
+          label="Add a member"
+          icon={PlusIcon}
+          onPress={() => navigation.navigate('StaffMemberForm')}
         />
       }>
       <PagedList
@@ -83,6 +81,7 @@ export default function MemberListScreen({navigation, route}) {
         renderItem={member => (
           <MemberRow
             member={member}
+            showsExpiryDate={EXPIRY_FILTERS.includes(status)}
             onPress={() => navigation.navigate('StaffMember', {userId: member.id})}
           />
         )}

@@ -1,17 +1,19 @@
 import Chip from '../../../components/chips/Chip';
 import PersonRow from '../../../components/lists/PersonRow';
 import MembershipStatusChip from '../../../components/membership/MembershipStatusChip';
+import {formatValidity} from '../../../utils/membership';
 import {joinWithDot} from '../../../utils/text';
 
 /** @param {{member: import('../../../services/api/generated/schema').MemberSummary}} props */
-export default function MemberRow({member, onPress}) {
+export default function MemberRow({member, showsExpiryDate, onPress}) {
   const {email, hasStaffRole, memberNumber, name, status, suspendedAt, tier} = member;
+  const membershipText = showsExpiryDate ? formatValidity(member) : joinWithDot(tier, memberNumber);
 
   return (
     <PersonRow
       person={member}
       title={name || email}
-      subtitle={status ? joinWithDot(tier, memberNumber) : email}
+      subtitle={status ? membershipText : email}
       trailing={
         <>
           {status && <MembershipStatusChip status={status} icon={null} />}

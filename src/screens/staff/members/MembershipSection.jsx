@@ -4,13 +4,12 @@ import DocumentMinusIcon from 'react-native-heroicons/outline/DocumentMinusIcon'
 import PencilSquareIcon from 'react-native-heroicons/outline/PencilSquareIcon';
 import XCircleIcon from 'react-native-heroicons/outline/XCircleIcon';
 
-import Section from '../../../components/layout/Section';
 import ListRow from '../../../components/lists/ListRow';
 import RowGroup from '../../../components/lists/RowGroup';
-import MembershipStatusChip from '../../../components/membership/MembershipStatusChip';
+import MembershipCard from '../../../components/membership/MembershipCard';
 import {useCancelMemberInvoiceMutation, useEndMembershipMutation} from '../../../services/api';
 import {formatDate} from '../../../utils/dates';
-import {formatValidity, isLifetime} from '../../../utils/membership';
+import {isLifetime} from '../../../utils/membership';
 import {formatMoney} from '../../../utils/money';
 import {joinWithDot} from '../../../utils/text';
 import ConfirmedActionRow from './ConfirmedActionRow';
@@ -36,17 +35,15 @@ export default function MembershipSection({member}) {
   const [endMembership] = useEndMembershipMutation();
   const {id: userId, membership} = member;
   const invoice = membership?.invoice;
+  const editMembership = () => navigation.navigate('StaffMembershipForm', {member});
 
   return (
-    <Section title="Membership">
+    <>
+      {membership && (
+        <MembershipCard membership={membership} variant="compact" onPress={editMembership} />
+      )}
       <RowGroup>
-        {membership ? (
-          <ListRow
-            title={joinWithDot(membership.tier, `No. ${membership.memberNumber}`)}
-            subtitle={formatValidity(membership)}>
-            <MembershipStatusChip status={membership.status} />
-          </ListRow>
-        ) : (
+        {!membership && (
           <ListRow title="Not a member" subtitle="Can attend events that are open to everyone" />
         )}
         {invoice && (
@@ -69,7 +66,7 @@ export default function MembershipSection({member}) {
         <ListRow
           icon={PencilSquareIcon}
           title={membership ? 'Change tier or expiry' : 'Grant a membership'}
-          onPress={() => navigation.navigate('StaffMembershipForm', {member})}
+          onPress={editMembership}
         />
         {invoice && (
           <ConfirmedActionRow
@@ -92,6 +89,6 @@ export default function MembershipSection({member}) {
           />
         )}
       </RowGroup>
-    </Section>
+    </>
   );
 }

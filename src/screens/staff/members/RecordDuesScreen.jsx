@@ -72,7 +72,7 @@ export default function RecordDuesScreen({navigation, route}) {
           </RowGroup>
           <PaymentFields tiers={tiers} invoice={invoice} />
           <Banner
-            title={`Valid through ${formatCalendarDate(member.nextExpiryDate)}.`}
+            title={`This pays through ${formatCalendarDate(member.nextExpiryDate)}.`}
             message="Record only money that you’ve received. No card is charged."
           />
         </FormScreen>

@@ -4,8 +4,8 @@ import RectangleStackIcon from 'react-native-heroicons/outline/RectangleStackIco
 import EmptyState from '../../../components/feedback/EmptyState';
 import QueryBoundary from '../../../components/feedback/QueryBoundary';
 import Screen from '../../../components/layout/Screen';
-import ListSkeleton from '../../../components/skeletons/ListSkeleton';
 import {useListStaffTiersQuery} from '../../../services/api';
+import FormSkeleton from '../common/FormSkeleton';
 
 /** Renders the screen `children(tiers)` once a tier exists, and until then one with `title`. */
 export default function TierBoundary({title, children}) {
@@ -17,7 +17,7 @@ export default function TierBoundary({title, children}) {
   }
   return (
     <Screen title={title}>
-      <QueryBoundary query={tiersQuery} skeleton={<ListSkeleton />}>
+      <QueryBoundary query={tiersQuery} skeleton={<FormSkeleton />}>
         {() => (
           <EmptyState
             icon={RectangleStackIcon}

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useFormikContext} from 'formik';
 
 import QueryBoundary from '../../../components/feedback/QueryBoundary';
@@ -8,24 +9,37 @@ import FormSelect from '../../../components/form/FormSelect';
 import FormTextField from '../../../components/form/FormTextField';
 import Card from '../../../components/layout/Card';
 import Screen from '../../../components/layout/Screen';
-import ListSkeleton from '../../../components/skeletons/ListSkeleton';
 import {
   useCreateTierMutation,
   useDeleteTierMutation,
   useGetOrganizationQuery,
+  useListStaffTiersQuery,
   useUpdateTierMutation,
 } from '../../../services/api';
 import DeleteButton from '../common/DeleteButton';
+import FormBoundary, {FORM_QUERY_OPTIONS} from '../common/FormBoundary';
+import FormSkeleton from '../common/FormSkeleton';
 import BenefitFields from './BenefitFields';
 import {buildTierInput, createTierValues, tierSchema} from './tierForm';
 
-export default function TierFormScreen({navigation, route}) {
-  const tier = route.params?.tier;
+export default function TierFormScreen({route}) {
+  const tierId = route.params?.tierId;
+  const tiersQuery = useListStaffTiersQuery(undefined, FORM_QUERY_OPTIONS);
+  const title = tierId ? 'Edit tier' : 'New tier';
+
+  return (
+    <FormBoundary title={title} query={tiersQuery}>
+      {({items}) => <TierForm title={title} tier={items.find(({id}) => id === tierId)} />}
+    </FormBoundary>
+  );
+}
+
+function TierForm({title, tier}) {
+  const navigation = useNavigation();
   const organizationQuery = useGetOrganizationQuery();
   const [createTier] = useCreateTierMutation();
   const [updateTier] = useUpdateTierMutation();
   const [deleteTier] = useDeleteTierMutation();
-  const title = tier ? 'Edit tier' : 'New tier';
   const organizationCurrency = organizationQuery.data?.currency;
 
   async function submitTier(values) {
@@ -38,7 +52,7 @@ export default function TierFormScreen({navigation, route}) {
   if (!organizationCurrency) {
     return (
       <Screen title={title}>
-        <QueryBoundary query={organizationQuery} skeleton={<ListSkeleton />} />
+        <QueryBoundary query={organizationQuery} skeleton={<FormSkeleton />} />
       </Screen>
     );
   }

@@ -29,7 +29,7 @@ export default function TierListScreen({navigation}) {
         subtitle={joinWithDot(formatDues(tier), formatCount(tier.benefits.length, 'benefit'))}
         icon={RectangleStackIcon}
         tone={tier.priceCents === null ? 'neutral' : 'accent'}
-        onPress={() => navigation.navigate('StaffTierForm', {tier})}
+        onPress={() => navigation.navigate('StaffTierForm', {tierId: tier.id})}
       />
     );
   }
