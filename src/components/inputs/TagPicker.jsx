@@ -19,7 +19,10 @@ function findTag(tags, tag) {
   return tags.find(candidate => isSameTag(candidate, tag));
 }
 
-/** `value` and `suggestions` are arrays of strings, compared without regard to letter case. */
+/**
+ * `value` and `suggestions` are arrays of strings, compared without regard to letter case.
+ * `onDraftTagChange` receives the tag that is typed but not yet added, or null.
+ */
 export default function TagPicker({
   label,
   value,
@@ -30,6 +33,7 @@ export default function TagPicker({
   error,
   hint,
   onChange,
+  onDraftTagChange,
 }) {
   const [draft, setDraft] = useState('');
   const customTags = value.filter(tag => !findTag(suggestions, tag));
@@ -43,10 +47,20 @@ export default function TagPicker({
     );
   }
 
+  function getNewTag(text) {
+    const tag = text.trim();
+    return tag && !findTag(value, tag) ? (findTag(suggestions, tag) ?? tag) : null;
+  }
+
+  function changeDraft(text) {
+    setDraft(text);
+    onDraftTagChange?.(getNewTag(text));
+  }
+
   function addDraft() {
-    const tag = draft.trim();
-    if (tag && !findTag(value, tag)) {
-      onChange([...value, findTag(suggestions, tag) ?? tag]);
+    const tag = getNewTag(draft);
+    if (tag) {
+      onChange([...value, tag]);
     }
     setDraft('');
   }
@@ -76,7 +90,7 @@ export default function TagPicker({
           aria-label={addLabel}
           placeholder={addLabel}
           value={draft}
-          onChangeText={setDraft}
+          onChangeText={changeDraft}
           maxLength={MAX_TAG_LENGTH}
           returnKeyType="done"
           submitBehavior="submit"

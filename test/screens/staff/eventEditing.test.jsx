@@ -47,6 +47,26 @@ test('a new address discards the coordinates', async () => {
   expect(body).toMatchObject({lat: null, lng: null});
 });
 
+test('a tag that is typed but not added is saved', async () => {
+  await renderEvent('/edit', {tags: ['risk']});
+
+  await fillField('Add a tag', 'pens');
+  await fillField('Add a tag', 'pensions');
+  await pressControl('Save changes');
+
+  const body = await waitForRequestBody(environment.server, `PUT ${EVENT_PATH}`);
+  expect(body.tags).toEqual(['risk', 'pensions']);
+});
+
+test('an added tag becomes a selected chip', async () => {
+  await renderEvent('/edit');
+
+  await fillField('Add a tag', 'pensions');
+  await pressControl('Add');
+
+  expect(screen.getByRole('checkbox', {name: 'Pensions'})).toBeChecked();
+});
+
 test('a new venue warns that ticket holders are told', async () => {
   await renderEvent('/edit');
 
