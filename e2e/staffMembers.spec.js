@@ -15,7 +15,7 @@ test('staff create the first tier, then add and invite a member', async ({db, in
   await page.getByRole('textbox', {name: 'Email'}).fill('ines@example.org');
   await page.getByRole('button', {name: 'Add member'}).click();
 
-  await expect(page.getByText('Fellow · No. 000001')).toBeVisible();
+  await expect(page.getByRole('button', {name: /Fellow.*No\. 000001/})).toBeVisible();
   await inbox.waitForMail('ines@example.org', /account is ready/);
 });
 

@@ -37,6 +37,11 @@ test('invoices, manual refunds and ledger', async ({db, openApp}) => {
   await page.getByText('Priya Nair').waitFor();
   await captureScreen(page, 'staff-tickets/invoices');
 
+  await pressButton(page, 'Mark received, Priya Nair');
+  await page.getByText('Received $349.00?').waitFor();
+  await captureScreen(page, 'staff-tickets/mark-received');
+
+  await pressButton(page, 'Cancel');
   await page.getByRole('tab', {name: 'To refund'}).click();
   await page.getByText('Nothing to refund').waitFor();
   await captureScreen(page, 'staff-tickets/refunds-empty');

@@ -29,8 +29,8 @@ def build_notes(plan: MemberPlan) -> list[str]:
         )
     if plan.non_member_count:
         notes.append(
-            f"{format_count(plan.non_member_count, 'non-member')}: no tier or expiry date, "
-            "or a status such as Pending."
+            f"{format_count(plan.non_member_count, 'account')} without a membership: "
+            "the file gives no tier or expiry date, or a status such as Pending."
         )
     return notes
 

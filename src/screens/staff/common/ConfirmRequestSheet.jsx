@@ -14,6 +14,7 @@ export default function ConfirmRequestSheet({
   onConfirm,
   onSuccess,
   onClose,
+  children,
   ...sheetProps
 }) {
   const [request, setRequest] = useState({status: 'idle'});
@@ -44,6 +45,7 @@ export default function ConfirmRequestSheet({
       onClose={onClose}
       onDismiss={handleDismiss}
       {...sheetProps}>
+      {children}
       {request.error && <Banner tone="danger" message={getErrorMessage(request.error)} />}
     </ConfirmSheet>
   );

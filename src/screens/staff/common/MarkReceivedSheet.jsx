@@ -1,3 +1,4 @@
+import DetailTable from '../../../components/payment/DetailTable';
 import {useRecordInvoicePaymentMutation} from '../../../services/api';
 import {formatMoney} from '../../../utils/money';
 import ConfirmRequestSheet from './ConfirmRequestSheet';
@@ -15,11 +16,17 @@ export default function MarkReceivedSheet({invoice, ...sheetProps}) {
   return (
     <ConfirmRequestSheet
       title={`Received ${formatMoney(amountCents, currency)}?`}
-      message={`This records that ${payerName} paid invoice ${reference}. ${CONSEQUENCES[purchaseType]}`}
+      message={CONSEQUENCES[purchaseType]}
       confirmLabel="Mark received"
       successMessage="Payment recorded"
       onConfirm={() => recordPayment({invoicePayment: {purchaseType, purchaseId}}).unwrap()}
-      {...sheetProps}
-    />
+      {...sheetProps}>
+      <DetailTable
+        rows={[
+          {label: 'Payer', value: payerName},
+          {label: 'Invoice', value: reference},
+        ]}
+      />
+    </ConfirmRequestSheet>
   );
 }

@@ -22,12 +22,14 @@ export default function AttendanceSection({event}) {
           subtitle={formatCount(ticketCount, 'ticket holder')}
           onPress={() => navigation.navigate('StaffAttendees', {eventId})}
         />
-        <ListRow
-          icon={QrCodeIcon}
-          title="Check-in scanner"
-          subtitle={describeCheckIns(event).label}
-          onPress={() => navigation.navigate('CheckinScanner', {eventId})}
-        />
+        {!event.cancelledAt && (
+          <ListRow
+            icon={QrCodeIcon}
+            title="Check-in scanner"
+            subtitle={describeCheckIns(event).label}
+            onPress={() => navigation.navigate('CheckinScanner', {eventId})}
+          />
+        )}
       </RowGroup>
     </Section>
   );

@@ -9,7 +9,7 @@ import {countChanges} from './importReport';
 /** The primary action of the current step. */
 export default function ImportButton({fileImport, noun, isPicking, onPickFile, onEditColumns}) {
   const navigation = useNavigation();
-  const {status, report, error, importFile, refreshPreview} = fileImport;
+  const {status, isBusy, report, error, importFile, refreshPreview} = fileImport;
   const pickProps = {icon: ArrowUpTrayIcon, isBusy: isPicking, onPress: onPickFile};
 
   function getRecoveryProps() {
@@ -27,8 +27,8 @@ export default function ImportButton({fileImport, noun, isPicking, onPickFile, o
   if (status === 'idle') {
     return <Button label="Choose a file" {...pickProps} />;
   }
-  if (status === 'checking') {
-    return <Button label="Checking" isBusy />;
+  if (isBusy) {
+    return <Button label={status === 'checking' ? 'Checking' : 'Saving'} isBusy />;
   }
   if (status === 'failed') {
     return <Button {...getRecoveryProps()} />;
@@ -40,10 +40,6 @@ export default function ImportButton({fileImport, noun, isPicking, onPickFile, o
     return <Button label="Choose another file" {...pickProps} />;
   }
   return (
-    <Button
-      label={`Import ${formatCount(countChanges(report), noun)}`}
-      isBusy={status === 'importing'}
-      onPress={importFile}
-    />
+    <Button label={`Import ${formatCount(countChanges(report), noun)}`} onPress={importFile} />
   );
 }

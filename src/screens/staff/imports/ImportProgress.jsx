@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {ActivityIndicator, StyleSheet} from 'react-native';
 
 import Banner from '../../../components/feedback/Banner';
 import ProgressBar from '../../../components/feedback/ProgressBar';
@@ -12,34 +12,37 @@ import {formatCountdown, SECOND_MS} from '../../../utils/dates';
 import {formatCount} from '../../../utils/text';
 import {countChanges, formatRowCount} from './importReport';
 
-/** The steps of a preview or an import. Only the upload has a measurable progress. */
+/** The steps of an import. Only an upload has a measurable progress. */
 export default function ImportProgress({fileImport, noun}) {
-  const {uploadProgress, report} = fileImport;
-  const isUploaded = uploadProgress === 1;
-  const serverStepTitle = report
-    ? `Save ${formatCount(countChanges(report), noun)}`
-    : 'Check every row';
+  const {status, uploadProgress, report} = fileImport;
+  const steps = [
+    {title: 'Upload the file'},
+    {title: report ? `Check ${formatRowCount(report)}` : 'Check every row', subtitle: 'Next'},
+    {
+      title: `Save ${report ? formatCount(countChanges(report), noun) : `the ${noun}s`}`,
+      subtitle: 'After you confirm',
+    },
+  ];
+  const previewStepIndex = uploadProgress < 1 ? 0 : 1;
+  const runningStepIndex = status === 'importing' ? 2 : previewStepIndex;
+
+  function renderStep({title, subtitle}, index) {
+    const isDone = index < runningStepIndex;
+    return index === runningStepIndex ? (
+      <RunningStepRow key={title} title={title} uploadProgress={uploadProgress} />
+    ) : (
+      <ListRow
+        key={title}
+        leading={<SelectionMark isSelected={isDone} />}
+        title={title}
+        subtitle={isDone ? 'Done' : subtitle}
+      />
+    );
+  }
 
   return (
     <>
-      <RowGroup>
-        {report && <StepRow state="done" title={`Check ${formatRowCount(report)}`} />}
-        {isUploaded ? (
-          <StepRow state="done" title="Upload the file" />
-        ) : (
-          <StepRow
-            state="running"
-            title="Upload the file"
-            subtitle={`${Math.floor(uploadProgress * 100)}%`}>
-            <ProgressBar progress={uploadProgress} label="Upload progress" />
-          </StepRow>
-        )}
-        {isUploaded ? (
-          <TimedStepRow title={serverStepTitle} />
-        ) : (
-          <StepRow state="waiting" title={serverStepTitle} />
-        )}
-      </RowGroup>
+      <RowGroup>{steps.map(renderStep)}</RowGroup>
       <Banner
         title="Keep the app open."
         message="A few thousand rows take seconds, and the largest files a few minutes."
@@ -48,35 +51,26 @@ export default function ImportProgress({fileImport, noun}) {
   );
 }
 
-function TimedStepRow({title}) {
+function RunningStepRow({title, uploadProgress}) {
+  const {colors} = useTheme();
   const [startTime] = useState(Date.now);
   const elapsedSeconds = Math.round((useCurrentTime(SECOND_MS) - startTime) / SECOND_MS);
-  const elapsedText = formatCountdown(elapsedSeconds * SECOND_MS);
-
-  return <StepRow state="running" title={title} subtitle={`In progress · ${elapsedText}`} />;
-}
-
-/** `state` is 'waiting', 'running' or 'done'. */
-function StepRow({state, ...rowProps}) {
-  const {colors} = useTheme();
+  const isUploading = uploadProgress < 1;
 
   return (
     <ListRow
-      leading={
-        <View style={styles.indicator}>
-          {state === 'running' ? (
-            <ActivityIndicator aria-hidden color={colors.primary} />
-          ) : (
-            <SelectionMark isSelected={state === 'done'} />
-          )}
-        </View>
-      }
-      subtitle={state === 'done' ? 'Done' : 'Next'}
-      {...rowProps}
-    />
+      leading={<ActivityIndicator aria-hidden color={colors.primary} style={styles.spinner} />}
+      title={title}
+      subtitle={
+        isUploading
+          ? `Sending · ${Math.floor(uploadProgress * 100)}%`
+          : `In progress · ${formatCountdown(elapsedSeconds * SECOND_MS)}`
+      }>
+      {isUploading && <ProgressBar progress={uploadProgress} label="Upload progress" />}
+    </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
-  indicator: {width: 24, alignItems: 'center'},
+  spinner: {width: 22},
 });

@@ -25,5 +25,5 @@ export default function RecordSummary({record, isNegative = false}) {
 
 const styles = StyleSheet.create({
   header: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md},
-  name: {flexGrow: 1, flexShrink: 1},
+  name: {flexGrow: 1, maxWidth: '100%'},
 });
