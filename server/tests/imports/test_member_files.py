@@ -7,7 +7,7 @@ import pytest
 from hypothesis import strategies as st
 from pydantic import TypeAdapter
 
-from lapel.imports.members.parsing import MAX_PLAIN_EMAIL_LENGTH, parse_email
+from lapel.imports.members.parsing import MAX_PLAIN_EMAIL_LENGTH, parse_email, parse_member_number
 from lapel.schemas import EmailAddress
 from tests.support.imports import (
     EMAIL,
@@ -69,6 +69,10 @@ async def test_utf_8_that_is_also_valid_windows_1252_is_read_as_utf_8(staff_clie
         ({"expiryDate": "31/02/2027"}, "“31/02/2027” isn’t a date"),
         ({"expiryDate": ""}, "The expiry date is missing. For a lifetime member, enter “Never”"),
         ({"memberNumber": "00412"}, f"Member number 00412 belongs to {EMAIL}"),
+        (
+            {"memberNumber": "1.23457E+11"},
+            "The member number was rounded to “1.23457E+11”. Format its column as text",
+        ),
         ({"name": "x" * 101}, "The name is longer than 100 characters"),
     ],
 )
@@ -80,6 +84,13 @@ async def test_invalid_row_is_skipped_with_its_cause(staff_client, values, expec
     assert report["createdCount"] == 1
     assert get_row_errors(report) == {3: expected_message}
     assert await fetch_member(staff_client, "ann@example.org") is None
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_number"), [("1412.0", "1412"), ("1,412", "1412"), ("14.012", "14.012")]
+)
+def test_number_format_is_removed_from_a_member_number(text, expected_number):
+    assert parse_member_number(text) == expected_number
 
 
 async def test_row_numbers_count_title_and_empty_rows(staff_client):

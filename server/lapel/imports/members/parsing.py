@@ -30,6 +30,8 @@ PLAIN_EMAIL = re.compile(
     re.ASCII | re.IGNORECASE,
 )
 MAX_PLAIN_EMAIL_LENGTH = 64
+FORMATTED_INTEGER = re.compile(r"(?P<digits>\d+|\d{1,3}(,\d{3})+)(\.00?)?")
+ROUNDED_INTEGER = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
 
 
 class Profile(NamedTuple):
@@ -82,6 +84,17 @@ def parse_profile(values: dict[str, str]) -> Profile:
     )
 
 
+def parse_member_number(text: str) -> str:
+    """Undo a spreadsheet's number format, because a later import cannot correct the number."""
+    if ROUNDED_INTEGER.fullmatch(text):
+        raise InvalidRowError(
+            f"The member number was rounded to {quote_text(text)}. Format its column as text"
+        )
+    if match := FORMATTED_INTEGER.fullmatch(text):
+        text = match["digits"].replace(",", "")
+    return validate_length(text, "member number", 40)
+
+
 def parse_expiry_date(values: dict[str, str], order: DateOrder) -> date | None:
     text = values["expiryDate"]
     if not text:
@@ -98,7 +111,7 @@ def parse_membership(
     if normalize_keyword(values["status"]) in NON_MEMBER_STATUSES:
         return None
     return MembershipRecord(
-        member_number=validate_length(values["memberNumber"], "member number", 40),
+        member_number=parse_member_number(values["memberNumber"]),
         tier_name=validate_length(values["tier"], "tier", 100),
         start_date=parse_date(values["startDate"], start_order) if values["startDate"] else None,
         expiry_date=parse_expiry_date(values, expiry_order),
