@@ -60,8 +60,27 @@ export function formatMonthDay(instant, timeZone) {
   return formatInstant('monthDay', instant, timeZone);
 }
 
-function formatYear(instant, timeZone) {
+/** "2027" */
+export function formatYear(instant, timeZone) {
   return formatInstant('year', instant, timeZone);
+}
+
+export function isCurrentYear(instant, timeZone, now = Date.now()) {
+  return formatYear(instant, timeZone) === formatYear(now, timeZone);
+}
+
+/** Returns false for a null `instant`. */
+export function isFuture(instant, now = Date.now()) {
+  return Date.parse(instant) > now;
+}
+
+/** "Mar 18", or "Mar 18, 2025" outside the current year. */
+export function formatShortDate(instant, timeZone, now = Date.now()) {
+  return formatInstant(
+    isCurrentYear(instant, timeZone, now) ? 'monthDay' : 'date',
+    instant,
+    timeZone,
+  );
 }
 
 /** "Mar" */
@@ -89,9 +108,8 @@ export function formatDateRange(startsAt, endsAt, timeZone, now = Date.now()) {
   // An end at midnight belongs to the day before.
   const lastInstant = new Date(endsAt) - 1;
   const isSameDay = getDayKey(startsAt, timeZone) === getDayKey(lastInstant, timeZone);
-  const isCurrentYear = formatYear(lastInstant, timeZone) === formatYear(now, timeZone);
   const endLabel = formatInstant(
-    isCurrentYear ? 'dayLabel' : 'dayLabelWithYear',
+    isCurrentYear(lastInstant, timeZone, now) ? 'dayLabel' : 'dayLabelWithYear',
     lastInstant,
     timeZone,
   );
@@ -139,11 +157,9 @@ function countDaysSince(instant, now) {
 }
 
 function formatPastDay(instant, now) {
-  if (countDaysSince(instant, now) === 1) {
-    return 'Yesterday';
-  }
-  const isSameYear = new Date(instant).getFullYear() === new Date(now).getFullYear();
-  return isSameYear ? formatMonthDay(instant) : formatDate(instant);
+  return countDaysSince(instant, now) === 1
+    ? 'Yesterday'
+    : formatShortDate(instant, undefined, now);
 }
 
 /** "Just now", "5 minutes ago", "2 hours ago", "Yesterday", "Mar 9" or "Mar 9, 2025". */

@@ -1,4 +1,4 @@
-import {formatTime, formatTimeRange, formatTimeZoneSuffix} from './dates';
+import {formatShortDate, formatTime, formatTimeRange, formatTimeZoneSuffix} from './dates';
 import {formatPrice} from './money';
 
 /**
@@ -16,6 +16,11 @@ export function getPhase({startsAt, endsAt}, now) {
 /** "9:00 AM", or "9:00 AM EDT" when the phone is in another time zone. */
 export function formatZonedTime(instant, timeZone) {
   return formatTime(instant, timeZone) + formatTimeZoneSuffix(instant, timeZone);
+}
+
+/** "Mar 18, 9:00 AM" in the event's time zone, with the year unless it is the current one. */
+export function formatEventInstant(instant, {timezone}) {
+  return `${formatShortDate(instant, timezone)}, ${formatZonedTime(instant, timezone)}`;
 }
 
 /** "9:00 AM – 9:45 AM", with the time zone under the same condition. */

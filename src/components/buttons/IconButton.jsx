@@ -9,6 +9,7 @@ import Touchable from './Touchable';
 const VARIANT_COLORS = {
   header: {background: 'headerControl', foreground: 'onHeader'},
   muted: {background: 'surfaceMuted', foreground: 'text'},
+  surface: {background: 'surface', foreground: 'text'},
   primary: {background: 'primary', foreground: 'onPrimary'},
   plain: {foreground: 'textSecondary'},
 };

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 
-import {radii} from '../../theme';
+import {radii, spacing} from '../../theme';
 import {useTheme} from '../../ThemeContext';
-import {formatDayOfMonth, formatMonth} from '../../utils/dates';
+import {formatDayOfMonth, formatMonth, formatYear, isCurrentYear} from '../../utils/dates';
 import FontScaleLimit from '../text/FontScaleLimit';
 import Text from '../text/Text';
 
@@ -17,6 +17,11 @@ export default function DateBadge({instant, timeZone, background = 'surfaceMuted
           {formatMonth(instant, timeZone)}
         </Text>
         <Text variant="title">{formatDayOfMonth(instant, timeZone)}</Text>
+        {!isCurrentYear(instant, timeZone) && (
+          <Text variant="overline" color="textSecondary">
+            {formatYear(instant, timeZone)}
+          </Text>
+        )}
       </View>
     </FontScaleLimit>
   );
@@ -24,10 +29,11 @@ export default function DateBadge({instant, timeZone, background = 'surfaceMuted
 
 const styles = StyleSheet.create({
   badge: {
-    width: 50,
-    height: 54,
+    minWidth: 50,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 7,
     borderRadius: radii.button,
   },
 });
