@@ -45,6 +45,15 @@ test('event detail and its tabs', async ({db, openApp}) => {
   }
 });
 
+test('event detail while loading', async ({db, openApp}) => {
+  const event = await findEvent(db, SUMMIT_TITLE);
+  const page = await openApp(await findUser(db, 'Noor Haddad'), {
+    path: `/events/${event.id}/view`,
+    beforeLaunch: newPage => holdRequests(newPage, '/events/*'),
+  });
+  await captureScreen(page, 'events/detail-loading', {isLoading: true});
+});
+
 test('downloaded event, offline', async ({db, openApp}) => {
   const page = await openEvent({db, openApp}, 'Amara Okafor', SUMMIT_TITLE);
   await page.getByRole('button', {name: 'Download for offline'}).click();

@@ -1,19 +1,23 @@
 import QueryBoundary from '../../components/feedback/QueryBoundary';
 import Screen from '../../components/layout/Screen';
-import DetailSkeleton from '../../components/skeletons/DetailSkeleton';
 import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
-import {useGetEventQuery} from '../../services/api';
 import {hasBlockingError} from '../../utils/errors';
 import {useAgendaQuery} from './agenda/useAgendaQuery';
 import EventFooter from './detail/EventFooter';
 import EventProgram from './detail/EventProgram';
+import EventSkeleton from './detail/EventSkeleton';
 import EventToolbar from './detail/EventToolbar';
+import {useEventQuery} from './detail/useEventQuery';
 
 export default function EventDetailScreen({route}) {
   const {eventId} = route.params;
-  const eventQuery = useGetEventQuery({eventId});
+  const eventQuery = useEventQuery(eventId);
   const agendaQuery = useAgendaQuery(eventId);
   useRefetchOnFocus(agendaQuery);
+
+  if (!eventQuery.currentData && !eventQuery.error) {
+    return <EventSkeleton />;
+  }
 
   const loadedEvent = hasBlockingError(eventQuery) ? undefined : eventQuery.currentData;
   // The cover replaces the standard header, and scrolls with the content.
@@ -23,7 +27,7 @@ export default function EventDetailScreen({route}) {
 
   return (
     <Screen {...screenProps}>
-      <QueryBoundary query={eventQuery} skeleton={<DetailSkeleton />}>
+      <QueryBoundary query={eventQuery}>
         {event => (
           <>
             <EventToolbar event={event} />

@@ -57,6 +57,7 @@ export default function MyAgendaScreen({navigation, route}) {
 
   return (
     <Screen
+      overline={agenda?.event.title}
       title="My agenda"
       headerRight={
         sessions.length > 0 && (

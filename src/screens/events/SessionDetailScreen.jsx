@@ -1,9 +1,11 @@
+import {StyleSheet} from 'react-native';
 import ClockIcon from 'react-native-heroicons/outline/ClockIcon';
 import MapPinIcon from 'react-native-heroicons/outline/MapPinIcon';
 import OutlineStarIcon from 'react-native-heroicons/outline/StarIcon';
 import SolidStarIcon from 'react-native-heroicons/solid/StarIcon';
 
 import Button from '../../components/buttons/Button';
+import EventCover from '../../components/graphics/EventCover';
 import Card from '../../components/layout/Card';
 import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
@@ -13,7 +15,9 @@ import PresentationRow from '../../components/lists/PresentationRow';
 import RowGroup from '../../components/lists/RowGroup';
 import DetailSkeleton from '../../components/skeletons/DetailSkeleton';
 import ExpandableText from '../../components/text/ExpandableText';
+import FontScaleLimit from '../../components/text/FontScaleLimit';
 import Text from '../../components/text/Text';
+import {spacing} from '../../theme';
 import {formatDayLabel, formatDuration} from '../../utils/dates';
 import {formatZonedTimeRange} from '../../utils/events';
 import {joinWithDot} from '../../utils/text';
@@ -29,6 +33,28 @@ function AgendaButton({session}) {
     : {label: 'Add to my agenda', icon: OutlineStarIcon};
 
   return <Button onPress={toggleStar} {...buttonProps} />;
+}
+
+function SessionCard({event, session}) {
+  return (
+    <Card isPadded={false}>
+      <EventCover event={event} hasScrim style={styles.cover}>
+        <FontScaleLimit>
+          <Text variant="captionStrong" color="onHeader" numberOfLines={2}>
+            {event.title}
+          </Text>
+        </FontScaleLimit>
+        <Text role="heading" variant="title" color="onHeader">
+          {session.title}
+        </Text>
+      </EventCover>
+      {Boolean(session.description) && (
+        <ExpandableText numberOfLines={6} style={styles.description}>
+          {session.description}
+        </ExpandableText>
+      )}
+    </Card>
+  );
 }
 
 function TimeAndRoom({event: {timezone, venueName}, session: {startsAt, endsAt, room}}) {
@@ -54,17 +80,7 @@ export default function SessionDetailScreen({route}) {
       <AgendaItemBoundary query={agendaQuery} item={session} skeleton={<DetailSkeleton />}>
         {({event}) => (
           <ScrollContent onRefresh={agendaQuery.refetch}>
-            <Card>
-              <Text variant="overline" color="textSecondary">
-                {event.title}
-              </Text>
-              <Text role="heading" variant="title">
-                {session.title}
-              </Text>
-              {Boolean(session.description) && (
-                <ExpandableText numberOfLines={6}>{session.description}</ExpandableText>
-              )}
-            </Card>
+            <SessionCard event={event} session={session} />
             <TimeAndRoom event={event} session={session} />
             {session.speakers.length > 0 && (
               <Section title="Speakers">
@@ -94,3 +110,8 @@ export default function SessionDetailScreen({route}) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  cover: {minHeight: 112, justifyContent: 'flex-end', gap: 2, padding: spacing.lg},
+  description: {padding: spacing.lg},
+});

@@ -9,7 +9,12 @@ export const VIEWER_STATES = {
   },
   held: {
     chip: {label: 'Seats held', tone: 'warning'},
-    action: {label: 'Resume payment', routeName: 'Registration', requiresNetwork: true},
+    action: {
+      label: 'Resume payment',
+      routeName: 'Registration',
+      params: {opensPayment: true},
+      requiresNetwork: true,
+    },
   },
   invoiced: {
     chip: {label: 'Payment due', tone: 'warning'},

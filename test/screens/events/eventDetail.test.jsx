@@ -1,7 +1,7 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {createEvent, createSession, serveEvent} from '../../support/eventFactories';
-import {createPerson} from '../../support/factories';
+import {createPage, createPerson} from '../../support/factories';
 import {renderApp} from '../../support/renderApp';
 import {setUpTestEnvironment} from '../../support/setUpTestEnvironment';
 
@@ -62,6 +62,25 @@ test('Register is disabled offline', async () => {
   act(() => environment.services.network.setIsOnline(false));
 
   expect(screen.getByLabelText('Register')).toBeDisabled();
+});
+
+test('a listed event that was never opened shows offline', async () => {
+  const event = createEvent();
+  environment.server.setResponse('GET /events', createPage([event]));
+  await renderApp(environment);
+  fireEvent.press(await screen.findByRole('tab', {name: 'Events'}));
+  const card = await screen.findByText(event.title);
+  environment.server.stopServer();
+
+  fireEvent.press(card);
+
+  expect(await screen.findByText(event.description)).toBeOnTheScreen();
+});
+
+test('the dates of another year name that year once', async () => {
+  await openEvent();
+
+  expect(screen.getByText('Wed, Mar 18 – Thu, Mar 19, 2099')).toBeOnTheScreen();
 });
 
 test('the time zone is named when it differs from the phone’s', async () => {

@@ -8,6 +8,7 @@ import SearchField from '../../../components/inputs/SearchField';
 import FontScaleLimit from '../../../components/text/FontScaleLimit';
 import Text from '../../../components/text/Text';
 import {spacing} from '../../../theme';
+import {useTheme} from '../../../ThemeContext';
 import {formatCount, joinWithDot} from '../../../utils/text';
 import RoomFilter from './RoomFilter';
 import {formatTimeZoneNote} from './sessionText';
@@ -15,6 +16,7 @@ import {formatTimeZoneNote} from './sessionText';
 /** `filters` is the result of `useAgendaFilters`. */
 export default function AgendaFilters({event, filters, onSearchFocus}) {
   const navigation = useNavigation();
+  const {colors} = useTheme();
   const {sessions, dayOptions, rooms, room} = filters;
 
   return (
@@ -34,7 +36,7 @@ export default function AgendaFilters({event, filters, onSearchFocus}) {
           value={filters.text}
           onChangeText={filters.setText}
           onFocus={onSearchFocus}
-          style={styles.flexible}
+          style={[styles.flexible, {backgroundColor: colors.surface}]}
         />
         {rooms.length > 1 && <RoomFilter rooms={rooms} value={room} onChange={filters.setRoom} />}
       </View>

@@ -21,7 +21,7 @@ export default function RoomFilter({rooms, value, onChange}) {
       <IconButton
         icon={FunnelIcon}
         label="Filter by room"
-        variant={value ? 'primary' : 'muted'}
+        variant={value ? 'primary' : 'surface'}
         onPress={() => setIsOpen(true)}
       />
       <BottomSheet

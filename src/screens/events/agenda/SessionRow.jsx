@@ -59,7 +59,7 @@ export default memo(SessionRow);
 
 const styles = StyleSheet.create({
   row: {alignItems: 'flex-start', gap: spacing.sm, paddingRight: 0},
-  time: {minWidth: 66, maxWidth: 86},
+  time: {minWidth: 68, maxWidth: 86},
   dayPeriod: {fontSize: 10},
   star: {alignSelf: 'flex-start', marginTop: -5, marginRight: -6},
 });

@@ -1,3 +1,4 @@
+import {StyleSheet, View} from 'react-native';
 import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
 import MapPinIcon from 'react-native-heroicons/outline/MapPinIcon';
 
@@ -6,29 +7,31 @@ import RowGroup from '../../../components/lists/RowGroup';
 import Text from '../../../components/text/Text';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useServices} from '../../../services/ServicesContext';
-import {formatDateRange, getDayKey} from '../../../utils/dates';
+import {spacing} from '../../../theme';
+import {DAY_MS, formatDateRange} from '../../../utils/dates';
 import {formatZonedTime, formatZonedTimeRange, getPhase} from '../../../utils/events';
 import {useCalendarExport} from '../files/useCalendarExport';
 
-/** Appends the year unless it is the current one. */
-function formatEventDates({startsAt, endsAt, timezone}) {
-  const getYear = instant => getDayKey(instant, timezone).split('-')[0];
-  const dateRange = formatDateRange(startsAt, endsAt, timezone);
-  return getYear(endsAt) === getYear(Date.now()) ? dateRange : `${dateRange}, ${getYear(endsAt)}`;
-}
-
 function formatEventTimes(event) {
   const {startsAt, endsAt, timezone} = event;
-  return getDayKey(startsAt, timezone) === getDayKey(endsAt, timezone)
+  return Date.parse(endsAt) - Date.parse(startsAt) < DAY_MS
     ? formatZonedTimeRange(event, timezone)
     : `Starts at ${formatZonedTime(startsAt, timezone)}`;
 }
 
-function ActionLabel({children}) {
+/** `actionLabel` follows `text` on its line if it fits. */
+function Subtitle({text, actionLabel}) {
   return (
-    <Text variant="captionStrong" color="primary">
-      {children}
-    </Text>
+    <View style={styles.subtitle}>
+      <Text variant="caption" color="textSecondary" style={styles.text}>
+        {text}
+      </Text>
+      {actionLabel && (
+        <Text variant="captionStrong" color="primary">
+          {actionLabel}
+        </Text>
+      )}
+    </View>
   );
 }
 
@@ -46,20 +49,24 @@ export default function DateAndVenue({event}) {
     <RowGroup>
       <ListRow
         icon={CalendarDaysIcon}
-        title={formatEventDates(event)}
-        subtitle={formatEventTimes(event)}
+        chevron={false}
+        hasIconCircle
+        title={formatDateRange(event.startsAt, event.endsAt, event.timezone)}
         disabled={isExporting}
         onPress={canAddToCalendar ? exportCalendar : undefined}>
-        {canAddToCalendar && <ActionLabel>Add to calendar</ActionLabel>}
+        <Subtitle
+          text={formatEventTimes(event)}
+          actionLabel={canAddToCalendar && 'Add to calendar'}
+        />
       </ListRow>
-      <ListRow
-        icon={MapPinIcon}
-        hasIconCircle
-        title={venueName}
-        subtitle={venueAddress}
-        onPress={openMap}>
-        <ActionLabel>Open in Maps</ActionLabel>
+      <ListRow icon={MapPinIcon} chevron={false} hasIconCircle title={venueName} onPress={openMap}>
+        <Subtitle text={venueAddress} actionLabel="Open in Maps" />
       </ListRow>
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  subtitle: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: -spacing.xs},
+  text: {flexShrink: 1},
+});

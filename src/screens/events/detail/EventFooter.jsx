@@ -32,7 +32,7 @@ export default function EventFooter({event}) {
       <Button
         label={action.label}
         disabled={Boolean(action.requiresNetwork) && !isOnline}
-        onPress={() => navigation.navigate(action.routeName, {eventId: event.id})}
+        onPress={() => navigation.navigate(action.routeName, {eventId: event.id, ...action.params})}
         style={styles.button}
       />
     </View>

@@ -10,17 +10,19 @@ import {radii, spacing} from '../../../theme';
 import {formatTag} from '../../../utils/text';
 import {useToolbarHeight} from './EventToolbar';
 
-const MAX_TAG_COUNT = 3;
+const MAX_CHIP_COUNT = 3;
 
 export default function EventHero({event}) {
   const paddingTop = useToolbarHeight() + spacing.sm;
+  const tagCount = event.isRecommended ? MAX_CHIP_COUNT - 1 : MAX_CHIP_COUNT;
 
   return (
     <EventCover event={event} hasScrim style={[styles.cover, {paddingTop}]}>
       <FontScaleLimit>
         <ChipRow>
+          {event.cancelledAt && <Chip label="Cancelled" tone="danger" />}
           {event.isRecommended && <Chip icon={SparklesIcon} label="Recommended" tone="accent" />}
-          {event.tags.slice(0, MAX_TAG_COUNT).map(tag => (
+          {event.tags.slice(0, tagCount).map(tag => (
             <Chip key={tag} label={formatTag(tag)} tone="cover" />
           ))}
         </ChipRow>

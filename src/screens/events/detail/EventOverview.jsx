@@ -5,10 +5,10 @@ import RowGroup from '../../../components/lists/RowGroup';
 import ExpandableText from '../../../components/text/ExpandableText';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {spacing} from '../../../theme';
-import {getPhase} from '../../../utils/events';
 import AttendeeActions from './AttendeeActions';
 import DateAndVenue from './DateAndVenue';
 import EventHero from './EventHero';
+import {isEventClosed} from './saleStatus';
 import TicketTypeRow from './TicketTypeRow';
 
 /**
@@ -18,7 +18,7 @@ import TicketTypeRow from './TicketTypeRow';
  */
 export default function EventOverview({event, agenda, onLayout}) {
   const isOnline = useIsOnline();
-  const isClosed = Boolean(event.cancelledAt) || getPhase(event, Date.now()) === 'ended';
+  const isClosed = isEventClosed(event, Date.now());
 
   return (
     <View style={styles.overview} onLayout={onLayout}>
@@ -29,7 +29,7 @@ export default function EventOverview({event, agenda, onLayout}) {
         <ExpandableText style={styles.description}>{event.description}</ExpandableText>
       )}
       <AttendeeActions event={event} agenda={agenda} />
-      {!isClosed && event.ticketTypes.length > 0 && (
+      {!isClosed && event.ticketTypes?.length > 0 && (
         <RowGroup>
           {event.ticketTypes.map(ticketType => (
             <TicketTypeRow key={ticketType.id} event={event} ticketType={ticketType} />

@@ -17,8 +17,10 @@ import {useAgendaFilters} from '../agenda/useAgendaFilters';
 import EventOverview from './EventOverview';
 import {useToolbarHeight} from './EventToolbar';
 import {PROGRAM_TABS, TAB_OPTIONS} from './programTabs';
+import {isEventClosed} from './saleStatus';
 
 const getItemId = item => item.id;
+const isEmptyAgenda = agenda => agenda?.sessions.length === 0 && agenda.speakers.length === 0;
 
 /** One virtualized list: the overview is its header, and the selected tab supplies its rows. */
 export default function EventProgram({event, agendaQuery, onRefresh}) {
@@ -28,6 +30,7 @@ export default function EventProgram({event, agendaQuery, onRefresh}) {
   const toolbarHeight = useToolbarHeight();
   const listRef = useRef(null);
   const [overviewHeight, setOverviewHeight] = useState(0);
+  const [listHeight, setListHeight] = useState(0);
   const tabsOffset = overviewHeight - toolbarHeight;
   const [refreshEvent, isRefreshing] = useAsyncAction(onRefresh);
   const [tabName, setTabName] = useState('agenda');
@@ -37,9 +40,14 @@ export default function EventProgram({event, agendaQuery, onRefresh}) {
   const tab = PROGRAM_TABS[tabName];
   const items = agenda ? tab.getItems(agenda, filters) : [];
   const hasFilters = tabName === 'agenda' && agenda?.sessions.length > 0;
+  // The empty tabs promise content, which an ended or cancelled event will not get.
+  const hasTabs = !(isEventClosed(event, Date.now()) && isEmptyAgenda(agenda));
   const emptyState = hasFilters
     ? {title: 'No matching sessions', action: {label: 'Clear filters', onPress: filters.clearAll}}
     : tab.emptyState;
+
+  // Without it, a shorter tab or search result would move the tabs and the search field.
+  const minHeight = agenda?.sessions.length > 0 ? tabsOffset + listHeight : 0;
 
   const handleScroll = useMemo(
     () =>
@@ -78,7 +86,9 @@ export default function EventProgram({event, agendaQuery, onRefresh}) {
       ListHeaderComponent={
         <View style={styles.header}>
           <EventOverview event={event} agenda={agenda} onLayout={measureOverview} />
-          <SegmentedControl options={TAB_OPTIONS} value={tabName} onChange={setTabName} />
+          {hasTabs && (
+            <SegmentedControl options={TAB_OPTIONS} value={tabName} onChange={setTabName} />
+          )}
           {hasFilters && (
             <AgendaFilters event={event} filters={filters} onSearchFocus={scrollToTabs} />
           )}
@@ -86,17 +96,18 @@ export default function EventProgram({event, agendaQuery, onRefresh}) {
       }
       ListEmptyComponent={
         <QueryBoundary query={agendaQuery} skeleton={<ListSkeleton isInline rowCount={3} />}>
-          {() => <EmptyState {...emptyState} />}
+          {() => hasTabs && <EmptyState {...emptyState} />}
         </QueryBoundary>
       }
       refreshing={isRefreshing}
       onRefresh={refreshEvent}
       progressViewOffset={toolbarHeight}
+      onLayout={({nativeEvent}) => setListHeight(nativeEvent.layout.height)}
       onScroll={handleScroll}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{disabled: true}}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, {minHeight}]}
     />
   );
 }

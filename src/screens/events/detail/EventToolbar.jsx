@@ -8,7 +8,7 @@ import RingPattern from '../../../components/graphics/RingPattern';
 import {ScreenContext} from '../../../components/layout/ScreenContext';
 import FontScaleLimit from '../../../components/text/FontScaleLimit';
 import Text from '../../../components/text/Text';
-import {sizes, spacing} from '../../../theme';
+import {radii, sizes, spacing} from '../../../theme';
 import {useTheme} from '../../../ThemeContext';
 
 const BACKDROP_FADE_RANGE = [0, 48];
@@ -68,7 +68,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingBottom: spacing.md,
   },
-  backdrop: {position: 'absolute', inset: 0, overflow: 'hidden'},
+  backdrop: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    borderBottomLeftRadius: radii.sheet,
+    borderBottomRightRadius: radii.sheet,
+  },
   title: {flex: 1, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center'},
   action: {width: sizes.touchTarget},
 });

@@ -7,7 +7,7 @@ import {useIsOnline} from '../../../hooks/useIsOnline';
 import {formatMonthDay, MINUTE_MS} from '../../../utils/dates';
 import {formatPrice} from '../../../utils/money';
 import {formatNumber, joinWithDot} from '../../../utils/text';
-import {getSaleStatus} from './getSaleStatus';
+import {getSaleStatus} from './saleStatus';
 
 function getUnavailableChip(ticketType, saleStatus, timeZone) {
   if (saleStatus === 'closed') {

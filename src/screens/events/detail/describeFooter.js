@@ -1,7 +1,7 @@
 import {formatDayLabel, formatMonthDay} from '../../../utils/dates';
 import {formatZonedTime, getPhase, summarizeOffers} from '../../../utils/events';
 import {VIEWER_STATES} from '../viewerStates';
-import {getSaleStatus} from './getSaleStatus';
+import {getSaleStatus} from './saleStatus';
 
 const REGISTER_ACTION = {label: 'Register', routeName: 'Registration', requiresNetwork: true};
 const WAITLIST_ACTION = {...REGISTER_ACTION, label: 'Join waitlist'};
@@ -26,6 +26,9 @@ function describeClosedSales(event, now) {
 }
 
 function describeSales(event, now) {
+  if (!event.ticketTypes) {
+    return {banner: {title: 'Reconnect to see tickets.'}};
+  }
   const offers = filterTicketTypes(event, 'open', now);
   if (offers.length === 0) {
     return {banner: {title: describeClosedSales(event, now)}};

@@ -12,7 +12,6 @@ import EventCover from '../../../components/graphics/EventCover';
 import Card from '../../../components/layout/Card';
 import Text from '../../../components/text/Text';
 import {spacing} from '../../../theme';
-import {formatDate} from '../../../utils/dates';
 import {formatOffers, formatZonedTime, getPhase, summarizeOffers} from '../../../utils/events';
 import {joinWithDot} from '../../../utils/text';
 import {VIEWER_STATES} from '../viewerStates';
@@ -23,8 +22,7 @@ function getTimeChip({startsAt, timezone}, phase) {
   if (phase === 'inProgress') {
     return {icon: SignalIcon, label: 'On now', tone: 'success'};
   }
-  const formatStart = phase === 'ended' ? formatDate : formatZonedTime;
-  return {icon: ClockIcon, label: formatStart(startsAt, timezone)};
+  return {icon: ClockIcon, label: formatZonedTime(startsAt, timezone)};
 }
 
 function getStatusChip({viewerState, offers}) {
@@ -50,14 +48,10 @@ export default function EventCard({event}) {
     <Card isPadded={false} onPress={() => navigation.navigate('EventDetail', {eventId: event.id})}>
       <EventCover event={event} style={styles.cover}>
         <DateBadge instant={event.startsAt} timeZone={event.timezone} background="surface" />
-        {event.isRecommended && (
-          <Chip
-            icon={SparklesIcon}
-            label="Recommended"
-            tone="accent"
-            style={styles.recommendation}
-          />
-        )}
+        <View style={styles.coverChips}>
+          {event.isRecommended && <Chip icon={SparklesIcon} label="Recommended" tone="accent" />}
+          {statusChip && <Chip {...statusChip} style={styles.status} />}
+        </View>
       </EventCover>
       <View style={styles.body}>
         <Text variant="heading" numberOfLines={3}>
@@ -66,7 +60,6 @@ export default function EventCard({event}) {
         <ChipRow>
           <Chip {...getTimeChip(event, getPhase(event, Date.now()))} />
           <Chip icon={MapPinIcon} label={event.venueName} />
-          {statusChip && <Chip {...statusChip} />}
         </ChipRow>
       </View>
     </Card>
@@ -78,10 +71,10 @@ const styles = StyleSheet.create({
     height: 128,
     flexDirection: 'row',
     alignItems: 'flex-start',
-    justifyContent: 'space-between',
     gap: spacing.sm,
     padding: spacing.md,
   },
-  recommendation: {flexShrink: 1},
+  coverChips: {flex: 1, alignSelf: 'stretch', alignItems: 'flex-end'},
+  status: {marginTop: 'auto'},
   body: {gap: 10, padding: spacing.lg},
 });
