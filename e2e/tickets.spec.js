@@ -2,11 +2,13 @@ import {goOffline, launchApp} from './support/device';
 import {
   createAttendee,
   createEvent,
+  createStaff,
   createTicket,
   createTicketType,
   getInstantInDays,
 } from './support/factories';
 import {expect, test} from './support/fixtures';
+import {scaleText} from './support/pageScripts';
 import {APPROVED_CARD, DECLINED_CARD, payByCard} from './support/payment';
 
 function getQrCode(page) {
@@ -24,7 +26,10 @@ async function startPayment(openApp, buyer, event) {
   return page;
 }
 
-test('paid registration shows the ticket, and the last seat sells out', async ({db, openApp}) => {
+test('acceptance 3: paid registration shows the ticket, and the last seat sells out', async ({
+  db,
+  openApp,
+}) => {
   const event = await createEvent(db);
   await createTicketType(db, event, {capacity: 1});
   const page = await startPayment(openApp, await createAttendee(db), event);
@@ -36,7 +41,7 @@ test('paid registration shows the ticket, and the last seat sells out', async ({
   await expect(otherPage.getByText('Sold out').filter({visible: true}).first()).toBeVisible();
 });
 
-test('a declined payment keeps the hold, which frees its seat after 15 minutes', async ({
+test('acceptance 4: a declined payment keeps the hold, which frees its seat after 15 minutes', async ({
   db,
   openApp,
   createApiClient,
@@ -69,6 +74,43 @@ test('a new ticket shows after an offline cold start', async ({db, openApp}) => 
   await launchApp(page, {path: `/events/${event.id}/ticket`});
 
   await expect(getQrCode(page)).toBeVisible();
+});
+
+test('the QR code needs no scroll on a small phone with large text', async ({db, openApp}) => {
+  const holder = await createAttendee(db, {name: 'Wolfeschlegel '.repeat(4)});
+  const event = await createEvent(db, {title: 'Annual Summit '.repeat(8)});
+  await createTicket(db, holder, event);
+  const page = await openApp(holder, {path: `/events/${event.id}/ticket`});
+  await getQrCode(page).waitFor();
+
+  await page.setViewportSize({width: 320, height: 568});
+  await page.evaluate(() => window.lapelDevice.setFontScale(2));
+  await goOffline(page);
+  await page.getByText('still works at the door').waitFor();
+  await page.evaluateHandle(scaleText, 2);
+
+  await expect(getQrCode(page)).toBeInViewport({ratio: 1});
+});
+
+test('an order that staff marked as paid does not reopen', async ({
+  createApiClient,
+  db,
+  openApp,
+}) => {
+  const event = await createEvent(db);
+  await createTicketType(db, event);
+  const page = await startPayment(openApp, await createAttendee(db), event);
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+  const [{id: purchaseId}] = await db.query('SELECT id FROM registrations');
+  const staffClient = await createApiClient(await createStaff(db));
+  await staffClient.post('/staff/payments', {purchaseType: 'registration', purchaseId});
+
+  await pressButton(page, 'Show ticket');
+  await pressButton(page, 'Ticket options');
+  await pressButton(page, 'Buy more tickets');
+
+  await expect(page.getByText('You already have a ticket.')).toBeVisible();
 });
 
 test('Registration leads a ticket holder to their ticket', async ({db, openApp}) => {

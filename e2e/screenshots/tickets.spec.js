@@ -47,11 +47,18 @@ test('payment with an unknown outcome', async ({db, openApp}) => {
   await captureWithText(page, 'This can take a few minutes.', 'payment-pending');
 });
 
-test('waitlist', async ({db, openApp}) => {
+test('member-only ticket, waitlist and offer', async ({db, openApp}) => {
   const page = await openEventScreen({db, openApp}, 'Noor Haddad', SUMMIT, 'register');
+  await page.getByRole('radio', {name: /Member pass/}).click();
+  await captureWithText(page, 'Join or renew', 'members-only');
+
   await page.getByRole('radio', {name: /Early bird/}).click();
   await pressButton(page, 'Join waitlist');
   await captureWithText(page, 'Leave waitlist', 'waitlist');
+
+  await db.query("UPDATE waitlist_entries SET offer_expires_at = now() + interval '1 day'");
+  await page.reload();
+  await captureWithText(page, 'It’s held for you', 'waitlist-offer');
 });
 
 test('ticket, its options and its receipt', async ({db, openApp}) => {
@@ -66,6 +73,11 @@ test('ticket, its options and its receipt', async ({db, openApp}) => {
 
   await pressButton(page, 'Close');
   await pressButton(page, 'Ticket options');
+  await pressButton(page, 'Cancel ticket');
+  await captureWithText(page, 'Cancel this ticket?', 'cancellation');
+
+  await pressButton(page, 'Keep ticket');
+  await pressButton(page, 'Ticket options');
   await pressButton(page, 'View receipt');
   await captureWithText(page, 'Paid by', 'receipt');
 });
@@ -75,6 +87,19 @@ test('offline ticket', async ({db, openApp}) => {
   await page.getByText('Confirmed').waitFor();
   await goOffline(page);
   await captureWithText(page, 'still works at the door', 'ticket-offline');
+});
+
+test('past ticket with a long name', async ({db, openApp}) => {
+  const longName = 'Dr. Maria-Alexandra Konstantinopoulou-Featherstonehaugh III';
+  await db.query("UPDATE tickets SET holder_name = $1 WHERE holder_name = 'Amara Okafor'", [
+    longName,
+  ]);
+  const page = await openApp(await findUser(db, 'Amara Okafor'), {path: '/tickets'});
+  await page.getByRole('tab', {name: 'Past'}).click();
+  await captureWithText(page, 'Treasury Masterclass', 'my-tickets-past');
+
+  await page.getByRole('button', {name: 'Treasury Masterclass'}).click();
+  await captureWithText(page, longName, 'ticket-past');
 });
 
 test('no tickets', async ({db, openApp}) => {

@@ -1,4 +1,4 @@
-"""Everything that the Register screen shows, in one response."""
+"""What one user can buy at an event."""
 
 from sqlalchemy import bindparam
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -8,9 +8,7 @@ from lapel.events.models import Event, TicketType
 from lapel.events.schemas import EventSummary
 from lapel.organization.service import get_organization
 from lapel.registrations.availability import REMAINING_COUNT
-from lapel.registrations.holders import has_valid_ticket
 from lapel.registrations.invoices import accepts_invoice
-from lapel.registrations.my_tickets import list_unpaid_registrations
 from lapel.registrations.sales import (
     SELECT_SALES,
     Sale,
@@ -47,16 +45,10 @@ async def list_ticket_options(db: AsyncSession, user: User, event: Event) -> lis
 async def build_registration_options(
     db: AsyncSession, user: User, event: Event
 ) -> RegistrationOptions:
-    unpaid_registrations = {
-        registration.event_id: registration
-        for registration in await list_unpaid_registrations(db, user)
-    }
     return RegistrationOptions(
         event=EventSummary.model_validate(event),
         refund_deadline=event.refund_deadline,
         restriction=find_event_restriction(event),
         accepts_invoice=accepts_invoice(await get_organization(db), event),
-        has_ticket=await has_valid_ticket(db, user.id, event.id),
         ticket_types=await list_ticket_options(db, user, event),
-        unpaid_registration=unpaid_registrations.get(event.id),
     )

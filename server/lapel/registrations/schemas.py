@@ -116,9 +116,7 @@ class RegistrationOptions(ResponseSchema):
     refund_deadline: datetime | None
     restriction: SaleRestriction | None
     accepts_invoice: bool
-    has_ticket: bool
     ticket_types: list[TicketOption]
-    unpaid_registration: RegistrationDetail | None
 
 
 class EventTickets(ResponseSchema):

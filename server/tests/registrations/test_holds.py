@@ -66,12 +66,6 @@ async def test_buyer_registers_again_after_expiry(
     assert response.status_code == 201
 
 
-async def test_hold_can_be_resumed(attendee_client, ticket_type, hold):
-    response = await attendee_client.get(f"/events/{ticket_type.event_id}/registration-options")
-
-    assert response.json()["unpaidRegistration"]["id"] == hold["id"]
-
-
 async def test_repeated_cancellation_frees_the_seat_once(db, attendee_client, ticket_type, hold):
     await attendee_client.delete(f"/registrations/{hold['id']}")
 

@@ -1,5 +1,6 @@
 import {FormikProvider, useFormik} from 'formik';
 import {useState} from 'react';
+import {Keyboard} from 'react-native';
 import DocumentTextIcon from 'react-native-heroicons/outline/DocumentTextIcon';
 import LockClosedIcon from 'react-native-heroicons/outline/LockClosedIcon';
 
@@ -39,6 +40,8 @@ export default function PaymentSheet({
   const amount = formatMoney(amountCents, currency);
 
   async function submitPayment(method, sendRequest) {
+    // The keyboard would keep the sheet scrolled past its error banner.
+    Keyboard.dismiss();
     setBusyMethod(method);
     setError(null);
     await sendRequest().catch(setError);

@@ -41,6 +41,7 @@ export default function ReceiptScreen({route}) {
   return (
     <Screen
       title="Receipt"
+      overlap={Boolean(receiptQuery.currentData)}
       footer={
         receiptQuery.currentData && (
           <Button

@@ -4,7 +4,12 @@ import {createOrganization} from '../../support/factories';
 import {fillField, pressControl} from '../../support/formActions';
 import {renderApp} from '../../support/renderApp';
 import {setUpTestEnvironment} from '../../support/setUpTestEnvironment';
-import {createMyTickets, createRegistration, createRegistrationOptions} from './ticketFactories';
+import {
+  createMyTickets,
+  createRegistration,
+  createRegistrationOptions,
+  createTicket,
+} from '../../support/ticketFactories';
 
 const OPTIONS_ROUTE = 'GET /events/event-1/registration-options';
 const ORDER_ROUTE = 'GET /registrations/registration-1';
@@ -12,7 +17,8 @@ const PAYMENT_ROUTE = 'POST /registrations/registration-1/payments';
 
 const environment = setUpTestEnvironment();
 
-async function openRegistration(optionOverrides) {
+async function openRegistration({myTickets, ...optionOverrides} = {}) {
+  environment.server.setResponse('GET /me/tickets', createMyTickets(myTickets));
   environment.server.setResponse(OPTIONS_ROUTE, createRegistrationOptions(optionOverrides));
   environment.server.setResponse('POST /registrations', createRegistration());
   environment.server.setResponse(ORDER_ROUTE, createRegistration());
@@ -43,7 +49,7 @@ test('the ticket opens although the payment’s response was lost', async () => 
   await openRegistration();
   environment.server.setHandler(PAYMENT_ROUTE, () => {
     environment.server.setResponse(ORDER_ROUTE, createRegistration({status: 'confirmed'}));
-    environment.server.setResponse('GET /me/tickets', createMyTickets());
+    environment.server.setResponse('GET /me/tickets', createMyTickets({tickets: [createTicket()]}));
     return {status: 502};
   });
 
@@ -61,6 +67,31 @@ test('a 409 shows Sold out', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent('Sold out');
 });
 
+test.each([
+  ['Not allowed', 403, {restriction: 'members_only'}, 'Join or renew'],
+  ['Sold out', 409, {remainingCount: 0}, 'Join waitlist'],
+])(
+  '“%s” stays after the refetch that follows a %d',
+  async (expectedText, status, ticketType, actionLabel) => {
+    await openRegistration();
+    await screen.findByText('Continue to payment');
+    environment.server.setResponse(OPTIONS_ROUTE, createRegistrationOptions({ticketType}));
+    environment.server.setError('POST /registrations', status, {message: expectedText});
+
+    await pressControl('Continue to payment');
+
+    await screen.findByText(actionLabel);
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedText, {exact: false});
+  },
+);
+
+test('a user who transferred their free ticket is not offered it', async () => {
+  await openRegistration({ticketType: {priceCents: 0, restriction: 'already_registered'}});
+
+  await screen.findByText(/you transferred yours/);
+  expect(screen.queryByText('Show ticket')).toBeNull();
+});
+
 test('a 422 shows at the attendee’s field', async () => {
   await openRegistration();
   const fieldErrors = {'attendees.0.email': 'Use another address.'};
@@ -72,10 +103,10 @@ test('a 422 shows at the attendee’s field', async () => {
 });
 
 test.each([
-  ['Continue to payment', null],
-  ['Resume payment', createRegistration()],
-])('%s is disabled offline', async (name, unpaidRegistration) => {
-  await openRegistration({unpaidRegistration});
+  ['Continue to payment', []],
+  ['Resume payment', [createRegistration()]],
+])('%s is disabled offline', async (name, unpaidRegistrations) => {
+  await openRegistration({myTickets: {unpaidRegistrations}});
   await screen.findByRole('button', {name});
 
   await act(async () => environment.services.network.setIsOnline(false));

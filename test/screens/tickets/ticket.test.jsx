@@ -3,7 +3,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {fillField, pressControl} from '../../support/formActions';
 import {renderApp} from '../../support/renderApp';
 import {setUpTestEnvironment} from '../../support/setUpTestEnvironment';
-import {createMyTickets, createTicket} from './ticketFactories';
+import {createMyTickets, createTicket} from '../../support/ticketFactories';
 
 const TICKET_PATH = '/events/event-1/ticket';
 
@@ -11,7 +11,7 @@ const environment = setUpTestEnvironment();
 
 async function signInWithTicket() {
   const {getScheduledNotifications} = environment.services.notifications;
-  environment.server.setResponse('GET /me/tickets', createMyTickets());
+  environment.server.setResponse('GET /me/tickets', createMyTickets({tickets: [createTicket()]}));
   await renderApp(environment);
   await waitFor(() => expect(getScheduledNotifications()).toHaveLength(2));
 }
@@ -19,7 +19,7 @@ async function signInWithTicket() {
 async function openTicket(ticketOverrides) {
   environment.server.setResponse(
     'GET /me/tickets',
-    createMyTickets([createTicket(ticketOverrides)]),
+    createMyTickets({tickets: [createTicket(ticketOverrides)]}),
   );
   await renderApp(environment, {path: TICKET_PATH});
 }
@@ -53,6 +53,19 @@ test('the only ticket of a guest has its seat number in the order', async () => 
   await openTicket({seatNumber: 2, seatCount: 3});
 
   expect(await screen.findByText('2 of 3')).toBeOnTheScreen();
+});
+
+test('a ticket for another year names that year', async () => {
+  await openTicket();
+
+  expect(await screen.findByText(/^Mar 18, 2099, 9:00 AM/)).toBeOnTheScreen();
+});
+
+test('a buyer who holds no seat is not offered the event room', async () => {
+  await openTicket({isHolder: false});
+
+  await screen.findByText('Confirmed');
+  expect(screen.queryByText('Join event room')).toBeNull();
 });
 
 test('no change is offered after its deadline', async () => {

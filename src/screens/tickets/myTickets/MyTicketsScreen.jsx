@@ -6,12 +6,10 @@ import QueryBoundary from '../../../components/feedback/QueryBoundary';
 import SegmentedControl from '../../../components/inputs/SegmentedControl';
 import Screen from '../../../components/layout/Screen';
 import ScrollContent from '../../../components/layout/ScrollContent';
+import EventRow from '../../../components/lists/EventRow';
 import PagedList from '../../../components/lists/PagedList';
 import ListSkeleton from '../../../components/skeletons/ListSkeleton';
 import {useGetMyTicketsQuery, useListPastTicketEventsInfiniteQuery} from '../../../services/api';
-import {formatDate} from '../../../utils/dates';
-import {joinWithDot} from '../../../utils/text';
-import EventRow from '../EventRow';
 import UpcomingTickets from './UpcomingTickets';
 
 const PERIOD_OPTIONS = [
@@ -46,7 +44,6 @@ export default function MyTicketsScreen({navigation}) {
           renderItem={event => (
             <EventRow
               event={event}
-              subtitle={joinWithDot(formatDate(event.startsAt, event.timezone), event.venueName)}
               onPress={() => navigation.navigate('Ticket', {eventId: event.id})}
             />
           )}

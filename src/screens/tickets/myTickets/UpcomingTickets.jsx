@@ -5,10 +5,10 @@ import TicketIcon from 'react-native-heroicons/outline/TicketIcon';
 
 import Chip from '../../../components/chips/Chip';
 import Section from '../../../components/layout/Section';
+import EventRow from '../../../components/lists/EventRow';
 import RowGroup from '../../../components/lists/RowGroup';
+import HoldCountdown from '../../../components/payment/HoldCountdown';
 import {formatCount} from '../../../utils/text';
-import EventRow from '../EventRow';
-import HoldCountdown from '../HoldCountdown';
 
 /** @param {{myTickets: import('../../../services/api/generated/schema').MyTickets}} props */
 export default function UpcomingTickets({myTickets, emptyState}) {

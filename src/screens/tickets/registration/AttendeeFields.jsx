@@ -5,9 +5,10 @@ import FormTextField from '../../../components/form/FormTextField';
 import Card from '../../../components/layout/Card';
 import Section from '../../../components/layout/Section';
 
-export default function AttendeeFields({hasEmailFields}) {
+export default function AttendeeFields({hasEmailFields, hasTicket}) {
   const {attendees} = useFormikContext().values;
   const isGroup = attendees.length > 1;
+  const isGuestSeat = index => hasTicket || index > 0;
 
   return (
     <Section title={isGroup ? 'Attendees' : 'Attendee'}>
@@ -18,14 +19,15 @@ export default function AttendeeFields({hasEmailFields}) {
             nextName={hasEmailFields ? `attendees.${index}.email` : undefined}
             label={isGroup ? `Name for seat ${index + 1}` : 'Name on ticket'}
             autoCapitalize="words"
-            autoComplete="name"
+            autoComplete={isGuestSeat(index) ? 'off' : 'name'}
           />
           {hasEmailFields && (
             <FormEmailField
               name={`attendees.${index}.email`}
               nextName={attendees[index + 1] && `attendees.${index + 1}.name`}
               label={isGroup ? `Email for seat ${index + 1}` : 'Email'}
-              hint={index > 0 ? 'Optional. We’ll email them their own ticket.' : undefined}
+              autoComplete={isGuestSeat(index) ? 'off' : 'email'}
+              hint={isGuestSeat(index) ? 'Optional. We’ll email them their own ticket.' : undefined}
             />
           )}
         </Card>

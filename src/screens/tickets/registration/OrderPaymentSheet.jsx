@@ -1,7 +1,7 @@
+import HoldCountdown from '../../../components/payment/HoldCountdown';
 import PaymentSheet from '../../../components/payment/PaymentSheet';
 import {useAcceptsCards} from '../../../hooks/useAcceptsCards';
 import {usePayRegistrationMutation, useRequestTicketInvoiceMutation} from '../../../services/api';
-import HoldCountdown from '../HoldCountdown';
 
 /** @param {{order: import('../../../services/api/generated/schema').RegistrationDetail}} props */
 export default function OrderPaymentSheet({

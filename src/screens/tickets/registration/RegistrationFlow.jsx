@@ -15,14 +15,26 @@ import {useRegistrationForm} from './useRegistrationForm';
  *
  * @param {{options: import('../../../services/api/generated/schema').RegistrationOptions}} props
  */
-export default function RegistrationFlow({options, initialTicketTypeId, onRefresh}) {
+export default function RegistrationFlow({
+  options,
+  unpaidOrder,
+  hasTicket,
+  initialTicketTypeId,
+  opensPayment,
+  onRefresh,
+}) {
   const navigation = useNavigation();
   const {notifications} = useServices();
-  const [order, setOrder] = useOrder(options.unpaidRegistration);
-  const [isPaymentOpen, setIsPaymentOpen] = useState(false);
-  const {formik, ...formProps} = useRegistrationForm(options, initialTicketTypeId, registration => {
-    setOrder(registration);
-    setIsPaymentOpen(isUnpaid(registration));
+  const [order, setOrder] = useOrder(unpaidOrder);
+  const [isPaymentOpen, setIsPaymentOpen] = useState(opensPayment && !order?.isPaymentPending);
+  const {formik, ...formProps} = useRegistrationForm({
+    ticketTypes: options.ticketTypes,
+    initialTicketTypeId,
+    hasTicket,
+    onCreated(registration) {
+      setOrder(registration);
+      setIsPaymentOpen(isUnpaid(registration));
+    },
   });
 
   // iOS cannot remove a screen while it presents a modal, so this waits for the sheet's dismissal.
@@ -51,6 +63,7 @@ export default function RegistrationFlow({options, initialTicketTypeId, onRefres
       <FormikProvider value={formik}>
         <RegistrationForm
           options={options}
+          hasTicket={hasTicket}
           hasHoldEnded={order?.status === 'cancelled'}
           onRefresh={onRefresh}
           {...formProps}

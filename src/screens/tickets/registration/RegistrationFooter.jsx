@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.xxl,
     rowGap: spacing.sm,
   },
-  button: {flexGrow: 1, flexShrink: 1},
+  button: {flexGrow: 1, maxWidth: '100%'},
 });

@@ -9,16 +9,18 @@ import Stepper from '../../../components/inputs/Stepper';
 import Screen from '../../../components/layout/Screen';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import Section from '../../../components/layout/Section';
+import EventRow from '../../../components/lists/EventRow';
 import ListRow from '../../../components/lists/ListRow';
 import RowGroup from '../../../components/lists/RowGroup';
-import EventRow from '../EventRow';
-import {formatEventInstant, isFuture} from '../eventTimes';
+import {isFuture} from '../../../utils/dates';
+import {formatEventInstant} from '../../../utils/events';
 import AttendeeFields from './AttendeeFields';
 import LeaveWaitlistButton from './LeaveWaitlistButton';
 import RegistrationFooter from './RegistrationFooter';
 import TicketTypeCard from './TicketTypeCard';
 import {getMaxQuantity, hasOpenWaitlist, isAvailable} from './ticketTypes';
 import UnavailableFooter from './UnavailableFooter';
+import WaitlistFooter from './WaitlistFooter';
 
 function describeRefundPolicy({refundDeadline, event}) {
   return isFuture(refundDeadline)
@@ -29,6 +31,7 @@ function describeRefundPolicy({refundDeadline, event}) {
 export default function RegistrationForm({
   options,
   ticketType,
+  hasTicket,
   hasHoldEnded,
   onTicketTypeChange,
   onQuantityChange,
@@ -38,23 +41,27 @@ export default function RegistrationForm({
   const quantity = useFormikContext().values.attendees.length;
   const isPaid = ticketType.priceCents > 0;
   const offerExpiresAt = ticketType.waitlistEntry?.offerExpiresAt;
+  const hasWaitlist = hasOpenWaitlist(ticketType, options.event);
+
+  function renderFooter() {
+    if (isAvailable(ticketType)) {
+      return <RegistrationFooter ticketType={ticketType} acceptsInvoice={options.acceptsInvoice} />;
+    }
+    if (hasWaitlist) {
+      return <WaitlistFooter ticketType={ticketType} />;
+    }
+    return (
+      <UnavailableFooter ticketType={ticketType} event={options.event} hasTicket={hasTicket} />
+    );
+  }
 
   return (
-    <Screen
-      title="Register"
-      offlineMessage="Reconnect to register"
-      footer={
-        isAvailable(ticketType) ? (
-          <RegistrationFooter ticketType={ticketType} acceptsInvoice={options.acceptsInvoice} />
-        ) : (
-          <UnavailableFooter ticketType={ticketType} event={options.event} />
-        )
-      }>
+    <Screen title="Register" offlineMessage="Reconnect to register" footer={renderFooter()}>
       <ScrollContent onRefresh={onRefresh}>
         <RowGroup>
           <EventRow event={options.event} />
         </RowGroup>
-        {options.hasTicket && ticketType.restriction !== 'already_registered' && (
+        {hasTicket && ticketType.restriction !== 'already_registered' && (
           <Banner
             tone="success"
             title="You already have a ticket."
@@ -88,7 +95,7 @@ export default function RegistrationForm({
             />
           ))}
         </Section>
-        {hasOpenWaitlist(ticketType, options.event) && (
+        {hasWaitlist && (
           <RowGroup>
             <ListRow
               icon={QueueListIcon}
@@ -103,6 +110,10 @@ export default function RegistrationForm({
               <RowGroup>
                 <ListRow
                   title="Quantity"
+                  subtitle={
+                    quantity >= ticketType.remainingCount &&
+                    `Only ${ticketType.remainingCount} left`
+                  }
                   accessory={
                     <Stepper
                       value={quantity}
@@ -113,8 +124,8 @@ export default function RegistrationForm({
                 />
               </RowGroup>
             )}
-            <AttendeeFields hasEmailFields={isPaid} />
-            {!options.hasTicket && (
+            <AttendeeFields hasEmailFields={isPaid} hasTicket={hasTicket} />
+            {!hasTicket && (
               <RowGroup>
                 <FormSwitch
                   name="isListed"

@@ -7,7 +7,7 @@ const CHIPS_BY_RESTRICTION = {
   sales_not_started: {label: 'On sale soon'},
   sales_ended: {label: 'Sales ended'},
   members_only: {label: 'Members only'},
-  already_registered: {label: 'Registered', tone: 'success'},
+  already_registered: {label: 'Limit reached'},
 };
 
 function getStatusChip({restriction, remainingCount, waitlistEntry}) {

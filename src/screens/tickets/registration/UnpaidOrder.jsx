@@ -6,8 +6,10 @@ import Card from '../../../components/layout/Card';
 import Screen from '../../../components/layout/Screen';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import Section from '../../../components/layout/Section';
+import EventRow from '../../../components/lists/EventRow';
 import RowGroup from '../../../components/lists/RowGroup';
 import DetailTable from '../../../components/payment/DetailTable';
+import HoldCountdown from '../../../components/payment/HoldCountdown';
 import InvoiceCard from '../../../components/payment/InvoiceCard';
 import DeferredConfirmSheet from '../../../components/sheets/DeferredConfirmSheet';
 import Text from '../../../components/text/Text';
@@ -16,8 +18,6 @@ import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useCancelHoldMutation} from '../../../services/api';
 import {formatMoney} from '../../../utils/money';
-import EventRow from '../EventRow';
-import HoldCountdown from '../HoldCountdown';
 
 /** @param {{order: import('../../../services/api/generated/schema').RegistrationDetail}} props */
 export default function UnpaidOrder({order, onPay, onCancelled}) {
@@ -34,7 +34,7 @@ export default function UnpaidOrder({order, onPay, onCancelled}) {
 
   return (
     <Screen
-      title="Register"
+      title="Your order"
       offlineMessage="Reconnect to pay"
       footer={
         canPay && (
@@ -63,7 +63,7 @@ export default function UnpaidOrder({order, onPay, onCancelled}) {
             </Text>
           </InvoiceCard>
         )}
-        <Section title="Your order">
+        <Section title="Summary">
           <Card>
             {order.status === 'pending_payment' && <HoldCountdown registration={order} />}
             <DetailTable

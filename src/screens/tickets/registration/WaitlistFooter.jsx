@@ -1,5 +1,6 @@
 import Button from '../../../components/buttons/Button';
 import Banner from '../../../components/feedback/Banner';
+import FormError from '../../../components/form/FormError';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useJoinWaitlistMutation} from '../../../services/api';
@@ -24,6 +25,9 @@ export default function WaitlistFooter({ticketType}) {
     );
   }
   return (
-    <Button label="Join waitlist" isBusy={isJoining} disabled={!isOnline} onPress={handleJoin} />
+    <>
+      <FormError />
+      <Button label="Join waitlist" isBusy={isJoining} disabled={!isOnline} onPress={handleJoin} />
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import {isFuture} from '../eventTimes';
+import {isFuture} from '../../../utils/dates';
 
 const MAX_PAID_QUANTITY = 5;
 

@@ -1,5 +1,5 @@
 import {useFormik} from 'formik';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {array, object} from 'yup';
 
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
@@ -14,7 +14,7 @@ const registrationSchema = object({
 });
 
 /** The selected ticket type, and a Formik form with one entry of `attendees` for each seat. */
-export function useRegistrationForm({ticketTypes, hasTicket}, initialTicketTypeId, onCreated) {
+export function useRegistrationForm({ticketTypes, initialTicketTypeId, hasTicket, onCreated}) {
   const user = useCurrentUser();
   const [createRegistration] = useCreateRegistrationMutation();
   const [ticketTypeId, setTicketTypeId] = useState(
@@ -48,8 +48,18 @@ export function useRegistrationForm({ticketTypes, hasTicket}, initialTicketTypeI
     onSubmit: createSubmitHandler(submitRegistration),
   });
 
+  // A renewal or a freed seat makes the last refusal obsolete.
+  const {setStatus} = formik;
+  const canRegister = Boolean(ticketType) && isAvailable(ticketType);
+  useEffect(() => {
+    if (canRegister) {
+      setStatus(undefined);
+    }
+  }, [canRegister, setStatus]);
+
   function changeQuantity(quantity) {
     const {attendees} = formik.values;
+    setStatus(undefined);
     formik.setFieldValue(
       'attendees',
       Array.from({length: quantity}, (_, index) => attendees[index] ?? EMPTY_ATTENDEE),
@@ -58,7 +68,7 @@ export function useRegistrationForm({ticketTypes, hasTicket}, initialTicketTypeI
 
   function changeTicketType(nextTicketType) {
     setTicketTypeId(nextTicketType.id);
-    formik.setStatus(undefined);
+    setStatus(undefined);
     if (isAvailable(nextTicketType)) {
       changeQuantity(Math.min(formik.values.attendees.length, getMaxQuantity(nextTicketType)));
     }

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
 
 import Chip from '../../../components/chips/Chip';
@@ -8,66 +8,87 @@ import Card from '../../../components/layout/Card';
 import FontScaleLimit from '../../../components/text/FontScaleLimit';
 import Text from '../../../components/text/Text';
 import {spacing} from '../../../theme';
+import {formatShortDate, getDayKey} from '../../../utils/dates';
+import {formatEventInstant, formatZonedTime} from '../../../utils/events';
 import {formatTicketCode} from '../../../utils/ticketCodes';
-import {formatEventInstant} from '../eventTimes';
 import Perforation from './Perforation';
 
-// Larger text would push the QR code off the screen and break words in the two columns.
-const MAX_TICKET_FONT_SCALE = 1.3;
+// The header, the Offline banner and the longest fields fit above the QR code in this many points.
+const MIN_WINDOW_HEIGHT_FOR_FIELDS_FIRST = 760;
 
 /** @param {{ticket: import('../../../services/api/generated/schema').TicketDetail}} props */
 export default function TicketCard({event, ticket}) {
-  const statusLabel = ticket.checkedInAt
-    ? `Checked in ${formatEventInstant(ticket.checkedInAt, event)}`
-    : 'Confirmed';
+  const {height, fontScale} = useWindowDimensions();
+  const isCodeFirst = height / fontScale < MIN_WINDOW_HEIGHT_FOR_FIELDS_FIRST;
+  const code = <TicketCode event={event} ticket={ticket} />;
+  const fields = <TicketFields event={event} ticket={ticket} />;
 
   return (
-    <FontScaleLimit maxScale={MAX_TICKET_FONT_SCALE}>
-      <Card isPadded={false}>
-        <EventCover event={event} isThumbnail hasScrim style={styles.cover}>
-          <Text role="heading" variant="title" color="onHeader">
+    <Card isPadded={false}>
+      <EventCover event={event} isThumbnail hasScrim style={styles.cover}>
+        <FontScaleLimit maxScale={1.15}>
+          <Text role="heading" variant="title" color="onHeader" numberOfLines={2}>
             {event.title}
           </Text>
-          <Text variant="caption" color="onHeader">
+          <Text variant="caption" color="onHeader" numberOfLines={1}>
             {event.venueName}
           </Text>
-        </EventCover>
-        <View style={styles.fieldRow}>
-          <TicketField label="Attendee" value={ticket.holderName} style={styles.wideField} />
-          <TicketField label="Ticket" value={ticket.ticketTypeName} style={styles.narrowField} />
-        </View>
-        <View style={styles.fieldRow}>
-          <TicketField
-            label="Starts"
-            value={formatEventInstant(event.startsAt, event)}
-            style={styles.wideField}
-          />
-          <TicketField
-            label="Seat"
-            value={`${ticket.seatNumber} of ${ticket.seatCount}`}
-            style={styles.narrowField}
-          />
-        </View>
+        </FontScaleLimit>
+      </EventCover>
+      <View style={styles.body}>
+        {isCodeFirst ? code : fields}
         <Perforation />
-        <View style={styles.codeSection}>
-          <QrCode
-            value={ticket.ticketCode}
-            size={244}
-            label={`Ticket QR code for ${ticket.holderName}`}
-          />
-          <Text selectable variant="heading" style={styles.code}>
-            {formatTicketCode(ticket.ticketCode)}
-          </Text>
-          <Chip label={statusLabel} icon={CheckIcon} tone="success" />
-        </View>
-      </Card>
+        {isCodeFirst ? fields : code}
+      </View>
+    </Card>
+  );
+}
+
+function describeStatus(checkedInAt, timeZone) {
+  if (!checkedInAt) {
+    return 'Confirmed';
+  }
+  return getDayKey(checkedInAt, timeZone) === getDayKey(Date.now(), timeZone)
+    ? `Checked in at ${formatZonedTime(checkedInAt, timeZone)}`
+    : `Checked in ${formatShortDate(checkedInAt, timeZone)}`;
+}
+
+function TicketCode({event, ticket: {ticketCode, holderName, checkedInAt}}) {
+  return (
+    <FontScaleLimit>
+      <View style={styles.codeSection}>
+        <QrCode value={ticketCode} size={244} label={`Ticket QR code for ${holderName}`} />
+        <Text selectable variant="heading" style={styles.code}>
+          {formatTicketCode(ticketCode)}
+        </Text>
+        <Chip label={describeStatus(checkedInAt, event.timezone)} icon={CheckIcon} tone="success" />
+      </View>
     </FontScaleLimit>
+  );
+}
+
+function TicketFields({event, ticket}) {
+  return (
+    <View style={styles.fields}>
+      <View style={styles.fieldRow}>
+        <TicketField label="Attendee" value={ticket.holderName} style={styles.firstField} />
+        <TicketField label="Ticket" value={ticket.ticketTypeName} />
+      </View>
+      <View style={styles.fieldRow}>
+        <TicketField
+          label="Starts"
+          value={formatEventInstant(event.startsAt, event)}
+          style={styles.firstField}
+        />
+        <TicketField label="Seat" value={`${ticket.seatNumber} of ${ticket.seatCount}`} />
+      </View>
+    </View>
   );
 }
 
 function TicketField({label, value, style}) {
   return (
-    <View accessible style={style}>
+    <View accessible style={[styles.field, style]}>
       <Text variant="overline" color="textSecondary">
         {label}
       </Text>
@@ -77,15 +98,17 @@ function TicketField({label, value, style}) {
 }
 
 const styles = StyleSheet.create({
-  cover: {minHeight: 92, justifyContent: 'center', padding: spacing.xl},
-  fieldRow: {flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: 14},
-  wideField: {flex: 6},
-  narrowField: {flex: 5},
-  codeSection: {
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.lg,
+  cover: {
+    minHeight: 92,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
   },
+  body: {gap: spacing.xs, paddingTop: 14, paddingBottom: spacing.lg},
+  fields: {gap: spacing.md, paddingHorizontal: spacing.xl},
+  fieldRow: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
+  field: {maxWidth: '100%'},
+  firstField: {minWidth: '50%'},
+  codeSection: {alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.md},
   code: {letterSpacing: 2.5},
 });

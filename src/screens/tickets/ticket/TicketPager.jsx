@@ -4,13 +4,14 @@ import ChevronLeftIcon from 'react-native-heroicons/outline/ChevronLeftIcon';
 import ChevronRightIcon from 'react-native-heroicons/outline/ChevronRightIcon';
 
 import IconButton from '../../../components/buttons/IconButton';
-import Text from '../../../components/text/Text';
 import {useReduceMotion} from '../../../hooks/useReduceMotion';
-import {spacing} from '../../../theme';
+import {radii, spacing} from '../../../theme';
+import {useTheme} from '../../../ThemeContext';
 import TicketCard from './TicketCard';
 
 /** Shows one seat at a time, so that a scanner never sees two codes. */
 export default function TicketPager({event, tickets, index, onIndexChange}) {
+  const {colors} = useTheme();
   const {width} = useWindowDimensions();
   const isMotionReduced = useReduceMotion();
   const scrollViewRef = useRef(null);
@@ -48,9 +49,23 @@ export default function TicketPager({event, tickets, index, onIndexChange}) {
             disabled={index === 0}
             onPress={() => scrollToIndex(index - 1)}
           />
-          <Text aria-live="polite" variant="captionStrong" color="onHeaderSecondary">
-            Ticket {index + 1} of {tickets.length}
-          </Text>
+          <View
+            accessible
+            role="img"
+            aria-label={`Ticket ${index + 1} of ${tickets.length}`}
+            aria-live="polite"
+            style={styles.dots}>
+            {tickets.map(({id}, dotIndex) => (
+              <View
+                key={id}
+                style={[
+                  styles.dot,
+                  {backgroundColor: colors.onHeader},
+                  dotIndex !== index && styles.inactiveDot,
+                ]}
+              />
+            ))}
+          </View>
           <IconButton
             icon={ChevronRightIcon}
             label="Next ticket"
@@ -66,6 +81,15 @@ export default function TicketPager({event, tickets, index, onIndexChange}) {
 const styles = StyleSheet.create({
   pager: {flexGrow: 0, marginHorizontal: -spacing.lg},
   page: {paddingHorizontal: spacing.lg},
+  dots: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    padding: spacing.sm,
+  },
+  dot: {width: 8, height: 8, borderRadius: radii.pill},
+  inactiveDot: {opacity: 0.35},
   controls: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -42,10 +42,11 @@ export default function TicketScreen({navigation, route}) {
   }
 
   const eventTickets = ticketsQuery.currentData;
-  const ticketIndex = eventTickets && Math.min(pageIndex, eventTickets.tickets.length - 1);
+  const ticketCount = eventTickets?.tickets.length ?? 1;
+  const ticketIndex = Math.min(pageIndex, ticketCount - 1);
   return (
     <Screen
-      title="Ticket"
+      title={ticketCount > 1 ? `Ticket ${ticketIndex + 1} of ${ticketCount}` : 'Ticket'}
       background={eventTickets && 'header'}
       offlineMessage={eventTickets && 'This ticket still works at the door'}
       headerRight={
@@ -68,12 +69,14 @@ export default function TicketScreen({navigation, route}) {
                 onIndexChange={setPageIndex}
               />
               {/* A footer would cover part of the QR code in a short window. */}
-              <Button
-                label="Join event room"
-                icon={ChatBubbleLeftRightIcon}
-                variant="accent"
-                onPress={() => navigation.navigate('Conversation', {eventId})}
-              />
+              {tickets.some(ticket => ticket.isHolder) && (
+                <Button
+                  label="Join event room"
+                  icon={ChatBubbleLeftRightIcon}
+                  variant="accent"
+                  onPress={() => navigation.navigate('Conversation', {eventId})}
+                />
+              )}
             </ScrollContent>
             <TicketMenu
               isVisible={isMenuOpen}

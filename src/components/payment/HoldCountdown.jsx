@@ -1,8 +1,8 @@
 import ClockIcon from 'react-native-heroicons/outline/ClockIcon';
 
-import Chip from '../../components/chips/Chip';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {formatCalendarDate, formatCountdown, SECOND_MS} from '../../utils/dates';
+import Chip from '../chips/Chip';
 
 function describeHold({invoice, isPaymentPending, holdExpiresAt, quantity}, currentTime) {
   if (isPaymentPending) {

@@ -1,5 +1,5 @@
-import {MINUTE_MS} from '../../../src/utils/dates';
-import {createEvent, createTicketType} from '../../support/eventFactories';
+import {MINUTE_MS} from '../../src/utils/dates';
+import {createEvent, createTicketType} from './eventFactories';
 
 export function createTicket(overrides) {
   return {
@@ -22,11 +22,12 @@ export function createTicket(overrides) {
   };
 }
 
-export function createMyTickets(tickets = [createTicket()]) {
+export function createMyTickets({tickets = [], ...overrides} = {}) {
   return {
-    events: [{event: createEvent(), tickets, paymentIds: {}}],
+    events: tickets.length > 0 ? [{event: createEvent(), tickets, paymentIds: {}}] : [],
     unpaidRegistrations: [],
     waitlistEntries: [],
+    ...overrides,
   };
 }
 
@@ -53,9 +54,7 @@ export function createRegistrationOptions({ticketType, ...overrides} = {}) {
     refundDeadline: null,
     restriction: null,
     acceptsInvoice: false,
-    hasTicket: false,
     ticketTypes: [createTicketType({restriction: null, waitlistEntry: null, ...ticketType})],
-    unpaidRegistration: null,
     ...overrides,
   };
 }
