@@ -4,6 +4,7 @@ import {
   createAttendee,
   createConnection,
   createEvent,
+  createTicketType,
   getInstantInDays,
 } from '../support/factories';
 import {test} from '../support/fixtures';
@@ -35,6 +36,32 @@ test('home after an event', async ({db, openApp}) => {
   const page = await openApp(user);
   await page.getByText('Keep in touch').waitFor();
   await captureScreen(page, 'home/after-event');
+});
+
+test('home with a hold, an invoice and a waitlist offer', async ({
+  createApiClient,
+  db,
+  openApp,
+}) => {
+  const user = await findUser(db, 'Noor Haddad');
+  const client = await createApiClient(user);
+  const ticketTypeIds = [];
+  for (const [index, title] of ['Controllers’ Forum', 'Audit Day', 'Treasurers’ Lunch'].entries()) {
+    const startsAt = getInstantInDays(20 + 7 * index);
+    const event = await createEvent(db, {title, startsAt, allowsInvoice: true});
+    ticketTypeIds.push((await createTicketType(db, event, {sold: 1})).id);
+  }
+  await client.post('/registrations', {ticketTypeId: ticketTypeIds[0], quantity: 2});
+  const order = await client.post('/registrations', {ticketTypeId: ticketTypeIds[1], quantity: 1});
+  await client.post(`/registrations/${order.id}/invoice`);
+  await db.insertRow('waitlist_entries', {
+    userId: user.id,
+    ticketTypeId: ticketTypeIds[2],
+    offerExpiresAt: getInstantInDays(1),
+  });
+  const page = await openApp(user);
+  await page.getByText('Claim your seat').waitFor();
+  await captureScreen(page, 'home/unpaid');
 });
 
 test('home of a new user', async ({db, openApp}) => {

@@ -2,17 +2,18 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
 import Touchable from '../../components/buttons/Touchable';
-import Chip from '../../components/chips/Chip';
 import DateBadge from '../../components/chips/DateBadge';
 import Card from '../../components/layout/Card';
 import Text from '../../components/text/Text';
 import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {spacing} from '../../theme';
+import {formatShortDate} from '../../utils/dates';
+import {joinWithDot} from '../../utils/text';
 
-/** The frame of Home's event cards. `chip` holds Chip's props, and `children` are the actions. */
+/** The frame of Home's event cards. `children` are the actions. */
 export default function FeaturedEventCard({event, overline, chip, subtitle, children}) {
   const navigation = useNavigation();
-  const isTextLarge = useIsTextLarge();
+  const hasBadge = !useIsTextLarge();
 
   return (
     <Card>
@@ -20,18 +21,18 @@ export default function FeaturedEventCard({event, overline, chip, subtitle, chil
         <Text role="heading" variant="overline" color="textSecondary">
           {overline}
         </Text>
-        {chip && <Chip {...chip} />}
+        {chip}
       </View>
       <Touchable
         onPress={() => navigation.navigate('EventDetail', {eventId: event.id})}
-        style={[styles.event, isTextLarge && styles.stackedEvent]}>
-        <DateBadge instant={event.startsAt} timeZone={event.timezone} />
+        style={styles.event}>
+        {hasBadge && <DateBadge instant={event.startsAt} timeZone={event.timezone} />}
         <View style={styles.texts}>
           <Text variant="heading" numberOfLines={3}>
             {event.title}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {subtitle}
+            {joinWithDot(!hasBadge && formatShortDate(event.startsAt, event.timezone), subtitle)}
           </Text>
         </View>
       </Touchable>
@@ -49,6 +50,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   event: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  stackedEvent: {flexDirection: 'column', alignItems: 'stretch'},
   texts: {flexShrink: 1},
 });

@@ -1,11 +1,8 @@
 import BellIcon from 'react-native-heroicons/outline/BellIcon';
-import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
 import QrCodeIcon from 'react-native-heroicons/outline/QrCodeIcon';
 
 import IconButton from '../../components/buttons/IconButton';
-import EmptyState from '../../components/feedback/EmptyState';
 import QueryBoundary from '../../components/feedback/QueryBoundary';
-import Card from '../../components/layout/Card';
 import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
 import MembershipPrompt from '../../components/membership/MembershipPrompt';
@@ -13,12 +10,11 @@ import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useMembership} from '../../hooks/useMembership';
 import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import {useUnreadNotificationCount} from '../../hooks/useUnreadNotificationCount';
-import {useGetHomeQuery, useGetOrganizationQuery} from '../../services/api';
+import {useGetHomeQuery, useGetMyTicketsQuery, useGetOrganizationQuery} from '../../services/api';
 import {hasBlockingError} from '../../utils/errors';
 import Announcements from './Announcements';
+import FeaturedEvents from './FeaturedEvents';
 import HomeSkeleton from './HomeSkeleton';
-import NextEventCard from './NextEventCard';
-import RecentEventCard from './RecentEventCard';
 import RecommendedEvents from './RecommendedEvents';
 
 export default function HomeScreen({navigation}) {
@@ -28,6 +24,9 @@ export default function HomeScreen({navigation}) {
   const unreadCount = useUnreadNotificationCount();
   const {membership, query: membershipQuery} = useMembership();
   useRefetchOnFocus(membershipQuery);
+  const ticketsQuery = useGetMyTicketsQuery();
+  useRefetchOnFocus(ticketsQuery);
+  const queries = [homeQuery, membershipQuery, ticketsQuery];
   const openEvents = () => navigation.navigate('Events');
 
   return (
@@ -53,19 +52,13 @@ export default function HomeScreen({navigation}) {
       }>
       <QueryBoundary query={homeQuery} skeleton={<HomeSkeleton />}>
         {({nextEvent, recentEvent, announcements, recommendedEvents}) => (
-          <ScrollContent
-            onRefresh={() => Promise.all([homeQuery.refetch(), membershipQuery.refetch()])}>
-            {nextEvent && <NextEventCard event={nextEvent} />}
-            {recentEvent && <RecentEventCard event={recentEvent} />}
-            {!nextEvent && !recentEvent && (
-              <Card isPadded={false}>
-                <EmptyState
-                  icon={CalendarDaysIcon}
-                  title="No events yet — browse upcoming events."
-                  action={{label: 'Browse events', onPress: openEvents}}
-                />
-              </Card>
-            )}
+          <ScrollContent onRefresh={() => Promise.all(queries.map(query => query.refetch()))}>
+            <FeaturedEvents
+              nextEvent={nextEvent}
+              recentEvent={recentEvent}
+              myTickets={ticketsQuery.data}
+              onBrowse={openEvents}
+            />
             <MembershipPrompt membership={membership} query={membershipQuery} />
             {announcements.length > 0 && <Announcements posts={announcements} />}
             {recommendedEvents.length > 0 && (

@@ -7,15 +7,13 @@ import ViewfinderCircleIcon from 'react-native-heroicons/outline/ViewfinderCircl
 
 import Button from '../../components/buttons/Button';
 import ButtonRow from '../../components/buttons/ButtonRow';
-import {useCurrentTime} from '../../hooks/useCurrentTime';
+import Chip from '../../components/chips/Chip';
 import {useGetAgendaQuery, useGetEventQuery} from '../../services/api';
-import {countDaysBetween, getDayKey, SECOND_MS} from '../../utils/dates';
+import {countDaysBetween, getDayKey} from '../../utils/dates';
 import {formatZonedTime, getPhase} from '../../utils/events';
 import {joinWithDot} from '../../utils/text';
 import FeaturedEventCard from './FeaturedEventCard';
 import NextSessionRow from './NextSessionRow';
-
-const CLOCK_INTERVAL_MS = 15 * SECOND_MS;
 
 const ACTIONS = [
   {label: 'Show ticket', icon: TicketIcon, routeName: 'Ticket', variant: 'primary'},
@@ -40,10 +38,9 @@ function getStatusChip(phase, remainingDayCount) {
 }
 
 /** @param {{event: import('../../services/api/generated/schema').EventSummary}} props */
-export default function NextEventCard({event}) {
+export default function NextEventCard({event, now}) {
   const {id: eventId, startsAt, timezone, venueName} = event;
   const navigation = useNavigation();
-  const now = useCurrentTime(CLOCK_INTERVAL_MS);
 
   // Fills the offline cache for the screens that this card opens.
   useGetEventQuery({eventId}, {refetchOnFocus: false});
@@ -61,12 +58,11 @@ export default function NextEventCard({event}) {
     <FeaturedEventCard
       event={event}
       overline={phase === 'upcoming' ? 'Your next event' : 'Your event'}
-      chip={getStatusChip(phase, remainingDayCount)}
+      chip={<Chip {...getStatusChip(phase, remainingDayCount)} />}
       subtitle={joinWithDot(
         phase === 'upcoming' && formatZonedTime(startsAt, timezone),
         venueName,
       )}>
-      {isEventDay && <NextSessionRow event={event} now={now} />}
       <ButtonRow>
         {actions.map(({routeName, ...buttonProps}) => (
           <Button
@@ -78,6 +74,7 @@ export default function NextEventCard({event}) {
           />
         ))}
       </ButtonRow>
+      {isEventDay && <NextSessionRow event={event} now={now} />}
     </FeaturedEventCard>
   );
 }

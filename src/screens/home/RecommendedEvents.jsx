@@ -8,7 +8,7 @@ import Card from '../../components/layout/Card';
 import Section from '../../components/layout/Section';
 import Text from '../../components/text/Text';
 import {spacing} from '../../theme';
-import {formatMonthDay} from '../../utils/dates';
+import {formatShortDate} from '../../utils/dates';
 import {formatOffers} from '../../utils/events';
 import {joinWithDot} from '../../utils/text';
 
@@ -33,7 +33,7 @@ function RecommendedEventCard({event}) {
           {event.title}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {joinWithDot(formatMonthDay(event.startsAt, event.timezone), formatOffers(event.offers))}
+          {joinWithDot(formatShortDate(event.startsAt, event.timezone), formatOffers(event.offers))}
         </Text>
       </View>
     </Card>

@@ -1,8 +1,14 @@
 import {screen} from '@testing-library/react-native';
 
 import {createEvent, createPeriod, createSession, serveEvent} from '../../support/eventFactories';
+import {pressControl} from '../../support/formActions';
 import {renderApp} from '../../support/renderApp';
 import {setUpTestEnvironment} from '../../support/setUpTestEnvironment';
+import {
+  createMyTickets,
+  createRegistration,
+  createRegistrationOptions,
+} from '../../support/ticketFactories';
 
 const environment = setUpTestEnvironment();
 
@@ -10,6 +16,24 @@ function openHome(overrides) {
   const home = {nextEvent: null, recentEvent: null, announcements: [], recommendedEvents: []};
   environment.server.setResponse('GET /home', {...home, ...overrides});
   return renderApp(environment);
+}
+
+function openHomeWithTickets(myTickets) {
+  environment.server.setResponse('GET /me/tickets', createMyTickets(myTickets));
+  environment.server.setResponse(
+    'GET /events/event-1/registration-options',
+    createRegistrationOptions(),
+  );
+  return openHome();
+}
+
+function createWaitlistEntry(overrides) {
+  return {
+    event: createEvent(),
+    ticketTypeId: 'ticket-type-1',
+    offerExpiresAt: '2099-01-01T00:00:00Z',
+    ...overrides,
+  };
 }
 
 test('a user without events sees the empty text', async () => {
@@ -52,4 +76,61 @@ test('a recent event offers the people met there', async () => {
   await openHome({recentEvent: createEvent({contactCount: 3})});
 
   expect(await screen.findByText('You met 3 people')).toBeOnTheScreen();
+});
+
+test('an unpaid hold opens the payment sheet in one tap', async () => {
+  await openHomeWithTickets({unpaidRegistrations: [createRegistration()]});
+
+  await pressControl('Resume payment');
+
+  expect(await screen.findByLabelText('Card number')).toBeOnTheScreen();
+});
+
+test('an open invoice leads to its payment instructions', async () => {
+  const invoice = {
+    reference: 'T-7KQ2M9XD',
+    dueDate: '2099-01-01',
+    amountCents: 24900,
+    currency: 'USD',
+    instructions: 'Pay by bank transfer.',
+  };
+  await openHomeWithTickets({
+    unpaidRegistrations: [createRegistration({status: 'invoiced', invoice})],
+  });
+
+  await pressControl('View invoice');
+
+  expect(await screen.findByText(invoice.instructions)).toBeOnTheScreen();
+});
+
+test('a waitlist offer leads to the registration form', async () => {
+  await openHomeWithTickets({waitlistEntries: [createWaitlistEntry()]});
+
+  await pressControl('Claim your seat');
+
+  expect(await screen.findByText('Continue to payment')).toBeOnTheScreen();
+});
+
+test('a hold that expired after the response is hidden', async () => {
+  const expiredHold = createRegistration({holdExpiresAt: '2020-01-01T00:00:00Z'});
+
+  await openHomeWithTickets({
+    unpaidRegistrations: [expiredHold],
+    waitlistEntries: [createWaitlistEntry()],
+  });
+
+  await screen.findByText('Claim your seat');
+  expect(screen.queryByText('Resume payment')).toBeNull();
+});
+
+test('a waitlist entry without an offer is hidden', async () => {
+  const entry = createWaitlistEntry({offerExpiresAt: null});
+
+  await openHomeWithTickets({
+    unpaidRegistrations: [createRegistration()],
+    waitlistEntries: [entry],
+  });
+
+  await screen.findByText('Resume payment');
+  expect(screen.queryByText('Claim your seat')).toBeNull();
 });
