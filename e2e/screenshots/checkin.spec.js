@@ -52,6 +52,10 @@ test('scanner with a conflict, and Find by name', async ({db, openApp}) => {
 
   await page.getByRole('button', {name: 'Back'}).click();
   await page.getByRole('button', {name: 'Find by name'}).click();
+  await page.getByRole('searchbox').fill('walter');
+  await page.getByText('No ticket in that name').waitFor();
+  await captureScreen(page, 'checkin/find-by-name-no-matches');
+
   await page.getByRole('searchbox').fill('ma');
   await page.getByRole('button', {name: /^Undo/}).first().waitFor();
   await captureScreen(page, 'checkin/find-by-name');

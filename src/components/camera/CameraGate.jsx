@@ -8,6 +8,7 @@ import {useIsAppActive} from '../../hooks/useIsAppActive';
 import {useServices} from '../../services/ServicesContext';
 import {useTheme} from '../../ThemeContext';
 import EmptyState from '../feedback/EmptyState';
+import FontScaleLimit from '../text/FontScaleLimit';
 import Viewfinder from './Viewfinder';
 
 /**
@@ -92,7 +93,9 @@ function CameraNotice({style, ...emptyStateProps}) {
       alwaysBounceVertical={false}
       style={[styles.container, {backgroundColor: colors.background}, style]}
       contentContainerStyle={styles.notice}>
-      <EmptyState icon={VideoCameraSlashIcon} {...emptyStateProps} />
+      <FontScaleLimit>
+        <EmptyState icon={VideoCameraSlashIcon} {...emptyStateProps} />
+      </FontScaleLimit>
     </ScrollView>
   );
 }

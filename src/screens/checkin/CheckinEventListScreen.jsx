@@ -1,17 +1,16 @@
 import QrCodeIcon from 'react-native-heroicons/outline/QrCodeIcon';
+import SignalIcon from 'react-native-heroicons/outline/SignalIcon';
 
 import Chip from '../../components/chips/Chip';
-import DateBadge from '../../components/chips/DateBadge';
 import Banner from '../../components/feedback/Banner';
 import EmptyState from '../../components/feedback/EmptyState';
 import Screen from '../../components/layout/Screen';
-import ListRow from '../../components/lists/ListRow';
+import EventRow from '../../components/lists/EventRow';
 import PagedList from '../../components/lists/PagedList';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useListCheckinEventsInfiniteQuery} from '../../services/api';
 import {MINUTE_MS} from '../../utils/dates';
-import {formatZonedTime, getPhase} from '../../utils/events';
-import {joinWithDot} from '../../utils/text';
+import {getPhase} from '../../utils/events';
 
 export default function CheckinEventListScreen({navigation}) {
   const eventsQuery = useListCheckinEventsInfiniteQuery();
@@ -20,13 +19,13 @@ export default function CheckinEventListScreen({navigation}) {
 
   function renderEvent(event) {
     return (
-      <ListRow
-        leading={<DateBadge instant={event.startsAt} timeZone={event.timezone} />}
-        title={event.title}
-        subtitle={joinWithDot(formatZonedTime(event.startsAt, event.timezone), event.venueName)}
+      <EventRow
+        event={event}
         onPress={() => navigation.navigate('CheckinScanner', {eventId: event.id})}>
-        {getPhase(event, now) === 'inProgress' && <Chip label="Happening now" tone="accent" />}
-      </ListRow>
+        {getPhase(event, now) === 'inProgress' && (
+          <Chip icon={SignalIcon} label="On now" tone="success" />
+        )}
+      </EventRow>
     );
   }
 

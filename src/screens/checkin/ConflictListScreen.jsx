@@ -60,7 +60,8 @@ function ConflictRow({conflict}) {
         </Text>
       )}
       <Text variant="caption" color="textSecondary">
-        Let in at {formatScanTime(scannedAt, timezone)} by {staffName}
+        {firstStaffName ? 'Let in again' : 'Let in'} at {formatScanTime(scannedAt, timezone)} by{' '}
+        {staffName}
       </Text>
     </ListRow>
   );

@@ -12,9 +12,22 @@ import {spacing} from '../../theme';
 import {describeOutcome, describeSeat, formatScanTime} from './scanText';
 import {useCheckIn} from './useCheckIn';
 
+const CHIPS_BY_STATUS = {
+  held: {label: 'Unpaid', tone: 'warning'},
+  cancelled: {label: 'Cancelled', tone: 'danger'},
+};
+
+function getStatusChip({status, checkedInAt}, timeZone) {
+  if (status !== 'checked_in') {
+    return CHIPS_BY_STATUS[status];
+  }
+  const label = `Checked in at ${formatScanTime(checkedInAt, timeZone)}`;
+  return {label, icon: CheckIcon, tone: 'success'};
+}
+
 /** @param {{ticket: import('../../services/api/generated/schema').CheckinTicket}} props */
 export default function TicketHolderRow({event, ticket}) {
-  const {status, holderName, holderEmail, checkedInAt} = ticket;
+  const {status, holderName, holderEmail} = ticket;
   const dispatch = useDispatch();
   const checkInCode = useCheckIn(event.id);
 
@@ -33,6 +46,7 @@ export default function TicketHolderRow({event, ticket}) {
     checked_in: {label: 'Undo', variant: 'secondary', onPress: undoTicketCheckin},
   };
   const action = actionsByStatus[status];
+  const statusChip = getStatusChip(ticket, event.timezone);
 
   return (
     <View style={styles.row}>
@@ -46,15 +60,7 @@ export default function TicketHolderRow({event, ticket}) {
             {holderEmail}
           </Text>
         )}
-        {status === 'checked_in' && (
-          <Chip
-            icon={CheckIcon}
-            tone="success"
-            label={`Checked in at ${formatScanTime(checkedInAt, event.timezone)}`}
-          />
-        )}
-        {status === 'held' && <Chip label="Unpaid" tone="warning" />}
-        {status === 'cancelled' && <Chip label="Cancelled" tone="danger" />}
+        {statusChip && <Chip {...statusChip} style={styles.status} />}
       </View>
       {action && (
         <Button
@@ -78,5 +84,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  details: {flexGrow: 1, flexShrink: 1, flexBasis: 152, gap: 2},
+  details: {flexGrow: 1, maxWidth: '100%', flexBasis: 152},
+  status: {marginTop: 6},
 });

@@ -1,10 +1,5 @@
-import {
-  formatDateTime,
-  formatRelativeTime,
-  formatTimeZoneSuffix,
-  getDayKey,
-} from '../../utils/dates';
-import {formatZonedTime} from '../../utils/events';
+import {formatRelativeTime, getDayKey} from '../../utils/dates';
+import {formatEventInstant, formatZonedTime} from '../../utils/events';
 import {joinWithDot} from '../../utils/text';
 
 const NO_BREAK_SPACE = '\u00A0';
@@ -13,7 +8,7 @@ const NO_BREAK_SPACE = '\u00A0';
 export function formatScanTime(instant, timeZone) {
   return getDayKey(instant, timeZone) === getDayKey(Date.now(), timeZone)
     ? formatZonedTime(instant, timeZone)
-    : formatDateTime(instant, timeZone) + formatTimeZoneSuffix(instant, timeZone);
+    : formatEventInstant(instant, {timezone: timeZone});
 }
 
 export function describeSeat({ticketTypeName, seatNumber, seatCount}) {
@@ -45,7 +40,7 @@ export function describeOutcome(outcome, timeZone) {
   if (result === 'already_checked_in') {
     const scanTime = formatScanTime(checkedInAt, timeZone).replaceAll(' ', NO_BREAK_SPACE);
     const title = `Already checked in at ${scanTime}`;
-    return {tone: 'warning', title, message: joinWithDot(ticket.holderName, ticket.ticketTypeName)};
+    return {tone: 'warning', title, message: `${ticket.holderName}\n${describeSeat(ticket)}`};
   }
   return {tone: 'danger', title: 'Invalid / wrong event', message: describeRejection(outcome)};
 }

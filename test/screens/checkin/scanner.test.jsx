@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {
   createCheckinResponse,
@@ -95,6 +95,16 @@ test('an incomplete typed code shows an error at its field', async () => {
   await pressControl('Check in');
 
   expect(await screen.findByText('A ticket code has 12 letters and digits.')).toBeOnTheScreen();
+});
+
+test('leaving the code field empty shows no error', async () => {
+  await openScanner();
+  await pressControl('Enter code');
+  const input = await screen.findByLabelText('Ticket code');
+
+  await act(async () => fireEvent(input, 'blur'));
+
+  expect(screen.getByText('It’s printed below the QR code.')).toBeOnTheScreen();
 });
 
 test('the flashlight button turns on the torch', async () => {

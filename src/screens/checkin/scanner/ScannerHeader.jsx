@@ -11,7 +11,7 @@ import {sizes, spacing} from '../../../theme';
 import {useTheme} from '../../../ThemeContext';
 import {formatNumber} from '../../../utils/text';
 
-const FADE_HEIGHT = 64;
+const FADE_HEIGHT = 48;
 
 function describeProgress({checked_in: checkedInCount, confirmed: remainingCount}) {
   const ticketCount = checkedInCount + remainingCount;
@@ -29,7 +29,7 @@ export default function ScannerHeader({list, isOverCamera, right, children}) {
         <BackButton icon={XMarkIcon} label="Close the scanner" />
         <View style={styles.titles}>
           <Text role="heading" variant="label" color="onHeader" {...textProps}>
-            {list?.event.title ?? 'Check-in scanner'}
+            {list?.event.title ?? 'Check-in'}
           </Text>
           {list && (
             <Text variant="caption" color="onHeaderSecondary" {...textProps}>

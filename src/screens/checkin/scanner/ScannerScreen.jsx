@@ -21,7 +21,7 @@ import SyncStatus from './SyncStatus';
 import {useScanner} from './useScanner';
 
 const CAMERA_PROMPT = {tone: 'neutral', title: 'Point at a ticket’s QR code'};
-const NO_CAMERA_PROMPT = {tone: 'neutral', title: 'Check in without the camera'};
+const NO_CAMERA_PROMPT = {tone: 'neutral', title: 'Or check in by hand'};
 
 export default function ScannerScreen({navigation, route}) {
   const {eventId} = route.params;

@@ -40,7 +40,7 @@ export default function SyncStatus({eventId, list, hasDownloadFailed}) {
     chips.length > 0 && (
       <ChipRow isCentered>
         {chips.map(chip => (
-          <Chip key={chip.label} {...chip} />
+          <Chip key={chip.label} tone="header" {...chip} />
         ))}
       </ChipRow>
     )
