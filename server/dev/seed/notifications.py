@@ -24,7 +24,7 @@ async def seed_notifications(seed: SeedContext) -> None:
             user_id=user_id,
             category=NotificationCategory.NEWS,
             title=post.title,
-            body=f"Read the new {post.kind}.",
+            body=post.excerpt,
             path=f"/posts/{post.id}/view",
             is_read=index > 0,
             created_at=post.published_at,

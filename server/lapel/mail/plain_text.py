@@ -59,7 +59,7 @@ class PlainTextParser(HTMLParser):
 
 
 def format_line(line: str) -> str:
-    cells = [" ".join(cell.split()) for cell in line.split(CELL_SEPARATOR) if cell.strip()]
+    cells = [" ".join(cell.split()) for cell in line.strip().split(CELL_SEPARATOR)]
     return (": " if len(cells) == 2 else " | ").join(cells)
 
 

@@ -67,11 +67,17 @@ async def update_derived_data(db: AsyncSession, post: Post) -> None:
     post.excerpt = build_excerpt(post.body)
 
 
+async def delete_notifications(db: AsyncSession, post_id: UUID) -> None:
+    await db.execute(delete(Notification).where(Notification.path == build_post_path(post_id)))
+
+
 async def update_post(db: AsyncSession, post_id: UUID, values: PostInput) -> Post:
     """Apply `values`. The job `deliver_due_posts` notifies readers once the post is published."""
     post = await db.get(Post, post_id, with_for_update=True)
     if post is None:
         raise NotFoundError("post")
+    if post.published_at and values.status != PostStatus.PUBLISHED:
+        await delete_notifications(db, post_id)
     post.published_at = compute_publication_time(post, values)
     assign_columns(post, values.model_dump(include=CONTENT_FIELDS))
     await update_derived_data(db, post)
@@ -95,4 +101,4 @@ async def create_post(db: AsyncSession, values: NewPost) -> Post:
 
 async def delete_post(db: AsyncSession, post_id: UUID) -> None:
     await db.execute(delete(Post).where(Post.id == post_id))
-    await db.execute(delete(Notification).where(Notification.path == build_post_path(post_id)))
+    await delete_notifications(db, post_id)

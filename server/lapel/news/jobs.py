@@ -35,7 +35,7 @@ async def notify_audience(db: AsyncSession, post: Post) -> None:
             batch,
             NotificationCategory.NEWS,
             title=post.title,
-            body=f"Read the new {post.kind}.",
+            body=post.excerpt or f"Read the new {post.kind}.",
             path=build_post_path(post.id),
         )
 

@@ -10,7 +10,7 @@ from markupsafe import Markup
 from lapel.formatting import truncate_text
 
 ALLOWED_URL_PREFIXES = ("http://", "https://", "mailto:")
-MAX_EXCERPT_LENGTH = 200
+MAX_EXCERPT_LENGTH = 160
 
 
 class PostParser(MarkdownIt):

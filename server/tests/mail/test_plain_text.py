@@ -33,6 +33,7 @@ def test_list_keeps_its_markers(html, expected_text):
     [
         ("<th>Amount</th><td>$180</td>", "Amount: $180"),
         ("<td>CFO</td><td>$262,000</td><td>+5%</td>", "CFO | $262,000 | +5%"),
+        ("<td>CFO</td><td></td><td>+5%</td>", "CFO |  | +5%"),
     ],
 )
 def test_table_cells_are_separated(cells, expected_text):

@@ -43,6 +43,20 @@ async def test_publishing_notifies_readers(db, publish_post, attendee):
     assert await list_notification_paths(db, attendee) == [f"/posts/{post['id']}/view"]
 
 
+async def test_notification_shows_the_excerpt(db, publish_post):
+    await publish_post(body="Vote by **Friday**.")
+
+    assert await db.scalar(select(Notification.body)) == "Vote by Friday."
+
+
+async def test_unpublishing_deletes_the_notifications(db, publish_post, staff_client, attendee):
+    post = await publish_post()
+
+    await staff_client.put(f"/staff/posts/{post['id']}", json=POST_BODY | {"status": "draft"})
+
+    assert await list_notification_paths(db, attendee) == []
+
+
 async def test_deleting_a_post_deletes_its_notifications(db, publish_post, staff_client, attendee):
     kept_post, deleted_post = await publish_post(), await publish_post()
 
@@ -149,6 +163,15 @@ async def test_concurrent_workers_mail_once(context, staff_client, member, inbox
     assert len(await inbox.fetch_messages(member.email)) == 1
 
 
+async def test_editing_adds_no_notification(db, context, publish_post, staff_client, member):
+    url = f"/staff/posts/{(await publish_post())['id']}"
+
+    await staff_client.put(url, json=POST_BODY)
+    await deliver_due_posts(context)
+
+    assert len(await list_notification_paths(db, member)) == 1
+
+
 async def test_republishing_delivers_nothing(
     db, context, publish_post, staff_client, member, inbox
 ):
@@ -159,7 +182,7 @@ async def test_republishing_delivers_nothing(
     await deliver_due_posts(context)
 
     assert len(await inbox.fetch_messages(member.email)) == 1
-    assert len(await list_notification_paths(db, member)) == 1
+    assert await list_notification_paths(db, member) == []
 
 
 async def test_published_post_can_be_mailed_later(context, publish_post, staff_client, member):

@@ -4,12 +4,13 @@ import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
 import PostArticle from '../../components/news/PostArticle';
 import {useGetPostQuery} from '../../services/api';
+import {hasBlockingError} from '../../utils/errors';
 import PostSkeleton from './PostSkeleton';
 
 export default function PostDetailScreen({route}) {
   const {postId} = route.params;
   const postQuery = useGetPostQuery({postId});
-  const title = postQuery.currentData?.title;
+  const title = hasBlockingError(postQuery) ? null : postQuery.currentData?.title;
 
   return (
     <Screen
