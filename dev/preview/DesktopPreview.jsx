@@ -37,7 +37,7 @@ export default function DesktopPreview() {
       <iframe ref={frameRef} className="phone-frame" title="Lapel" src={window.location.href} />
       <aside className="guide">
         <h1>Lapel</h1>
-        <p>The phone app in a browser, with the real server and a sample association.</p>
+        <p>The phone app in a browser, with the real server and sample data.</p>
 
         <h2>Sign in as</h2>
         <table>
@@ -54,8 +54,8 @@ export default function DesktopPreview() {
 
         <h2>Pay and scan</h2>
         <p>
-          The card <b>4242 4242 4242 4242</b> is approved, and others are declined. To scan, click
-          the viewfinder and choose a picture of a QR code.
+          The card <b>4242 4242 4242 4242</b> is always approved. To scan, click the viewfinder and
+          choose a picture of a QR code.
         </p>
 
         <h2>Open a link</h2>

@@ -17,6 +17,13 @@
   box-shadow: 0 24px 64px rgb(11 18 32 / 30%);
 }
 
+@media (max-height: 780px) {
+  .phone-frame {
+    height: min(844px, 125vh - 60px);
+    scale: 0.8;
+  }
+}
+
 .guide {
   width: 470px;
   max-height: 100vh;
