@@ -2,14 +2,16 @@
 
 from itertools import pairwise
 
-from jinja2.utils import urlize
 from markdown_it import MarkdownIt
 from markdown_it.token import Token
 from markupsafe import Markup
 
 from lapel.formatting import truncate_text
+from lapel.templating import link_urls
 
 ALLOWED_URL_PREFIXES = ("http://", "https://", "mailto:")
+# The time to parse unclosed brackets grows with `maxNesting`, which is 100 by default.
+PARSER_OPTIONS = {"html": False, "breaks": True, "maxNesting": 20}
 MAX_EXCERPT_LENGTH = 160
 
 
@@ -17,7 +19,7 @@ class PostParser(MarkdownIt):
     """Escapes raw HTML, makes URLs absolute, and leaves a link with another scheme as text."""
 
     def __init__(self, public_url: str) -> None:
-        super().__init__("js-default", {"html": False, "breaks": True})
+        super().__init__("js-default", PARSER_OPTIONS)
         self.public_url = public_url
 
     def normalizeLink(self, url: str) -> str:  # noqa: N802
@@ -33,7 +35,7 @@ def link_bare_urls(inline_tokens: list[Token]) -> None:
         if token.tag == "a":
             is_in_link = token.type == "link_open"
         elif token.type == "text" and not is_in_link:
-            token.type, token.content = "html_inline", urlize(token.content)
+            token.type, token.content = "html_inline", str(link_urls(token.content))
 
 
 def render_markdown(text: str, public_url: str) -> Markup:
@@ -46,7 +48,7 @@ def render_markdown(text: str, public_url: str) -> Markup:
 
 def build_excerpt(text: str) -> str:
     """Return the first paragraph of `text` that has words, without its formatting."""
-    parser = MarkdownIt("js-default")
+    parser = MarkdownIt("js-default", PARSER_OPTIONS)
     for opening_token, token in pairwise(parser.parse(text)):
         if opening_token.type == "paragraph_open":
             html = parser.renderer.render([token], parser.options, {})

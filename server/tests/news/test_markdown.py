@@ -27,6 +27,12 @@ def test_url_becomes_one_link(text):
     assert html == '<p><a href="https://example.org">https://example.org</a></p>\n'
 
 
+def test_link_excludes_the_punctuation_around_a_url():
+    html = render_markdown("(www.example.org/a?b&c).", PUBLIC_URL)
+
+    assert '(<a href="https://www.example.org/a?b&amp;c">www.example.org/a?b&amp;c</a>).' in html
+
+
 def test_quote_in_a_bare_url_adds_no_attribute():
     assert '"onclick' not in render_markdown('https://example.org/"onclick="a', PUBLIC_URL)
 

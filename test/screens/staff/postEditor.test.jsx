@@ -1,6 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
-import {createPage, createPost} from '../../support/factories';
+import {createOrganization, createPage, createPost} from '../../support/factories';
 import {fillField, pressControl} from '../../support/formActions';
 import {renderApp} from '../../support/renderApp';
 import {setUpTestEnvironment} from '../../support/setUpTestEnvironment';
@@ -90,6 +90,20 @@ test('a post cannot be published while its image uploads', async () => {
   await pressControl(/library/);
 
   await waitFor(() => expect(screen.getByRole('button', {name: 'Publish'})).toBeDisabled());
+});
+
+test('the list shows a scheduled time in the organization’s time zone', async () => {
+  const post = createPost({
+    status: 'scheduled',
+    publishedAt: '2099-03-01T00:00:00Z',
+    mailRecipientCount: null,
+  });
+  environment.server.setResponse('GET /staff/posts', createPage([post]));
+  environment.server.setResponse('GET /organization', createOrganization({timezone: 'Asia/Tokyo'}));
+
+  await renderApp(environment, {path: '/staff/posts'});
+
+  expect(await screen.findByText(/Mar 1, 9:00\sAM/)).toBeOnTheScreen();
 });
 
 test('a retried creation repeats its client id', async () => {

@@ -33,7 +33,7 @@
 {% if event.description %}
 <section class="card">
   <h2>About this event</h2>
-  <p class="multiline">{{ event.description | urlize }}</p>
+  <p class="multiline">{{ event.description | link_urls }}</p>
 </section>
 {% endif %}
 {% endblock %}

@@ -127,6 +127,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  // A long text scrolls inside the field, so that the toolbar stays above the keyboard.
-  input: {minHeight: 240, maxHeight: 240},
+  input: {minHeight: 220},
 });
