@@ -35,7 +35,7 @@ async def pay_registration(
 async def pay_membership(
     db: Database, context: Context, user: CurrentUser, body: DuesCardPayment
 ) -> MembershipState:
-    await service.pay_dues(db, context.payment_gateway, user, body.tier_id, body.payment_token)
+    await service.pay_dues(db, context.payment_gateway, user, body)
     return await build_membership(db, context.settings, user)
 
 

@@ -10,8 +10,9 @@ from lapel.checkout.confirmation import record_outcome
 from lapel.checkout.gateway_calls import call_gateway
 from lapel.checkout.purchases import describe_registration, describe_term
 from lapel.checkout.refunds import create_refunds
+from lapel.checkout.schemas import DuesCardPayment
 from lapel.errors import InvalidInputError, PaymentDeclinedError, UnavailableError
-from lapel.memberships.terms import confirm_term, prepare_term
+from lapel.memberships.terms import confirm_term, prepare_term, require_unchanged_amount
 from lapel.outages import is_outage
 from lapel.payments.gateway import PaymentGateway, PaymentStatus
 from lapel.payments.models import Payment, PaymentMethod
@@ -89,14 +90,11 @@ async def pay_registration(
 
 
 async def pay_dues(
-    db: AsyncSession,
-    gateway: PaymentGateway | None,
-    user: User,
-    tier_id: UUID | None,
-    payment_token: str,
+    db: AsyncSession, gateway: PaymentGateway | None, user: User, request: DuesCardPayment
 ) -> None:
-    term = await prepare_term(db, user, tier_id)
+    term = await prepare_term(db, user, request.tier_id)
+    require_unchanged_amount(term, request.expected_amount_cents)
     if term.amount_cents == 0:
         await confirm_term(db, term.id)
     else:
-        await charge_card(db, gateway, describe_term(term), payment_token)
+        await charge_card(db, gateway, describe_term(term), request.payment_token)

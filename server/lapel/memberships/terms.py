@@ -6,9 +6,10 @@ from sqlalchemy import Select, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.models import User
+from lapel.accounts.sessions import SignInRequiredError
 from lapel.clock import get_current_time
 from lapel.errors import InvalidInputError, NotAllowedError, NotFoundError
-from lapel.formatting import format_date
+from lapel.formatting import format_date, format_money
 from lapel.memberships.member_numbers import retire_member_number
 from lapel.memberships.models import Membership, MembershipTerm, MembershipTier
 from lapel.memberships.renewal_dates import compute_next_expiry_date, compute_renewal_start_date
@@ -41,6 +42,12 @@ def require_not_lifetime(membership: Membership) -> None:
         raise InvalidInputError("renewal_not_open", "A lifetime membership needs no renewal.")
 
 
+def require_unchanged_amount(term: MembershipTerm, expected_amount_cents: int | None) -> None:
+    if expected_amount_cents not in (None, term.amount_cents):
+        amount = format_money(term.amount_cents, term.currency)
+        raise InvalidInputError("price_changed", f"The dues are now {amount}. You weren’t charged.")
+
+
 async def require_open_renewal(db: AsyncSession, user: User, membership: Membership) -> None:
     if is_awaiting_verification(membership, user):
         raise NotAllowedError("verification_required", "Verify your email address first.")
@@ -60,6 +67,10 @@ async def prepare_term(db: AsyncSession, user: User, tier_id: UUID | None) -> Me
     The membership stays locked, so the caller adds its pending payment in the same transaction.
     """
     membership = await lock_membership(db, user.id)
+    # The account may have been deleted since the request was authenticated.
+    await db.refresh(user)
+    if not user.is_active:
+        raise SignInRequiredError
     if membership:
         await require_open_renewal(db, user, membership)
 

@@ -3,10 +3,11 @@ from datetime import date
 
 import pytest
 
-from dev.fake_gateway import DECLINED_TOKEN
+from dev.fake_gateway import APPROVED_TOKEN, DECLINED_TOKEN
+from lapel.account_deletion.service import delete_account
 from lapel.memberships.member_numbers import allocate_member_numbers
 from lapel.memberships.terms import confirm_term, prepare_term
-from tests.support.checkout import pay_dues
+from tests.support.checkout import pay_dues, wait_until_blocked
 from tests.support.factories import create_tier, create_user
 
 
@@ -57,6 +58,25 @@ async def test_concurrent_renewals_extend_the_term_once(
 
     membership = await fetch_membership()
     assert (membership["expiryDate"], len(membership["payments"])) == ("2028-04-04", 1)
+
+
+async def test_changed_price_is_not_charged(enroll_attendee, attendee_client):
+    await enroll_attendee(expiry_date=date(2027, 4, 4))
+    body = {"paymentToken": APPROVED_TOKEN, "expectedAmountCents": 17000}
+
+    response = await attendee_client.post("/me/membership/payments", json=body)
+
+    assert (response.status_code, response.json().get("code")) == (422, "price_changed")
+
+
+async def test_account_that_is_being_deleted_cannot_join(db, tier, attendee, attendee_client):
+    await delete_account(db, attendee, erases_messages=False)
+    request = asyncio.create_task(pay_dues(attendee_client, tier))
+    await wait_until_blocked(db)
+
+    await db.commit()
+
+    assert (await request).status_code == 401
 
 
 async def test_term_is_confirmed_once(db, attendee, enroll_attendee):

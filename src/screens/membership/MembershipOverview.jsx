@@ -12,11 +12,13 @@ import DuesHistory from '../../components/membership/DuesHistory';
 import MembershipCard from '../../components/membership/MembershipCard';
 import BottomSheet from '../../components/sheets/BottomSheet';
 import Text from '../../components/text/Text';
-import {useGetOrganizationQuery} from '../../services/api';
-import {formatCalendarDate} from '../../utils/dates';
+import {useGetMembershipQuery, useGetOrganizationQuery} from '../../services/api';
+import {formatCalendarDate, SECOND_MS} from '../../utils/dates';
 import {hasMemberRights} from '../../utils/membership';
 import DuesInvoice from './DuesInvoice';
 import RenewalCard from './RenewalCard';
+
+const POLLING_INTERVAL_MS = 5 * SECOND_MS;
 
 /** @param {{membership: import('../../utils/membership').Membership}} props */
 export default function MembershipOverview({membership, checkout, onRefresh}) {
@@ -24,6 +26,11 @@ export default function MembershipOverview({membership, checkout, onRefresh}) {
   const [isQrCodeVisible, setIsQrCodeVisible] = useState(false);
   const {benefits, graceEndDate, invoice, payments, status, verificationUrl} = membership;
   const isPaymentPending = payments.some(payment => payment.status === 'pending');
+  useGetMembershipQuery(undefined, {
+    skip: !isPaymentPending,
+    pollingInterval: POLLING_INTERVAL_MS,
+    skipPollingIfUnfocused: true,
+  });
 
   return (
     <ScrollContent onRefresh={onRefresh}>

@@ -21,6 +21,14 @@ import {formatCalendarDate} from '../../utils/dates';
  * @property {boolean} [isInvoiced]
  */
 
+// Another card would not help after these, so the sheet closes and the screen shows the new state.
+const FINAL_ERROR_CODES = [
+  'payment_in_progress',
+  'payment_pending',
+  'price_changed',
+  'renewal_not_open',
+];
+
 function showPaymentResult({expiryDate, payments}) {
   showToast(
     payments[0]?.status === 'pending'
@@ -31,7 +39,7 @@ function showPaymentResult({expiryDate, payments}) {
 
 /**
  * `startCheckout(offer)` takes a DuesOffer. `sheetProps` are for PaymentSheet, and null until it
- * first opens. `onComplete` runs after a payment or an invoice, once the sheet has closed.
+ * first opens. `onComplete` runs once the sheet has closed, unless the user cancelled it.
  */
 export function useDuesCheckout({onComplete} = {}) {
   const {data: organization} = useGetOrganizationQuery();
@@ -60,8 +68,16 @@ export function useDuesCheckout({onComplete} = {}) {
   }
 
   async function payByCard(paymentToken) {
-    const duesCardPayment = {paymentToken, tierId: offer.tierId};
-    showPaymentResult(await payMembership({duesCardPayment}).unwrap());
+    const {tierId, priceCents} = offer;
+    const duesCardPayment = {paymentToken, tierId, expectedAmountCents: priceCents};
+    try {
+      showPaymentResult(await payMembership({duesCardPayment}).unwrap());
+    } catch (error) {
+      if (!FINAL_ERROR_CODES.includes(error.code)) {
+        throw error;
+      }
+      showToast({message: error.message, tone: 'warning'});
+    }
     completeCheckout();
   }
 

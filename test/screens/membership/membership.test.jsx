@@ -1,6 +1,7 @@
-import {act, screen, userEvent} from '@testing-library/react-native';
+import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 
 import {createPage} from '../../support/factories';
+import {fillField, pressControl} from '../../support/formActions';
 import {createMembership, createTier} from '../../support/membershipFactories';
 import {renderApp} from '../../support/renderApp';
 import {setUpTestEnvironment} from '../../support/setUpTestEnvironment';
@@ -13,6 +14,36 @@ function openMembership(membershipState, tiers = [createTier()]) {
   environment.server.setResponse('GET /tiers', createPage(tiers));
   return renderApp(environment, {path: '/membership'});
 }
+
+async function renewByCard() {
+  await pressControl('Renew · $180');
+  await fillField('Card number', '4242424242424242');
+  await fillField('Expiry', '1299');
+  await fillField('Security code', '123');
+  await pressControl('Pay $180.00');
+}
+
+test('a card payment names the amount that the sheet showed', async () => {
+  environment.server.setResponse('POST /me/membership/payments', createMembership());
+  await openMembership(createMembership());
+
+  await renewByCard();
+
+  await waitFor(() =>
+    expect(environment.server.getRequests('POST /me/membership/payments')).toMatchObject([
+      {body: {expectedAmountCents: 18000}},
+    ]),
+  );
+});
+
+test('an unconfirmed payment closes the sheet', async () => {
+  environment.server.setError('POST /me/membership/payments', 503, {code: 'payment_pending'});
+  await openMembership(createMembership());
+
+  await renewByCard();
+
+  await waitFor(() => expect(screen.queryAllByLabelText('Card number').length).toBe(0));
+});
 
 test('the new expiry date shows before payment', async () => {
   await openMembership(createMembership());
