@@ -1,18 +1,18 @@
 import {useMemo} from 'react';
 
 import {useListConnectionsInfiniteQuery} from '../services/api';
+import {OFFLINE_ERROR} from '../utils/errors';
 import {matchesSearch} from '../utils/text';
 import {transformPages} from '../utils/transformPages';
 import {useIsOnline} from './useIsOnline';
 
-// The offline cache holds the first page, so it has the largest size that the server allows.
 const PAGE_SIZE = 100;
 
 function matchesFilters({contact, notes, tags, metAtEvent}, {query, tag, eventId}) {
   return (
-    (!tag || tags.includes(tag)) &&
+    (!tag || tags.some(candidate => candidate.toLowerCase() === tag.toLowerCase())) &&
     (!eventId || metAtEvent?.id === eventId) &&
-    (!query || matchesSearch(query, contact.name, contact.company, notes, tags))
+    (!query || matchesSearch(query, contact.name, contact.company, contact.interests, notes, tags))
   );
 }
 
@@ -28,5 +28,10 @@ export function useContactList({query, tag, eventId} = {}) {
       ),
     [eventId, isOnline, listQuery.data, query, tag],
   );
+
+  // A page that is not cached may hold a match.
+  if (!isOnline && listQuery.hasNextPage && data.pages.every(page => page.items.length === 0)) {
+    return {...listQuery, data, currentData: undefined, error: OFFLINE_ERROR};
+  }
   return {...listQuery, data};
 }

@@ -1,10 +1,12 @@
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {useSelector} from 'react-redux';
 
 import {useContactList} from '../../hooks/useContactList';
 import {useScheduledReminders} from '../../hooks/useScheduledReminders';
 import {useGetCardQuery, useGetContactOverviewQuery} from '../../services/api';
 import {selectFollowUps} from '../../store/connectionOutbox';
+
+const MAX_CACHED_CONTACT_COUNT = 500;
 
 function createReminder({id, contact, followUpAt}) {
   return {
@@ -16,10 +18,21 @@ function createReminder({id, contact, followUpAt}) {
   };
 }
 
+function useContactPrefetch() {
+  const {data, fetchNextPage, hasNextPage, isError, isFetching} = useContactList();
+  const contactCount = data?.pages.flatMap(page => page.items).length;
+
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError && contactCount < MAX_CACHED_CONTACT_COUNT) {
+      fetchNextPage();
+    }
+  }, [contactCount, fetchNextPage, hasNextPage, isError, isFetching]);
+}
+
 /** Caches the card and the contacts for offline use, and schedules the follow-up reminders. */
 export function useNetworkEffects() {
   useGetCardQuery();
-  useContactList();
+  useContactPrefetch();
   useGetContactOverviewQuery();
 
   const followUps = useSelector(selectFollowUps);

@@ -3,6 +3,7 @@ import {selectCacheDirectory, selectCurrentUser} from '../../store/sessionSlice'
 
 // The session stores the account, and an older copy must not replace it.
 const UNSTORED_ENDPOINTS = ['getAccount'];
+const FULLY_STORED_LISTS = ['listConnections'];
 
 function getStorageKey(state, queryCacheKey) {
   return `${selectCacheDirectory(state)}/responses/${queryCacheKey}`;
@@ -13,7 +14,14 @@ export function readStoredResponse(queryCacheKey) {
     JSON.parse(await storage.getItem(getStorageKey(getState(), queryCacheKey)));
 }
 
-/** Stores a query's current data: the first page of a list, and never a search result. */
+/** Returns the first page, or for `FULLY_STORED_LISTS` all loaded pages as one. */
+function buildStoredPage(endpointName, pages) {
+  return FULLY_STORED_LISTS.includes(endpointName)
+    ? {items: pages.flatMap(page => page.items), nextCursor: pages.at(-1).nextCursor}
+    : pages[0];
+}
+
+/** Stores a query's current data, unless it is a search result. */
 export function storeResponse(queryCacheKey) {
   return async (dispatch, getState, {storage}) => {
     const state = getState();
@@ -21,7 +29,7 @@ export function storeResponse(queryCacheKey) {
     const isExcluded = UNSTORED_ENDPOINTS.includes(endpointName) || originalArgs?.query;
 
     if (data && selectCurrentUser(state) && !isExcluded) {
-      const response = data.pageParams ? data.pages[0] : data;
+      const response = data.pageParams ? buildStoredPage(endpointName, data.pages) : data;
       await storage.setItem(getStorageKey(state, queryCacheKey), JSON.stringify(response));
     }
   };
