@@ -13,7 +13,7 @@ async function scanAndReturn(scannerPage, cardPage, name) {
   await scannerPage.getByRole('button', {name: 'Back'}).click();
 }
 
-test('acceptance 7: two scans of a card create one connection, for the scanner only', async ({
+test('acceptance check 7: two scans of a card create one connection, for the scanner only', async ({
   db,
   openApp,
 }) => {

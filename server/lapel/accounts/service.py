@@ -12,7 +12,7 @@ from lapel.clock import get_current_time
 from lapel.errors import InvalidInputError, NotFoundError
 from lapel.files.service import delete_image
 
-CARD_TOKEN_BYTES = 16
+PUBLIC_TOKEN_BYTES = 16
 
 
 class EmailTakenError(InvalidInputError):
@@ -65,8 +65,12 @@ def update_profile(user: User, profile: ProfileUpdate) -> None:
         user.terms_accepted_at = get_current_time()
 
 
+def generate_public_token() -> str:
+    return secrets.token_hex(PUBLIC_TOKEN_BYTES)
+
+
 def reset_card_token(user: User) -> None:
-    user.card_token = secrets.token_hex(CARD_TOKEN_BYTES)
+    user.card_token = generate_public_token()
 
 
 async def replace_photo(db: AsyncSession, user: User, image_id: UUID | None) -> None:

@@ -44,7 +44,8 @@ def select_filtered_connections(
         search_vector = User.search_vector.concat(Connection.search_vector)
         statement = statement.where(search_vector.bool_op("@@")(SEARCH_QUERY))
     if has_tag:
-        statement = statement.where(Connection.tags.contains(bindparam("tags")))
+        tag = func.unnest(Connection.tags).column_valued()
+        statement = statement.where(func.lower(bindparam("tag")).in_(select(func.lower(tag))))
     if has_event:
         statement = statement.where(Connection.met_at_event_id == bindparam("event_id"))
     return statement
@@ -84,7 +85,7 @@ async def list_connections(
         parameters={
             "owner_id": owner.id,
             "query": query,
-            "tags": [tag.lower()] if tag else [],
+            "tag": tag,
             "event_id": event_id,
         },
     )
@@ -98,8 +99,8 @@ async def list_all_connections(db: AsyncSession, owner: User) -> list[Connection
 
 async def get_overview(db: AsyncSession, owner: User) -> ContactOverview:
     is_owned = Connection.owner_id == owner.id
-    tag = func.unnest(Connection.tags).label("tag")
-    tags = select(tag).where(is_owned).distinct().order_by(tag).correlate(None)
+    tag = select(func.unnest(Connection.tags).label("tag")).where(is_owned).subquery().c.tag
+    tags = select(func.min(tag)).group_by(func.lower(tag)).order_by(func.lower(tag))
     totals = await db.execute(
         select(func.count(), func.array(tags.scalar_subquery())).where(is_owned)
     )

@@ -2,12 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.models import DELETED_USER_NAME, User
 from lapel.connections.models import Connection
-from lapel.connections.schemas import Contact, UserProfile
+from lapel.connections.schemas import Contact
 from lapel.errors import NotFoundError
 
 # What `build_contact` reads.
@@ -42,12 +41,3 @@ async def get_active_user(db: AsyncSession, user_id: UUID) -> User:
     if user is None or not user.is_active:
         raise NotFoundError("profile")
     return user
-
-
-async def build_profile(db: AsyncSession, viewer: User, user: User) -> UserProfile:
-    connection = await db.scalar(
-        select(Connection).filter_by(owner_id=viewer.id, contact_user_id=user.id)
-    )
-    return UserProfile.build_from(
-        build_contact(viewer, user, connection), connection_id=connection and connection.id
-    )

@@ -9,6 +9,7 @@ from lapel.accounts.dependencies import CurrentUser
 from lapel.accounts.models import User
 from lapel.connections import cards, contacts, exports, profiles, service
 from lapel.connections.models import Connection
+from lapel.connections.responses import build_profile
 from lapel.connections.schemas import (
     ConnectionDetail,
     ConnectionRequest,
@@ -37,7 +38,7 @@ async def get_visible_user(db: AsyncSession, viewer: User, user_id: UUID) -> Use
 
 @router.get("/profiles/{user_id}")
 async def get_profile(db: Database, user: CurrentUser, user_id: UUID) -> UserProfile:
-    return await profiles.build_profile(db, user, await get_visible_user(db, user, user_id))
+    return await build_profile(db, user, await get_visible_user(db, user, user_id))
 
 
 @router.post("/connections", status_code=201, responses={200: {"model": ConnectionDetail}})

@@ -2,11 +2,22 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from lapel.accounts.schemas import PersonSummary
 from lapel.events.schemas import EventSummary
-from lapel.schemas import Instant, RequestSchema, ResponseSchema, TagList
+from lapel.schemas import Instant, RequestSchema, ResponseSchema, Tag
+
+
+def deduplicate_tags(tags: list[str]) -> list[str]:
+    """Keep the first spelling of each tag, so that an acronym keeps its capitals."""
+    spellings: dict[str, str] = {}
+    for tag in tags:
+        spellings.setdefault(tag.lower(), tag)
+    return list(spellings.values())
+
+
+ContactTags = Annotated[list[Tag], Field(max_length=50), AfterValidator(deduplicate_tags)]
 
 
 class BusinessCard(ResponseSchema):
@@ -29,6 +40,7 @@ class Contact(DirectoryEntry):
 
 class UserProfile(Contact):
     connection_id: UUID | None
+    can_message: bool
 
 
 class ConnectionDetail(ResponseSchema):
@@ -64,7 +76,7 @@ class ConnectionUpdate(RequestSchema):
     """An omitted field keeps its value."""
 
     notes: Annotated[str, Field(max_length=2000)] = ""
-    tags: TagList = Field(default_factory=list)
+    tags: ContactTags = Field(default_factory=list)
     met_at_event_id: UUID | None = None
     follow_up_at: Instant | None = None
 

@@ -7,12 +7,13 @@ from sqlalchemy import delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from lapel.accounts.blocks import build_block_condition
 from lapel.accounts.models import User
 from lapel.clock import get_current_time
 from lapel.connections.models import Connection
 from lapel.connections.schemas import ConnectionUpdate
 from lapel.connections.visibility import select_ticketed_event_ids
-from lapel.errors import InvalidInputError, NotFoundError
+from lapel.errors import InvalidInputError, NotAllowedError, NotFoundError
 from lapel.events.models import Event
 
 
@@ -40,6 +41,8 @@ async def create_connection(
     """Add `contact` to the contacts of `owner`, and return False if it was already there."""
     if owner.id == contact.id:
         raise InvalidInputError("own_card", "That’s your own card.")
+    if not has_card and await db.scalar(select(build_block_condition(contact.id, owner.id))):
+        raise NotAllowedError("contact_unavailable", "This person can’t be added to your contacts.")
 
     now = get_current_time()
     # Without a card, `scanned_at` would let anyone probe which events `contact` attended.

@@ -5,7 +5,6 @@ harm an owner with two phones, and keeping it would leave a stranger's other acc
 contacts and conversations.
 """
 
-import secrets
 from uuid import UUID
 
 from sqlalchemy import update
@@ -13,7 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.account_deletion.service import erase_user
 from lapel.accounts.models import AuthSession, User, WithheldSharing
-from lapel.accounts.service import CARD_TOKEN_BYTES
+from lapel.accounts.service import generate_public_token
 from lapel.accounts.sessions import create_session, lock_session_user
 from lapel.audit.models import AuditEntry
 from lapel.connections.models import Connection
@@ -52,7 +51,7 @@ async def start_sign_up_review(db: AsyncSession, user: User) -> None:
     await db.execute(
         update(Membership)
         .where(Membership.user_id == user.id)
-        .values(verification_token=secrets.token_hex(CARD_TOKEN_BYTES))
+        .values(verification_token=generate_public_token())
     )
 
 

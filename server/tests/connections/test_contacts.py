@@ -42,6 +42,22 @@ async def test_query_matches_name_company_notes_and_tags(add_contact, member_cli
     assert await list_names(member_client, query=query) == ["Tomás Reyes"]
 
 
+async def test_tags_keep_their_first_spelling(add_contact, member_client):
+    connection = await add_contact()
+    body = {"tags": ["CFO Circle", "cfo circle"]}
+
+    response = await member_client.patch(f"/connections/{connection.id}", json=body)
+
+    assert response.json()["tags"] == ["CFO Circle"]
+
+
+async def test_overview_merges_the_spellings_of_a_tag(add_contact, member_client):
+    await add_contact(tags=["FX"])
+    await add_contact(tags=["fx"])
+
+    assert len((await member_client.get("/connections/overview")).json()["tags"]) == 1
+
+
 async def test_tag_filters_contacts(add_contact, member_client):
     await add_contact("Ada", tags=["mentor"])
     await add_contact("Ben", tags=["speaker"])
@@ -62,7 +78,7 @@ async def test_update_keeps_omitted_fields(add_contact, member_client):
 
     response = await member_client.patch(f"/connections/{connection.id}", json={"tags": ["FX"]})
 
-    assert (response.json()["notes"], response.json()["tags"]) == ("Met at lunch", ["fx"])
+    assert (response.json()["notes"], response.json()["tags"]) == ("Met at lunch", ["FX"])
 
 
 async def test_event_is_editable(db, add_contact, member_client):

@@ -82,6 +82,29 @@ async def test_blocked_user_cannot_add_blocker(db, listed_member, member, member
     assert response.status_code == 404
 
 
+async def test_blocked_user_cannot_add_blocker_from_a_conversation(
+    db, attendee, attendee_client, member
+):
+    await create_direct_conversation(db, member, attendee)
+    await save_row(db, Block(blocker_id=member.id, blocked_id=attendee.id))
+
+    response = await connect_to(attendee_client, member)
+
+    assert response.status_code == 403
+
+
+async def test_directory_member_can_be_messaged(listed_member, member_client):
+    assert (await member_client.get(f"/profiles/{listed_member.id}")).json()["canMessage"] is True
+
+
+async def test_fellow_group_member_cannot_be_messaged_before_connect(
+    db, staff_user, member, attendee, attendee_client
+):
+    await create_group(db, staff_user, [member, attendee])
+
+    assert (await attendee_client.get(f"/profiles/{member.id}")).json()["canMessage"] is False
+
+
 async def test_profile_of_hidden_user_is_not_found(attendee, member_client):
     response = await member_client.get(f"/profiles/{attendee.id}")
 

@@ -70,6 +70,51 @@ test('an offline search filters the cached contacts', async () => {
   expect(screen.getByText('Tomás Reyes')).toBeOnTheScreen();
 });
 
+function setSecondContactPage(response) {
+  const firstPage = {items: [createConnection({tags: ['mentor']})], nextCursor: 'second'};
+  environment.server.setHandler('GET /connections', ({params}) =>
+    params.cursor ? response : {body: firstPage},
+  );
+}
+
+test('contacts beyond the first page show from the cache', async () => {
+  const {server, services} = environment;
+  const contact = createContact({id: 'user-3', name: 'Zoë Webb'});
+  setSecondContactPage({body: createPage([createConnection({id: 'connection-2', contact})])});
+  await renderApp(environment);
+  await waitFor(async () => {
+    const key = (await services.storage.getAllKeys()).find(name => /listConnections/.test(name));
+    expect(await services.storage.getItem(key)).toContain(contact.name);
+  });
+  await screen.unmountAsync();
+  server.setUnresponsive('GET /connections');
+
+  await openNetworkTab();
+
+  expect(await screen.findByText(contact.name)).toBeOnTheScreen();
+});
+
+test('an offline search of an incomplete cache asks for a connection', async () => {
+  setSecondContactPage({status: 500});
+  await openNetworkTab();
+  await screen.findByRole('button', {name: /Mentor/});
+  await act(async () => environment.services.network.setIsOnline(false));
+
+  fireEvent.changeText(screen.getByRole('searchbox'), 'webb');
+
+  expect(await screen.findByText('No connection')).toBeOnTheScreen();
+});
+
+test('a profile offers Message only if a conversation can start', async () => {
+  const profile = createContact({connectionId: null, canMessage: false});
+  environment.server.setResponse(`GET /profiles/${profile.id}`, profile);
+
+  await renderApp(environment, {path: `/profiles/${profile.id}`});
+
+  await screen.findByText('Connect');
+  expect(screen.queryByText('Message')).not.toBeOnTheScreen();
+});
+
 test('the directory combines the typed text with the interest', async () => {
   await openNetworkTab();
   await userEvent.press(screen.getByText('Directory'));

@@ -10,7 +10,7 @@ import {useConnectAction} from '../useConnectAction';
 
 /** @param {{profile: import('../../../services/api/generated/schema').UserProfile}} props */
 export default function ProfileActions({profile}) {
-  const {id: userId, connectionId} = profile;
+  const {id: userId, canMessage, connectionId} = profile;
   const navigation = useNavigation();
   const user = useCurrentUser();
   const connectAction = useConnectAction(profile);
@@ -39,7 +39,7 @@ export default function ProfileActions({profile}) {
       ) : (
         <Button label="Connect" size="compact" variant="accent" {...connectAction} />
       )}
-      <MessageButton userId={userId} variant={connectionId ? 'accent' : 'header'} />
+      {canMessage && <MessageButton userId={userId} variant={connectionId ? 'accent' : 'header'} />}
     </ButtonRow>
   );
 }
