@@ -51,12 +51,10 @@ test('sign up', async ({db, openApp}) => {
   await captureScreen(page, 'profile/setup');
 });
 
-test('mailed link', async ({createApiClient, db, inbox, openApp, page: browserPage}) => {
+test('mailed link', async ({createApiClient, db, inbox, openApp}) => {
   const {email} = await findUser(db, 'Tomás Reyes');
   await (await createApiClient(null)).post('/auth/link', {email});
   const {url} = await waitForChallenge(inbox, email, /sign-in link/);
-  await browserPage.goto(url);
-  await captureScreen(browserPage, 'auth/landing-page');
 
   const page = await openApp(await findUser(db, 'Amara Okafor'), {path: '/auth/link/expired'});
   await getButton(page, 'Back to the app').waitFor();
@@ -65,6 +63,20 @@ test('mailed link', async ({createApiClient, db, inbox, openApp, page: browserPa
   await openLink(page, url);
   await getButton(page, 'Switch accounts').waitFor();
   await captureScreen(page, 'auth/link-other-account');
+});
+
+test('sign-up review', async ({db, inbox, openApp}) => {
+  const {email} = await findUser(db, 'Helen Varga');
+  await db.query('UPDATE users SET is_email_verified = false WHERE email = $1', [email]);
+  const page = await openApp(null);
+  await fillField(page, 'Email', email);
+  await getButton(page, 'Email me a sign-in link').click();
+  await openLink(page, (await waitForChallenge(inbox, email, /sign-in link/)).url);
+  await getButton(page, 'No, someone else').waitFor();
+  await captureScreen(page, 'auth/sign-up-review');
+
+  await getButton(page, 'No, someone else').click();
+  await captureScreen(page, 'auth/sign-up-rejection');
 });
 
 test('me and edit profile', async ({db, openApp}) => {
@@ -102,6 +114,9 @@ test('settings', async ({db, openApp}) => {
   });
   await page.getByText('Contact support').waitFor();
   await captureScreen(page, 'settings/settings');
+
+  await page.getByRole('switch', {name: 'Membership'}).evaluate(row => row.scrollIntoView());
+  await captureScreen(page, 'settings/settings-scrolled');
 
   await getButton(page, 'Change password').click();
   await captureScreen(page, 'settings/change-password');

@@ -2,6 +2,8 @@ import {countDaysBetween, formatCalendarDate, getDayKey} from './dates';
 import {formatPrice} from './money';
 import {formatCount} from './text';
 
+const DAYS_PER_YEAR = 365;
+
 /** @typedef {import('../services/api/generated/schema').MembershipDetail} Membership */
 
 /**
@@ -46,6 +48,9 @@ export function formatValidity({status, expiryDate}) {
 /** "Expires in 20 days", "Expires today" or "Expired 3 days ago". */
 export function formatExpiryCountdown({expiryDate, statusDate}) {
   const dayCount = countDaysBetween(statusDate, expiryDate);
+  if (dayCount < -DAYS_PER_YEAR) {
+    return 'Expired over a year ago';
+  }
   if (dayCount < 0) {
     return `Expired ${formatCount(-dayCount, 'day')} ago`;
   }

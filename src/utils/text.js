@@ -59,6 +59,11 @@ export function formatTag(tag) {
   return tag.charAt(0).toUpperCase() + tag.slice(1);
 }
 
+/** For display only: a zero-width space lets a long address wrap before its "@" and dots. */
+export function formatEmail(email) {
+  return email.replace(/[@.]/g, '\u200b$&');
+}
+
 /** Joins the non-empty `parts`: "Controller · Fieldstone". */
 export function joinWithDot(...parts) {
   return parts.filter(Boolean).join(' · ');

@@ -38,6 +38,7 @@ test.each([
   ['2097-04-03', 'Expires in 1 day'],
   ['2097-04-04', 'Expires today'],
   ['2097-04-07', 'Expired 3 days ago'],
+  ['2099-04-07', 'Expired over a year ago'],
 ])('on %s, the countdown is "%s"', (statusDate, expectedText) => {
   expect(formatExpiryCountdown(createMembership({statusDate}))).toBe(expectedText);
 });

@@ -1,6 +1,7 @@
 import {
   countCodePoints,
   formatCount,
+  formatEmail,
   formatFileSize,
   getInitials,
   joinWithDot,
@@ -9,6 +10,10 @@ import {
 
 test('countCodePoints counts a surrogate pair once', () => {
   expect(countCodePoints('a😀')).toBe(2);
+});
+
+test('formatEmail allows a line break before each separator', () => {
+  expect(formatEmail('a.li@example.org').split('\u200b')).toEqual(['a', '.li', '@example', '.org']);
 });
 
 test.each([

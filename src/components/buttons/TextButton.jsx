@@ -1,6 +1,6 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
 
-import {sizes} from '../../theme';
+import {sizes, spacing} from '../../theme';
 import {useTheme} from '../../ThemeContext';
 import Icon from '../graphics/Icon';
 import Text from '../text/Text';
@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
+    paddingVertical: spacing.sm,
   },
   label: {flexShrink: 1, textAlign: 'center'},
   compactLabel: {fontSize: 13, lineHeight: 18},

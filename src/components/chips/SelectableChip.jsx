@@ -8,11 +8,17 @@ import Icon from '../graphics/Icon';
 import Text from '../text/Text';
 
 /** `role` is 'radio' for one choice of several, or 'checkbox' for an independent toggle. */
-export default function SelectableChip({label, role = 'checkbox', isSelected, ...pressableProps}) {
+export default function SelectableChip({
+  label,
+  role = 'checkbox',
+  isSelected,
+  hasOutline = role === 'checkbox',
+  ...pressableProps
+}) {
   const {colors} = useTheme();
   const isCheckbox = role === 'checkbox';
   const backgroundColor = isSelected ? colors.primary : colors.surface;
-  const borderColor = isCheckbox && !isSelected ? colors.border : backgroundColor;
+  const borderColor = hasOutline && !isSelected ? colors.border : backgroundColor;
 
   return (
     <Touchable
@@ -36,7 +42,12 @@ export default function SelectableChip({label, role = 'checkbox', isSelected, ..
 }
 
 const styles = StyleSheet.create({
-  touchTarget: {minHeight: sizes.touchTarget, flexShrink: 1, justifyContent: 'center'},
+  touchTarget: {
+    minHeight: sizes.touchTarget,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

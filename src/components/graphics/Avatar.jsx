@@ -11,9 +11,9 @@ const MAX_THUMBNAIL_SIZE = 64;
 
 /** The initials stay behind the photo, so they show while it loads or if it fails to load. */
 export default function Avatar({person, size = sizes.touchTarget, style}) {
-  const {id, name, photoUrl, thumbnailUrl} = person ?? {};
+  const {id, name, photoUrl, thumbnailUrl, isDeleted} = person ?? {};
   const tint = selectById(avatarTints, id ?? name);
-  const initials = getInitials(name);
+  const initials = isDeleted ? '' : getInitials(name);
   const url = size <= MAX_THUMBNAIL_SIZE ? (thumbnailUrl ?? photoUrl) : (photoUrl ?? thumbnailUrl);
 
   return (

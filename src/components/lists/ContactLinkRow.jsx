@@ -2,6 +2,7 @@ import EnvelopeIcon from 'react-native-heroicons/outline/EnvelopeIcon';
 import PhoneIcon from 'react-native-heroicons/outline/PhoneIcon';
 
 import {useServices} from '../../services/ServicesContext';
+import {formatEmail} from '../../utils/text';
 import {showToast} from '../feedback/toast';
 import ListRow from './ListRow';
 
@@ -33,7 +34,7 @@ export default function ContactLinkRow({type, address, ...rowProps}) {
   return (
     <ListRow
       icon={icon}
-      title={address}
+      title={type === 'email' ? formatEmail(address) : address}
       subtitle={label}
       chevron={false}
       // A tablet has no app for `tel:` links.

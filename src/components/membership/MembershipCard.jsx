@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {radii, shadows, spacing} from '../../theme';
 import {useTheme} from '../../ThemeContext';
@@ -13,6 +13,9 @@ import Text from '../text/Text';
 import MembershipStatusChip from './MembershipStatusChip';
 
 const QR_CODE_SIZE = 110;
+// Beyond either limit, the name does not fit beside the QR code.
+const MIN_WIDE_LAYOUT_WIDTH = 375;
+const MAX_SHORT_NAME_LENGTH = 24;
 // Keys of the theme's colors. Only a card that gives member rights is gold.
 const VALID_PALETTE = {start: 'membershipCardStart', end: 'membershipCardEnd', text: 'onAccent'};
 const INVALID_PALETTE = {start: 'fieldBorder', end: 'border', text: 'text'};
@@ -39,7 +42,7 @@ export default function MembershipCard({
       onPress={onPress}
       style={[styles.card, {boxShadow: isCompact ? shadows.card : shadows.floating}]}
       {...touchableProps}>
-      <View style={styles.face}>
+      <View style={[styles.face, isCompact && styles.compactFace]}>
         <Gradient startColor={colors[palette.start]} endColor={colors[palette.end]} />
         <RingPattern centerX="88%" centerY="100%" color={palette.text} />
         <FontScaleLimit>
@@ -51,26 +54,32 @@ export default function MembershipCard({
 }
 
 function FullContent({membership, logoUrl, color}) {
+  const {width, fontScale} = useWindowDimensions();
+  const isWide =
+    width / fontScale >= MIN_WIDE_LAYOUT_WIDTH && membership.name.length <= MAX_SHORT_NAME_LENGTH;
+  const statusChip = <CardStatusChip membership={membership} />;
+  const heading = <CardHeading membership={membership} color={color} />;
+
   return (
-    <>
+    <View style={styles.fullContent}>
       <View style={styles.topRow}>
-        <View style={styles.organization}>
-          {Boolean(logoUrl) && <Logo size={40} url={logoUrl} />}
-          <Text variant="label" color={color} style={styles.organizationName}>
-            {membership.organizationName}
-          </Text>
-        </View>
-        <CardStatusChip membership={membership} />
+        {Boolean(logoUrl) && <Logo size={40} url={logoUrl} />}
+        <Text variant="label" color={color} style={styles.organizationName}>
+          {membership.organizationName}
+        </Text>
+        {isWide && statusChip}
       </View>
+      {!isWide && heading}
       <View style={styles.bottomRow}>
-        <CardDetails membership={membership} color={color}>
-          <Text variant="title" color={color}>
-            {membership.name}
-          </Text>
+        <View style={styles.texts}>
+          {isWide ? heading : <View style={styles.stackedChip}>{statusChip}</View>}
           <Text variant="captionStrong" color={color}>
             No. {membership.memberNumber}
           </Text>
-        </CardDetails>
+          <Text variant="captionStrong" color={color}>
+            {formatValidity(membership)}
+          </Text>
+        </View>
         <QrCode
           value={membership.verificationUrl}
           size={QR_CODE_SIZE}
@@ -78,33 +87,37 @@ function FullContent({membership, logoUrl, color}) {
           style={styles.qrCode}
         />
       </View>
-    </>
+    </View>
   );
 }
 
 function CompactContent({membership, color}) {
   return (
-    <View style={styles.topRow}>
-      <CardDetails membership={membership} color={color}>
-        <Text variant="title" color={color}>
-          No. {membership.memberNumber}
+    <>
+      <View style={styles.compactTopRow}>
+        <Text variant="overline" color={color} style={styles.tier}>
+          {membership.tier}
         </Text>
-      </CardDetails>
-      <CardStatusChip membership={membership} />
-    </View>
+        <CardStatusChip membership={membership} />
+      </View>
+      <Text variant="title" color={color}>
+        No. {membership.memberNumber}
+      </Text>
+      <Text variant="captionStrong" color={color}>
+        {formatValidity(membership)}
+      </Text>
+    </>
   );
 }
 
-/** `children` go between the tier and the validity. */
-function CardDetails({membership, color, children}) {
+function CardHeading({membership: {tier, name}, color}) {
   return (
-    <View style={styles.texts}>
+    <View style={styles.heading}>
       <Text variant="overline" color={color}>
-        {membership.tier}
+        {tier}
       </Text>
-      {children}
-      <Text variant="captionStrong" color={color}>
-        {formatValidity(membership)}
+      <Text variant="title" color={color}>
+        {name}
       </Text>
     </View>
   );
@@ -117,25 +130,21 @@ function CardStatusChip({membership}) {
 
 const styles = StyleSheet.create({
   card: {borderRadius: radii.card},
-  face: {gap: spacing.xxl, padding: spacing.xl, borderRadius: radii.card, overflow: 'hidden'},
-  topRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.md},
-  bottomRow: {
+  face: {padding: spacing.xl, borderRadius: radii.card, overflow: 'hidden'},
+  compactFace: {paddingVertical: spacing.lg},
+  fullContent: {gap: spacing.lg},
+  topRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-    gap: spacing.md,
-  },
-  organization: {
-    flexGrow: 1,
-    maxWidth: '100%',
-    flexBasis: 180,
-    flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.sm,
+    marginBottom: spacing.xs,
   },
-  organizationName: {flex: 1},
-  // With no flex basis, a long name or large text moves the QR code to the next line.
-  texts: {flexGrow: 1, maxWidth: '100%', gap: 2},
+  compactTopRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  bottomRow: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm},
+  organizationName: {flex: 1, alignSelf: 'center'},
+  tier: {flex: 1},
+  heading: {gap: 2},
+  texts: {flex: 1, gap: 2},
+  stackedChip: {marginBottom: spacing.xs},
   qrCode: {alignSelf: 'flex-end'},
 });

@@ -9,8 +9,9 @@ import RingPattern from '../../components/graphics/RingPattern';
 import FontScaleLimit from '../../components/text/FontScaleLimit';
 import Text from '../../components/text/Text';
 import {useIsOnline} from '../../hooks/useIsOnline';
+import {useIsWindowTall} from '../../hooks/useIsWindowTall';
 import {useGetOrganizationQuery} from '../../services/api';
-import {radii, spacing} from '../../theme';
+import {radii, sizes, spacing} from '../../theme';
 import {useTheme} from '../../ThemeContext';
 
 const APP_NAME = 'Lapel';
@@ -22,22 +23,33 @@ export default function AuthLayout({title, subtitle, hasBackButton = false, chil
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
+  // On a short screen, the whole brand would push the form's last action out of view.
+  const isCompact = !useIsWindowTall();
   const [brandTop, setBrandTop] = useState(0);
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
       style={[styles.screen, {backgroundColor: colors.header}]}>
-      <RingPattern centerX="50%" centerY={insets.top + brandTop + LOGO_SIZE / 2} />
+      {isCompact ? (
+        <RingPattern />
+      ) : (
+        <RingPattern centerX="50%" centerY={insets.top + brandTop + LOGO_SIZE / 2} />
+      )}
       <ScrollView
         bounces={false}
         keyboardShouldPersistTaps="handled"
         style={{marginTop: insets.top}}
         contentContainerStyle={styles.content}>
         <View style={styles.header}>
-          <FontScaleLimit>
-            <Brand onLayout={event => setBrandTop(event.nativeEvent.layout.y)} />
+          <View
+            style={styles.spacer}
+            onLayout={event => setBrandTop(event.nativeEvent.layout.height)}
+          />
+          <FontScaleLimit maxScale={1}>
+            <Brand isCompact={isCompact} />
           </FontScaleLimit>
+          <View style={styles.spacer} />
           {hasBackButton && <BackButton style={styles.backButton} />}
         </View>
         <View
@@ -59,15 +71,17 @@ export default function AuthLayout({title, subtitle, hasBackButton = false, chil
   );
 }
 
-function Brand({onLayout}) {
+function Brand({isCompact}) {
   const {name, logoUrl} = useGetOrganizationQuery().data ?? {};
 
   return (
-    <View style={styles.brand} onLayout={onLayout}>
-      <Logo size={LOGO_SIZE} />
-      <Text variant="display" color="onHeader" style={styles.appName}>
-        {APP_NAME}
-      </Text>
+    <View style={styles.brand}>
+      <View style={[styles.logotype, isCompact && styles.compactLogotype]}>
+        <Logo size={isCompact ? sizes.touchTarget : LOGO_SIZE} />
+        <Text variant="display" color="onHeader">
+          {APP_NAME}
+        </Text>
+      </View>
       <View style={styles.organization}>
         {Boolean(logoUrl) && <Logo size={ORGANIZATION_LOGO_SIZE} url={logoUrl} />}
         <Text color="onHeaderSecondary" style={styles.organizationName}>
@@ -81,10 +95,12 @@ function Brand({onLayout}) {
 const styles = StyleSheet.create({
   screen: {flex: 1},
   content: {flexGrow: 1},
-  header: {flexGrow: 1, justifyContent: 'center', padding: spacing.xl},
+  header: {flexGrow: 1, paddingHorizontal: spacing.xl},
+  spacer: {flexGrow: 1, minHeight: spacing.md},
   backButton: {position: 'absolute', top: spacing.md, left: spacing.xl},
   brand: {alignItems: 'center', gap: spacing.xs},
-  appName: {marginTop: spacing.sm},
+  logotype: {alignItems: 'center', gap: spacing.md},
+  compactLogotype: {flexDirection: 'row'},
   // Reserving the line keeps the logo still while the name loads.
   organization: {
     minHeight: ORGANIZATION_LOGO_SIZE,

@@ -1,5 +1,5 @@
 import Button from '../../components/buttons/Button';
-import Text from '../../components/text/Text';
+import EmailText from '../../components/text/EmailText';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {getErrorMessage, isRefusal} from '../../utils/errors';
 import AuthLayout from './AuthLayout';
@@ -14,8 +14,8 @@ export default function AuthLinkScreen({navigation, route}) {
   if (status === 'needsSwitch') {
     const subtitle = (
       <>
-        This link is for <Text variant="label">{link.email}</Text>. Using it signs you out of{' '}
-        <Text variant="label">{user.email}</Text> on this phone.
+        This link signs you out on this phone, and signs you in as
+        <EmailText email={link.email} />
       </>
     );
     return (
@@ -29,7 +29,12 @@ export default function AuthLinkScreen({navigation, route}) {
     return (
       <AuthLayout
         title="Sign in first"
-        subtitle={`This link confirms ${link.email} as a new address. Sign in to the account that asked for the change, with its current address, then open the link again.`}>
+        subtitle={
+          <>
+            Sign in with your current address. Then open this link again to change it to
+            <EmailText email={link.email} />
+          </>
+        }>
         <Button label={closeLabel} onPress={closeScreen} />
       </AuthLayout>
     );

@@ -5,7 +5,7 @@ import Button from '../../components/buttons/Button';
 import SendCodeButton from '../../components/buttons/SendCodeButton';
 import FormCodeField from '../../components/form/FormCodeField';
 import FormError from '../../components/form/FormError';
-import Text from '../../components/text/Text';
+import EmailText from '../../components/text/EmailText';
 import {useRequestLinkMutation, useVerifyLinkMutation} from '../../services/api';
 import {startSession} from '../../store/sessionThunks';
 import {codeFormSchema} from '../../utils/accountSchemas';
@@ -29,8 +29,8 @@ export default function CodeEntryScreen({route}) {
 
   const subtitle = (
     <>
-      We sent a link and a code to <Text variant="label">{email}</Text>. Use either one to{' '}
-      {resetsPassword ? 'choose a new password' : 'sign in'}.
+      To {resetsPassword ? 'choose a new password' : 'sign in'}, use the link or code we sent to
+      <EmailText email={email} />
     </>
   );
 

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 
+import Button from '../../components/buttons/Button';
 import Banner from '../../components/feedback/Banner';
 import QrCode from '../../components/graphics/QrCode';
 import ScrollContent from '../../components/layout/ScrollContent';
@@ -70,6 +71,9 @@ export default function MembershipOverview({membership, checkout, onRefresh}) {
       <BottomSheet
         isVisible={isQrCodeVisible}
         title="Verify membership"
+        footer={
+          <Button label="Done" variant="secondary" onPress={() => setIsQrCodeVisible(false)} />
+        }
         onClose={() => setIsQrCodeVisible(false)}>
         <QrCode value={verificationUrl} size={264} label="Enlarged membership QR code" />
         <Text color="textSecondary" style={styles.explanation}>

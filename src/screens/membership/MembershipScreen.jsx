@@ -39,7 +39,10 @@ export default function MembershipScreen({navigation}) {
           <DuesHistory title="Past payments" payments={query.data.payments} />
         </TierComparison>
       ) : (
-        <Screen title="Membership" overlap={membership ? CARD_OVERLAP : false}>
+        <Screen
+          title="Membership"
+          overlap={membership ? CARD_OVERLAP : false}
+          offlineMessage={membership ? 'Showing your saved card' : undefined}>
           <QueryBoundary query={query} skeleton={<CardSkeleton cardCount={2} />}>
             {renderContent}
           </QueryBoundary>

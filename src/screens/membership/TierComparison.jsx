@@ -39,7 +39,7 @@ export default function TierComparison({title, actionLabel, initialTierId, check
   );
 
   return (
-    <Screen title={title} footer={footer}>
+    <Screen title={title} footer={footer} offlineMessage="Connect to continue">
       <QueryBoundary query={tiersQuery} skeleton={<CardSkeleton cardCount={2} />}>
         {() => (
           <ScrollContent onRefresh={tiersQuery.refetch}>

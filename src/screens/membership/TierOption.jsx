@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.md,
   },
-  name: {flexGrow: 1, flexShrink: 1},
+  name: {flexGrow: 1, maxWidth: '100%'},
   benefit: {flexDirection: 'row', gap: spacing.md},
   texts: {flex: 1},
 });

@@ -3,10 +3,10 @@ import {StyleSheet, View} from 'react-native';
 import Avatar from '../../components/graphics/Avatar';
 import ScreenHeader from '../../components/layout/ScreenHeader';
 import Text from '../../components/text/Text';
+import {useIsWindowTall} from '../../hooks/useIsWindowTall';
 import {spacing} from '../../theme';
 import {joinWithDot} from '../../utils/text';
 import {useIsKeyboardVisible} from './useIsKeyboardVisible';
-import {useIsWindowTall} from './useIsWindowTall';
 
 /** The header of a profile or contact. `children` are its buttons, hidden while typing. */
 export default function PersonHeader({person, right, children}) {
@@ -21,11 +21,7 @@ export default function PersonHeader({person, right, children}) {
       {!isCollapsed && (
         <>
           <View style={[styles.identity, !isTall && styles.compactIdentity]}>
-            <Avatar
-              person={person.isDeleted ? {id: person.id} : person}
-              size={isTall ? 84 : 52}
-              style={styles.avatar}
-            />
+            <Avatar person={person} size={isTall ? 84 : 52} style={styles.avatar} />
             <Text role="heading" variant="title" color="onHeader" {...textProps}>
               {person.name}
             </Text>

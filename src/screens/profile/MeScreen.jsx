@@ -1,4 +1,5 @@
 import Cog6ToothIcon from 'react-native-heroicons/outline/Cog6ToothIcon';
+import IdentificationIcon from 'react-native-heroicons/outline/IdentificationIcon';
 import NewspaperIcon from 'react-native-heroicons/outline/NewspaperIcon';
 import PencilSquareIcon from 'react-native-heroicons/outline/PencilSquareIcon';
 import QrCodeIcon from 'react-native-heroicons/outline/QrCodeIcon';
@@ -57,6 +58,7 @@ export default function MeScreen({navigation}) {
           <MembershipPrompt query={membershipQuery} />
         )}
         <RowGroup>
+          {!membershipQuery.data && renderLinkRow(IdentificationIcon, 'Membership', 'Membership')}
           {renderLinkRow(QrCodeIcon, 'My card', 'MyCard')}
           {renderLinkRow(TicketIcon, 'My tickets', 'MyTickets')}
           {renderLinkRow(NewspaperIcon, 'News', 'NewsList')}

@@ -11,6 +11,7 @@ import ImageSourceSheet from '../../components/sheets/ImageSourceSheet';
 import Text from '../../components/text/Text';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {invalidateTag, useDeletePhotoMutation} from '../../services/api';
 import {uploadFile} from '../../services/api/transfers';
 import {useServices} from '../../services/ServicesContext';
@@ -26,6 +27,7 @@ export default function PhotoPicker() {
   const {colors} = useTheme();
   const {compressor} = useServices();
   const user = useCurrentUser();
+  const isTextLarge = useIsTextLarge();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [deletePhoto] = useDeletePhotoMutation();
 
@@ -56,9 +58,11 @@ export default function PhotoPicker() {
         )}
         <View style={styles.texts}>
           <Text variant="label">{label}</Text>
-          <Text variant="caption" color="textSecondary">
-            It helps people remember you.
-          </Text>
+          {!isTextLarge && (
+            <Text variant="caption" color="textSecondary">
+              It helps people remember you.
+            </Text>
+          )}
         </View>
         {isBusy && <ActivityIndicator aria-hidden color={colors.text} />}
       </Touchable>

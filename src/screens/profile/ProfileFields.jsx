@@ -10,17 +10,18 @@ import Section from '../../components/layout/Section';
 import RowGroup from '../../components/lists/RowGroup';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useGetOrganizationQuery} from '../../services/api';
+import {formatEmail} from '../../utils/text';
 import PhotoPicker from './PhotoPicker';
 import {MAX_BIO_LENGTH, MAX_INTEREST_COUNT} from './profileForm';
 
-/** The fields that Profile setup and Edit profile share. */
+/** The fields of Profile setup and Edit profile. What a new user must not miss comes first. */
 export default function ProfileFields() {
   return (
     <>
       <BusinessCardFields />
-      <InterestsSection />
+      <DirectorySwitch />
+      <AboutSection />
       <ContactSection />
-      <PrivacySection />
     </>
   );
 }
@@ -48,27 +49,45 @@ function BusinessCardFields() {
         label="Company"
         autoCapitalize="words"
         textContentType="organizationName"
-        nextName="bio"
       />
-      <FormTextField name="bio" label="Bio" multiline characterLimit={MAX_BIO_LENGTH} />
     </Card>
   );
 }
 
-function InterestsSection() {
+function DirectorySwitch() {
+  const {isMember} = useCurrentUser();
+
+  return (
+    <RowGroup>
+      <FormSwitch
+        name="directoryVisible"
+        title="Show me in the directory"
+        subtitle={
+          isMember
+            ? 'Members can find and message you.'
+            : 'Once you join, members can find and message you.'
+        }
+      />
+    </RowGroup>
+  );
+}
+
+function AboutSection() {
   const interestTags = useGetOrganizationQuery().data?.interestTags ?? [];
 
   return (
-    <Section title="Interests">
+    <Section title="About you">
       <Card>
         <FormTagPicker
           name="interests"
+          label="Interests"
           suggestions={interestTags}
           canAddTags={interestTags.length === 0}
           addLabel="Add an interest"
           maxCount={MAX_INTEREST_COUNT}
           hint="We recommend events that match these."
         />
+        <FormTextField name="bio" label="Bio" multiline characterLimit={MAX_BIO_LENGTH} />
       </Card>
     </Section>
   );
@@ -83,9 +102,9 @@ function ContactSection() {
       <Card>
         <PickerField
           label="Email"
-          valueText={email}
+          valueText={formatEmail(email)}
           icon={PencilSquareIcon}
-          hint={pendingEmail && `Changes to ${pendingEmail} once you verify it.`}
+          hint={pendingEmail && `Changes to ${formatEmail(pendingEmail)} once you verify it.`}
           onPress={() => navigation.navigate(pendingEmail ? 'VerifyEmail' : 'ChangeEmail')}
         />
         <FormTextField
@@ -96,25 +115,7 @@ function ContactSection() {
           hint="Staff and anyone who scans or opens your card can see your email and phone."
         />
       </Card>
-    </Section>
-  );
-}
-
-function PrivacySection() {
-  const {isMember} = useCurrentUser();
-
-  return (
-    <Section title="Privacy">
       <RowGroup>
-        <FormSwitch
-          name="directoryVisible"
-          title="Show me in the directory"
-          subtitle={
-            isMember
-              ? 'Other members can find and message you.'
-              : 'Once you’re a member, other members can find and message you.'
-          }
-        />
         <FormSwitch
           name="sharesContactDetails"
           title="Share details on Connect"

@@ -14,7 +14,7 @@ import ExpandableText from '../../components/text/ExpandableText';
 import Text from '../../components/text/Text';
 import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {spacing} from '../../theme';
-import {formatTag, joinWithDot} from '../../utils/text';
+import {formatEmail, formatTag, joinWithDot} from '../../utils/text';
 
 /** @param {{user: import('../../services/api/generated/schema').Account}} props */
 export default function ProfileSummary({user}) {
@@ -24,7 +24,7 @@ export default function ProfileSummary({user}) {
   return (
     <Card>
       <View style={[styles.identity, isTextLarge && styles.stackedIdentity]}>
-        <Avatar person={user} size={64} />
+        <Avatar person={user} size={64} style={styles.avatar} />
         <View style={styles.texts}>
           <Text role="heading" variant="title">
             {user.name}
@@ -46,7 +46,7 @@ export default function ProfileSummary({user}) {
       )}
       <Divider />
       <View style={styles.details}>
-        <Detail icon={EnvelopeIcon} text={user.email} />
+        <Detail icon={EnvelopeIcon} text={formatEmail(user.email)} />
         {Boolean(user.phone) && <Detail icon={PhoneIcon} text={user.phone} />}
         {user.isMember && (
           <Detail
@@ -77,6 +77,7 @@ function Detail({icon, text}) {
 const styles = StyleSheet.create({
   identity: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   stackedIdentity: {flexDirection: 'column', alignItems: 'stretch'},
+  avatar: {alignSelf: 'flex-start'},
   texts: {flexShrink: 1, gap: 2},
   details: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: 6},
   detail: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6},

@@ -3,6 +3,7 @@ import EnvelopeIcon from 'react-native-heroicons/outline/EnvelopeIcon';
 
 import Card from '../../components/layout/Card';
 import ListRow from '../../components/lists/ListRow';
+import {formatEmail} from '../../utils/text';
 
 /** @param {{user: import('../../services/api/generated/schema').Account}} props */
 export default function VerificationPrompt({user: {isEmailVerified, pendingEmail}}) {
@@ -17,7 +18,11 @@ export default function VerificationPrompt({user: {isEmailVerified, pendingEmail
         icon={EnvelopeIcon}
         tone="warning"
         title={pendingEmail ? 'Verify your new email' : 'Verify your email'}
-        subtitle={pendingEmail ?? 'Receive tickets and memberships sent to your address'}
+        subtitle={
+          pendingEmail
+            ? formatEmail(pendingEmail)
+            : 'Receive tickets and memberships sent to your address'
+        }
         onPress={() => navigation.navigate('VerifyEmail')}
       />
     </Card>

@@ -7,6 +7,7 @@ import Section from '../../components/layout/Section';
 import ListRow from '../../components/lists/ListRow';
 import RowGroup from '../../components/lists/RowGroup';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {formatEmail} from '../../utils/text';
 
 export default function AccountSection() {
   const navigation = useNavigation();
@@ -20,7 +21,7 @@ export default function AccountSection() {
           icon={EnvelopeIcon}
           hasIconCircle={false}
           title={needsVerification ? 'Verify email' : 'Change email'}
-          subtitle={user.pendingEmail ?? user.email}
+          subtitle={formatEmail(user.pendingEmail ?? user.email)}
           onPress={() => navigation.navigate(needsVerification ? 'VerifyEmail' : 'ChangeEmail')}
         />
         <ListRow

@@ -1,6 +1,7 @@
 import FormEmailField from '../../components/form/FormEmailField';
 import FormScreen from '../../components/form/FormScreen';
 import Card from '../../components/layout/Card';
+import EmailText from '../../components/text/EmailText';
 import Text from '../../components/text/Text';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useRequestEmailChangeMutation} from '../../services/api';
@@ -27,8 +28,8 @@ export default function ChangeEmailScreen({navigation}) {
       onSubmit={submitEmail}>
       <Card>
         <Text color="textSecondary">
-          You keep signing in with <Text variant="label">{user.email}</Text> until you verify the
-          new address.
+          Until you verify the new address, you keep signing in with
+          <EmailText email={user.email} />
         </Text>
         <FormEmailField label="New email" submitsForm={user.isIdentityConfirmed} />
       </Card>

@@ -2,6 +2,7 @@ import {showToast} from '../../components/feedback/toast';
 import FormNewPasswordField from '../../components/form/FormNewPasswordField';
 import FormScreen from '../../components/form/FormScreen';
 import Card from '../../components/layout/Card';
+import EmailText from '../../components/text/EmailText';
 import Text from '../../components/text/Text';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useChangePasswordMutation} from '../../services/api';
@@ -29,8 +30,8 @@ export default function ChangePasswordScreen({navigation}) {
       onSubmit={submitPassword}>
       <Card>
         <Text color="textSecondary">
-          Choose a password for <Text variant="label">{user.email}</Text>. Saving it signs you out
-          on your other devices.
+          A new password signs out every other device that uses
+          <EmailText email={user.email} />
         </Text>
         <FormNewPasswordField
           name="newPassword"

@@ -7,8 +7,10 @@ import Icon from '../../components/graphics/Icon';
 import Section from '../../components/layout/Section';
 import ListRow from '../../components/lists/ListRow';
 import RowGroup from '../../components/lists/RowGroup';
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {useOpenUrl} from '../../hooks/useOpenUrl';
 import {useGetOrganizationQuery} from '../../services/api';
+import {formatEmail} from '../../utils/text';
 
 export default function HelpSection() {
   const {supportEmail, termsUrl, privacyUrl} = useGetOrganizationQuery().data ?? {};
@@ -23,7 +25,7 @@ export default function HelpSection() {
           <ExternalLinkRow
             icon={LifebuoyIcon}
             title="Contact support"
-            subtitle={supportEmail}
+            subtitle={formatEmail(supportEmail)}
             url={`mailto:${supportEmail}`}
           />
         )}
@@ -40,12 +42,15 @@ export default function HelpSection() {
 
 function ExternalLinkRow({url, ...rowProps}) {
   const openUrl = useOpenUrl();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <ListRow
       role="link"
       hasIconCircle={false}
-      trailing={<Icon icon={ArrowTopRightOnSquareIcon} size={18} color="textSecondary" />}
+      trailing={
+        !isTextLarge && <Icon icon={ArrowTopRightOnSquareIcon} size={18} color="textSecondary" />
+      }
       onPress={() => openUrl(url)}
       {...rowProps}
     />

@@ -7,6 +7,7 @@ import Card from '../../components/layout/Card';
 import Section from '../../components/layout/Section';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useSendConfirmationCodeMutation} from '../../services/api';
+import {formatEmail} from '../../utils/text';
 
 /** Asks for the password or a mailed code, unless the user has just used a sign-in link. */
 export default function IdentityFields() {
@@ -26,7 +27,7 @@ export default function IdentityFields() {
     <Section title="Confirm it’s you">
       <Card>
         {values.usesCode ? (
-          <FormCodeField hint={`We send it to ${user.email}.`} submitsForm />
+          <FormCodeField hint={`We send it to ${formatEmail(user.email)}.`} submitsForm />
         ) : (
           <FormTextField
             name="currentPassword"

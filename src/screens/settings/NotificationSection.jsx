@@ -10,7 +10,7 @@ import {useUpdateNotificationPreferenceMutation} from '../../services/api';
 const CATEGORY_ROWS = [
   {category: 'messages', title: 'Messages', subtitle: 'Alerts, and an email if they stay unread'},
   {category: 'events', title: 'Events', subtitle: 'Reminders and updates for your tickets'},
-  {category: 'news', title: 'News', subtitle: 'Announcements and newsletters'},
+  {category: 'news', title: 'News', subtitle: 'Newsletters and notices'},
   {category: 'membership', title: 'Membership', subtitle: 'Renewal reminders'},
 ];
 

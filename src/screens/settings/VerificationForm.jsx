@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {Formik} from 'formik';
+import {useEffect, useEffectEvent} from 'react';
 import {useDispatch} from 'react-redux';
 
 import Button from '../../components/buttons/Button';
@@ -10,6 +11,7 @@ import FormError from '../../components/form/FormError';
 import Card from '../../components/layout/Card';
 import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
+import EmailText from '../../components/text/EmailText';
 import Text from '../../components/text/Text';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {
@@ -20,7 +22,11 @@ import {
 } from '../../services/api';
 import {startSession} from '../../store/sessionThunks';
 import {codeFormSchema} from '../../utils/accountSchemas';
+import {MINUTE_MS} from '../../utils/dates';
 import {createSubmitHandler} from '../../utils/forms';
+
+// A code lasts 15 minutes, and the user needs some of them to find it.
+const MAX_SIGN_UP_CODE_AGE_MS = 10 * MINUTE_MS;
 
 /** Verifies the pending address of `user` if there is one, and otherwise the current address. */
 export default function VerificationForm({user, wasJustSent}) {
@@ -31,6 +37,15 @@ export default function VerificationForm({user, wasJustSent}) {
   const [sendVerificationMail] = useSendVerificationMailMutation();
   const [verifyLink] = useVerifyLinkMutation();
   const email = user.pendingEmail ?? user.email;
+
+  const [sendFirstCode] = useAsyncAction(() => sendVerificationMail().unwrap());
+  const handleMount = useEffectEvent(() => {
+    const hasSignUpCode = Date.now() - Date.parse(user.createdAt) < MAX_SIGN_UP_CODE_AGE_MS;
+    if (!wasJustSent && !hasSignUpCode) {
+      sendFirstCode();
+    }
+  });
+  useEffect(() => handleMount(), []);
 
   const submitCode = createSubmitHandler(async ({verificationCode}) => {
     const challengeAnswer = {email, verificationCode};
@@ -61,8 +76,8 @@ export default function VerificationForm({user, wasJustSent}) {
             <FormError />
             <Card>
               <Text color="textSecondary">
-                We sent a link and a code to <Text variant="label">{email}</Text>. Open the link on
-                this phone, or enter the code.
+                On this phone, use the link or code we sent to
+                <EmailText email={email} />
               </Text>
               <FormCodeField submitsWhenComplete hint="A code works for 15 minutes." />
               <SendCodeButton

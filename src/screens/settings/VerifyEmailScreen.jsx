@@ -4,6 +4,7 @@ import EmptyState from '../../components/feedback/EmptyState';
 import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {formatEmail} from '../../utils/text';
 import VerificationForm from './VerificationForm';
 
 export default function VerifyEmailScreen({navigation, route}) {
@@ -19,7 +20,7 @@ export default function VerifyEmailScreen({navigation, route}) {
           icon={CheckBadgeIcon}
           tone="success"
           title="You’re all set"
-          message={`${user.email} is verified. Use it to sign in.`}
+          message={`${formatEmail(user.email)} is verified. Use it to sign in.`}
           action={{label: 'Done', onPress: () => navigation.goBack()}}
         />
       </ScrollContent>

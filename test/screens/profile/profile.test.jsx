@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {createAccount} from '../../support/factories';
 import {fillField, pressControl} from '../../support/formActions';
@@ -26,6 +26,25 @@ test('an unverified address shows a prompt', async () => {
   await openMeTab({isEmailVerified: false});
 
   expect(screen.getByText('Verify your email')).toBeOnTheScreen();
+});
+
+test('the prompt sends a new code once the one from sign-up has expired', async () => {
+  environment.server.setResponse('POST /me/verification-mail', null);
+  await openMeTab({isEmailVerified: false, createdAt: '2026-01-05T12:00:00Z'});
+
+  await pressControl(/Verify your email/);
+
+  await waitFor(() =>
+    expect(environment.server.getRequests('POST /me/verification-mail')).toHaveLength(1),
+  );
+});
+
+test('Membership stays reachable when it fails to load', async () => {
+  environment.server.setError('GET /me/membership', 500);
+
+  await openMeTab();
+
+  expect(await screen.findByRole('button', {name: 'Membership'})).toBeOnTheScreen();
 });
 
 test('leaving Edit profile with unsaved edits asks first', async () => {

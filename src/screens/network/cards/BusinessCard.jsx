@@ -4,11 +4,12 @@ import Avatar from '../../../components/graphics/Avatar';
 import QrCode from '../../../components/graphics/QrCode';
 import Card from '../../../components/layout/Card';
 import Text from '../../../components/text/Text';
+import {useIsTextLarge} from '../../../hooks/useIsTextLarge';
+import {useIsWindowTall} from '../../../hooks/useIsWindowTall';
 import {radii, spacing} from '../../../theme';
 import {useTheme} from '../../../ThemeContext';
-import {joinWithDot} from '../../../utils/text';
+import {formatEmail, joinWithDot} from '../../../utils/text';
 import TagChips from '../TagChips';
-import {useIsWindowTall} from '../useIsWindowTall';
 
 const AVATAR_SIZE = 88;
 const AVATAR_BORDER_WIDTH = 4;
@@ -19,8 +20,16 @@ const MAX_INTEREST_COUNT = 3;
 export default function BusinessCard({user, url}) {
   const {colors} = useTheme();
   const position = joinWithDot(user.title, user.company);
-  // On a short screen, the interests would push the QR code out of view.
-  const showsInterests = useIsWindowTall() && user.interests.length > 0;
+  const isTextLarge = useIsTextLarge();
+  // The QR code must be in view without scrolling.
+  const isQrCodeFirst = !useIsWindowTall() || isTextLarge;
+  const qrCode = (
+    <QrCode
+      value={url}
+      label="Business card QR code"
+      style={[styles.qrCode, {borderColor: colors.border}]}
+    />
+  );
 
   return (
     <View>
@@ -28,6 +37,7 @@ export default function BusinessCard({user, url}) {
         <Avatar person={user} size={AVATAR_SIZE} />
       </View>
       <Card style={styles.card}>
+        {isQrCodeFirst && qrCode}
         <View>
           <Text role="heading" variant="title" style={styles.name}>
             {user.name}
@@ -38,17 +48,17 @@ export default function BusinessCard({user, url}) {
             </Text>
           )}
         </View>
-        {showsInterests && (
+        {user.interests.length > 0 && (
           <TagChips isCentered tags={user.interests.slice(0, MAX_INTEREST_COUNT)} />
         )}
-        <QrCode
-          value={url}
-          label="Business card QR code"
-          style={[styles.qrCode, {borderColor: colors.border}]}
-        />
-        <Text variant="caption" color="textSecondary" style={styles.centered}>
-          {joinWithDot(user.email, user.phone)}
-        </Text>
+        {!isQrCodeFirst && qrCode}
+        <View style={styles.details}>
+          {[formatEmail(user.email), user.phone].filter(Boolean).map(detail => (
+            <Text key={detail} variant="caption" color="textSecondary" style={styles.detail}>
+              {detail}
+            </Text>
+          ))}
+        </View>
       </Card>
     </View>
   );
@@ -65,5 +75,12 @@ const styles = StyleSheet.create({
   card: {paddingTop: AVATAR_OVERLAP + spacing.md, paddingBottom: spacing.xl},
   name: {marginBottom: 2, fontSize: 24, lineHeight: 30, textAlign: 'center'},
   centered: {textAlign: 'center'},
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.md,
+  },
+  detail: {maxWidth: '100%', textAlign: 'center'},
   qrCode: {borderWidth: 1},
 });

@@ -1,5 +1,4 @@
 import {useWindowDimensions} from 'react-native';
-import InformationCircleIcon from 'react-native-heroicons/outline/InformationCircleIcon';
 import UserPlusIcon from 'react-native-heroicons/outline/UserPlusIcon';
 import {useDispatch} from 'react-redux';
 
@@ -63,10 +62,7 @@ export default function ContactDetail({connection, onRefresh}) {
           />
         )}
         {contact.isDeleted && (
-          <Banner
-            icon={InformationCircleIcon}
-            message="This person deleted their account. Your notes are still yours."
-          />
+          <Banner message="This person deleted their account. Your notes are still yours." />
         )}
         <MetAtRow
           event={connection.metAtEvent}

@@ -1,22 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import EllipsisHorizontalIcon from 'react-native-heroicons/outline/EllipsisHorizontalIcon';
 import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 
-import IconButton from '../../../components/buttons/IconButton';
 import {showToast} from '../../../components/feedback/toast';
-import ModerationSheets from '../../../components/moderation/ModerationSheets';
-import ActionSheet from '../../../components/sheets/ActionSheet';
 import DeferredConfirmSheet from '../../../components/sheets/DeferredConfirmSheet';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
-import {useModeration} from '../../../hooks/useModeration';
 import {useDeleteConnectionMutation} from '../../../services/api';
+import PersonMenu from '../PersonMenu';
 
 export default function ContactMenu({connection}) {
   const {id: connectionId, contact} = connection;
   const navigation = useNavigation();
-  const moderation = useModeration(contact);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const [deleteConnection] = useDeleteConnectionMutation();
 
@@ -26,28 +20,16 @@ export default function ContactMenu({connection}) {
     navigation.goBack();
   });
 
+  const deleteAction = {
+    label: 'Delete contact',
+    icon: TrashIcon,
+    isDestructive: true,
+    onPress: () => setIsConfirmingDeletion(true),
+  };
+
   return (
     <>
-      <IconButton
-        icon={EllipsisHorizontalIcon}
-        label="More options"
-        isBusy={isDeleting}
-        onPress={() => setIsMenuOpen(true)}
-      />
-      <ActionSheet
-        isVisible={isMenuOpen}
-        title={contact.name}
-        actions={[
-          ...moderation.actions,
-          {
-            label: 'Delete contact',
-            icon: TrashIcon,
-            isDestructive: true,
-            onPress: () => setIsConfirmingDeletion(true),
-          },
-        ]}
-        onClose={() => setIsMenuOpen(false)}
-      />
+      <PersonMenu person={contact} extraActions={[deleteAction]} isBusy={isDeleting} />
       <DeferredConfirmSheet
         isVisible={isConfirmingDeletion}
         title={`Delete ${contact.name}?`}
@@ -57,7 +39,6 @@ export default function ContactMenu({connection}) {
         onConfirm={deleteContact}
         onClose={() => setIsConfirmingDeletion(false)}
       />
-      <ModerationSheets {...moderation.sheetProps} />
     </>
   );
 }

@@ -5,8 +5,8 @@ import BellIcon from 'react-native-heroicons/outline/BellIcon';
 import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
 
 import Button from '../../../components/buttons/Button';
-import Chip from '../../../components/chips/Chip';
 import ChipRow from '../../../components/chips/ChipRow';
+import SelectableChip from '../../../components/chips/SelectableChip';
 import {showToast} from '../../../components/feedback/toast';
 import DateTimeField from '../../../components/inputs/DateTimeField';
 import ListRow from '../../../components/lists/ListRow';
@@ -91,10 +91,12 @@ export default function FollowUpRow({followUpAt, onChange}) {
         }>
         <ChipRow>
           {PRESETS.map(preset => (
-            <Chip
+            <SelectableChip
               key={preset.label}
+              role="radio"
+              hasOutline
               label={preset.label}
-              tone={dayjs(getPresetInstant(preset)).isSame(draft) ? 'primary' : 'neutral'}
+              isSelected={dayjs(getPresetInstant(preset)).isSame(draft)}
               onPress={() => setDraft(getPresetInstant(preset))}
             />
           ))}

@@ -9,6 +9,7 @@ import ActionSheet from '../../../components/sheets/ActionSheet';
 import Text from '../../../components/text/Text';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {shareServerFile} from '../../../services/api/transfers';
+import {formatCount} from '../../../utils/text';
 
 const EXPORT_FORMATS = [
   {
@@ -37,8 +38,7 @@ export default function AllContactsHeading({count}) {
   return (
     <View>
       <Section
-        title="All contacts"
-        count={count}
+        title={formatCount(count, 'contact')}
         action={{
           label: 'Export',
           isBusy: isExporting,

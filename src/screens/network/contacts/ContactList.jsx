@@ -6,7 +6,6 @@ import FilterChips from '../../../components/chips/FilterChips';
 import EmptyState from '../../../components/feedback/EmptyState';
 import PagedList from '../../../components/lists/PagedList';
 import {useContactList} from '../../../hooks/useContactList';
-import {useRefetchOnFocus} from '../../../hooks/useRefetchOnFocus';
 import {useGetContactOverviewQuery} from '../../../services/api';
 import {formatTag} from '../../../utils/text';
 import NoMatchesState from '../NoMatchesState';
@@ -30,13 +29,13 @@ export default function ContactList({query, onClearSearch, onBrowseDirectory}) {
   const navigation = useNavigation();
   const [filterValue, setFilterValue] = useState(null);
   const overviewQuery = useGetContactOverviewQuery();
-  useRefetchOnFocus(overviewQuery);
 
   const overview = overviewQuery.data ?? EMPTY_OVERVIEW;
   const filters = buildFilters(overview);
   // The selected tag disappears when its last contact loses it.
   const filter = filters.find(({value}) => value === filterValue) ?? NO_FILTER;
   const connectionsQuery = useContactList({query, ...filter.params});
+  const refetch = () => Promise.all([connectionsQuery.refetch(), overviewQuery.refetch()]);
 
   function resetFilters() {
     setFilterValue(null);
@@ -45,7 +44,7 @@ export default function ContactList({query, onClearSearch, onBrowseDirectory}) {
 
   return (
     <PagedList
-      query={connectionsQuery}
+      query={{...connectionsQuery, refetch}}
       header={
         <>
           <QueuedScansBanner />

@@ -7,8 +7,8 @@ import {hasBlockingError} from '../../../utils/errors';
 import AboutCard from '../AboutCard';
 import ContactDetails from '../ContactDetails';
 import PersonHeader from '../PersonHeader';
+import PersonMenu from '../PersonMenu';
 import ProfileActions from './ProfileActions';
-import ProfileMenu from './ProfileMenu';
 
 export default function ProfileScreen({route}) {
   const profileQuery = useGetProfileQuery({userId: route.params.userId});
@@ -19,7 +19,7 @@ export default function ProfileScreen({route}) {
       title="Profile"
       header={
         loadedProfile && (
-          <PersonHeader person={loadedProfile} right={<ProfileMenu profile={loadedProfile} />}>
+          <PersonHeader person={loadedProfile} right={<PersonMenu person={loadedProfile} />}>
             <ProfileActions profile={loadedProfile} />
           </PersonHeader>
         )
