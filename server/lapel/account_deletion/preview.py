@@ -12,8 +12,7 @@ from lapel.checkout.withdrawal import (
     is_refundable,
 )
 from lapel.errors import LapelError
-from lapel.memberships.service import find_membership
-from lapel.memberships.status import is_awaiting_verification
+from lapel.memberships.service import find_visible_membership
 from lapel.payments.service import PaymentInProgressError, has_pending_payment
 from lapel.registrations.locking import SELECT_REGISTRATIONS
 from lapel.registrations.ticket_access import TicketAccess
@@ -28,13 +27,6 @@ async def find_refusal(db: AsyncSession, user: User) -> LapelError | None:
     except LapelError as error:
         return error
     return PaymentInProgressError() if await has_pending_payment(db, user.id) else None
-
-
-async def find_tier_name(db: AsyncSession, user: User) -> str | None:
-    membership = await find_membership(db, user.id)
-    if membership is None or is_awaiting_verification(membership, user):
-        return None
-    return membership.tier.name
 
 
 async def list_cancelled_seats(db: AsyncSession, user: User) -> list[CancelledSeat]:
@@ -54,8 +46,9 @@ async def list_cancelled_seats(db: AsyncSession, user: User) -> list[CancelledSe
 
 async def build_deletion_preview(db: AsyncSession, user: User) -> DeletionPreview:
     refusal = await find_refusal(db, user)
+    membership = await find_visible_membership(db, user)
     return DeletionPreview(
-        membership_tier=await find_tier_name(db, user),
+        membership_tier=membership.tier.name if membership else None,
         cancelled_seats=await list_cancelled_seats(db, user),
         waitlist_entry_count=len(await list_waitlist_entries(db, user)),
         refusal_message=refusal.message if refusal else None,

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from lapel.accounts.models import DELETED_USER_NAME, User
+from lapel.accounts.models import User
 from lapel.connections.models import Connection
 from lapel.connections.schemas import Contact
 from lapel.errors import NotFoundError
@@ -25,14 +25,12 @@ def can_see_contact_details(viewer: User, user: User, connection: Connection | N
 
 
 def build_contact(viewer: User, user: User, connection: Connection | None) -> Contact:
-    is_deleted = user.deleted_at is not None
     has_details = can_see_contact_details(viewer, user, connection)
     return Contact.build_from(
         user,
-        name=DELETED_USER_NAME if is_deleted else user.name,
         email=user.email if has_details else None,
         phone=user.phone if has_details else None,
-        is_deleted=is_deleted,
+        is_deleted=user.deleted_at is not None,
     )
 
 

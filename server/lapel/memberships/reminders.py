@@ -17,7 +17,11 @@ from lapel.mail.models import MailPriority
 from lapel.mail.service import enqueue_mail
 from lapel.memberships.models import Membership
 from lapel.memberships.renewal_dates import RENEWAL_PERIOD
-from lapel.memberships.status import EARLIEST_GRACE_EXPIRY_DATE, GRACE_PERIOD
+from lapel.memberships.status import (
+    EARLIEST_GRACE_EXPIRY_DATE,
+    GRACE_PERIOD,
+    is_awaiting_verification,
+)
 from lapel.notifications.service import notify_users
 from lapel.organization.models import Organization
 from lapel.organization.service import CURRENT_DATE, get_current_date
@@ -101,7 +105,8 @@ async def send_reminder_batch(db: AsyncSession) -> int:
         title = build_reminder_title(membership.expiry_date, today)
         body = build_reminder_body(membership.expiry_date, today)
         enqueue_reminder_mail(db, user, membership, title=title, body=body)
-        user_ids_by_text[title, body].append(user.id)
+        if not is_awaiting_verification(membership, user):
+            user_ids_by_text[title, body].append(user.id)
         membership.reminder_checkpoint_at = get_current_time()
 
     category = NotificationCategory.MEMBERSHIP

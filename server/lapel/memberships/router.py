@@ -24,7 +24,7 @@ async def get_membership(db: Database, context: Context, user: CurrentUser) -> M
 @router.get("/tiers")
 async def list_tiers(db: Database, user: CurrentUser) -> Page[TierOffer]:
     """Return every tier that is for sale, cheapest first."""
-    membership = await service.find_membership(db, user.id)
+    membership = await service.find_visible_membership(db, user)
     expiry_date = membership.expiry_date if membership else None
     next_expiry_date = compute_next_expiry_date(expiry_date, await get_current_date(db))
     offers = [

@@ -24,6 +24,12 @@ async def find_membership(db: AsyncSession, user_id: UUID) -> Membership | None:
     return result.unique().one_or_none()
 
 
+async def find_visible_membership(db: AsyncSession, user: User) -> Membership | None:
+    """Like `find_membership`, but None while the membership awaits verification."""
+    membership = await find_membership(db, user.id)
+    return None if membership and is_awaiting_verification(membership, user) else membership
+
+
 async def lock_membership(db: AsyncSession, user_id: UUID) -> Membership | None:
     """Serialize changes to the membership and terms of `user_id`, and return the membership."""
     # The lock is on the user's row, because a first membership has no row yet.
@@ -31,16 +37,10 @@ async def lock_membership(db: AsyncSession, user_id: UUID) -> Membership | None:
     return await find_membership(db, user_id)
 
 
-async def create_pending_membership(
-    db: AsyncSession, user_id: UUID, tier_id: UUID, *, requires_verification: bool = False
-) -> Membership:
+async def create_pending_membership(db: AsyncSession, user_id: UUID, tier_id: UUID) -> Membership:
     [member_number] = await allocate_member_numbers(db, 1)
     membership = Membership(
-        user_id=user_id,
-        tier_id=tier_id,
-        member_number=member_number,
-        is_pending=True,
-        requires_verification=requires_verification,
+        user_id=user_id, tier_id=tier_id, member_number=member_number, is_pending=True
     )
     db.add(membership)
     return membership

@@ -145,9 +145,10 @@ async def prepare_recorded_term(
     """Like `prepare_term`, but for any tier and amount, and also before renewal opens."""
     membership = await lock_unchanged_membership(db, user.id, payment.expected_expiry_date)
     tier = await get_selected_tier(db, payment.tier_id)
-    if membership:
-        require_not_lifetime(membership)
-    else:
-        await create_pending_membership(db, user.id, tier.id, requires_verification=True)
+    membership = membership or await create_pending_membership(db, user.id, tier.id)
+    require_not_lifetime(membership)
     term = await find_editable_term(db, user.id) or MembershipTerm(user_id=user.id)
+    # Without an invoice, staff have matched the money to the account only by its address.
+    if membership.is_pending and term.invoice_reference is None:
+        membership.requires_verification = True
     return await save_term(db, term, tier, payment.amount_cents)

@@ -35,6 +35,14 @@ async def test_promotion_revokes_existing_sessions(run_create_staff, unverified_
     assert (await unverified_client.get("/me")).status_code == 401
 
 
+async def test_promotion_of_an_unverified_account_starts_a_review(
+    run_create_staff, unverified_client
+):
+    await run_create_staff(PASSWORD)
+
+    assert (await sign_in(unverified_client)).json()["user"]["needsSignUpReview"] is True
+
+
 async def test_short_password_fails_with_the_limit(run_create_staff):
     result = await run_create_staff("short")
 

@@ -105,6 +105,18 @@ async def test_recorded_payment_settles_the_invoice(
     assert (membership["status"], membership["invoice"]) == ("active", None)
 
 
+async def test_settled_invoice_needs_no_verification(
+    db, invoice, attendee, staff_client, fetch_membership
+):
+    attendee.is_email_verified = False
+    await db.commit()
+    body = {"tierId": invoice["tierId"], "amountCents": 18000, "expectedExpiryDate": None}
+
+    await staff_client.post(f"/staff/members/{attendee.id}/payments", json=body)
+
+    assert (await fetch_membership())["status"] == "active"
+
+
 async def test_lifetime_grant_withdraws_the_invoice(
     invoice, attendee, staff_client, fetch_membership
 ):

@@ -97,6 +97,17 @@ async def test_reminder_reaches_the_inbox(db, membership, collect_reminders):
     assert (await db.scalars(select(Notification.path))).all() == ["/membership"]
 
 
+async def test_assigned_membership_stays_out_of_an_unverified_inbox(
+    db, attendee, enroll_attendee, collect_reminders
+):
+    attendee.is_email_verified = False
+    await enroll_attendee(expiry_date=EXPIRY_DATE, requires_verification=True)
+
+    await collect_reminders(-7)
+
+    assert (await db.scalars(select(Notification))).all() == []
+
+
 async def test_reminder_page_opens_the_app(anonymous_client):
     response = await anonymous_client.get("/membership")
 

@@ -18,6 +18,17 @@ async def test_offer_names_the_next_expiry_date(tier, attendee_client):
     assert get_item_values(response, "nextExpiryDate") == ["2028-03-15"]
 
 
+async def test_offer_ignores_a_membership_that_awaits_verification(
+    attendee, attendee_client, enroll_attendee
+):
+    attendee.is_email_verified = False
+    await enroll_attendee(requires_verification=True)
+
+    response = await attendee_client.get("/tiers")
+
+    assert get_item_values(response, "nextExpiryDate") == ["2028-03-15"]
+
+
 async def test_unpriced_tier_is_listed_only_for_staff(db, staff_client):
     await create_tier(db, name="Honorary", price_cents=None)
 
