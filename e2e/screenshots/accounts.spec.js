@@ -72,10 +72,10 @@ test('sign-up review', async ({db, inbox, openApp}) => {
   await fillField(page, 'Email', email);
   await getButton(page, 'Email me a sign-in link').click();
   await openLink(page, (await waitForChallenge(inbox, email, /sign-in link/)).url);
-  await getButton(page, 'No, someone else').waitFor();
+  await getButton(page, 'No, it wasn’t me').waitFor();
   await captureScreen(page, 'auth/sign-up-review');
 
-  await getButton(page, 'No, someone else').click();
+  await getButton(page, 'No, it wasn’t me').click();
   await captureScreen(page, 'auth/sign-up-rejection');
 });
 

@@ -100,6 +100,7 @@ export function deleteDeviceData(directories) {
     );
     await Promise.all([
       storage.removeMany(keys),
+      fileSystem.deleteTemporaryFiles(),
       ...directories.map(directory => fileSystem.deletePath(directory)),
     ]);
   };

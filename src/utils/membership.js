@@ -42,7 +42,8 @@ export function formatValidity({status, expiryDate}) {
   if (expiryDate === null) {
     return status === 'pending' ? 'Awaiting payment' : 'Lifetime member';
   }
-  return `${status === 'active' ? 'Valid through' : 'Expired'} ${formatCalendarDate(expiryDate)}`;
+  const nonBreakingDate = formatCalendarDate(expiryDate).replaceAll(' ', '\u00a0');
+  return `${status === 'active' ? 'Valid through' : 'Expired'} ${nonBreakingDate}`;
 }
 
 /** "Expires in 20 days", "Expires today" or "Expired 3 days ago". */

@@ -59,9 +59,9 @@ export function formatTag(tag) {
   return tag.charAt(0).toUpperCase() + tag.slice(1);
 }
 
-/** For display only: a zero-width space lets a long address wrap before its "@" and dots. */
+/** For display only: a zero-width space lets a long address wrap at its "@" and inner dots. */
 export function formatEmail(email) {
-  return email.replace(/[@.]/g, '\u200b$&');
+  return email.replace(/@|\.(?=.*\.)/g, '\u200b$&');
 }
 
 /** Joins the non-empty `parts`: "Controller · Fieldstone". */

@@ -2,7 +2,7 @@ import {waitFor} from '@testing-library/react-native';
 
 import {createStore} from '../../src/store/createStore';
 import {selectCacheDirectory} from '../../src/store/sessionSlice';
-import {startSession, storeAccount} from '../../src/store/sessionThunks';
+import {endSession, startSession, storeAccount} from '../../src/store/sessionThunks';
 import {createTestServices} from '../standIns/createTestServices';
 import {createAccount} from '../support/factories';
 
@@ -16,4 +16,14 @@ test('losing the staff role deletes the downloaded ticket lists', async () => {
   await store.dispatch(storeAccount(createAccount({role: 'member'})));
 
   await waitFor(async () => expect(await services.fileSystem.getFileUri(path)).toBeNull());
+});
+
+test('signing out deletes picked and shared files', async () => {
+  const services = createTestServices();
+  const store = createStore(services);
+  await store.dispatch(startSession({token: 'token', user: createAccount()}));
+
+  await store.dispatch(endSession({keepsOutbox: false}));
+
+  expect(services.fileSystem.deleteTemporaryFiles).toHaveBeenCalled();
 });

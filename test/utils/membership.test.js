@@ -44,8 +44,8 @@ test.each([
 });
 
 test.each([
-  ['active', '2097-04-04', 'Valid through Apr 4, 2097'],
-  ['grace', '2097-04-04', 'Expired Apr 4, 2097'],
+  ['active', '2097-04-04', 'Valid through Apr\u00a04,\u00a02097'],
+  ['grace', '2097-04-04', 'Expired Apr\u00a04,\u00a02097'],
   ['active', null, 'Lifetime member'],
   ['pending', null, 'Awaiting payment'],
 ])('status %s with expiry date %s reads "%s"', (status, expiryDate, expectedText) => {

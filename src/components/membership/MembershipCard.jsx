@@ -13,6 +13,7 @@ import Text from '../text/Text';
 import MembershipStatusChip from './MembershipStatusChip';
 
 const QR_CODE_SIZE = 110;
+const MAX_CHIP_FONT_SCALE = 1.15;
 // Beyond either limit, the name does not fit beside the QR code.
 const MIN_WIDE_LAYOUT_WIDTH = 375;
 const MAX_SHORT_NAME_LENGTH = 24;
@@ -125,7 +126,11 @@ function CardHeading({membership: {tier, name}, color}) {
 
 function CardStatusChip({membership}) {
   const toneProps = hasMemberRights(membership) ? {tone: 'inverse'} : {};
-  return <MembershipStatusChip status={membership.status} {...toneProps} />;
+  return (
+    <FontScaleLimit maxScale={MAX_CHIP_FONT_SCALE}>
+      <MembershipStatusChip status={membership.status} {...toneProps} />
+    </FontScaleLimit>
+  );
 }
 
 const styles = StyleSheet.create({

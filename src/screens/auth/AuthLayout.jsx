@@ -83,7 +83,7 @@ function Brand({isCompact}) {
         </Text>
       </View>
       <View style={styles.organization}>
-        {Boolean(logoUrl) && <Logo size={ORGANIZATION_LOGO_SIZE} url={logoUrl} />}
+        {Boolean(logoUrl) && !isCompact && <Logo size={ORGANIZATION_LOGO_SIZE} url={logoUrl} />}
         <Text color="onHeaderSecondary" style={styles.organizationName}>
           {name !== APP_NAME && name}
         </Text>

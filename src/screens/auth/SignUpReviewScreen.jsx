@@ -38,19 +38,19 @@ export default function SignUpReviewScreen() {
 
   return (
     <AuthLayout
-      title="Was this you?"
-      subtitle={`An account was created with your address on ${formatDate(user.createdAt)}.`}>
+      title="Did you sign up?"
+      subtitle={`On ${formatDate(user.createdAt)}, someone created this account in the app. Anyone can type your name and address, so say yes only if you did it.`}>
       {Boolean(user.name) && (
         <PersonRow person={user} style={[styles.person, {backgroundColor: colors.background}]} />
       )}
       <Button
-        label="Yes, that was me"
+        label="Yes, I signed up"
         isBusy={isKeeping}
         disabled={isReplacing}
         onPress={keepAccount}
       />
       <Button
-        label="No, someone else"
+        label="No, it wasn’t me"
         variant="secondary"
         isBusy={isReplacing}
         disabled={isKeeping}

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
+import ClockIcon from 'react-native-heroicons/outline/ClockIcon';
 
 import Button from '../../components/buttons/Button';
 import Banner from '../../components/feedback/Banner';
@@ -48,7 +49,12 @@ export default function MembershipOverview({membership, checkout, onRefresh}) {
         />
       )}
       {isPaymentPending && (
-        <Banner title="Your payment is being processed." message="You don’t need to pay again." />
+        <Banner
+          tone="warning"
+          icon={ClockIcon}
+          title="Your payment is being processed."
+          message="You don’t need to pay again."
+        />
       )}
       {!isPaymentPending && !invoice && <RenewalCard membership={membership} checkout={checkout} />}
       {!isPaymentPending && invoice && <DuesInvoice membership={membership} checkout={checkout} />}

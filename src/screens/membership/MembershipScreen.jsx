@@ -3,11 +3,12 @@ import EnvelopeIcon from 'react-native-heroicons/outline/EnvelopeIcon';
 import EmptyState from '../../components/feedback/EmptyState';
 import QueryBoundary from '../../components/feedback/QueryBoundary';
 import Screen from '../../components/layout/Screen';
+import ScrollContent from '../../components/layout/ScrollContent';
 import DuesHistory from '../../components/membership/DuesHistory';
 import PaymentSheet from '../../components/payment/PaymentSheet';
-import CardSkeleton from '../../components/skeletons/CardSkeleton';
 import {useMembership} from '../../hooks/useMembership';
 import MembershipOverview from './MembershipOverview';
+import MembershipSkeleton from './MembershipSkeleton';
 import TierComparison from './TierComparison';
 import {useDuesCheckout} from './useDuesCheckout';
 
@@ -22,12 +23,14 @@ export default function MembershipScreen({navigation}) {
     return membership ? (
       <MembershipOverview membership={membership} checkout={checkout} onRefresh={query.refetch} />
     ) : (
-      <EmptyState
-        icon={EnvelopeIcon}
-        title="Your membership is waiting"
-        message="Verify your email address to see your card and use your benefits."
-        action={{label: 'Verify email', onPress: () => navigation.navigate('VerifyEmail')}}
-      />
+      <ScrollContent>
+        <EmptyState
+          icon={EnvelopeIcon}
+          title="Your membership is waiting"
+          message="Verify your email address to see your card and use your benefits."
+          action={{label: 'Verify email', onPress: () => navigation.navigate('VerifyEmail')}}
+        />
+      </ScrollContent>
     );
   }
 
@@ -43,7 +46,7 @@ export default function MembershipScreen({navigation}) {
           title="Membership"
           overlap={membership ? CARD_OVERLAP : false}
           offlineMessage={membership ? 'Showing your saved card' : undefined}>
-          <QueryBoundary query={query} skeleton={<CardSkeleton cardCount={2} />}>
+          <QueryBoundary query={query} skeleton={<MembershipSkeleton />}>
             {renderContent}
           </QueryBoundary>
         </Screen>

@@ -7,7 +7,7 @@ export default function NoMatchesState({onReset}) {
     <EmptyState
       icon={MagnifyingGlassIcon}
       title="No one matches"
-      message="Check the spelling, or try fewer words and filters."
+      message="Try fewer words or another filter."
       action={{label: 'Show everyone', onPress: onReset}}
     />
   );

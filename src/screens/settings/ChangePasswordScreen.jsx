@@ -30,7 +30,7 @@ export default function ChangePasswordScreen({navigation}) {
       onSubmit={submitPassword}>
       <Card>
         <Text color="textSecondary">
-          A new password signs out every other device that uses
+          Choose a password for
           <EmailText email={user.email} />
         </Text>
         <FormNewPasswordField
@@ -38,6 +38,9 @@ export default function ChangePasswordScreen({navigation}) {
           label="New password"
           submitsForm={user.isIdentityConfirmed}
         />
+        <Text variant="caption" color="textSecondary">
+          Saving it signs you out on your other devices.
+        </Text>
       </Card>
       <IdentityFields />
     </FormScreen>

@@ -63,7 +63,8 @@ const styles = StyleSheet.create({
   camera: {margin: spacing.lg, overflow: 'hidden', borderRadius: radii.sheet},
   overlay: {
     flex: 1,
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
     padding: spacing.lg,
     pointerEvents: 'box-none',
   },
