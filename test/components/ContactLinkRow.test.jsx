@@ -11,7 +11,7 @@ test.each([
 ])('the %s %j opens %s', async (type, address, expectedUrl) => {
   const {linking} = await renderComponent(<ContactLinkRow type={type} address={address} />);
 
-  fireEvent.press(screen.getByText(address));
+  fireEvent.press(screen.getByRole('button'));
 
   expect(linking.openUrl).toHaveBeenCalledWith(expectedUrl);
 });
