@@ -11,7 +11,7 @@ from lapel.clock import get_current_time
 from lapel.context import AppContext
 from lapel.mail.models import BulkMailContent, MailPriority, OutgoingMail
 from lapel.mail.rendering import render_message
-from lapel.mail.service import BATCH_SIZE, CLAIM_DURATION, claim_due_mail, record_attempt
+from lapel.mail.service import BATCH_SIZE, CLAIM_DURATION, claim_due_mail, record_attempts
 from lapel.mail.smtp import open_smtp_connection
 from lapel.organization.models import Organization
 from lapel.organization.service import get_organization
@@ -81,8 +81,7 @@ async def send_due_mail(
         finished_ids = await asyncio.to_thread(deliver_batch, mails, organization, context)
 
         async with context.session_factory.begin() as db:
-            for mail in mails:
-                await record_attempt(db, mail, is_finished=mail.id in finished_ids)
+            await record_attempts(db, mails, finished_ids)
         if not finished_ids:
             return
 

@@ -1,5 +1,6 @@
 from collections.abc import Mapping, Sequence
 from datetime import timedelta
+from uuid import UUID
 
 from pydantic_core import to_jsonable_python
 from sqlalchemy import SelectBase, delete, func, insert, literal, select, update
@@ -7,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from lapel.clock import get_current_time
+from lapel.database import match_ids
 from lapel.mail.models import BulkMailContent, MailPriority, OutgoingMail
 
 DEFAULT_LIFETIME = timedelta(days=7)
@@ -102,14 +104,20 @@ async def claim_due_mail(db: AsyncSession, lowest_priority: MailPriority) -> Seq
     return mails
 
 
-async def record_attempt(db: AsyncSession, mail: OutgoingMail, *, is_finished: bool) -> None:
-    """Delete `mail` if `is_finished`, and otherwise schedule its retry."""
-    if is_finished:
-        await db.execute(delete(OutgoingMail).where(OutgoingMail.id == mail.id))
-        return
+async def schedule_retry(db: AsyncSession, mail: OutgoingMail) -> None:
     delay = timedelta(seconds=min(2**mail.attempt_count, MAX_RETRY_DELAY_SECONDS))
     await db.execute(
         update(OutgoingMail)
         .where(OutgoingMail.id == mail.id)
         .values(next_attempt_at=get_current_time() + delay)
     )
+
+
+async def record_attempts(
+    db: AsyncSession, mails: Sequence[OutgoingMail], finished_ids: set[UUID]
+) -> None:
+    """Delete the mails of `finished_ids`, and schedule a retry of the rest of `mails`."""
+    await db.execute(delete(OutgoingMail).where(match_ids(OutgoingMail.id, finished_ids)))
+    for mail in mails:
+        if mail.id not in finished_ids:
+            await schedule_retry(db, mail)
