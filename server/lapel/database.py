@@ -97,6 +97,8 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         },
         pool_size=POOL_SIZE,
         max_overflow=0,
+        # The connection that was used last is the likeliest to have a statement prepared.
+        pool_use_lifo=True,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         query_cache_size=COMPILED_STATEMENT_CACHE_SIZE,
         hide_parameters=True,
