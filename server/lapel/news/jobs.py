@@ -1,6 +1,6 @@
 """Notifies and mails the audience of a post, once, when it is published."""
 
-from sqlalchemy import or_, select
+from sqlalchemy import SelectBase, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lapel.accounts.models import NotificationCategory, User
@@ -40,15 +40,7 @@ async def notify_audience(db: AsyncSession, post: Post) -> None:
         )
 
 
-async def mail_audience(db: AsyncSession, post: Post, public_url: str) -> int:
-    """Enqueue `post` for each subscriber in its audience, and return their number."""
-    recipients = select(User.email, UNSUBSCRIBE_PATH).where(
-        build_subscribed_condition(NotificationCategory.NEWS)
-    )
-    if post.audience == PostAudience.MEMBERS:
-        recipients = recipients.outerjoin_from(User, Membership).where(
-            or_(IS_CURRENT_MEMBERSHIP, User.is_staff)
-        )
+async def mail_post(db: AsyncSession, post: Post, recipients: SelectBase, public_url: str) -> int:
     return await enqueue_bulk_mail(
         db,
         recipients,
@@ -60,6 +52,18 @@ async def mail_audience(db: AsyncSession, post: Post, public_url: str) -> int:
             "body_html": str(render_markdown(post.body, public_url)),
         },
     )
+
+
+async def mail_audience(db: AsyncSession, post: Post, public_url: str) -> int:
+    """Enqueue `post` for each subscriber in its audience, and return their number."""
+    recipients = select(User.email, UNSUBSCRIBE_PATH).where(
+        build_subscribed_condition(NotificationCategory.NEWS)
+    )
+    if post.audience == PostAudience.MEMBERS:
+        recipients = recipients.outerjoin_from(User, Membership).where(
+            or_(IS_CURRENT_MEMBERSHIP, User.is_staff)
+        )
+    return await mail_post(db, post, recipients, public_url)
 
 
 async def deliver_due_posts(context: AppContext) -> None:
