@@ -2,7 +2,7 @@ import asyncio
 import logging
 import smtplib
 from collections.abc import Sequence
-from time import monotonic, sleep, thread_time
+from time import monotonic, process_time, sleep
 from uuid import UUID
 
 from sqlalchemy import delete
@@ -22,8 +22,8 @@ logger = logging.getLogger(__name__)
 FIRST_PERMANENT_REPLY_CODE = 500
 # A batch must end within its claim, or another worker sends it again.
 MAX_BATCH_DURATION = CLAIM_DURATION / 4
-# Rendering holds the GIL. A pause of this multiple of its CPU time leaves requests three quarters.
 BACKLOG_PAUSE_FACTOR = 3
+MAX_BACKLOG_PAUSE_SECONDS = 0.5
 
 
 def is_permanent_refusal(error: Exception) -> bool:
@@ -46,6 +46,15 @@ def deliver_mail(
     return True
 
 
+def pause_for_requests(cpu_seconds: float) -> None:
+    """Release the GIL, which rendering holds, for a multiple of `cpu_seconds`.
+
+    `cpu_seconds` is what the whole worker used during one delivery. So a backlog takes a quarter
+    of an idle worker's time, and less of a busy one's.
+    """
+    sleep(min(cpu_seconds * BACKLOG_PAUSE_FACTOR, MAX_BACKLOG_PAUSE_SECONDS))
+
+
 def deliver_batch(
     mails: Sequence[OutgoingMail], organization: Organization, context: AppContext
 ) -> set[UUID]:
@@ -55,11 +64,11 @@ def deliver_batch(
     try:
         with open_smtp_connection(context.settings.smtp_url) as connection:
             for mail in mails:
-                start_cpu_time = thread_time()
+                start_cpu_time = process_time()
                 if deliver_mail(connection, mail, organization, context):
                     finished_ids.add(mail.id)
                 if len(mails) == BATCH_SIZE and mail.priority != MailPriority.URGENT:
-                    sleep((thread_time() - start_cpu_time) * BACKLOG_PAUSE_FACTOR)
+                    pause_for_requests(process_time() - start_cpu_time)
                 if context.shutdown_event.is_set() or monotonic() >= deadline:
                     break
     except OSError as error:

@@ -3,13 +3,15 @@ from dataclasses import replace
 from datetime import timedelta
 from threading import Event
 
+import pytest
 import time_machine
 
 from lapel import scheduler
 from lapel.clock import get_current_time
+from lapel.mail import jobs
 from lapel.mail.jobs import send_due_mail
 from lapel.mail.models import MailPriority
-from lapel.mail.service import claim_due_mail, enqueue_mail
+from lapel.mail.service import BATCH_SIZE, claim_due_mail, enqueue_mail
 from lapel.organization.service import get_organization
 from tests.support.smtp import SmtpHandler, get_html, get_text, run_smtp_server
 
@@ -28,6 +30,14 @@ async def enqueue_notice(db, subject="Doors open", body="See you at nine.", **op
     await db.commit()
 
 
+@pytest.fixture
+def pauses(monkeypatch):
+    """The seconds of each pause of the mail job, which does not sleep."""
+    pauses = []
+    monkeypatch.setattr(jobs, "sleep", pauses.append)
+    return pauses
+
+
 async def test_mail_is_sent_once(db, context, inbox):
     await enqueue_notice(db)
 
@@ -43,6 +53,31 @@ async def test_urgent_mail_precedes_bulk_mail(db, inbox):
     messages = await inbox.fetch_messages(RECIPIENT)
 
     assert [message["Subject"] for message in messages] == ["Sign in", "Newsletter"]
+
+
+@pytest.mark.parametrize(
+    ("priority", "mail_count", "expected_pause_count"),
+    [
+        (MailPriority.NORMAL, BATCH_SIZE, BATCH_SIZE),
+        (MailPriority.NORMAL, 1, 0),
+        (MailPriority.URGENT, BATCH_SIZE, 0),
+    ],
+)
+async def test_only_a_backlog_of_non_urgent_mail_is_paced(
+    db, context, pauses, priority, mail_count, expected_pause_count
+):
+    for _ in range(mail_count):
+        await enqueue_notice(db, priority=priority)
+
+    await send_due_mail(context)
+
+    assert len(pauses) == expected_pause_count
+
+
+def test_longest_pauses_fit_within_a_batch(pauses):
+    jobs.pause_for_requests(cpu_seconds=60)
+
+    assert pauses[0] * BATCH_SIZE < jobs.MAX_BATCH_DURATION.total_seconds()
 
 
 async def test_mail_is_retried_after_smtp_outage(db, context, inbox):
