@@ -54,7 +54,9 @@ from lapel.registrations.ticket_router import router as ticket_router
 ROUTERS = [
     health_router,
     checkin_router,
+    socket_router,
     registrations_router,
+    messaging_router,
     ticket_router,
     home_router,
     events_router,
@@ -64,8 +66,6 @@ ROUTERS = [
     files_router,
     notifications_router,
     news_router,
-    messaging_router,
-    socket_router,
     connections_router,
     organization_router,
     accounts_router,
