@@ -27,7 +27,7 @@ class Connection(Base):
     notes: Mapped[EmptyText]
     tags: Mapped[TextArray]
     met_at_event_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("events.id", ondelete="SET NULL")
+        ForeignKey("events.id", ondelete="SET NULL"), index=True
     )
     follow_up_at: Mapped[datetime | None]
     created_at: Mapped[CreatedAt]

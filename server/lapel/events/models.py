@@ -27,7 +27,7 @@ class Event(Base):
     lng: Mapped[float | None]
     tags: Mapped[TextArray]
     cover_image_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("images.id", ondelete="SET NULL")
+        ForeignKey("images.id", ondelete="SET NULL"), index=True
     )
     published: Mapped[FalseByDefault]
     allows_invoice: Mapped[FalseByDefault]
@@ -90,7 +90,7 @@ class Speaker(Base):
     company: Mapped[str | None]
     bio: Mapped[EmptyText]
     photo_image_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("images.id", ondelete="SET NULL")
+        ForeignKey("images.id", ondelete="SET NULL"), index=True
     )
     import_key: Mapped[str | None]
 

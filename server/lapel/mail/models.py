@@ -43,7 +43,7 @@ class OutgoingMail(Base):
     next_attempt_at: Mapped[datetime] = mapped_column(default=get_current_time)
     expires_at: Mapped[datetime] = mapped_column(index=True)
     bulk_content_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("bulk_mail_contents.id", ondelete="CASCADE")
+        ForeignKey("bulk_mail_contents.id", ondelete="CASCADE"), index=True
     )
 
     bulk_content: Mapped[BulkMailContent | None] = relationship(lazy="raise")

@@ -67,7 +67,7 @@ class Membership(Base):
 
     id: Mapped[PrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), unique=True)
-    tier_id: Mapped[UUID] = mapped_column(ForeignKey("membership_tiers.id"))
+    tier_id: Mapped[UUID] = mapped_column(ForeignKey("membership_tiers.id"), index=True)
     member_number: Mapped[str] = mapped_column(unique=True)
     # Null unless `member_number` is all digits.
     numeric_member_number: Mapped[int | None] = mapped_column(
@@ -99,7 +99,7 @@ class DeferredUpgrade(Base):
     membership_id: Mapped[UUID] = mapped_column(
         ForeignKey("memberships.id", ondelete="CASCADE"), primary_key=True
     )
-    tier_id: Mapped[UUID] = mapped_column(ForeignKey("membership_tiers.id"))
+    tier_id: Mapped[UUID] = mapped_column(ForeignKey("membership_tiers.id"), index=True)
     start_date: Mapped[date | None]
     # Null for a lifetime membership.
     expiry_date: Mapped[date | None]
@@ -129,7 +129,7 @@ class MembershipTerm(Base):
 
     id: Mapped[PrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
-    tier_id: Mapped[UUID] = mapped_column(ForeignKey("membership_tiers.id"))
+    tier_id: Mapped[UUID] = mapped_column(ForeignKey("membership_tiers.id"), index=True)
     description: Mapped[str]
     amount_cents: Mapped[int]
     currency: Mapped[str]

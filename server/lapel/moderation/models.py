@@ -35,7 +35,7 @@ class Report(Base):
     )
 
     id: Mapped[PrimaryKey]
-    reporter_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    reporter_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     reported_user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     message_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("messages.id", ondelete="SET NULL"), index=True

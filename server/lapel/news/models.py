@@ -36,7 +36,7 @@ class Post(Base):
     # The first paragraph and the first uploaded image of `body`, for lists and link previews.
     excerpt: Mapped[EmptyText]
     cover_image_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("images.id", ondelete="SET NULL")
+        ForeignKey("images.id", ondelete="SET NULL"), index=True
     )
     # Null for a draft, and in the future for a scheduled post.
     published_at: Mapped[datetime | None]

@@ -21,7 +21,7 @@ class Notification(Base):
     title: Mapped[str]
     body: Mapped[str]
     # The app link that a tap opens, such as `/events/<id>/view`.
-    path: Mapped[str]
+    path: Mapped[str] = mapped_column(index=True)
     is_read: Mapped[FalseByDefault]
     created_at: Mapped[CreatedAt]
 

@@ -56,7 +56,7 @@ class Registration(Base):
     id: Mapped[PrimaryKey]
     event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id"), index=True)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    ticket_type_id: Mapped[UUID] = mapped_column(ForeignKey("ticket_types.id"))
+    ticket_type_id: Mapped[UUID] = mapped_column(ForeignKey("ticket_types.id"), index=True)
     quantity: Mapped[int]
     total_cents: Mapped[int]
     currency: Mapped[str]

@@ -124,6 +124,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
         sa.UniqueConstraint("client_id", name=op.f("uq_posts_client_id")),
     )
+    op.create_index(op.f("ix_posts_cover_image_id"), "posts", ["cover_image_id"], unique=False)
     op.create_index(op.f("ix_posts_published_at_id"), "posts", ["published_at", "id"], unique=False)
     op.create_index(
         "ix_posts_undelivered",
@@ -220,6 +221,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
     )
+    op.create_index(op.f("ix_events_cover_image_id"), "events", ["cover_image_id"], unique=False)
     op.create_index(op.f("ix_events_ends_at"), "events", ["ends_at"], unique=False)
     op.create_index(op.f("ix_events_starts_at_id"), "events", ["starts_at", "id"], unique=False)
     op.create_table(
@@ -266,6 +268,9 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_mail")),
+    )
+    op.create_index(
+        op.f("ix_outgoing_mail_bulk_content_id"), "outgoing_mail", ["bulk_content_id"], unique=False
     )
     op.create_index(
         op.f("ix_outgoing_mail_expires_at"), "outgoing_mail", ["expires_at"], unique=False
@@ -559,6 +564,9 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        op.f("ix_connections_met_at_event_id"), "connections", ["met_at_event_id"], unique=False
+    )
+    op.create_index(
         op.f("ix_connections_contact_user_id"), "connections", ["contact_user_id"], unique=False
     )
     op.create_table(
@@ -643,6 +651,9 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        op.f("ix_membership_terms_tier_id"), "membership_terms", ["tier_id"], unique=False
+    )
+    op.create_index(
         op.f("ix_membership_terms_user_id"), "membership_terms", ["user_id"], unique=False
     )
     op.create_index(
@@ -692,6 +703,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", name=op.f("uq_memberships_user_id")),
         sa.UniqueConstraint("verification_token", name=op.f("uq_memberships_verification_token")),
     )
+    op.create_index(op.f("ix_memberships_tier_id"), "memberships", ["tier_id"], unique=False)
     op.create_index(
         op.f("ix_memberships_expiry_date"), "memberships", ["expiry_date"], unique=False
     )
@@ -732,6 +744,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("membership_id", name=op.f("pk_deferred_upgrades")),
     )
+    op.create_index(
+        op.f("ix_deferred_upgrades_tier_id"), "deferred_upgrades", ["tier_id"], unique=False
+    )
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -762,6 +777,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
+    op.create_index(op.f("ix_notifications_path"), "notifications", ["path"], unique=False)
     op.create_index(
         op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False
     )
@@ -923,6 +939,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_speakers")),
         sa.UniqueConstraint("event_id", "import_key", name=op.f("uq_speakers_event_id_import_key")),
+    )
+    op.create_index(
+        op.f("ix_speakers_photo_image_id"), "speakers", ["photo_image_id"], unique=False
     )
     op.create_table(
         "ticket_types",
@@ -1157,6 +1176,9 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_registrations_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_registrations")),
     )
+    op.create_index(
+        op.f("ix_registrations_ticket_type_id"), "registrations", ["ticket_type_id"], unique=False
+    )
     op.create_index(op.f("ix_registrations_event_id"), "registrations", ["event_id"], unique=False)
     op.create_index(
         op.f("ix_registrations_hold_expires_at"),
@@ -1322,6 +1344,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
     )
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
     op.create_index(
         op.f("ix_reports_created_at_id"),
         "reports",
@@ -1430,6 +1453,7 @@ def downgrade() -> None:
         table_name="reports",
         postgresql_where=sa.text("resolved_at IS NULL"),
     )
+    op.drop_index(op.f("ix_reports_reporter_id"), table_name="reports")
     op.drop_table("reports")
     op.drop_index(
         op.f("ix_waitlist_entries_ticket_type_id_sequence_number"), table_name="waitlist_entries"
@@ -1462,6 +1486,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("hold_expires_at IS NOT NULL"),
     )
     op.drop_index(op.f("ix_registrations_event_id"), table_name="registrations")
+    op.drop_index(op.f("ix_registrations_ticket_type_id"), table_name="registrations")
     op.drop_table("registrations")
     op.drop_index(op.f("ix_refunds_status_next_attempt_at"), table_name="refunds")
     op.drop_index(op.f("ix_refunds_payment_id"), table_name="refunds")
@@ -1482,6 +1507,7 @@ def downgrade() -> None:
     op.drop_table("conversation_members")
     op.drop_index(op.f("ix_ticket_types_event_id"), table_name="ticket_types")
     op.drop_table("ticket_types")
+    op.drop_index(op.f("ix_speakers_photo_image_id"), table_name="speakers")
     op.drop_table("speakers")
     op.drop_index(
         op.f("ix_scans_event_id_scanned_at_id"),
@@ -1510,7 +1536,9 @@ def downgrade() -> None:
         postgresql_where=sa.text("NOT is_read"),
     )
     op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_path"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(op.f("ix_deferred_upgrades_tier_id"), table_name="deferred_upgrades")
     op.drop_table("deferred_upgrades")
     op.drop_index(op.f("ix_memberships_numeric_member_number"), table_name="memberships")
     op.drop_index(
@@ -1524,6 +1552,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("NOT is_pending"),
     )
     op.drop_index(op.f("ix_memberships_expiry_date"), table_name="memberships")
+    op.drop_index(op.f("ix_memberships_tier_id"), table_name="memberships")
     op.drop_table("memberships")
     op.drop_index(
         "uq_membership_terms_unpaid_user_id",
@@ -1531,9 +1560,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("confirmed_at IS NULL"),
     )
     op.drop_index(op.f("ix_membership_terms_user_id"), table_name="membership_terms")
+    op.drop_index(op.f("ix_membership_terms_tier_id"), table_name="membership_terms")
     op.drop_table("membership_terms")
     op.drop_table("conversations")
     op.drop_index(op.f("ix_connections_contact_user_id"), table_name="connections")
+    op.drop_index(op.f("ix_connections_met_at_event_id"), table_name="connections")
     op.drop_table("connections")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
@@ -1577,10 +1608,12 @@ def downgrade() -> None:
     op.drop_table("pending_attachments")
     op.drop_index(op.f("ix_outgoing_mail_priority_next_attempt_at"), table_name="outgoing_mail")
     op.drop_index(op.f("ix_outgoing_mail_expires_at"), table_name="outgoing_mail")
+    op.drop_index(op.f("ix_outgoing_mail_bulk_content_id"), table_name="outgoing_mail")
     op.drop_table("outgoing_mail")
     op.drop_table("organization")
     op.drop_index(op.f("ix_events_starts_at_id"), table_name="events")
     op.drop_index(op.f("ix_events_ends_at"), table_name="events")
+    op.drop_index(op.f("ix_events_cover_image_id"), table_name="events")
     op.drop_table("events")
     op.drop_index(op.f("ix_benefits_tier_id"), table_name="benefits")
     op.drop_table("benefits")
@@ -1593,6 +1626,7 @@ def downgrade() -> None:
         ),
     )
     op.drop_index(op.f("ix_posts_published_at_id"), table_name="posts")
+    op.drop_index(op.f("ix_posts_cover_image_id"), table_name="posts")
     op.drop_table("posts")
     op.drop_table("membership_tiers")
     op.drop_table("member_number_counter")
