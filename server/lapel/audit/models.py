@@ -24,5 +24,5 @@ class AuditEntry(Base):
     summary: Mapped[str]
     # Null for a change made on the command line.
     actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
-    subject_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    subject_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     created_at: Mapped[CreatedAt]

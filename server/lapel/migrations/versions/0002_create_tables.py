@@ -491,6 +491,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
     )
     op.create_index(
+        op.f("ix_audit_entries_subject_user_id"), "audit_entries", ["subject_user_id"], unique=False
+    )
+    op.create_index(
         op.f("ix_audit_entries_created_at_id"), "audit_entries", ["created_at", "id"], unique=False
     )
     op.create_table(
@@ -1571,6 +1574,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_index(op.f("ix_audit_entries_created_at_id"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_subject_user_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
     op.drop_table("agenda_sessions")
     op.drop_index(
