@@ -7,13 +7,16 @@ test('member list and the form for a new member', async ({db, openApp}) => {
   await page.getByRole('button', {name: /Amara Okafor/}).waitFor();
   await captureScreen(page, 'staff-members/list');
 
-  await page.getByRole('radio', {name: 'In grace'}).click();
-  await page.getByRole('button', {name: /Amara Okafor/}).waitFor({state: 'hidden'});
-  await captureScreen(page, 'staff-members/list-grace');
-
   await page.getByRole('button', {name: 'Add a member'}).click();
   await page.getByLabel('Full name').waitFor();
   await captureScreen(page, 'staff-members/add');
+});
+
+test('members in grace', async ({db, openApp}) => {
+  const page = await openApp(await findUser(db, 'Grace Lindqvist'), {path: '/staff'});
+  await page.getByRole('button', {name: 'in grace'}).click();
+  await page.getByRole('button', {name: 'Carlos Mendoza'}).waitFor();
+  await captureScreen(page, 'staff-members/list-grace');
 });
 
 test('active member', async ({db, openApp}) => {

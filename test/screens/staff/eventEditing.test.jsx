@@ -18,7 +18,7 @@ async function renderEvent(pathSuffix, overrides) {
 
 test('the form starts from the server’s event, not the cached one', async () => {
   await renderEvent('');
-  await screen.findByText('Edit details');
+  await screen.findByLabelText('Edit details');
   environment.server.setResponse(`GET ${EVENT_PATH}`, createStaffEvent({title: 'Renamed'}));
 
   await pressControl('Edit details');

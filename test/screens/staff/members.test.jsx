@@ -15,7 +15,7 @@ test('the list of due renewals shows each expiry date', async () => {
 
   await pressControl('Renewal due', 'radio');
 
-  expect(await screen.findByText('Valid through Apr 4, 2027')).toBeOnTheScreen();
+  expect(await screen.findByText('Fellow · Valid through Apr 4, 2027')).toBeOnTheScreen();
 });
 
 test('the tier form starts from the server’s tier, not the listed one', async () => {

@@ -25,7 +25,7 @@ export default function CancelSeatSheet({attendee, ...sheetProps}) {
     <FormSheet
       title="Cancel this ticket?"
       message={`${consequence} It can’t be undone.`}
-      confirmLabel="Cancel ticket"
+      confirmLabel={({isWholeOrder}) => (isWholeOrder ? 'Cancel the order' : 'Cancel ticket')}
       cancelLabel="Keep the ticket"
       isDestructive
       initialValues={{isWholeOrder: false, isRefunded: true}}

@@ -22,7 +22,7 @@ export default function DuplicateEventSheet({event, ...sheetProps}) {
   return (
     <FormSheet
       title="Duplicate event"
-      message="Tickets, sessions and speakers are copied to a draft, and every date moves with the start. Attendees and presentations aren’t copied."
+      message="Ticket types, sessions and speakers are copied to a draft, and every date moves with the start. Attendees and presentations aren’t copied."
       confirmLabel="Create the copy"
       initialValues={{title: event.title, startsAt: event.startsAt}}
       validationSchema={duplicationSchema}

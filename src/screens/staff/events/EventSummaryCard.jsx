@@ -39,7 +39,8 @@ export default function EventSummaryCard({event}) {
         <ButtonRow style={styles.buttons}>
           {!event.cancelledAt && (
             <Button
-              label="Edit details"
+              label="Edit"
+              aria-label="Edit details"
               icon={PencilSquareIcon}
               variant="secondary"
               size="compact"

@@ -7,7 +7,7 @@ import {joinWithDot} from '../../../utils/text';
 /** @param {{member: import('../../../services/api/generated/schema').MemberSummary}} props */
 export default function MemberRow({member, showsExpiryDate, onPress}) {
   const {email, hasStaffRole, memberNumber, name, status, suspendedAt, tier} = member;
-  const membershipText = showsExpiryDate ? formatValidity(member) : joinWithDot(tier, memberNumber);
+  const membershipText = joinWithDot(tier, showsExpiryDate ? formatValidity(member) : memberNumber);
 
   return (
     <PersonRow
@@ -16,7 +16,7 @@ export default function MemberRow({member, showsExpiryDate, onPress}) {
       subtitle={status ? membershipText : email}
       trailing={
         <>
-          {status && <MembershipStatusChip status={status} icon={null} />}
+          {status && !showsExpiryDate && <MembershipStatusChip status={status} icon={null} />}
           {suspendedAt && <Chip label="Suspended" tone="danger" />}
           {hasStaffRole && <Chip label="Staff" tone="primary" />}
         </>

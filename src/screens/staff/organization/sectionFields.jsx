@@ -71,8 +71,8 @@ export function PaymentFields() {
   return (
     <>
       <Text color="textSecondary">
-        With instructions, members can pay dues by invoice, and you can allow invoices for each
-        event. The payer sees them with the amount and a reference.
+        Add instructions to take dues by invoice, and tickets at events where you allow it. Each
+        payer also gets the amount and a reference.
       </Text>
       <FormTextField
         name="paymentInstructions"

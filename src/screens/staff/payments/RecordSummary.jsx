@@ -1,16 +1,18 @@
 import {StyleSheet, View} from 'react-native';
 
 import Text from '../../../components/text/Text';
+import {useIsTextLarge} from '../../../hooks/useIsTextLarge';
 import {spacing} from '../../../theme';
 import {formatMoney} from '../../../utils/money';
 
 /** The payer, amount and purchase of an invoice or a ledger entry. */
 export default function RecordSummary({record, isNegative = false}) {
+  const isTextLarge = useIsTextLarge();
   const amount = formatMoney(record.amountCents, record.currency);
 
   return (
     <View>
-      <View style={styles.header}>
+      <View style={!isTextLarge && styles.header}>
         <Text variant="label" style={styles.name}>
           {record.payerName}
         </Text>
@@ -24,6 +26,6 @@ export default function RecordSummary({record, isNegative = false}) {
 }
 
 const styles = StyleSheet.create({
-  header: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md},
-  name: {flexGrow: 1, maxWidth: '100%'},
+  header: {flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md},
+  name: {flexShrink: 1},
 });
