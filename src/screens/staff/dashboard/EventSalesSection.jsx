@@ -1,8 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 
-import DateBadge from '../../../components/chips/DateBadge';
 import Section from '../../../components/layout/Section';
-import ListRow from '../../../components/lists/ListRow';
+import EventRow from '../../../components/lists/EventRow';
 import RowGroup from '../../../components/lists/RowGroup';
 import SalesProgress from './SalesProgress';
 
@@ -16,13 +15,12 @@ export default function EventSalesSection({events}) {
       action={{label: 'See all', onPress: () => navigation.navigate('StaffEvents')}}>
       <RowGroup>
         {events.map(event => (
-          <ListRow
+          <EventRow
             key={event.id}
-            leading={<DateBadge instant={event.startsAt} timeZone={event.timezone} />}
-            title={event.title}
+            event={event}
             onPress={() => navigation.navigate('StaffEvent', {eventId: event.id})}>
             <SalesProgress event={event} />
-          </ListRow>
+          </EventRow>
         ))}
       </RowGroup>
     </Section>

@@ -7,17 +7,14 @@ import TicketIcon from 'react-native-heroicons/outline/TicketIcon';
 import IconButton from '../../../components/buttons/IconButton';
 import Chip from '../../../components/chips/Chip';
 import ChipRow from '../../../components/chips/ChipRow';
-import DateBadge from '../../../components/chips/DateBadge';
 import FilterChips from '../../../components/chips/FilterChips';
 import EmptyState from '../../../components/feedback/EmptyState';
 import SearchField from '../../../components/inputs/SearchField';
 import Screen from '../../../components/layout/Screen';
-import ListRow from '../../../components/lists/ListRow';
+import EventRow from '../../../components/lists/EventRow';
 import PagedList from '../../../components/lists/PagedList';
 import {useSearchText} from '../../../hooks/useSearchText';
 import {useListStaffEventsInfiniteQuery} from '../../../services/api';
-import {formatDate} from '../../../utils/dates';
-import {joinWithDot} from '../../../utils/text';
 import {describeSales} from '../common/eventFigures';
 import EventStatusChip from './EventStatusChip';
 
@@ -40,19 +37,14 @@ export default function StaffEventListScreen({navigation}) {
 
   function renderEvent(event) {
     return (
-      <ListRow
-        leading={<DateBadge instant={event.startsAt} timeZone={event.timezone} />}
-        title={event.title}
-        subtitle={joinWithDot(
-          status === 'past' && formatDate(event.startsAt, event.timezone),
-          event.venueName,
-        )}
+      <EventRow
+        event={event}
         onPress={() => navigation.navigate('StaffEvent', {eventId: event.id})}>
         <ChipRow>
           <EventStatusChip event={event} />
           <Chip icon={TicketIcon} label={describeSales(event).label} />
         </ChipRow>
-      </ListRow>
+      </EventRow>
     );
   }
 
