@@ -1,9 +1,14 @@
 import {goOffline, goOnline, launchApp} from './support/device';
 import {createAttendee, createConnection, createEvent, createTicket} from './support/factories';
 import {expect, test as baseTest} from './support/fixtures';
-import {getMessageList, insertMessages, openMessageMenu, sendMessage} from './support/messages';
+import {
+  getMessageList,
+  insertMessages,
+  openMessageMenu,
+  sendMessage,
+  sendPhoto,
+} from './support/messages';
 import {holdRequests} from './support/routes';
-import {waitForStableDocument} from './support/pageScripts';
 
 const KEYBOARD_HEIGHT = 336;
 
@@ -68,11 +73,7 @@ test('a queued photo survives a restart and opens full screen for the recipient'
   const senderPage = await openApp(chat.sender, {path: chat.path});
   await senderPage.getByText('No messages yet').waitFor();
   await goOffline(senderPage);
-  const photo = {name: 'photo.png', mimeType: 'image/png', buffer: await senderPage.screenshot()};
-  senderPage.once('filechooser', chooser => chooser.setFiles(photo));
-  await senderPage.getByRole('button', {name: 'Add a photo'}).click();
-  await senderPage.getByRole('button', {name: 'Choose from library'}).click();
-  await senderPage.getByRole('button', {name: 'Send', exact: true}).click();
+  await sendPhoto(senderPage);
   await getMessageList(senderPage).getByText('Queued').waitFor();
 
   await launchApp(senderPage);
@@ -80,12 +81,28 @@ test('a queued photo survives a restart and opens full screen for the recipient'
   await goOnline(senderPage);
 
   const recipientPage = await openApp(chat.recipient, {path: chat.path});
-  const thumbnail = recipientPage.getByRole('button', {name: 'Photo', exact: true});
-  // The row exists before the list has laid it out, and a press during layout can be lost.
-  await thumbnail.locator('img').waitFor({state: 'attached'});
-  await recipientPage.evaluate(waitForStableDocument);
-  await thumbnail.click();
+  await recipientPage.getByRole('button', {name: 'Photo', exact: true}).click();
   await expect(recipientPage.getByRole('img', {name: 'Full-size photo'})).toBeAttached();
+});
+
+test('a photo opens when its thumbnail loads during the press', async ({chat, openApp}) => {
+  const page = await openApp(chat.recipient, {
+    path: chat.path,
+    beforeLaunch: newPage => newPage.clock.install(),
+  });
+  const releaseRequests = await holdRequests(page, '/messages/*/image');
+  await sendPhoto(await openApp(chat.sender, {path: chat.path}));
+  const photo = page.getByRole('button', {name: 'Photo', exact: true});
+  await photo.hover();
+  // A slow download must not turn the press into a long press.
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  await page.mouse.down();
+  releaseRequests();
+  await photo.locator('img').waitFor({state: 'attached'});
+  await page.mouse.up();
+
+  await expect(page.getByRole('img', {name: 'Full-size photo'})).toBeAttached();
 });
 
 test('a conversation read offline is marked read after reconnection', async ({chat, openApp}) => {

@@ -3,6 +3,14 @@ export async function sendMessage(page, text) {
   await page.getByRole('button', {name: 'Send', exact: true}).click();
 }
 
+export async function sendPhoto(page) {
+  const photo = {name: 'photo.png', mimeType: 'image/png', buffer: await page.screenshot()};
+  page.once('filechooser', chooser => chooser.setFiles(photo));
+  await page.getByRole('button', {name: 'Add a photo'}).click();
+  await page.getByRole('button', {name: 'Choose from library'}).click();
+  await page.getByRole('button', {name: 'Send', exact: true}).click();
+}
+
 export function getMessageList(page) {
   return page.getByTestId('message-list');
 }

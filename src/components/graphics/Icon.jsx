@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {useTheme} from '../../ThemeContext';
 
@@ -7,8 +7,13 @@ export default function Icon({icon: Glyph, size = 20, color = 'text', strokeWidt
   const {colors} = useTheme();
 
   return (
-    <View aria-hidden>
+    <View aria-hidden style={styles.icon}>
       <Glyph size={size} color={colors[color]} strokeWidth={strokeWidth} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // A press can be lost if its target unmounts, as an icon does when an image replaces it.
+  icon: {pointerEvents: 'none'},
+});
