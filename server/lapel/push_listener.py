@@ -35,7 +35,9 @@ PUSH_QUERIES: dict[Topic, PushQuery] = {
 
 async def push_event(context: AppContext, push_sender: PushSender, event: PublishedEvent) -> None:
     session_factory = context.session_factory
-    async with session_factory.begin() as db:
+    async with session_factory() as db:
+        # The claim is one statement, so BEGIN and COMMIT would be two wasted round trips per event.
+        await db.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
         pushes = await claim_pushes(db, await PUSH_QUERIES[event.topic](db, event.ids))
     await asyncio.gather(*(deliver_push(session_factory, push_sender, push) for push in pushes))
 

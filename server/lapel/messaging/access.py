@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, or_, select
+from sqlalchemy import and_, bindparam, case, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased, contains_eager
 
@@ -34,21 +34,30 @@ HAS_ACCESS = or_(
     exists().where(User.id == ConversationMember.user_id, User.is_staff).correlate_except(User),
 )
 
+IS_REQUESTED_MEMBER = and_(
+    ConversationMember.conversation_id == bindparam("conversation_id"),
+    ConversationMember.user_id == bindparam("user_id"),
+    HAS_ACCESS,
+)
 SELECT_MEMBER = (
     select(ConversationMember)
     .join(Conversation)
     .options(contains_eager(ConversationMember.conversation))
-    .where(
-        ConversationMember.conversation_id == bindparam("conversation_id"),
-        ConversationMember.user_id == bindparam("user_id"),
-        HAS_ACCESS,
-    )
+    .where(IS_REQUESTED_MEMBER)
 )
 
-SELECT_PEER_STATE = select(
-    build_block_condition(bindparam("user_id"), User.id).label("is_blocked"),
-    (User.is_active & ~build_block_condition(User.id, bindparam("user_id"))).label("is_available"),
-).where(User.id == bindparam("peer_id"))
+# Why `user_id` cannot message the statement's `User`, or NULL.
+SEND_RESTRICTION = case(
+    (build_block_condition(bindparam("user_id"), User.id), SendRestriction.PEER_BLOCKED.value),
+    (build_block_condition(User.id, bindparam("user_id")), SendRestriction.PEER_UNAVAILABLE.value),
+    (~User.is_active, SendRestriction.PEER_UNAVAILABLE.value),
+)
+SELECT_SEND_RESTRICTION = select(SEND_RESTRICTION).where(User.id == bindparam("peer_id"))
+
+
+class SendRestrictedError(NotAllowedError):
+    def __init__(self, restriction: SendRestriction) -> None:
+        super().__init__(restriction.value, RESTRICTION_MESSAGES[restriction])
 
 
 async def get_member(db: AsyncSession, user_id: UUID, conversation_id: UUID) -> ConversationMember:
@@ -66,15 +75,13 @@ async def get_send_restriction(
     """Return why `user_id` cannot message `peer_id`, which is None in a group or room."""
     if peer_id is None:
         return None
-    peer = (await db.execute(SELECT_PEER_STATE, {"user_id": user_id, "peer_id": peer_id})).one()
-    if peer.is_blocked:
-        return SendRestriction.PEER_BLOCKED
-    return None if peer.is_available else SendRestriction.PEER_UNAVAILABLE
+    value = await db.scalar(SELECT_SEND_RESTRICTION, {"user_id": user_id, "peer_id": peer_id})
+    return SendRestriction(value) if value else None
 
 
 async def require_reachable_peer(db: AsyncSession, user_id: UUID, peer_id: UUID | None) -> None:
     if restriction := await get_send_restriction(db, user_id, peer_id):
-        raise NotAllowedError(restriction.value, RESTRICTION_MESSAGES[restriction])
+        raise SendRestrictedError(restriction)
 
 
 async def shares_conversation(db: AsyncSession, viewer_id: UUID, user_id: UUID) -> bool:

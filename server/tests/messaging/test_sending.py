@@ -26,6 +26,16 @@ async def test_recipient_gets_the_acknowledged_message(direct_id, sender_socket,
     assert (message["body"], message["sequenceNumber"]) == ("Room 2 at ten", 1)
 
 
+async def test_direct_message_takes_eight_statements(
+    direct_id, sender_socket, recipient_socket, record_statements
+):
+    with record_statements() as statements:
+        await sender_socket.send_message(direct_id)
+        await recipient_socket.receive_frame("unread")
+
+    assert len(statements) == 8
+
+
 async def test_frame_carries_the_recipients_mute_setting(
     group_id, sender_socket, recipient_socket, recipient_client
 ):
