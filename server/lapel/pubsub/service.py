@@ -22,6 +22,7 @@ class Topic(StrEnum):
     NOTIFICATION_CREATED = "notification_created"
     # Message ids.
     MESSAGE_CREATED = "message_created"
+    # Ids of one sender's messages in one conversation.
     MESSAGE_DELETED = "message_deleted"
     # Ids of the users whose conversations changed in name, members or settings.
     CONVERSATIONS_CHANGED = "conversations_changed"

@@ -1,7 +1,7 @@
 import pytest
 
 from lapel.messaging.erasure import anonymize_user_messages
-from tests.support.messaging_factories import create_message
+from tests.support.messaging_factories import create_message, create_numbered_messages
 from tests.support.responses import get_item_values
 
 
@@ -66,6 +66,19 @@ async def test_account_deletion_erases_messages_on_request(
 
     response = await recipient_client.get(f"/conversations/{group_id}/messages")
     assert get_item_values(response, "body") == [expected_body]
+
+
+async def test_delivery_of_many_deletions_takes_three_statements(
+    db, direct_id, sender, recipient_socket, record_statements
+):
+    await create_numbered_messages(db, direct_id, sender, 100)
+    await anonymize_user_messages(db, sender.id, erases_messages=True)
+
+    with record_statements() as statements:
+        await db.commit()
+        await recipient_socket.receive_frame("conversations:changed")
+
+    assert len(statements) == 3
 
 
 async def test_account_deletion_leaves_groups(db, group_id, sender, recipient_client):

@@ -26,11 +26,10 @@ from lapel.messaging.sockets.registry import SocketRegistry
 from lapel.messaging.summaries import CONVERSATION_NAME
 from lapel.messaging.unread import SELECT_UNREAD_STATES
 
-SELECT_MESSAGE = (
-    SELECT_MESSAGES.add_columns(Conversation.type, CONVERSATION_NAME)
-    .join(Conversation)
-    .where(Message.id == bindparam("message_id"))
+SELECT_FRAME_CONTENT = SELECT_MESSAGES.add_columns(Conversation.type, CONVERSATION_NAME).join(
+    Conversation
 )
+SELECT_MESSAGE = SELECT_FRAME_CONTENT.where(Message.id == bindparam("message_id"))
 SELECT_RECIPIENTS = (
     select(ConversationMember.is_muted, func.array_agg(ConversationMember.user_id))
     .join(Conversation)
@@ -105,16 +104,21 @@ async def deliver_new_messages(
 async def deliver_deletions(
     db: AsyncSession, registry: SocketRegistry, message_ids: Sequence[UUID]
 ) -> None:
-    for message_id in message_ids:
-        source = await build_message_frame(db, message_id)
-        conversation_id, sender_id = source.message.conversation_id, source.message.sender_id
-        user_ids = await get_recipient_ids(db, conversation_id, sender_id)
+    """`message_ids` share one conversation and one sender, so they also share their recipients."""
+    result = await db.execute(
+        SELECT_FRAME_CONTENT.where(Message.id.in_(message_ids)).order_by(Message.sequence_number)
+    )
+    rows = result.all()
+    conversation_id, sender_id = rows[0].Message.conversation_id, rows[0].Message.sender_id
+    user_ids = await get_recipient_ids(db, conversation_id, sender_id)
+    for row in rows:
+        message = ChatMessage.model_validate(row.Message)
         frame = DeletedMessageFrame(
-            conversation_id=conversation_id, message_id=message_id, message=source.message
+            conversation_id=conversation_id, message_id=message.id, message=message
         )
         registry.broadcast_frame(user_ids, frame)
-        if source.conversation_type != ConversationType.EVENT_ROOM:
-            await send_unread_counts(db, registry, conversation_id, user_ids - {sender_id})
+    if rows[0].type != ConversationType.EVENT_ROOM:
+        await send_unread_counts(db, registry, conversation_id, user_ids - {sender_id})
 
 
 async def deliver_read_marker(
