@@ -12,6 +12,12 @@ import {useAsyncAction} from './useAsyncAction';
 import {useCurrentUser} from './useCurrentUser';
 import {useUnblockAction} from './useUnblockAction';
 
+const REPORT_SENT_TOAST = {message: 'Report sent. Staff will review it.'};
+const REPORT_WAITING_TOAST = {
+  message: 'Report saved. They’re the only staff member, so it waits until there’s another.',
+  tone: 'warning',
+};
+
 /**
  * Returns the Report and Block `actions` of an ActionSheet, and the `sheetProps` of the
  * ModerationSheets that they open. With `messageId`, Report is about that message of `person`.
@@ -33,8 +39,9 @@ export function useModeration(person, messageId) {
   });
 
   async function sendReport({reason, details}) {
-    await createReport({reportRequest: {userId: person.id, messageId, reason, details}}).unwrap();
-    showToast({message: 'Report sent. Staff will review it.'});
+    const reportRequest = {userId: person.id, messageId, reason, details};
+    const {hasReviewer} = await createReport({reportRequest}).unwrap();
+    showToast(hasReviewer ? REPORT_SENT_TOAST : REPORT_WAITING_TOAST);
   }
 
   const personNoun = messageId ? 'sender' : 'person';

@@ -15,7 +15,8 @@ from lapel.mail.service import enqueue_mail
 from lapel.messaging.access import shares_conversation
 from lapel.messaging.history import get_message
 from lapel.moderation.models import IS_OPEN_REPORT, Report
-from lapel.moderation.schemas import ReportRequest
+from lapel.moderation.report_queue import list_reviewers
+from lapel.moderation.schemas import ReportReceipt, ReportRequest
 
 REPORT_LIMIT = AttemptLimit(
     "too_many_reports",
@@ -25,10 +26,14 @@ REPORT_LIMIT = AttemptLimit(
 )
 
 
-async def require_other_visible_user(db: AsyncSession, viewer: User, user_id: UUID) -> None:
-    """Raise unless `viewer` may block or report `user_id`, who can be a suspended user."""
+def require_other_user(viewer: User, user_id: UUID) -> None:
     if user_id == viewer.id:
         raise InvalidInputError("own_account", "You can’t block or report yourself.")
+
+
+async def require_other_visible_user(db: AsyncSession, viewer: User, user_id: UUID) -> None:
+    """Raise unless `viewer` may block or report `user_id`, who can be a suspended user."""
+    require_other_user(viewer, user_id)
     user = await db.get(User, user_id)
     if user is None or user.deleted_at:
         raise NotFoundError("profile")
@@ -38,27 +43,31 @@ async def require_other_visible_user(db: AsyncSession, viewer: User, user_id: UU
         raise NotFoundError("profile")
 
 
-async def notify_reviewers(db: AsyncSession, reported_user_id: UUID) -> None:
-    reviewers = await db.scalars(
-        select(User).where(User.is_staff, User.is_active, User.id != reported_user_id)
+async def require_reportable(db: AsyncSession, reporter: User, request: ReportRequest) -> None:
+    if request.message_id is None:
+        await require_other_visible_user(db, reporter, request.user_id)
+        return
+    # The sender need not be visible, because a message can outlive its sender's account.
+    require_other_user(reporter, request.user_id)
+    message = await get_message(db, reporter.id, request.message_id)
+    if message.sender_id != request.user_id:
+        raise NotFoundError("message")
+
+
+def enqueue_report_mail(db: AsyncSession, staff_user: User, subject: str) -> None:
+    enqueue_mail(
+        db,
+        recipient=get_email(staff_user),
+        subject=subject,
+        template_name="notice",
+        variables={"body": "Open the app and go to Me, Staff tools, then Reports."},
     )
-    for reviewer in reviewers:
-        enqueue_mail(
-            db,
-            recipient=get_email(reviewer),
-            subject="A new report needs your review",
-            template_name="notice",
-            variables={"body": "Open the app and go to Me, Staff tools, then Reports."},
-        )
 
 
-async def create_report(db: AsyncSession, reporter: User, request: ReportRequest) -> None:
-    """Store the report, unless an identical one is open."""
-    await require_other_visible_user(db, reporter, request.user_id)
-    if request.message_id:
-        message = await get_message(db, reporter.id, request.message_id)
-        if message.sender_id != request.user_id:
-            raise NotFoundError("message")
+async def create_report(db: AsyncSession, reporter: User, request: ReportRequest) -> ReportReceipt:
+    """Store the report and mail staff, unless an identical one is open."""
+    await require_reportable(db, reporter, request)
+    reviewers = await list_reviewers(db, request.user_id)
 
     # The counter's lock also makes the duplicate check exact.
     await count_attempt(db, REPORT_LIMIT, str(reporter.id))
@@ -71,4 +80,9 @@ async def create_report(db: AsyncSession, reporter: User, request: ReportRequest
     }
     if not await db.scalar(select(Report.id).filter_by(**values).where(IS_OPEN_REPORT)):
         db.add(Report(**values))
-        await notify_reviewers(db, request.user_id)
+        for reviewer in reviewers:
+            enqueue_report_mail(db, reviewer, "A new report needs your review")
+        reported_user = await db.get_one(User, request.user_id)
+        if reported_user.is_staff and not reviewers:
+            enqueue_report_mail(db, reported_user, "A report needs a second staff member")
+    return ReportReceipt(has_reviewer=bool(reviewers))

@@ -25,6 +25,10 @@ class ReportRequest(RequestSchema):
     details: str = Field(default="", max_length=MAX_DETAILS_LENGTH)
 
 
+class ReportReceipt(ResponseSchema):
+    has_reviewer: bool = Field(description="False if the report is about the only staff user.")
+
+
 class ResolutionRequest(RequestSchema):
     resolution: Resolution
 
@@ -58,3 +62,6 @@ class ReportDetail(ResponseSchema):
 
 class ReportSummary(ResponseSchema):
     open_count: int
+    unreviewable_count: int = Field(
+        description="The part of `openCount` that is about the caller, who is the only staff user."
+    )

@@ -23,7 +23,7 @@ async def list_reports(
 
 @router.get("/reports/summary")
 async def get_report_summary(db: Database, staff_user: StaffUser) -> ReportSummary:
-    return ReportSummary(open_count=await report_queue.count_open_reports(db, staff_user.id))
+    return await report_queue.get_report_summary(db, staff_user.id)
 
 
 @router.get("/reports/{report_id}/image", include_in_schema=False)
