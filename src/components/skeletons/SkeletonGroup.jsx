@@ -10,7 +10,7 @@ const PULSE = {duration: 800, useNativeDriver: true, isInteraction: false};
  * Pulses its Skeleton blocks and announces them as "Loading". It has a screen's padding unless
  * `isInline` is set, for use inside a parent that is already padded.
  */
-export default function SkeletonGroup({isInline = false, children}) {
+export default function SkeletonGroup({isInline = false, style, children}) {
   const isMotionReduced = useReduceMotion();
   const [opacity] = useState(() => new Animated.Value(1));
 
@@ -33,7 +33,7 @@ export default function SkeletonGroup({isInline = false, children}) {
       accessible
       role="progressbar"
       aria-label="Loading"
-      style={[styles.group, !isInline && styles.padded, {opacity}]}>
+      style={[styles.group, !isInline && styles.padded, {opacity}, style]}>
       {children}
     </Animated.View>
   );

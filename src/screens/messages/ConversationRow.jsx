@@ -41,7 +41,7 @@ function ConversationRow({conversation, currentUserId, onPress}) {
         .join(', ')}
       onPress={() => onPress(conversation.id)}
       style={styles.row}>
-      <ConversationAvatar conversation={conversation} size={50} />
+      {!isTextLarge && <ConversationAvatar conversation={conversation} size={50} />}
       <View style={styles.lines}>
         <View style={styles.line}>
           <Text variant="label" numberOfLines={lineCount} style={styles.text}>

@@ -32,6 +32,7 @@ export default function NotificationRow({notification, onPress}) {
       title={title}
       subtitle={body}
       trailing={!isRead && <View style={[styles.unreadDot, {backgroundColor: colors.badge}]} />}
+      hasTrailingIndicator
       chevron={false}
       onPress={onPress}>
       <Text variant="chip" color={isRead ? 'textSecondary' : 'text'}>

@@ -53,13 +53,13 @@ export default function ConversationHeader({conversation}) {
 }
 
 const styles = StyleSheet.create({
-  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.lg},
+  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   identity: {
     flex: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.md,
   },
   texts: {flex: 1},
 });

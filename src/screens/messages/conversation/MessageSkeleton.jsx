@@ -13,7 +13,7 @@ const BUBBLES = [
 
 export default function MessageSkeleton() {
   return (
-    <SkeletonGroup>
+    <SkeletonGroup style={styles.group}>
       {BUBBLES.map(({isOwn, ...size}) => (
         <Skeleton
           key={size.width}
@@ -28,5 +28,6 @@ export default function MessageSkeleton() {
 }
 
 const styles = StyleSheet.create({
+  group: {flex: 1, justifyContent: 'flex-end'},
   own: {alignSelf: 'flex-end'},
 });

@@ -59,6 +59,14 @@ export default function PhotoViewerScreen({navigation, route}) {
       ) : (
         <View style={styles.placeholder}>{placeholder}</View>
       )}
+      {Boolean(message.body) && (
+        <Text
+          color="onHeader"
+          numberOfLines={3}
+          style={[styles.caption, {marginBottom: insets.bottom}]}>
+          {message.body}
+        </Text>
+      )}
     </Screen>
   );
 }
@@ -72,5 +80,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   titles: {flex: 1, alignItems: 'center'},
+  caption: {padding: spacing.xl, textAlign: 'center'},
   placeholder: {flex: 1, justifyContent: 'center', padding: spacing.lg},
 });

@@ -19,6 +19,7 @@ import {MAX_GROUP_SIZE} from './groupRules';
 export default function GroupMembers({group}) {
   const navigation = useNavigation();
   const currentUserId = useCurrentUser().id;
+  const isCurrentUser = member => member.id === currentUserId;
   const [removal, setRemoval] = useState({isVisible: false, member: null});
   const closeSheet = () => setRemoval(current => ({...current, isVisible: false}));
 
@@ -30,7 +31,7 @@ export default function GroupMembers({group}) {
 
   function renderMember(member) {
     const adminChip = member.id === group.ownerId && <Chip label="Admin" />;
-    if (member.id === currentUserId) {
+    if (isCurrentUser(member)) {
       return <PersonRow key={member.id} person={member} title="You" trailing={adminChip} />;
     }
     return (
@@ -69,7 +70,8 @@ export default function GroupMembers({group}) {
             }
           />
         )}
-        {group.members.map(renderMember)}
+        {group.members.filter(isCurrentUser).map(renderMember)}
+        {group.members.filter(member => !isCurrentUser(member)).map(renderMember)}
       </RowGroup>
       <ConfirmSheet
         isVisible={removal.isVisible}

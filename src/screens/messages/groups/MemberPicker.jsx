@@ -8,14 +8,16 @@ import PersonRow from '../../../components/lists/PersonRow';
 import Text from '../../../components/text/Text';
 import {useSearchText} from '../../../hooks/useSearchText';
 import {sizes, spacing} from '../../../theme';
+import {joinWithDot} from '../../../utils/text';
 import ContactList from '../ContactList';
 
 /**
- * A Screen that selects up to `maxCount` contacts. Those in `existingIds` are in the group already.
+ * A Screen that selects `minCount` to `maxCount` contacts. `existingIds` are in the group already.
  * `children` go above the list, except during a search, whose results must clear the keyboard.
  */
 export default function MemberPicker({
   value,
+  minCount = 1,
   maxCount,
   existingIds = [],
   onChange,
@@ -52,7 +54,11 @@ export default function MemberPicker({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.selection}>
-      {value.length === 0 && <Text color="textSecondary">Choose people</Text>}
+      {value.length === 0 && (
+        <Text color="textSecondary" style={styles.hint}>
+          {minCount > 1 ? `Choose ${minCount} or more` : 'Choose contacts'}
+        </Text>
+      )}
       {value.map(contact => (
         <SelectableChip
           key={contact.id}
@@ -66,7 +72,10 @@ export default function MemberPicker({
 
   return (
     <Screen
-      overline={`${value.length} of ${maxCount} selected`}
+      overline={joinWithDot(
+        `${value.length} selected`,
+        value.length >= maxCount && 'Group is full',
+      )}
       headerContent={
         <SearchField
           placeholder="Search contacts"
@@ -93,10 +102,6 @@ export default function MemberPicker({
 
 const styles = StyleSheet.create({
   // The height is reserved, so that the first selection does not move the rows below it.
-  selection: {
-    minHeight: sizes.touchTarget,
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.xs,
-  },
+  selection: {minHeight: sizes.touchTarget, alignItems: 'center', gap: spacing.sm},
+  hint: {paddingHorizontal: spacing.xs},
 });

@@ -8,7 +8,7 @@ import FormTextField from '../../../components/form/FormTextField';
 import Card from '../../../components/layout/Card';
 import {useOpenConversationMutation} from '../../../services/api';
 import {createSubmitHandler} from '../../../utils/forms';
-import {MAX_INVITEE_COUNT, newGroupSchema} from './groupRules';
+import {MAX_INVITEE_COUNT, MIN_INVITEE_COUNT, newGroupSchema} from './groupRules';
 import MemberPicker from './MemberPicker';
 
 export default function NewGroupScreen({navigation}) {
@@ -31,6 +31,7 @@ export default function NewGroupScreen({navigation}) {
         <MemberPicker
           title="New group"
           value={values.members}
+          minCount={MIN_INVITEE_COUNT}
           maxCount={MAX_INVITEE_COUNT}
           onChange={members => setFieldValue('members', members)}
           footer={

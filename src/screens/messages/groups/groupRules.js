@@ -2,7 +2,7 @@ import {array, object} from 'yup';
 
 import {createTextSchema} from '../../../utils/forms';
 
-const MIN_INVITEE_COUNT = 2;
+export const MIN_INVITEE_COUNT = 2;
 export const MAX_INVITEE_COUNT = 50;
 export const MAX_GROUP_SIZE = MAX_INVITEE_COUNT + 1;
 
