@@ -28,18 +28,21 @@ async function attemptDelivery(entries, handler, dispatch) {
   try {
     await dispatch(handler.sendEntries(entries));
     dispatch(entriesRemoved(ids));
-    return 0;
+    return handler.intervalMs ?? 0;
   } catch (error) {
     const attemptCount = entries[0].attemptCount + (error.code === OFFLINE_ERROR.code ? 0 : 1);
 
-    if (handler.maxAttempts && (isRefusal(error) || attemptCount >= handler.maxAttempts)) {
-      const errorMessage = getErrorMessage(error);
-      dispatch(entriesUpdated({ids, changes: {status: 'failed', attemptCount, errorMessage}}));
+    // After a 404, the screen on which the user would retry a failed entry is gone too.
+    if (isRefusal(error) && (!handler.maxAttempts || error.status === 404)) {
+      dispatch(entriesRemoved(ids));
+      if (handler.reportRefusal) {
+        dispatch(handler.reportRefusal(entries, error));
+      }
       return 0;
     }
-    if (isRefusal(error)) {
-      dispatch(entriesRemoved(ids));
-      dispatch(handler.reportRefusal(entries, error));
+    if (isRefusal(error) || attemptCount >= (handler.maxAttempts ?? Infinity)) {
+      const errorMessage = getErrorMessage(error);
+      dispatch(entriesUpdated({ids, changes: {status: 'failed', attemptCount, errorMessage}}));
       return 0;
     }
     dispatch(entriesUpdated({ids, changes: {status: 'queued', attemptCount}}));
@@ -63,9 +66,9 @@ export function addOutboxSender(startListening, handlersByType) {
       for (let queue = getQueue(); queue.length > 0; queue = getQueue()) {
         const handler = handlersByType[queue[0].type];
         const batch = queue.slice(0, handler.batchSize ?? 1);
-        const retryDelayMs = await attemptDelivery(batch, handler, dispatch);
-        if (retryDelayMs > 0) {
-          await condition(hasReconnected, retryDelayMs);
+        const delayMs = await attemptDelivery(batch, handler, dispatch);
+        if (delayMs > 0) {
+          await condition(hasReconnected, delayMs);
         }
       }
     } finally {

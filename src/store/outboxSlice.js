@@ -43,12 +43,15 @@ const outboxSlice = createSlice({
 });
 
 export const {entryQueued, entriesRestored, entriesUpdated, entriesRemoved} = outboxSlice.actions;
-export const {
-  selectAll: selectOutboxEntries,
-  selectById: selectOutboxEntry,
-  selectTotal: selectOutboxCount,
-} = adapter.getSelectors(outboxSlice.selectSlice);
+export const {selectAll: selectOutboxEntries, selectById: selectOutboxEntry} = adapter.getSelectors(
+  outboxSlice.selectSlice,
+);
 export default outboxSlice;
+
+/** Counts the changes that the user made. Read markers are queued without the user's knowledge. */
+export function selectOutboxCount(state) {
+  return selectOutboxEntries(state).filter(entry => entry.type !== 'readMarker').length;
+}
 
 export function retryEntry(id) {
   return entriesUpdated({ids: [id], changes: {status: 'queued', attemptCount: 0}});

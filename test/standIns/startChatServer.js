@@ -44,6 +44,18 @@ export function startChatServer(apiServer, conversations) {
       socket.send(JSON.stringify({type: 'auth:success'}));
     } else if (type === 'ping') {
       socket.send(JSON.stringify({type: 'pong'}));
+    } else if (type === 'read') {
+      const {conversationId, sequenceNumber} = frame;
+      const lastSequenceNumber = listMessages(conversationId).length;
+      socket.send(
+        JSON.stringify({
+          type: 'unread',
+          conversationId,
+          lastSequenceNumber,
+          lastReadSequenceNumber: sequenceNumber,
+          unreadCount: lastSequenceNumber - sequenceNumber,
+        }),
+      );
     } else if (type === 'message:send' && errorFields) {
       socket.send(
         JSON.stringify({type: 'error', clientMessageId: frame.clientMessageId, ...errorFields}),

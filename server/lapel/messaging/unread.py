@@ -78,6 +78,9 @@ async def mark_read(
     )
     if advanced_user_id:
         await publish_read_marker(db, member)
+    else:
+        # The reader's outbox waits for an acknowledgement, and the peer has nothing to learn.
+        await publish_event(db, Topic.CONVERSATION_READ, [conversation_id, user_id])
 
 
 async def mark_all_read(db: AsyncSession, user_id: UUID) -> None:

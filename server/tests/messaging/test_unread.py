@@ -52,6 +52,21 @@ async def test_read_marker_does_not_cover_future_messages(
     assert await get_unread_counts(recipient_client) == [1]
 
 
+async def test_read_marker_that_does_not_advance_is_acknowledged(direct_id, recipient_socket):
+    await recipient_socket.send_frame("read", conversationId=direct_id, sequenceNumber=0)
+
+    assert (await recipient_socket.receive_frame("unread"))["conversationId"] == str(direct_id)
+
+
+async def test_refused_read_marker_names_its_conversation(direct_id, third_user, open_socket):
+    socket = await open_socket(third_user)
+
+    await socket.send_frame("read", conversationId=direct_id, sequenceNumber=1)
+
+    frame = await socket.receive_frame("error")
+    assert (frame["status"], frame["conversationId"]) == (404, str(direct_id))
+
+
 async def test_reading_updates_the_other_devices(
     db, direct_id, sender, recipient, recipient_socket, open_socket
 ):

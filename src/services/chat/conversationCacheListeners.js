@@ -2,13 +2,12 @@ import {SECOND_MS} from '../../utils/dates';
 import {invalidateTag} from '../api';
 import {
   applyDeletedMessage,
-  applyLocalRead,
   applyNewMessage,
   applyPeerRead,
   applyUnreadCount,
   selectIsMissingFromList,
 } from './conversationCache';
-import {conversationRead, matchFrames} from './socketActions';
+import {matchFrames} from './socketActions';
 
 const REFETCH_INTERVAL_MS = SECOND_MS;
 const PATCHED_ENDPOINTS = ['listConversations', 'getConversation', 'getUnreadSummary'];
@@ -72,10 +71,5 @@ export function addConversationCacheListeners(startListening) {
         await refetchConversations(listenerApi);
       }
     },
-  });
-
-  startListening({
-    actionCreator: conversationRead,
-    effect: ({payload}, {dispatch}) => dispatch(applyLocalRead(payload)),
   });
 }

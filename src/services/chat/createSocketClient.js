@@ -5,7 +5,7 @@ export const RESPONSE_TIMEOUT_MS = 10 * SECOND_MS;
 const MIN_RECONNECT_DELAY_MS = SECOND_MS;
 const MAX_RECONNECT_JITTER_MS = 29 * SECOND_MS;
 
-const ANSWERED_FRAME_TYPES = ['ping', 'message:send'];
+const ANSWERED_FRAME_TYPES = ['ping', 'message:send', 'read'];
 
 /** The jitter spreads the clients that one server restart disconnected. */
 export function getReconnectDelayMs(failureCount) {

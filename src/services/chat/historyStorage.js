@@ -10,8 +10,10 @@ import {
   messageReceived,
   selectHistory,
 } from '../../store/messageHistorySlice';
+import {entriesRemoved} from '../../store/outboxSlice';
 import {selectCacheDirectory} from '../../store/sessionSlice';
 import {deleteConversationImages, deleteMessageImages} from './messageImages';
+import {selectMessageEntries} from './messageOutbox';
 import {matchFrames} from './socketActions';
 
 function getStorageKey(state, conversationId) {
@@ -37,9 +39,14 @@ function storeHistory(conversationId) {
   };
 }
 
+/** Also discards the failed messages, which no screen could retry any more. */
 export function deleteHistory(conversationId) {
   return async (dispatch, getState, {storage}) => {
+    const failedEntries = selectMessageEntries(getState(), conversationId).filter(
+      ({status}) => status === 'failed',
+    );
     dispatch(historyRemoved({conversationId}));
+    dispatch(entriesRemoved(failedEntries.map(({id}) => id)));
     await storage.removeItem(getStorageKey(getState(), conversationId));
     await dispatch(deleteConversationImages(conversationId));
   };

@@ -1,13 +1,8 @@
 // Messages wait in the outbox. An entry's id is the message's `clientMessageId`.
 import {addListener, isAnyOf, nanoid} from '@reduxjs/toolkit';
 
-import {
-  selectIsChatConnected,
-  selectUpload,
-  uploadRemoved,
-  uploadUpdated,
-} from '../../store/chatSlice';
-import {deviceConnectivityChanged} from '../../store/connectivitySlice';
+import {showToast} from '../../components/feedback/toast';
+import {selectUpload, uploadRemoved, uploadUpdated} from '../../store/chatSlice';
 import {changesLoaded, latestPageLoaded, messageReceived} from '../../store/messageHistorySlice';
 import {
   entriesRemoved,
@@ -16,13 +11,9 @@ import {
   selectOutboxEntry,
 } from '../../store/outboxSlice';
 import {selectOutboxDirectory} from '../../store/sessionSlice';
-import {SECOND_MS} from '../../utils/dates';
-import {OFFLINE_ERROR, TIMEOUT_ERROR} from '../../utils/errors';
+import {OFFLINE_ERROR} from '../../utils/errors';
 import {uploadFile} from '../api/transfers';
-import {matchFrames, sendFrame, socketClosed} from './socketActions';
-
-// Longer than the socket's response timeout, so that a dead connection counts as time offline.
-const ACKNOWLEDGEMENT_TIMEOUT_MS = 15 * SECOND_MS;
+import {sendAcknowledgedFrame} from './acknowledgedFrames';
 
 const getQueueKey = conversationId => `message/${conversationId}`;
 
@@ -45,21 +36,6 @@ export function queueMessage({conversationId, body, imageFile}) {
     const payload = {conversationId, body, image};
     dispatch(entryQueued({id, type: 'message', queueKey: getQueueKey(conversationId), payload}));
   };
-}
-
-/** Resolves with the next action that matches `predicate`, or with null after the timeout. */
-function waitForAction(predicate) {
-  return dispatch =>
-    new Promise(resolve => {
-      const timer = setTimeout(() => finishWaiting(null), ACKNOWLEDGEMENT_TIMEOUT_MS);
-      const unsubscribe = dispatch(addListener({predicate, effect: finishWaiting}));
-
-      function finishWaiting(action) {
-        clearTimeout(timer);
-        unsubscribe();
-        resolve(action);
-      }
-    });
 }
 
 /**
@@ -105,49 +81,21 @@ function uploadImage({id: entryId, payload: {conversationId, image}}) {
   };
 }
 
-/** Resolves when the server acknowledges `frame`, or rejects with an ApiError. */
-function sendAcknowledgedFrame(frame) {
-  const isReply = action =>
-    matchFrames('message:new', 'error')(action) &&
-    (action.payload.clientMessageId ?? action.payload.message?.clientMessageId) ===
-      frame.clientMessageId;
+function sendMessageEntry(entry) {
+  const isReply = frame => (frame.clientMessageId ?? frame.message?.clientMessageId) === entry.id;
 
   return async dispatch => {
-    const pendingReply = dispatch(waitForAction(isAnyOf(isReply, socketClosed)));
-    dispatch(sendFrame(frame));
-    const reply = await pendingReply;
-
-    if (reply === null) {
-      throw TIMEOUT_ERROR;
-    }
-    if (socketClosed.match(reply)) {
-      throw OFFLINE_ERROR;
-    }
-    if (reply.payload.code === 'upload_expired') {
-      dispatch(uploadRemoved(frame.clientMessageId));
-    }
-    if (reply.payload.type === 'error') {
-      throw reply.payload;
-    }
-  };
-}
-
-function sendMessageEntry(entry) {
-  return async (dispatch, getState) => {
     const {conversationId, body, image} = entry.payload;
     const imageId = image && (await dispatch(uploadImage(entry)));
-
-    if (!selectIsChatConnected(getState())) {
-      await dispatch(
-        waitForAction(isAnyOf(matchFrames('auth:success'), deviceConnectivityChanged)),
-      );
-    }
-    // The user can discard the entry, or sign out, during the upload and the wait.
-    if (!selectIsChatConnected(getState()) || !selectOutboxEntry(getState(), entry.id)) {
-      throw OFFLINE_ERROR;
-    }
     const frame = {type: 'message:send', conversationId, clientMessageId: entry.id, body, imageId};
-    await dispatch(sendAcknowledgedFrame(frame));
+    try {
+      await dispatch(sendAcknowledgedFrame(entry.id, frame, isReply));
+    } catch (error) {
+      if (error.code === 'upload_expired') {
+        dispatch(uploadRemoved(entry.id));
+      }
+      throw error;
+    }
   };
 }
 
@@ -155,6 +103,11 @@ function sendMessageEntry(entry) {
 export const messageOutboxHandler = {
   maxAttempts: 3,
   sendEntries: ([entry]) => sendMessageEntry(entry),
+  reportRefusal: () => () =>
+    showToast({
+      message: 'A message wasn’t sent, because you’re no longer in that conversation.',
+      tone: 'danger',
+    }),
 };
 
 export function addOutboxCleanup(startListening) {

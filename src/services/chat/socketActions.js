@@ -6,8 +6,6 @@ export const frameReceived = createAction('socket/frameReceived');
 export const socketClosed = createAction('socket/socketClosed');
 /** The frame is dropped while the socket is disconnected. */
 export const sendFrame = createAction('socket/sendFrame');
-/** Takes `{conversationId, sequenceNumber}`. */
-export const conversationRead = createAction('socket/conversationRead');
 
 /** Returns a matcher of the `frameReceived` actions whose frame has one of `frameTypes`. */
 export function matchFrames(...frameTypes) {

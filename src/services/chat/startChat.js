@@ -1,6 +1,6 @@
 import {addListener} from '@reduxjs/toolkit';
 
-import {selectIsChatConnected, typingExpired} from '../../store/chatSlice';
+import {typingExpired} from '../../store/chatSlice';
 import {
   deviceConnectivityChanged,
   hasReconnected,
@@ -13,16 +13,9 @@ import {addConversationCacheListeners} from './conversationCacheListeners';
 import {createSocketClient} from './createSocketClient';
 import {addHistoryListeners} from './historyStorage';
 import {addOutboxCleanup} from './messageOutbox';
-import {
-  conversationRead,
-  frameReceived,
-  matchFrames,
-  sendFrame,
-  socketClosed,
-} from './socketActions';
+import {frameReceived, matchFrames, sendFrame, socketClosed} from './socketActions';
 
 const TYPING_TIMEOUT_MS = 5 * SECOND_MS;
-const READ_INTERVAL_MS = 2 * SECOND_MS;
 
 function addConnectionListeners(startListening, client) {
   startListening({
@@ -67,38 +60,6 @@ function addTypingExpiry(startListening) {
   });
 }
 
-/**
- * Defers `read` frames while the socket is disconnected. Also throttles them, because every reader
- * of a busy room would send one for each message.
- */
-function addReadSender(startListening) {
-  const latestSequenceNumbers = new Map();
-
-  startListening({
-    actionCreator: conversationRead,
-    async effect(
-      {payload: {conversationId, sequenceNumber}},
-      {condition, delay, dispatch, getState},
-    ) {
-      const isThrottled = latestSequenceNumbers.has(conversationId);
-      latestSequenceNumbers.set(conversationId, sequenceNumber);
-      if (isThrottled) {
-        return;
-      }
-      let sentNumber;
-      while (sentNumber !== latestSequenceNumbers.get(conversationId)) {
-        if (!selectIsChatConnected(getState())) {
-          await condition(matchFrames('auth:success'));
-        }
-        sentNumber = latestSequenceNumbers.get(conversationId);
-        dispatch(sendFrame({type: 'read', conversationId, sequenceNumber: sentNumber}));
-        await delay(READ_INTERVAL_MS);
-      }
-      latestSequenceNumbers.delete(conversationId);
-    },
-  });
-}
-
 /** Connects the socket of the session with `token` to the store. Returns the cleanup function. */
 export function startChat(token) {
   return (dispatch, getState, {serverUrl, WebSocket}) => {
@@ -114,7 +75,6 @@ export function startChat(token) {
     const startListening = options => unsubscribeFunctions.push(dispatch(addListener(options)));
     addConnectionListeners(startListening, client);
     addTypingExpiry(startListening);
-    addReadSender(startListening);
     addHistoryListeners(startListening);
     addConversationCacheListeners(startListening);
     addOutboxCleanup(startListening);

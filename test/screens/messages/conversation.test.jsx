@@ -3,7 +3,7 @@ import {act, fireEvent, screen, userEvent, waitFor} from '@testing-library/react
 import MessageBubble from '../../../src/screens/messages/conversation/MessageBubble';
 import {createConversation, createGroup} from '../../support/chatFactories';
 import {renderApp} from '../../support/renderApp';
-import {renderConversation} from '../../support/renderChat';
+import {renderConversation, renderConversationList} from '../../support/renderChat';
 import {setUpTestEnvironment} from '../../support/setUpTestEnvironment';
 
 // Each render of a row renders its bubble.
@@ -56,6 +56,17 @@ test('an open conversation is marked read', async () => {
   await waitFor(() => expect(chatServer.getFrames('read')).toMatchObject([{sequenceNumber: 2}]));
 });
 
+test('unread messages on the phone get their marker without waiting for the server', async () => {
+  const chatServer = await renderConversationList(environment, [direct]);
+  environment.server.setUnresponsive(`GET /conversations/${direct.id}`);
+  environment.server.setUnresponsive(`GET /conversations/${direct.id}/messages`);
+  chatServer.addMessage({body: 'Coffee?'});
+
+  await userEvent.press(await screen.findByText('Coffee?'));
+
+  expect(await screen.findByText('New messages')).toBeOnTheScreen();
+});
+
 test('a group names the sender once for consecutive messages', async () => {
   await renderConversation(environment, createGroup(), [{}, {}]);
 
@@ -101,6 +112,20 @@ test('a failed message can be discarded', async () => {
   await userEvent.press(await screen.findByText('Discard message'));
 
   expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
+});
+
+test('a message that is delivered while its menu is open can no longer be discarded', async () => {
+  await renderConversation(environment, direct);
+  act(() => environment.services.network.setIsOnline(false));
+  typeMessage('Hello');
+  await userEvent.press(screen.getByLabelText('Send'));
+  fireEvent(await screen.findByText('Hello'), 'longPress');
+  await screen.findByText('Discard message');
+
+  act(() => environment.services.network.setIsOnline(true));
+
+  expect(await screen.findByText('Delete message')).toBeOnTheScreen();
+  expect(screen.queryByText('Discard message')).not.toBeOnTheScreen();
 });
 
 test('a message can be copied', async () => {

@@ -1,5 +1,6 @@
 import {waitFor} from '@testing-library/react-native';
 
+import {deleteHistory} from '../../../src/services/chat/historyStorage';
 import {queueMessage} from '../../../src/services/chat/messageOutbox';
 import {deviceConnectivityChanged} from '../../../src/store/connectivitySlice';
 import {entriesRemoved, selectOutboxEntries} from '../../../src/store/outboxSlice';
@@ -70,6 +71,24 @@ test('a failed message does not block the next one', async () => {
   await queueText('Accepted');
 
   await waitFor(() => expect(environment.chatServer.getBodies()).toEqual(['Accepted']));
+});
+
+test('a message to a conversation that is gone leaves the outbox', async () => {
+  environment.chatServer.setSendError({status: 404, code: 'not_found', message: 'Gone.'});
+
+  await queueText('Hello');
+
+  await waitFor(() => expect(getEntries()).toEqual([]));
+});
+
+test('leaving a conversation discards its failed messages', async () => {
+  environment.chatServer.setSendError({status: 422, code: 'invalid_input', message: 'Invalid.'});
+  await queueText('Refused');
+  await waitFor(() => expect(getEntries()[0].status).toBe('failed'));
+
+  await environment.store.dispatch(deleteHistory('conversation-1'));
+
+  expect(getEntries()).toEqual([]);
 });
 
 test('a queued photo survives a restart', async () => {

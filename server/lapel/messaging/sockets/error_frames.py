@@ -11,16 +11,17 @@ from lapel.messaging.sockets.frames import ErrorFrame
 logger = logging.getLogger(__name__)
 
 
-class MessageReference(BaseModel):
-    client_message_id: str = Field(alias="clientMessageId", max_length=64)
+class FrameReference(BaseModel):
+    conversation_id: str | None = Field(default=None, alias="conversationId", max_length=64)
+    client_message_id: str | None = Field(default=None, alias="clientMessageId", max_length=64)
 
 
-def find_client_message_id(text: str) -> str | None:
-    """Return the id that an otherwise invalid frame carries, so that its sender can match it."""
+def parse_frame_reference(text: str) -> FrameReference:
+    """Return the ids that an otherwise invalid frame carries, so that its sender can match it."""
     try:
-        return MessageReference.model_validate_json(text).client_message_id
+        return FrameReference.model_validate_json(text)
     except ValidationError:
-        return None
+        return FrameReference()
 
 
 def describe_error(error: Exception) -> tuple[int, str, str]:
@@ -35,7 +36,5 @@ def describe_error(error: Exception) -> tuple[int, str, str]:
 
 def build_error_frame(error: Exception, frame_text: str) -> ErrorFrame:
     status, code, message = describe_error(error)
-    client_message_id = find_client_message_id(frame_text)
-    return ErrorFrame(
-        status=status, code=code, message=message, client_message_id=client_message_id
-    )
+    reference = parse_frame_reference(frame_text)
+    return ErrorFrame(status=status, code=code, message=message, **reference.model_dump())

@@ -66,7 +66,7 @@ class DeletedMessageFrame(ResponseSchema):
 
 
 class UnreadFrame(ResponseSchema):
-    """Follows a `read`, and a new or deleted message outside an event room."""
+    """Acknowledges a `read`, and follows a new or deleted message outside an event room."""
 
     type: Literal["unread"] = "unread"
     conversation_id: UUID
@@ -118,12 +118,13 @@ class NewNotificationFrame(ResponseSchema):
 
 
 class ErrorFrame(ResponseSchema):
-    """`status` is the status code that the same failure has over HTTP."""
+    """`status` is the failure's HTTP status code. The ids are those of the failed frame."""
 
     type: Literal["error"] = "error"
     status: int
     code: str
     message: str
+    conversation_id: str | None = None
     client_message_id: str | None = None
 
 

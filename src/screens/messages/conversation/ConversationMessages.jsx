@@ -13,6 +13,7 @@ import {buildMessageRows} from './messageRows';
 import MessageSkeleton from './MessageSkeleton';
 import {usePendingMessages} from './usePendingMessages';
 import {useReadMarker} from './useReadMarker';
+import {hasEveryUnreadMessage, useUnreadRange} from './useUnreadRange';
 
 const EMPTY_MESSAGES = {
   direct: 'Only the two of you see this conversation.',
@@ -20,25 +21,17 @@ const EMPTY_MESSAGES = {
   event_room: 'Attendees and staff who join this room see what you write here.',
 };
 
-function hasEveryUnreadMessage({lastReadSequenceNumber, lastSequenceNumber}, messages) {
-  const unreadMessages = messages.filter(
-    ({sequenceNumber}) => sequenceNumber > lastReadSequenceNumber,
-  );
-  return unreadMessages.length === lastSequenceNumber - lastReadSequenceNumber;
-}
-
 /** `sync` is the result of `useMessageSync`. */
 export default function ConversationMessages({conversation, sync}) {
   const {id: conversationId, type, peerReadMarker} = conversation;
   const currentUserId = useCurrentUser().id;
   const {messages, olderCursor} = useSelector(state => selectHistory(state, conversationId)) ?? {};
   const pendingMessages = usePendingMessages(conversationId, currentUserId);
-  const {unreadRange, error, synchronize} = sync;
-  // After a failed synchronization the history can lack messages, which must stay unread.
-  const canMarkRead = error
-    ? hasEveryUnreadMessage(conversation, messages ?? [])
-    : unreadRange !== null;
-  useReadMarker(conversationId, canMarkRead ? messages?.at(-1)?.sequenceNumber : undefined);
+  const {syncedRange, error, synchronize} = sync;
+  const unreadRange = useUnreadRange(conversation, messages, syncedRange);
+  // Without a synchronization the history can lack messages, which must stay unread.
+  const canMarkRead = (syncedRange && !error) || hasEveryUnreadMessage(conversation, messages);
+  useReadMarker(conversation, canMarkRead ? messages?.at(-1)?.sequenceNumber : undefined);
 
   const rows = useMemo(
     () =>
@@ -69,7 +62,7 @@ export default function ConversationMessages({conversation, sync}) {
   if (conversation.sendRestriction === 'peer_blocked') {
     return <EmptyState icon={EyeSlashIcon} title="Their messages are hidden" />;
   }
-  if (unreadRange) {
+  if (syncedRange) {
     return (
       // iOS has no key that closes a multiline input's keyboard, and a scroll view closes it.
       <ScrollContent keyboardDismissMode="on-drag">

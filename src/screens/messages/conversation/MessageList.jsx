@@ -35,6 +35,8 @@ export default function MessageList({
   const [menu, setMenu] = useState({isVisible: false, message: null});
 
   const openMenu = useCallback(message => setMenu({isVisible: true, message}), []);
+  // An unsent message can be delivered while its menu is open, which changes its actions.
+  const menuRow = menu.message && rows.find(row => getRowKey(row) === getMessageKey(menu.message));
   const renderRow = useCallback(
     ({item}) => <MessageRow {...item} showsSender={showsSenders} onOpenMenu={openMenu} />,
     [openMenu, showsSenders],
@@ -80,7 +82,11 @@ export default function MessageList({
         />
       )}
       {menu.message && (
-        <MessageMenu {...menu} onClose={() => setMenu({...menu, isVisible: false})} />
+        <MessageMenu
+          message={menuRow?.message ?? menu.message}
+          isVisible={menu.isVisible}
+          onClose={() => setMenu({...menu, isVisible: false})}
+        />
       )}
     </>
   );

@@ -11,19 +11,18 @@ const RETRY_DELAY_MS = 5 * SECOND_MS;
 const SYNC_FRAME_TYPES = ['auth:success', 'access:changed'];
 
 /**
- * Synchronizes the open conversation, and again after each reconnection or failure. `unreadRange`
- * is the result of the first synchronization, so that the unread marker stays where it was.
+ * Synchronizes the open conversation, and again after each reconnection or failure. `syncedRange`
+ * is the latest result of `syncMessages`, or null before the first.
  */
 export function useMessageSync(conversationId) {
   const dispatch = useDispatch();
   const isOnline = useIsOnline();
-  const [unreadRange, setUnreadRange] = useState(null);
+  const [syncedRange, setSyncedRange] = useState(null);
   const [failure, setFailure] = useState(null);
 
   const synchronize = useCallback(async () => {
     try {
-      const range = await dispatch(syncMessages(conversationId));
-      setUnreadRange(firstRange => firstRange ?? range);
+      setSyncedRange(await dispatch(syncMessages(conversationId)));
       setFailure(null);
     } catch (error) {
       setFailure({error});
@@ -45,5 +44,5 @@ export function useMessageSync(conversationId) {
     }
   }, [failure, isOnline, synchronize]);
 
-  return {unreadRange, error: failure?.error, synchronize};
+  return {syncedRange, error: failure?.error, synchronize};
 }

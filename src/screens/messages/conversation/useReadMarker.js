@@ -1,21 +1,17 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch} from 'react-redux';
 
 import {useIsAppActive} from '../../../hooks/useIsAppActive';
-import {conversationRead} from '../../../services/chat/socketActions';
-import {
-  conversationBlurred,
-  conversationFocused,
-  selectIsChatConnected,
-} from '../../../store/chatSlice';
+import {queueReadMarker} from '../../../services/chat/readMarkerOutbox';
+import {conversationBlurred, conversationFocused} from '../../../store/chatSlice';
 
 /** While the conversation is on screen, records it as active and reads it up to `sequenceNumber`. */
-export function useReadMarker(conversationId, sequenceNumber) {
+export function useReadMarker({id: conversationId, lastReadSequenceNumber}, sequenceNumber) {
   const dispatch = useDispatch();
   const isFocused = useIsFocused();
   const isVisible = useIsAppActive() && isFocused;
-  const isConnected = useSelector(selectIsChatConnected);
+  const isUnread = sequenceNumber > lastReadSequenceNumber;
 
   useEffect(() => {
     if (isVisible) {
@@ -24,10 +20,9 @@ export function useReadMarker(conversationId, sequenceNumber) {
     }
   }, [conversationId, dispatch, isVisible]);
 
-  // `isConnected` is a dependency so that a reconnection repeats a frame that a dead socket lost.
   useEffect(() => {
-    if (isVisible && sequenceNumber) {
-      dispatch(conversationRead({conversationId, sequenceNumber}));
+    if (isVisible && isUnread) {
+      dispatch(queueReadMarker({conversationId, sequenceNumber}));
     }
-  }, [conversationId, dispatch, isConnected, isVisible, sequenceNumber]);
+  }, [conversationId, dispatch, isUnread, isVisible, sequenceNumber]);
 }
