@@ -1,4 +1,4 @@
-import {goOffline, goOnline, launchApp} from './support/device';
+import {goOffline, goOnline, launchApp, waitForSocket} from './support/device';
 import {createAttendee, createConnection, createEvent, createTicket} from './support/factories';
 import {expect, test as baseTest} from './support/fixtures';
 import {
@@ -37,6 +37,7 @@ test('acceptance 8: a direct message arrives within 3 seconds with an unread bad
   await senderPage.getByRole('tab', {name: 'Messages'}).click();
   await senderPage.getByRole('button', {name: 'New message'}).click();
   await senderPage.getByRole('button', {name: 'Tomás Reyes'}).click();
+  await waitForSocket(recipientPage);
 
   await sendMessage(senderPage, 'Coffee afterwards?');
 
@@ -105,8 +106,9 @@ test('a photo opens when its thumbnail loads during the press', async ({chat, op
   await expect(page.getByRole('img', {name: 'Full-size photo'})).toBeAttached();
 });
 
-test('a conversation read offline is marked read after reconnection', async ({chat, openApp}) => {
+test('a conversation read offline is marked read after a restart', async ({chat, openApp}) => {
   const page = await openApp(chat.recipient);
+  await waitForSocket(page);
   await page.getByRole('tab', {name: 'Messages'}).click();
   const senderPage = await openApp(chat.sender, {path: chat.path});
   await sendMessage(senderPage, 'Coffee afterwards?');
@@ -117,6 +119,8 @@ test('a conversation read offline is marked read after reconnection', async ({ch
   await unreadRow.click();
   await getMessageList(page).getByText('Coffee afterwards?').waitFor();
   await page.getByRole('button', {name: 'Back'}).click();
+  await launchApp(page);
+  await page.getByRole('tab', {name: 'Messages'}).waitFor();
   await goOnline(page);
 
   await expect(getMessageList(senderPage).getByText(/^Read /)).toBeVisible();
@@ -127,6 +131,7 @@ test('a message that is not on the phone stays unread offline', async ({chat, db
   await insertMessages(db, chat.id, chat.sender, 1);
   const page = await openApp(chat.recipient);
   await page.getByRole('tab', {name: 'Messages'}).click();
+  await waitForSocket(page);
   await sendMessage(await openApp(chat.sender, {path: chat.path}), 'Coffee afterwards?');
   const unreadRow = page.getByRole('button', {name: 'Amara Okafor, 2 unread'});
   await unreadRow.waitFor();
@@ -150,6 +155,8 @@ test('a message and a deletion missed offline appear after reconnection', async 
   await goOffline(recipientPage);
   const senderPage = await openApp(chat.sender, {path: chat.path});
   await sendMessage(senderPage, 'Wrong chat, sorry');
+  // The new row moves the others, which would put it under the pointer.
+  await getMessageList(senderPage).getByText('Sent').waitFor();
   await openMessageMenu(senderPage, 'Message 1');
   await senderPage.getByRole('button', {name: 'Delete message'}).click();
   await senderPage.getByRole('button', {name: 'Delete for everyone'}).click();

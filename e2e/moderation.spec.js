@@ -21,6 +21,7 @@ function pressButton(page, name) {
 }
 
 test('staff remove a reported message', async ({chat, db, openApp}) => {
+  const staffUser = await createStaff(db);
   const page = await openApp(chat.recipient, {path: chat.path});
   await openMessageMenu(page, 'Message 1');
   await pressButton(page, 'Report message');
@@ -28,7 +29,7 @@ test('staff remove a reported message', async ({chat, db, openApp}) => {
   await pressButton(page, 'Send report');
   await page.getByText('Report sent').waitFor();
 
-  const staffPage = await openApp(await createStaff(db), {path: '/staff'});
+  const staffPage = await openApp(staffUser, {path: '/staff'});
   await pressButton(staffPage, 'Reports 1');
   await staffPage.getByText('Message 1', {exact: true}).waitFor();
   await pressButton(staffPage, 'Remove message');

@@ -1,5 +1,5 @@
 import {PREVIEW_CONFIG} from './support/buildPreview';
-import {getDeviceLog} from './support/device';
+import {getDeviceLog, waitForSocket} from './support/device';
 import {createAttendee, createConnection, createStaff} from './support/factories';
 import {expect, test} from './support/fixtures';
 import {getMessageList, sendMessage} from './support/messages';
@@ -12,6 +12,7 @@ test('with alerts denied, a new post reaches Home, the bell and the inbox', asyn
   const staffApi = await createApiClient(await createStaff(db));
   const page = await openApp(await createAttendee(db), {permissions: {notifications: 'denied'}});
   await page.getByText('No events yet').waitFor();
+  await waitForSocket(page);
 
   await staffApi.post('/staff/posts', {
     kind: 'announcement',
@@ -39,6 +40,7 @@ test('a message’s alert opens its conversation from a cold start', async ({
   const api = await createApiClient(sender);
   const {id} = await api.post('/conversations', {type: 'direct', memberIds: [recipient.id]});
   const page = await openApp(recipient, {permissions: {notifications: 'granted'}});
+  await waitForSocket(page);
   const senderPage = await openApp(sender, {path: `/conversations/${id}`});
   const listAlerts = async () => (await getDeviceLog(page)).displayedNotifications;
 

@@ -1,4 +1,6 @@
 // Controls of a simulated phone. `page` is a result of the `openApp` fixture.
+import {expect} from '@playwright/test';
+
 import {PREVIEW_CONFIG} from './buildPreview';
 
 const networksByContext = new WeakMap();
@@ -9,15 +11,26 @@ function isServerUrl(url) {
 
 // `context.setOffline` would also block the preview's own files, and with them a cold start.
 export async function installNetworkSwitch(context) {
-  const network = {isOnline: true, sockets: []};
+  const network = {isOnline: true, isSocketAuthenticated: false, sockets: []};
   networksByContext.set(context, network);
   await context.routeWebSocket(/\/ws$/, async socket => {
     if (network.isOnline) {
-      network.sockets.push(socket, socket.connectToServer());
+      const serverSocket = socket.connectToServer();
+      serverSocket.onMessage(text => {
+        socket.send(text);
+        network.isSocketAuthenticated ||= JSON.parse(text).type === 'auth:success';
+      });
+      network.sockets.push(socket, serverSocket);
     } else {
       await socket.close();
     }
   });
+}
+
+/** Resolves once the device's first socket receives events, which can be after its screen loads. */
+export function waitForSocket(page) {
+  const network = networksByContext.get(page.context());
+  return expect.poll(() => network.isSocketAuthenticated).toBe(true);
 }
 
 /** Blocks HTTP, closes the WebSocket and reports the change to the app. Outlasts `launchApp`. */

@@ -3,11 +3,15 @@ export async function sendMessage(page, text) {
   await page.getByRole('button', {name: 'Send', exact: true}).click();
 }
 
-export async function sendPhoto(page) {
+export async function attachPhoto(page) {
   const photo = {name: 'photo.png', mimeType: 'image/png', buffer: await page.screenshot()};
   page.once('filechooser', chooser => chooser.setFiles(photo));
   await page.getByRole('button', {name: 'Add a photo'}).click();
   await page.getByRole('button', {name: 'Choose from library'}).click();
+}
+
+export async function sendPhoto(page) {
+  await attachPhoto(page);
   await page.getByRole('button', {name: 'Send', exact: true}).click();
 }
 
