@@ -1,8 +1,8 @@
 import {captureScreen} from '../support/captureScreen';
 import {goOffline, goOnline} from '../support/device';
 import {test} from '../support/fixtures';
-import {openMessageMenu, sendMessage} from '../support/messages';
-import {holdRequests} from '../support/routes';
+import {attachPhoto, openMessageMenu, sendMessage} from '../support/messages';
+import {failRequests, holdRequests} from '../support/routes';
 import {findUser} from '../support/seed';
 
 async function openMessagesTab(db, openApp, userName = 'Amara Okafor') {
@@ -58,6 +58,9 @@ test('event room while loading and when loaded', async ({db, openApp}) => {
   releaseRequests();
   await page.getByText('New messages').waitFor();
   await captureScreen(page, 'messages/room');
+
+  await openMessageMenu(page, 'Count me in for the cab.');
+  await captureScreen(page, 'messages/room-message-menu');
 });
 
 test('group and its details', async ({db, openApp}) => {
@@ -88,6 +91,30 @@ test('new message and new group', async ({db, openApp}) => {
   await page.getByRole('textbox', {name: 'Group name'}).fill('Treasury circle');
   await page.getByRole('checkbox', {name: 'Aiko Tanaka'}).click();
   await captureScreen(page, 'messages/new-group');
+});
+
+test('empty conversation and a full composer', async ({db, openApp}) => {
+  const page = await openMessagesTab(db, openApp);
+  await page.getByRole('button', {name: 'New message'}).click();
+  await page.getByRole('button', {name: 'Maria Guadalupe'}).click();
+  await page.getByText('Only the two of you').waitFor();
+  await captureScreen(page, 'messages/direct-empty');
+
+  await attachPhoto(page);
+  await page.getByText('Photo attached').waitFor();
+  await page.getByRole('textbox', {name: 'Message'}).fill('Notes from the panel. '.repeat(92));
+  await captureScreen(page, 'messages/composer-full');
+});
+
+test('conversation that fails to load, and its menu', async ({db, openApp}) => {
+  const page = await openMessagesTab(db, openApp);
+  await failRequests(page, '/conversations/*/messages');
+  await page.getByRole('button', {name: 'Tomás Reyes'}).click();
+  await page.getByRole('button', {name: 'Retry'}).waitFor();
+  await captureScreen(page, 'messages/direct-error');
+
+  await page.getByRole('button', {name: 'Conversation options'}).click();
+  await captureScreen(page, 'messages/conversation-menu');
 });
 
 test('conversation list when empty', async ({db, openApp}) => {

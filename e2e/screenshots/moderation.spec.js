@@ -45,3 +45,12 @@ test('report queue', async ({db, openApp}) => {
   await page.getByText('Impersonation').waitFor({state: 'hidden'});
   await captureScreen(page, 'moderation/resolved-reports');
 });
+
+test('report about the only staff member', async ({db, openApp}) => {
+  const staffUser = await findUser(db, 'Grace Lindqvist');
+  await db.query('UPDATE users SET has_staff_role = (id = $1)', [staffUser.id]);
+  await db.query('UPDATE reports SET reported_user_id = $1', [staffUser.id]);
+  const page = await openApp(staffUser, {path: '/staff/reports'});
+  await page.getByText('A second staff member').waitFor();
+  await captureScreen(page, 'moderation/unreviewable-reports');
+});
