@@ -12,9 +12,18 @@ export function startChatServer(apiServer, conversations) {
   const userIdsBySocket = new Map();
   const messages = [];
   const receivedFrames = [];
+  const readNumbersByConversationId = new Map();
   let errorFields = null;
 
   const listMessages = id => messages.filter(message => message.conversationId === id);
+
+  /** Every message after the read marker counts, whoever sent it. */
+  function getUnreadState(conversationId) {
+    const lastSequenceNumber = listMessages(conversationId).length;
+    const lastReadSequenceNumber = readNumbersByConversationId.get(conversationId) ?? 0;
+    const unreadCount = lastSequenceNumber - lastReadSequenceNumber;
+    return {lastSequenceNumber, lastReadSequenceNumber, unreadCount};
+  }
 
   function broadcastFrame(frame, userIds = [...userIdsBySocket.values()]) {
     for (const socket of socketServer.clients) {
@@ -46,15 +55,9 @@ export function startChatServer(apiServer, conversations) {
       socket.send(JSON.stringify({type: 'pong'}));
     } else if (type === 'read') {
       const {conversationId, sequenceNumber} = frame;
-      const lastSequenceNumber = listMessages(conversationId).length;
+      readNumbersByConversationId.set(conversationId, sequenceNumber);
       socket.send(
-        JSON.stringify({
-          type: 'unread',
-          conversationId,
-          lastSequenceNumber,
-          lastReadSequenceNumber: sequenceNumber,
-          unreadCount: lastSequenceNumber - sequenceNumber,
-        }),
+        JSON.stringify({type: 'unread', conversationId, ...getUnreadState(conversationId)}),
       );
     } else if (type === 'message:send' && errorFields) {
       socket.send(
@@ -75,7 +78,7 @@ export function startChatServer(apiServer, conversations) {
     return {body};
   }
 
-  /** Every message counts as unread, and the conversation with the latest one comes first. */
+  /** The conversation with the latest message comes first. */
   function listSummaries() {
     const getRecency = ({id}) => messages.findLastIndex(message => message.conversationId === id);
     return conversations
@@ -83,8 +86,7 @@ export function startChatServer(apiServer, conversations) {
         const message = listMessages(conversation.id).at(-1);
         const changes = message && {
           lastMessage: {...message, senderName: message.sender.name},
-          lastSequenceNumber: message.sequenceNumber,
-          unreadCount: message.sequenceNumber,
+          ...getUnreadState(conversation.id),
         };
         return {...conversation, ...changes};
       })

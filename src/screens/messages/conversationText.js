@@ -1,7 +1,9 @@
 /** @typedef {import('../../services/api/generated/schema').ConversationSummary} Conversation */
 
+const DELETED_USER_NAME = 'Deleted user';
+
 function getFirstName(name) {
-  return name.split(' ')[0];
+  return name === DELETED_USER_NAME ? name : name.split(' ')[0];
 }
 
 function formatBody(body) {

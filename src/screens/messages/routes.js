@@ -7,7 +7,11 @@ import NewMessageScreen from './NewMessageScreen';
 
 export const messagesRoutes = {
   Conversation: {component: ConversationScreen, path: 'conversations/:conversationId'},
-  PhotoViewer: {component: PhotoViewerScreen, options: {animation: 'fade'}},
+  PhotoViewer: {
+    component: PhotoViewerScreen,
+    // From iOS 26, a drag anywhere goes back by default, which conflicts with panning the photo.
+    options: {animation: 'fade', fullScreenGestureEnabled: false},
+  },
   NewMessage: {component: NewMessageScreen},
   NewGroup: {component: NewGroupScreen},
   GroupDetails: {component: GroupDetailsScreen, path: 'conversations/:conversationId/details'},

@@ -29,3 +29,12 @@ test('a refused report shows the error and keeps its details', async () => {
   expect(await screen.findByText('Try again later.')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Third time this week')).toBeOnTheScreen();
 });
+
+test('a report about the only staff member says that it waits', async () => {
+  environment.server.setResponse('POST /reports', {hasReviewer: false});
+  await pressControl('Spam or scam', 'radio');
+
+  await pressControl('Send report');
+
+  expect(await screen.findByText(/only staff member/)).toBeOnTheScreen();
+});

@@ -5,6 +5,7 @@ import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
 import PaperAirplaneIcon from 'react-native-heroicons/solid/PaperAirplaneIcon';
 
 import IconButton from '../../../components/buttons/IconButton';
+import UnsavedEditsGuard from '../../../components/form/UnsavedEditsGuard';
 import Input from '../../../components/inputs/Input';
 import ImageSourceSheet from '../../../components/sheets/ImageSourceSheet';
 import Text from '../../../components/text/Text';
@@ -75,6 +76,12 @@ export default function Composer({conversationId}) {
         isVisible={isPickingImage}
         onPick={composer.attachImage}
         onClose={() => setIsPickingImage(false)}
+      />
+      <UnsavedEditsGuard
+        hasEdits={composer.imageFile !== null}
+        title="Discard the photo?"
+        message="You attached it, but haven’t sent it."
+        confirmLabel="Discard photo"
       />
     </>
   );

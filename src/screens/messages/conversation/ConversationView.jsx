@@ -16,10 +16,11 @@ import {useMessageSync} from './useMessageSync';
 export default function ConversationView({conversationId}) {
   const dispatch = useDispatch();
   const {currentData: detail, error, refetch} = useGetConversationQuery({conversationId});
-  // The list's summary lacks only the members and read state, so it paints the screen at once.
-  const conversation = useSelector(
-    state => detail ?? selectListedConversation(state, ({id}) => id === conversationId),
+  const summary = useSelector(state =>
+    selectListedConversation(state, ({id}) => id === conversationId),
   );
+  // The summary paints the screen at once, and frames keep it newer than a stored detail.
+  const conversation = summary ? {...detail, ...summary} : detail;
   const sync = useMessageSync(conversationId);
   const hasLostAccess = isInaccessible(error);
 
