@@ -73,6 +73,22 @@ test('unread messages on the phone get their marker without waiting for the serv
   expect(await screen.findByText('New messages')).toBeOnTheScreen();
 });
 
+test('a message that arrives while the list is scrolled up is counted', async () => {
+  const chatServer = await renderConversation(environment, direct, [{}]);
+  fireEvent.scroll(await screen.findByTestId('message-list'), {
+    nativeEvent: {
+      contentOffset: {y: 0},
+      contentSize: {height: 2000},
+      layoutMeasurement: {height: 600},
+    },
+  });
+  await screen.findByLabelText('Go to latest message');
+
+  chatServer.addMessage();
+
+  expect(await screen.findByLabelText('Go to latest message, 1 unread')).toBeOnTheScreen();
+});
+
 test('a group names the sender once for consecutive messages', async () => {
   await renderConversation(environment, createGroup(), [{}, {}]);
 

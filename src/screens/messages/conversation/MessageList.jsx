@@ -1,23 +1,16 @@
 import {FlashList} from '@shopify/flash-list';
 import {useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import ChevronDownIcon from 'react-native-heroicons/outline/ChevronDownIcon';
 
-import IconButton from '../../../components/buttons/IconButton';
 import TextButton from '../../../components/buttons/TextButton';
 import ListCell from '../../../components/lists/ListCell';
-import {shadows, sizes, spacing} from '../../../theme';
+import {sizes, spacing} from '../../../theme';
+import LatestMessageButton from './LatestMessageButton';
 import MessageMenu from './MessageMenu';
 import MessageRow from './MessageRow';
 import {getMessageKey} from './messageRows';
 import {useMessageScroll} from './useMessageScroll';
 import {useOlderMessages} from './useOlderMessages';
-
-const CONTENT_POSITION = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.2,
-  animateAutoScrollToBottom: false,
-};
 
 const getRowKey = row => getMessageKey(row.message);
 const getRowType = row => (row.message.image ? 'image' : 'text');
@@ -65,22 +58,13 @@ export default function MessageList({
             )}
           </View>
         }
-        maintainVisibleContentPosition={CONTENT_POSITION}
         onStartReached={loadOlderPage}
         onStartReachedThreshold={1}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      {isFarFromEnd && (
-        <IconButton
-          variant="muted"
-          icon={ChevronDownIcon}
-          label="Go to latest message"
-          onPress={scrollToEnd}
-          style={styles.endButton}
-        />
-      )}
+      {isFarFromEnd && <LatestMessageButton rows={rows} onPress={scrollToEnd} />}
       {menu.message && (
         <MessageMenu
           message={menuRow?.message ?? menu.message}
@@ -96,10 +80,4 @@ const styles = StyleSheet.create({
   content: {paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
   // The height is constant, so that reaching the oldest page does not move the rows.
   header: {height: sizes.touchTarget, alignItems: 'center'},
-  endButton: {
-    position: 'absolute',
-    right: spacing.lg,
-    bottom: spacing.md,
-    boxShadow: shadows.floating,
-  },
 });

@@ -2,6 +2,13 @@ import {useCallback, useEffect, useRef, useState} from 'react';
 
 // This many rows are in view at the end of the list.
 const VISIBLE_ROW_COUNT = 2;
+// Within this fraction of its height from the end, the list follows new messages.
+const END_THRESHOLD = 0.2;
+const CONTENT_POSITION = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: END_THRESHOLD,
+  animateAutoScrollToBottom: false,
+};
 
 function getInitialScrollIndex(rows) {
   const index = rows.slice(0, -VISIBLE_ROW_COUNT).findIndex(row => row.isFirstUnread);
@@ -30,8 +37,14 @@ export function useMessageScroll(rows, isUnreadRangeKnown) {
 
   const onScroll = useCallback(({nativeEvent: {contentOffset, contentSize, layoutMeasurement}}) => {
     const distanceFromEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    setIsFarFromEnd(distanceFromEnd > layoutMeasurement.height / 2);
+    setIsFarFromEnd(distanceFromEnd > layoutMeasurement.height * END_THRESHOLD);
   }, []);
 
-  return {listProps: {ref: listRef, onScroll, ...startPosition}, isFarFromEnd, scrollToEnd};
+  const listProps = {
+    ref: listRef,
+    onScroll,
+    maintainVisibleContentPosition: CONTENT_POSITION,
+    ...startPosition,
+  };
+  return {listProps, isFarFromEnd, scrollToEnd};
 }
