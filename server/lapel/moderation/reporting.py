@@ -24,6 +24,11 @@ REPORT_LIMIT = AttemptLimit(
     window=timedelta(hours=1),
     message_template="You can send {} reports an hour. Try again later.",
 )
+STAFF_MAIL_BODY = "Open the app and go to Me, Staff tools, then Reports."
+REPORTER_MAIL_BODY = (
+    "You reported the only staff member. They can’t see your name or what you reported, and we"
+    " asked them to appoint a second staff member to review it. Meanwhile, you can block them."
+)
 
 
 def require_other_user(viewer: User, user_id: UUID) -> None:
@@ -54,14 +59,24 @@ async def require_reportable(db: AsyncSession, reporter: User, request: ReportRe
         raise NotFoundError("message")
 
 
-def enqueue_report_mail(db: AsyncSession, staff_user: User, subject: str) -> None:
+def enqueue_notice(db: AsyncSession, user: User, subject: str, body: str) -> None:
     enqueue_mail(
         db,
-        recipient=get_email(staff_user),
+        recipient=get_email(user),
         subject=subject,
         template_name="notice",
-        variables={"body": "Open the app and go to Me, Staff tools, then Reports."},
+        variables={"body": body},
     )
+
+
+async def announce_missing_reviewer(
+    db: AsyncSession, reporter: User, reported_user_id: UUID
+) -> None:
+    reported_user = await db.get_one(User, reported_user_id)
+    if reported_user.is_staff:
+        enqueue_notice(db, reported_user, "A report needs a second staff member", STAFF_MAIL_BODY)
+    if reporter.is_email_verified:
+        enqueue_notice(db, reporter, "Your report is waiting for a reviewer", REPORTER_MAIL_BODY)
 
 
 async def create_report(db: AsyncSession, reporter: User, request: ReportRequest) -> ReportReceipt:
@@ -81,8 +96,7 @@ async def create_report(db: AsyncSession, reporter: User, request: ReportRequest
     if not await db.scalar(select(Report.id).filter_by(**values).where(IS_OPEN_REPORT)):
         db.add(Report(**values))
         for reviewer in reviewers:
-            enqueue_report_mail(db, reviewer, "A new report needs your review")
-        reported_user = await db.get_one(User, request.user_id)
-        if reported_user.is_staff and not reviewers:
-            enqueue_report_mail(db, reported_user, "A report needs a second staff member")
+            enqueue_notice(db, reviewer, "A new report needs your review", STAFF_MAIL_BODY)
+        if not reviewers:
+            await announce_missing_reviewer(db, reporter, request.user_id)
     return ReportReceipt(has_reviewer=bool(reviewers))

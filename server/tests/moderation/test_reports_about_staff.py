@@ -17,6 +17,13 @@ async def test_reporter_learns_that_nobody_can_review(report_staff_user):
     assert response.json() == {"hasReviewer": False}
 
 
+async def test_reporter_is_mailed_that_the_report_waits(report_staff_user, member, inbox):
+    await report_staff_user()
+
+    [message] = await inbox.fetch_messages(member.email)
+    assert message["Subject"] == "Your report is waiting for a reviewer"
+
+
 async def test_only_staff_user_is_asked_for_a_second(report_staff_user, staff_user, inbox):
     await report_staff_user()
 

@@ -8,7 +8,7 @@ let latestToast = null;
 
 /** Shows `message` in the ToastHost. `tone` is 'success', 'neutral', 'warning' or 'danger'. */
 export function showToast({message, tone = 'success'}) {
-  const durationMs = tone === 'danger' ? ERROR_DURATION_MS : DURATION_MS;
+  const durationMs = ['warning', 'danger'].includes(tone) ? ERROR_DURATION_MS : DURATION_MS;
   latestToast = {message, tone, expiresAt: Date.now() + durationMs};
   AccessibilityInfo.announceForAccessibility(message);
   displayLatestToast();

@@ -63,7 +63,7 @@ export default function ReportListScreen({navigation}) {
                 title={`A second staff member must review ${formatCount(unreviewableCount, 'report')}.`}
                 message="You can’t see or decide a report about yourself. Give someone you trust the staff role."
                 action={{
-                  label: 'Choose in Members',
+                  label: 'Open Members',
                   onPress: () => navigation.navigate('StaffMembers'),
                 }}
               />
