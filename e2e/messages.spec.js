@@ -233,7 +233,7 @@ test('a group reaches an invited contact until the admin removes them', async ({
   await page.getByRole('button', {name: 'Remove Tomás Reyes'}).click();
   await page.getByRole('button', {name: 'Remove from group'}).click();
 
-  await expect(memberPage.getByText('This conversation isn’t available.')).toBeVisible();
+  await expect(memberPage.getByText('This conversation isn’t available')).toBeVisible();
 });
 
 test('a registrant joins the event room, which starts muted', async ({db, openApp}) => {

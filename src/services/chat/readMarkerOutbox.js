@@ -17,10 +17,10 @@ function isReply(frame, {conversationId, sequenceNumber}) {
   if (frame.conversationId !== conversationId) {
     return false;
   }
-  return frame.type === 'error'
-    ? !frame.clientMessageId
-    : frame.type === 'unread' &&
-        frame.lastReadSequenceNumber >= Math.min(sequenceNumber, frame.lastSequenceNumber);
+  if (frame.type === 'unread') {
+    return frame.lastReadSequenceNumber >= Math.min(sequenceNumber, frame.lastSequenceNumber);
+  }
+  return frame.type === 'error' && !frame.clientMessageId;
 }
 
 /** @type {import('../../store/outboxHandlers').OutboxHandler} */

@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 
 import Skeleton from '../../../components/skeletons/Skeleton';
 import SkeletonGroup from '../../../components/skeletons/SkeletonGroup';
+import {useContentBottomInset} from '../../../hooks/useContentBottomInset';
 import {radii} from '../../../theme';
 
 const BUBBLES = [
@@ -12,8 +13,10 @@ const BUBBLES = [
 ];
 
 export default function MessageSkeleton() {
+  const paddingBottom = useContentBottomInset();
+
   return (
-    <SkeletonGroup style={styles.group}>
+    <SkeletonGroup style={[styles.group, {paddingBottom}]}>
       {BUBBLES.map(({isOwn, ...size}) => (
         <Skeleton
           key={size.width}
