@@ -1,4 +1,4 @@
-import {goOffline, launchApp} from './support/device';
+import {goOffline, launchApp, waitForSocket} from './support/device';
 import {
   createAttendee,
   createEvent,
@@ -104,6 +104,7 @@ test('an order that staff marked as paid does not reopen', async ({
   await pressButton(page, 'Back');
   const [{id: purchaseId}] = await db.query('SELECT id FROM registrations');
   const staffClient = await createApiClient(await createStaff(db));
+  await waitForSocket(page);
   await staffClient.post('/staff/payments', {purchaseType: 'registration', purchaseId});
 
   await pressButton(page, 'Show ticket');

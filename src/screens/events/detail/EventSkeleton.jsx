@@ -24,7 +24,7 @@ export default function EventSkeleton() {
         </RowGroup>
         <Skeleton color="border" />
         <Skeleton width="60%" color="border" />
-        <Skeleton height={128} radius={radii.card} color="surface" />
+        <Skeleton height={128} radius={radii.card} color="border" />
       </SkeletonGroup>
     </Screen>
   );

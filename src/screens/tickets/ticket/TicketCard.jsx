@@ -110,5 +110,5 @@ const styles = StyleSheet.create({
   field: {maxWidth: '100%'},
   firstField: {minWidth: '50%'},
   codeSection: {alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.md},
-  code: {letterSpacing: 2.5},
+  code: {letterSpacing: 2.5, textAlign: 'center'},
 });
