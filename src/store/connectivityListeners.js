@@ -1,7 +1,13 @@
 import {baseApi} from '../services/api/baseApi';
 import {sendRequest} from '../services/api/request';
 import {SECOND_MS} from '../utils/dates';
-import {hasReconnected, serverReachabilityChanged} from './connectivitySlice';
+import {TIMEOUT_ERROR} from '../utils/errors';
+import {
+  hasReconnected,
+  requestTimedOut,
+  selectIsOnline,
+  serverReachabilityChanged,
+} from './connectivitySlice';
 
 const PROBE_INTERVAL_MS = 3 * SECOND_MS;
 
@@ -10,6 +16,22 @@ function needsProbe({connectivity}) {
 }
 
 export function addConnectivityListeners(startListening) {
+  // A timeout means a slow endpoint, or a network that drops every packet, as venue Wi-Fi can.
+  startListening({
+    actionCreator: requestTimedOut,
+    async effect(action, {dispatch, getState, subscribe, unsubscribe}) {
+      if (!selectIsOnline(getState())) {
+        return;
+      }
+      unsubscribe();
+      const [probe] = await Promise.allSettled([dispatch(sendRequest({url: '/health'}))]);
+      if (probe.reason === TIMEOUT_ERROR) {
+        dispatch(serverReachabilityChanged(false));
+      }
+      subscribe();
+    },
+  });
+
   startListening({
     actionCreator: serverReachabilityChanged,
     async effect(action, {cancelActiveListeners, condition, dispatch, getState}) {

@@ -1,4 +1,4 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createAction, createSlice} from '@reduxjs/toolkit';
 
 const connectivitySlice = createSlice({
   name: 'connectivity',
@@ -19,6 +19,7 @@ const connectivitySlice = createSlice({
 });
 
 export const {deviceConnectivityChanged, serverReachabilityChanged} = connectivitySlice.actions;
+export const requestTimedOut = createAction('connectivity/requestTimedOut');
 export const {selectIsOnline} = connectivitySlice.selectors;
 export default connectivitySlice;
 

@@ -1,6 +1,6 @@
 import axios from 'axios';
 
-import {serverReachabilityChanged} from '../../store/connectivitySlice';
+import {requestTimedOut, serverReachabilityChanged} from '../../store/connectivitySlice';
 import {selectToken, sessionExpired} from '../../store/sessionSlice';
 import {SECOND_MS} from '../../utils/dates';
 import {ABORT_ERROR, createResponseError, OFFLINE_ERROR, TIMEOUT_ERROR} from '../../utils/errors';
@@ -52,6 +52,7 @@ export function sendRequest({body, timeout = REQUEST_TIMEOUT_MS, ...axiosOptions
       }
       // On Android, React Native reports an expired `timeout` as a network error.
       if (error.code === 'ETIMEDOUT' || Date.now() - startTime >= timeout) {
+        dispatch(requestTimedOut());
         throw TIMEOUT_ERROR;
       }
       reportReachability(false);

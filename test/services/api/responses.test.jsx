@@ -23,18 +23,27 @@ async function cachePostAndQuit() {
   await screen.unmountAsync();
 }
 
+/** Resolves once `route` is requested. The request gets no response. */
+function holdRequests(route) {
+  return new Promise(resolve => {
+    environment.server.setHandler(route, () => new Promise(() => resolve()));
+  });
+}
+
+async function expireRequest(requestReceived) {
+  await act(() => requestReceived);
+  await act(() => jest.advanceTimersByTimeAsync(15_000));
+}
+
 afterEach(() => jest.useRealTimers());
 
 test('a request times out after 15 seconds', async () => {
   jest.useFakeTimers(FAKE_TIMER_OPTIONS);
-  const requestReceived = new Promise(resolve => {
-    environment.server.setHandler(POST_ROUTE, () => new Promise(() => resolve()));
-  });
+  const postRequested = holdRequests(POST_ROUTE);
   await openPost();
   await screen.findByLabelText('Loading');
-  await act(() => requestReceived);
 
-  await act(() => jest.advanceTimersByTimeAsync(15_000));
+  await expireRequest(postRequested);
 
   expect(await screen.findByText('This is taking too long. Try again.')).toBeOnTheScreen();
 });
@@ -85,6 +94,19 @@ test('an unreachable server shows cached content under the Offline banner', asyn
   await openPost();
 
   expect(await screen.findByText(post.body)).toBeOnTheScreen();
+  expect(await screen.findByText('Offline')).toBeOnTheScreen();
+});
+
+test('a server that answers no request in time counts as unreachable', async () => {
+  jest.useFakeTimers(FAKE_TIMER_OPTIONS);
+  const postRequested = holdRequests(POST_ROUTE);
+  const healthRequested = holdRequests('GET /health');
+  await openPost();
+  await screen.findByLabelText('Loading');
+
+  await expireRequest(postRequested);
+  await expireRequest(healthRequested);
+
   expect(await screen.findByText('Offline')).toBeOnTheScreen();
 });
 
