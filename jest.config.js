@@ -4,6 +4,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-native',
   '@react-navigation',
   '@reduxjs/toolkit',
+  '@sayem314',
   '@shopify/flash-list',
   'immer',
   'react-native',

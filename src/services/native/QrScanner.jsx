@@ -1,3 +1,4 @@
+import {activateKeepAwake, deactivateKeepAwake} from '@sayem314/react-native-keep-awake';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {Camera, getDefaultCameraDevice} from 'react-native-vision-camera';
 
@@ -23,6 +24,15 @@ export default function QrScanner({isActive, isTorchOn, onCodeScanned, onUnavail
   useEffect(() => {
     findCameraDevice().then(setDevice, () => reportUnavailable());
   }, []);
+
+  // Scanning needs no touches, so the phone would lock between two attendees.
+  useEffect(() => {
+    if (!isActive) {
+      return undefined;
+    }
+    activateKeepAwake();
+    return deactivateKeepAwake;
+  }, [isActive]);
 
   function handleStarted() {
     hasStartedRef.current = true;

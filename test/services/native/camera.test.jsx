@@ -1,7 +1,7 @@
 import './mockNativeLibraries';
 
 import {act, renderAsync, screen} from '@testing-library/react-native';
-import {Platform} from 'react-native';
+import {NativeModules, Platform} from 'react-native';
 import {getDefaultCameraDevice, useObjectOutput, VisionCamera} from 'react-native-vision-camera';
 import {useBarcodeScannerOutput} from 'react-native-vision-camera-barcode-scanner';
 
@@ -52,6 +52,21 @@ test('QrScanner has a preview that can be clipped and covered', async () => {
   await renderScanner({});
 
   expect(screen.root).toHaveProp('implementationMode', 'compatible');
+});
+
+test('QrScanner keeps the screen on', async () => {
+  await renderScanner({});
+
+  expect(NativeModules.ReactNativeKCKeepAwake.activate).toHaveBeenCalled();
+});
+
+test('QrScanner lets the screen lock once it is inactive', async () => {
+  const handlers = await renderScanner({});
+  NativeModules.ReactNativeKCKeepAwake.deactivate.mockClear();
+
+  await screen.rerenderAsync(<camera.QrScanner isActive={false} {...handlers} />);
+
+  expect(NativeModules.ReactNativeKCKeepAwake.deactivate).toHaveBeenCalled();
 });
 
 test('QrScanner reports the code in a frame', async () => {

@@ -60,6 +60,8 @@ NativeModules.RNShare = {
   open: jest.fn(),
 };
 
+NativeModules.ReactNativeKCKeepAwake = {activate: jest.fn(), deactivate: jest.fn()};
+
 NativeModules.RNDocumentPicker = {pick: jest.fn(), keepLocalCopy: jest.fn()};
 
 NativeModules.NotifeeApiModule = {
