@@ -39,8 +39,7 @@ export default function EventSummaryCard({event}) {
         <ButtonRow style={styles.buttons}>
           {!event.cancelledAt && (
             <Button
-              label="Edit"
-              aria-label="Edit details"
+              label="Edit details"
               icon={PencilSquareIcon}
               variant="secondary"
               size="compact"

@@ -3,6 +3,7 @@ import FormScreen from '../../../components/form/FormScreen';
 import PersonRow from '../../../components/lists/PersonRow';
 import RowGroup from '../../../components/lists/RowGroup';
 import {useUpdateMembershipMutation} from '../../../services/api';
+import {formatEmail} from '../../../utils/text';
 import MembershipFields from './MembershipFields';
 import {buildMembershipInput, createMembershipValues, membershipSchema} from './membershipForm';
 import TierBoundary from './TierBoundary';
@@ -33,7 +34,7 @@ export default function EditMembershipScreen({navigation, route}) {
           validationSchema={membershipSchema}
           onSubmit={submitMembership}>
           <RowGroup>
-            <PersonRow person={member} subtitle={member.email} />
+            <PersonRow person={member} subtitle={formatEmail(member.email)} />
           </RowGroup>
           <MembershipFields tiers={tiers} />
         </FormScreen>

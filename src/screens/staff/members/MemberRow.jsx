@@ -2,7 +2,7 @@ import Chip from '../../../components/chips/Chip';
 import PersonRow from '../../../components/lists/PersonRow';
 import MembershipStatusChip from '../../../components/membership/MembershipStatusChip';
 import {formatValidity} from '../../../utils/membership';
-import {joinWithDot} from '../../../utils/text';
+import {formatEmail, joinWithDot} from '../../../utils/text';
 
 /** @param {{member: import('../../../services/api/generated/schema').MemberSummary}} props */
 export default function MemberRow({member, showsExpiryDate, onPress}) {
@@ -12,8 +12,8 @@ export default function MemberRow({member, showsExpiryDate, onPress}) {
   return (
     <PersonRow
       person={member}
-      title={name || email}
-      subtitle={status ? membershipText : email}
+      title={name || formatEmail(email)}
+      subtitle={status ? membershipText : formatEmail(email)}
       trailing={
         <>
           {status && !showsExpiryDate && <MembershipStatusChip status={status} icon={null} />}

@@ -11,6 +11,7 @@ import RowGroup from '../../../components/lists/RowGroup';
 import {useRecordDuesPaymentMutation} from '../../../services/api';
 import {formatCalendarDate} from '../../../utils/dates';
 import {formatAmountInput, parseAmount} from '../../../utils/money';
+import {formatEmail} from '../../../utils/text';
 import TierBoundary from './TierBoundary';
 import TierSelect from './TierSelect';
 
@@ -68,7 +69,7 @@ export default function RecordDuesScreen({navigation, route}) {
           validationSchema={paymentSchema}
           onSubmit={submitPayment}>
           <RowGroup>
-            <PersonRow person={member} subtitle={member.email} />
+            <PersonRow person={member} subtitle={formatEmail(member.email)} />
           </RowGroup>
           <PaymentFields tiers={tiers} invoice={invoice} />
           <Banner

@@ -13,7 +13,7 @@ export default function RecordSummary({record, isNegative = false}) {
   return (
     <View>
       <View style={!isTextLarge && styles.header}>
-        <Text variant="label" style={styles.name}>
+        <Text variant="label" style={!isTextLarge && styles.name}>
           {record.payerName}
         </Text>
         <Text variant="label">{isNegative ? `−${amount}` : amount}</Text>
@@ -26,6 +26,6 @@ export default function RecordSummary({record, isNegative = false}) {
 }
 
 const styles = StyleSheet.create({
-  header: {flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md},
-  name: {flexShrink: 1},
+  header: {flexDirection: 'row', gap: spacing.md},
+  name: {flex: 1},
 });
