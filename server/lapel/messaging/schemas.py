@@ -76,12 +76,16 @@ class UnreadSummary(ResponseSchema):
     conversations: list[UnreadState]
 
 
+class Peer(PersonSummary):
+    is_deleted: bool
+
+
 class ConversationSummary(UnreadState):
     type: ConversationType
     name: str | None = Field(description="The name of a group, or the title of a room's event.")
     event_id: UUID | None
     member_ids: list[UUID] = Field(description="An event room lists only the caller.")
-    peer: PersonSummary | None
+    peer: Peer | None
     last_message: MessagePreview | None
     last_message_at: datetime
 

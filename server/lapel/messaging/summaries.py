@@ -57,8 +57,9 @@ MEMBER_IDS = case(
     (Conversation.type == ConversationType.EVENT_ROOM, array([ConversationMember.user_id])),
     else_=array([ConversationMember.user_id, ConversationMember.peer_id]),
 )
+PERSON_COLUMNS = {name: getattr(User, name) for name in PersonSummary.model_fields}
 PEER = (
-    select(build_json_object(**{name: getattr(User, name) for name in PersonSummary.model_fields}))
+    select(build_json_object(**PERSON_COLUMNS, is_deleted=User.deleted_at.is_not(None)))
     .where(User.id == ConversationMember.peer_id)
     .scalar_subquery()
 )

@@ -100,6 +100,13 @@ async def test_kept_messages_are_from_deleted_user(person, member_client):
     assert [preview["senderName"] for preview in previews] == ["Deleted user"] * 3
 
 
+async def test_direct_conversation_marks_its_peer_as_deleted(person, member_client):
+    await read_json(person.client.delete("/me"))
+
+    [peer] = get_item_values(await member_client.get("/conversations?type=direct"), "peer")
+    assert peer["isDeleted"]
+
+
 async def test_queued_ticket_still_reaches_its_guest(inbox, person, member):
     await read_json(person.client.delete("/me"))
 

@@ -206,3 +206,13 @@ test('a blocked conversation has no composer', async () => {
   expect(await screen.findByText(/You blocked this person/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Send')).not.toBeOnTheScreen();
 });
+
+test('a deleted person has no profile to view', async () => {
+  const conversation = {...direct, peer: {...direct.peer, isDeleted: true}};
+  await renderConversation(environment, conversation, []);
+
+  await userEvent.press(screen.getByLabelText('Conversation options'));
+
+  await screen.findByText('Mute');
+  expect(screen.queryByText('View profile')).toBeNull();
+});

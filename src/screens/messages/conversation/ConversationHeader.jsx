@@ -32,7 +32,9 @@ export default function ConversationHeader({conversation}) {
     <HeaderBackground style={styles.header}>
       <BackButton />
       <Touchable
-        accessibilityHint={detailsLink.label}
+        accessibilityHint={detailsLink?.label}
+        disabled={!detailsLink}
+        isDimmed={false}
         onPress={() => navigation.navigate(detailsLink.routeName, detailsLink.params)}
         style={styles.identity}>
         {!isTextLarge && <ConversationAvatar conversation={conversation} size={42} />}

@@ -21,11 +21,15 @@ export default function ConversationMenu({conversation}) {
   const moderation = useModeration(conversation.peer);
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
-  const {routeName, params, ...detailsAction} = getDetailsLink(conversation);
+  const detailsLink = getDetailsLink(conversation);
   const canLeave = conversation.type !== 'direct';
 
   const actions = [
-    {...detailsAction, onPress: () => navigation.navigate(routeName, params)},
+    detailsLink && {
+      label: detailsLink.label,
+      icon: detailsLink.icon,
+      onPress: () => navigation.navigate(detailsLink.routeName, detailsLink.params),
+    },
     conversation.isMuted
       ? {label: 'Unmute', icon: BellIcon, onPress: () => setMuted(false)}
       : {label: 'Mute', icon: BellSlashIcon, onPress: () => setMuted(true)},

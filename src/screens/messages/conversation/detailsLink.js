@@ -2,8 +2,11 @@ import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
 import UserGroupIcon from 'react-native-heroicons/outline/UserGroupIcon';
 import UserIcon from 'react-native-heroicons/outline/UserIcon';
 
-/** Returns the screen that describes the conversation's person, group or event. */
+/** Returns the screen that describes the conversation's person, group or event, if it exists. */
 export function getDetailsLink({id, type, peer, eventId}) {
+  if (peer?.isDeleted) {
+    return null;
+  }
   if (type === 'direct') {
     return {label: 'View profile', icon: UserIcon, routeName: 'Profile', params: {userId: peer.id}};
   }
