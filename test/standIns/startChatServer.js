@@ -17,7 +17,7 @@ export function startChatServer(apiServer, conversations) {
 
   const listMessages = id => messages.filter(message => message.conversationId === id);
 
-  /** Every message after the read marker counts, whoever sent it. */
+  /** Every message after the read marker counts, regardless of its sender. */
   function getUnreadState(conversationId) {
     const lastSequenceNumber = listMessages(conversationId).length;
     const lastReadSequenceNumber = readNumbersByConversationId.get(conversationId) ?? 0;

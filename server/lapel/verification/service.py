@@ -25,7 +25,7 @@ SIGN_IN_PURPOSES = [
 
 
 async def take_over_account(db: AsyncSession, user: User) -> None:
-    """Revoke the access of whoever used the locked `user` so far, who may be another person."""
+    """Revoke all earlier access to the locked `user`, which another person may have had."""
     await clear_credentials(db, user)
     if user.is_claimed and not user.is_email_verified:
         await start_sign_up_review(db, user)
