@@ -14,8 +14,8 @@ from lapel.mail.models import OutgoingMail
 from lapel.memberships.models import MembershipTier
 from lapel.memberships.reminders import SELECT_DUE_BATCH
 from lapel.memberships.service import lock_membership
-from tests.support.checkout import wait_until_blocked
-from tests.support.factories import create_membership, create_tier, create_user
+from tests.support.checkout import post_registration, wait_until_blocked
+from tests.support.factories import create_membership, create_ticket_type, create_tier, create_user
 from tests.support.imports import (
     EMAIL,
     MEMBER_ROW,
@@ -215,6 +215,16 @@ async def test_import_does_not_undo_a_concurrent_renewal(db, staff_client, user)
     await pending_import
 
     assert (await fetch_member(staff_client))["expiryDate"] == "2045-01-01"
+
+
+async def test_member_can_register_during_an_import(create_client, db, user):
+    client, ticket_type = await create_client(user), await create_ticket_type(db)
+    source = io.BytesIO(create_member_file())
+    await service.import_members(db, source, ImportOptions(), actor_id=None)
+
+    response = await post_registration(client, ticket_type)
+
+    assert response.status_code == 201
 
 
 async def test_conflict_while_saving_rolls_back_every_row(db, staff_client, attendee, monkeypatch):

@@ -11,7 +11,7 @@ from lapel.errors import InvalidInputError
 from lapel.imports.execution import parse_file, run_in_import_thread
 from lapel.imports.members.parsing import parse_member_file
 from lapel.imports.members.planning import MemberPlan, plan_changes
-from lapel.imports.members.storage import load_stored_state, lock_users, save_plan
+from lapel.imports.members.storage import load_stored_state, lock_existing_users, save_plan
 from lapel.imports.schemas import ImportOptions, ImportReport
 from lapel.imports.text import format_count
 from lapel.memberships.member_numbers import allocate_member_numbers
@@ -41,7 +41,7 @@ async def lock_members(db: AsyncSession, emails: list[str], member_numbers: list
     await allocate_member_numbers(db, 0, member_numbers)
     await db.commit()
     await db.execute(select(func.pg_advisory_xact_lock(func.hashtext("member_import"))))
-    await lock_users(db, emails)
+    await lock_existing_users(db, emails)
 
 
 async def import_members(

@@ -49,11 +49,11 @@ SELECT_PEOPLE = (
 )
 
 
-async def lock_users(db: AsyncSession, emails: Sequence[str]) -> None:
-    """Take the lock of `lock_membership` for each existing user, which also delays a claim."""
+async def lock_existing_users(db: AsyncSession, emails: Sequence[str]) -> None:
+    """Block `lock_membership` and claims. The lock is shared, so ticket sales do not wait."""
     for batch in split_batches(emails):
         statement = select(User.email).where(match_texts(User.email, batch))
-        await db.execute(statement.with_for_update(key_share=True))
+        await db.execute(statement.with_for_update(read=True))
 
 
 async def load_people(db: AsyncSession, emails: Sequence[str]) -> dict[str, StoredPerson]:
