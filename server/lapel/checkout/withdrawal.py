@@ -1,5 +1,7 @@
 """The seats of an account that is being deleted."""
 
+from collections.abc import Sequence
+
 from sqlalchemy import ColumnElement, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -61,16 +63,21 @@ def erase_holder(user: User, registration: Registration) -> None:
             ticket.is_listed = False
 
 
+async def lock_purchases(db: AsyncSession, user: User) -> Sequence[Registration]:
+    """Lock and return the registrations of the locked `user`. Raise while a payment is pending."""
+    await lock_waitlisted_events(db, user.id)
+    registrations = await lock_registrations(db, build_involved_condition(user))
+    if await has_pending_payment(db, user.id):
+        raise PaymentInProgressError
+    return registrations
+
+
 async def withdraw_user(db: AsyncSession, user: User) -> None:
     """Cancel the own future seats, holds and waitlist entries of `user`. Guests keep theirs.
 
     A paid seat is refunded if the user could have cancelled it with a refund.
     """
-    await lock_waitlisted_events(db, user.id)
-    registrations = await lock_registrations(db, build_involved_condition(user))
-    if await has_pending_payment(db, user.id):
-        raise PaymentInProgressError
-
+    registrations = await lock_purchases(db, user)
     withdrawn_tickets = {
         registration: find_withdrawn_tickets(user, registration) for registration in registrations
     }

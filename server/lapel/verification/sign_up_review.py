@@ -15,6 +15,7 @@ from lapel.accounts.models import AuthSession, User, WithheldSharing
 from lapel.accounts.service import generate_public_token
 from lapel.accounts.sessions import create_session, lock_session_user
 from lapel.audit.models import AuditEntry
+from lapel.checkout.withdrawal import lock_purchases
 from lapel.connections.models import Connection
 from lapel.database import match_ids
 from lapel.errors import InvalidInputError
@@ -84,6 +85,8 @@ async def reject_sign_up(db: AsyncSession, auth_session: AuthSession) -> AuthSes
     previous_user = await lock_session_user(db, auth_session)
     if not previous_user.needs_sign_up_review:
         raise InvalidInputError("sign_up_confirmed", "You’ve already confirmed this account.")
+    # Must precede `erase_user`, whose change of `email` blocks inserts that reference the user.
+    await lock_purchases(db, previous_user)
 
     new_user = User(
         email=previous_user.email,

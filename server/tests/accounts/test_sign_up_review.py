@@ -1,14 +1,19 @@
 """`earlier_client` signed up with `EMAIL`, and `owner_client` then verified it elsewhere."""
 
+import asyncio
+
 import pytest
 from sqlalchemy import exists, select
 
 from dev.fake_gateway import APPROVED_TOKEN
 from lapel.accounts.service import find_user_by_email
+from lapel.checkout.staff_actions import cancel_tickets_as_staff
 from lapel.metadata import metadata
 from lapel.notifications.models import DeviceToken
+from lapel.registrations.locking import lock_registration
 from tests.support.account_history import Person, create_account_history
 from tests.support.accounts import EMAIL, authorize_client, verify_token
+from tests.support.checkout import pay_dues, suspend_payment, wait_until_blocked
 from tests.support.factories import create_event, create_ticket, create_tier
 from tests.support.messaging_factories import create_group, create_message, create_room
 from tests.support.responses import get_item_values, read_json
@@ -170,6 +175,31 @@ async def test_rejection_keeps_an_assigned_staff_role(db, earlier_user, verify_e
     await db.commit()
 
     assert (await reject_sign_up(await verify_elsewhere()))["role"] == "staff"
+
+
+async def test_rejection_is_refused_while_a_payment_is_pending(
+    db, gateway, unverified_client, verify_elsewhere
+):
+    async with suspend_payment(gateway, pay_dues(unverified_client, await create_tier(db))) as task:
+        client = await verify_elsewhere()
+        response = await client.post("/me/sign-up/rejection")
+    (await task).raise_for_status()
+
+    assert response.json()["code"] == "payment_in_progress"
+
+
+async def test_rejection_does_not_deadlock_with_a_ticket_cancellation(
+    db, earlier_user, owner_client, staff_user
+):
+    ticket = await create_ticket(db, earlier_user)
+    await lock_registration(db, ticket.registration_id)
+
+    rejection = asyncio.create_task(owner_client.post("/me/sign-up/rejection"))
+    await wait_until_blocked(db)
+    await cancel_tickets_as_staff(db, staff_user, ticket.registration_id)
+    await db.commit()
+
+    assert (await rejection).status_code == 200
 
 
 async def test_rejection_transfers_the_purchases_and_nothing_else(
