@@ -66,12 +66,17 @@ async def erase_user(db: AsyncSession, user: User, *, erases_messages: bool) -> 
     clear_profile(user)
 
 
-async def delete_account(db: AsyncSession, user: User, *, erases_messages: bool) -> None:
+async def prepare_deletion(db: AsyncSession, user: User) -> None:
+    """Delete the challenges of `user`, then lock and reload it. Raise for the last staff user."""
     # Challenges before the user is the lock order of `sign_in_with_challenge`.
     for email in filter(None, [user.email, user.pending_email]):
         await delete_challenges(db, email)
     await require_not_last_staff(db, user.id)
     await db.refresh(user, with_for_update={"key_share": True})
+
+
+async def delete_account(db: AsyncSession, user: User, *, erases_messages: bool) -> None:
+    await prepare_deletion(db, user)
     if user.deleted_at:
         return
     await require_verified_assignments(db, user)
@@ -85,6 +90,12 @@ async def delete_account(db: AsyncSession, user: User, *, erases_messages: bool)
 
 async def delete_account_by_email(db: AsyncSession, email: str, *, erases_messages: bool) -> None:
     """Delete the account of `email`, if it has one. The caller has proved control of `email`."""
-    if user := await find_user_by_email(db, email):
+    user = await find_user_by_email(db, email)
+    if user is None:
+        return
+    # `claim_assignments` would otherwise lock `user` ahead of the challenges and the staff.
+    await prepare_deletion(db, user)
+    # The address may have left the account during the wait for the lock.
+    if user.email == email:
         await claim_assignments(db, user)
         await delete_account(db, user, erases_messages=erases_messages)

@@ -1,10 +1,13 @@
 """Requests that were authenticated before an account's deletion, and run in parallel with it."""
 
 import asyncio
+from uuid import UUID
 
 from sqlalchemy import func, select
 
-from lapel.account_deletion.service import delete_account
+from lapel.account_deletion.service import delete_account, delete_account_by_email
+from lapel.accounts.staff_accounts import require_not_last_staff
+from lapel.registrations.locking import lock_users
 from lapel.registrations.models import Ticket, WaitlistEntry
 from lapel.registrations.schemas import RegistrationRequest
 from lapel.registrations.service import create_registration
@@ -14,7 +17,10 @@ from tests.support.checkout import (
     post_registration,
     wait_until_blocked,
 )
-from tests.support.factories import create_ticket, create_ticket_type
+from tests.support.factories import create_ticket, create_ticket_type, create_user
+
+# Users are locked by ascending id.
+LOWEST_ID = UUID(int=1)
 
 
 async def send_during_deletion(db, user, request):
@@ -94,3 +100,35 @@ async def test_issued_ticket_is_not_assigned_to_the_deleted_holder(db, member, s
     )
 
     assert (response.status_code, await db.scalar(select(Ticket.holder_user_id))) == (201, None)
+
+
+async def test_transfer_to_staff_does_not_deadlock(create_client, db, staff_user):
+    sender = await create_user(db, id=LOWEST_ID)
+    ticket, client = await create_ticket(db, sender), await create_client(sender)
+    recipient = {"name": staff_user.name, "email": staff_user.email}
+    await require_not_last_staff(db, sender.id)
+
+    transfer = asyncio.create_task(client.post(f"/tickets/{ticket.id}/transfer", json=recipient))
+    await wait_until_blocked(db)
+    await delete_account(db, sender, erases_messages=False)
+    await db.commit()
+
+    assert (await transfer).status_code == 401
+
+
+async def test_deletion_by_email_does_not_deadlock_with_a_transfer(attendee, context, db):
+    async def commit_deletion():
+        async with context.session_factory.begin() as other_db:
+            await delete_account_by_email(other_db, attendee.email, erases_messages=False)
+
+    sender = await create_user(db, id=LOWEST_ID, has_staff_role=True)
+    await lock_users(db, sender, recipient_email=None)
+
+    deletion = asyncio.create_task(commit_deletion())
+    await wait_until_blocked(db)
+    await lock_users(db, sender, attendee.email)
+    await db.commit()
+    await deletion
+
+    await db.refresh(attendee)
+    assert attendee.deleted_at is not None
