@@ -20,6 +20,19 @@ IS_UNVERIFIED_PURCHASE = and_(
 )
 
 
+async def revise_deferred_upgrade(
+    db: AsyncSession, membership: Membership, tier_id: UUID, expiry_date: date | None
+) -> None:
+    """Copy each value that differs from `membership`, so that the upgrade does not revert it."""
+    upgrade = await db.get(DeferredUpgrade, membership.id)
+    if upgrade is None:
+        return
+    if tier_id != membership.tier_id:
+        upgrade.tier_id = tier_id
+    if expiry_date != membership.expiry_date:
+        upgrade.expiry_date = expiry_date
+
+
 async def apply_deferred_upgrade(db: AsyncSession, user_id: UUID) -> None:
     membership = await lock_membership(db, user_id)
     upgrade = await db.get(DeferredUpgrade, membership.id) if membership else None

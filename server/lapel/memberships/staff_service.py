@@ -13,6 +13,7 @@ from lapel.audit.models import AuditCategory
 from lapel.audit.service import record_audit_entry
 from lapel.errors import InvalidInputError, NotFoundError
 from lapel.formatting import format_date
+from lapel.memberships.deferred_upgrades import revise_deferred_upgrade
 from lapel.memberships.invoices import cancel_invoice
 from lapel.memberships.models import Membership, MembershipTerm
 from lapel.memberships.service import create_pending_membership, lock_membership
@@ -74,6 +75,8 @@ async def save_membership(
         membership.start_date = await get_current_date(db)
         membership.is_pending = False
         membership.requires_verification = True
+    else:
+        await revise_deferred_upgrade(db, membership, tier.id, values.expiry_date)
     membership.tier = tier
     membership.expiry_date = values.expiry_date
     membership.member_number = values.member_number or membership.member_number

@@ -11,7 +11,7 @@ from lapel.clock import get_current_time
 from lapel.errors import InvalidInputError, NotAllowedError, NotFoundError
 from lapel.formatting import format_date, format_money
 from lapel.memberships.member_numbers import retire_member_number
-from lapel.memberships.models import Membership, MembershipTerm, MembershipTier
+from lapel.memberships.models import DeferredUpgrade, Membership, MembershipTerm, MembershipTier
 from lapel.memberships.renewal_dates import compute_next_expiry_date, compute_renewal_start_date
 from lapel.memberships.service import create_pending_membership, lock_membership
 from lapel.memberships.status import IS_LIFETIME, is_awaiting_verification, is_lifetime
@@ -49,7 +49,9 @@ def require_unchanged_amount(term: MembershipTerm, expected_amount_cents: int | 
 
 
 async def require_open_renewal(db: AsyncSession, user: User, membership: Membership) -> None:
-    if is_awaiting_verification(membership, user):
+    # A deferred upgrade may already cover the year that a renewal would buy.
+    upgrade = await db.get(DeferredUpgrade, membership.id)
+    if upgrade or is_awaiting_verification(membership, user):
         raise NotAllowedError("verification_required", "Verify your email address first.")
     require_not_lifetime(membership)
     if membership.expiry_date:

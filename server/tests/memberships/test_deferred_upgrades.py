@@ -2,7 +2,9 @@ from datetime import date
 
 import pytest
 
+from lapel.clock import get_current_time
 from tests.support.accounts import read_challenge, verify_token
+from tests.support.checkout import pay_dues
 from tests.support.factories import create_membership, create_tier, create_user
 from tests.support.imports import EMAIL, get_counts, import_members
 from tests.support.responses import read_json
@@ -30,6 +32,17 @@ async def buyer_client(create_client, buyer, membership):
 async def verify_address(client, inbox):
     await read_json(client.post("/me/verification-mail"))
     await read_json(verify_token(client, (await read_challenge(inbox, EMAIL)).token))
+
+
+async def edit_membership(staff_client, membership, **changes):
+    expiry_date = str(membership.expiry_date)
+    body = {
+        "tierId": str(membership.tier_id),
+        "expiryDate": expiry_date,
+        "expectedExpiryDate": expiry_date,
+    }
+    url = f"/staff/members/{membership.user_id}/membership"
+    await read_json(staff_client.put(url, json=body | changes))
 
 
 async def test_unverified_buyer_keeps_only_the_purchase(buyer_client, staff_client):
@@ -69,6 +82,43 @@ async def test_upgrade_does_not_shorten_a_later_renewal(
     await verify_address(buyer_client, inbox)
 
     assert (await read_json(buyer_client.get("/me/membership")))["expiryDate"] == "2043-01-31"
+
+
+async def test_buyer_is_not_charged_for_a_year_that_the_upgrade_covers(
+    buyer_client, db, membership, staff_client
+):
+    membership.expiry_date = get_current_time().date()
+    await db.commit()
+    await import_members(staff_client, UPGRADE)
+
+    response = await pay_dues(buyer_client)
+
+    assert (response.status_code, response.json().get("code")) == (403, "verification_required")
+
+
+async def test_tier_that_staff_set_later_replaces_the_imported_tier(
+    buyer_client, db, inbox, membership, staff_client
+):
+    tier = await create_tier(db, name="Fellow")
+    await import_members(staff_client, UPGRADE)
+    await edit_membership(staff_client, membership, tierId=str(tier.id))
+
+    await verify_address(buyer_client, inbox)
+
+    detail = await read_json(buyer_client.get("/me/membership"))
+    assert (detail["tier"], detail["expiryDate"]) == ("Fellow", UPGRADE["expiryDate"])
+
+
+async def test_expiry_date_that_staff_set_later_replaces_the_imported_date(
+    buyer_client, inbox, membership, staff_client
+):
+    await import_members(staff_client, UPGRADE)
+    await edit_membership(staff_client, membership, expiryDate="2041-06-30")
+
+    await verify_address(buyer_client, inbox)
+
+    detail = await read_json(buyer_client.get("/me/membership"))
+    assert (detail["tier"], detail["expiryDate"]) == (UPGRADE["tier"], "2041-06-30")
 
 
 async def test_repeated_import_changes_nothing(membership, staff_client):
