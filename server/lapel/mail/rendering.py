@@ -76,7 +76,8 @@ def render_message(
     message["Message-ID"] = f"<{mail.id}@{sender_domain}>"
     # Asks recipients' servers not to send out-of-office replies (RFC 3834).
     message["Auto-Submitted"] = "auto-generated"
-    if organization.support_email:
+    # The email package writes a non-ASCII address as encoded words, which RFC 2047 forbids.
+    if organization.support_email and organization.support_email.isascii():
         message["Reply-To"] = organization.support_email
     if mail.unsubscribe_path:
         message["List-Unsubscribe"] = f"<{settings.public_url}{mail.unsubscribe_path}>"

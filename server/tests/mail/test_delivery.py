@@ -167,6 +167,15 @@ async def test_replies_go_to_the_support_address(db, inbox):
     assert message["Reply-To"] == "office@example.org"
 
 
+async def test_non_ascii_support_address_adds_no_malformed_header(db, inbox):
+    (await get_organization(db)).support_email = "büro@example.org"
+    await enqueue_notice(db)
+
+    [message] = await inbox.fetch_messages(RECIPIENT)
+
+    assert message["Reply-To"] is None
+
+
 async def test_line_break_in_subject_adds_no_header(db, inbox):
     await enqueue_notice(db, "Hello\r\nCc: a@example.org =?utf-8?q?=0D=0ACc:_b@example.org?=")
 
