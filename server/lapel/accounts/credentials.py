@@ -15,19 +15,13 @@ from lapel.accounts.schemas import ChallengeAnswer
 from lapel.accounts.service import EmailTakenError, find_user_by_email, get_email, reset_card_token
 from lapel.accounts.sessions import lock_session_user, revoke_sessions
 from lapel.errors import InvalidInputError
-from lapel.mail.service import enqueue_mail
+from lapel.mail.service import enqueue_notice
 
 
 def send_security_notice(db: AsyncSession, user: User, subject: str, body: str) -> None:
     # An unverified address may belong to a stranger.
     if user.is_email_verified:
-        enqueue_mail(
-            db,
-            recipient=get_email(user),
-            subject=subject,
-            template_name="notice",
-            variables={"body": body},
-        )
+        enqueue_notice(db, get_email(user), subject, body)
 
 
 async def clear_credentials(db: AsyncSession, user: User) -> None:

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from lapel.accounts.models import User
 from lapel.database import match_ids
 from lapel.formatting import format_money
-from lapel.mail.service import enqueue_mail
+from lapel.mail.service import enqueue_notice
 from lapel.payments.gateway import PaymentStatus
 from lapel.payments.models import Payment, PaymentMethod, Refund
 from lapel.payments.service import find_payments
@@ -27,13 +27,8 @@ REFUND_EXPLANATIONS = {
 def send_refund_mail(db: AsyncSession, recipient: str, payment: Payment, amount_cents: int) -> None:
     amount = format_money(amount_cents, payment.currency)
     summary = f"We’re refunding {amount} of your order ({payment.description})."
-    enqueue_mail(
-        db,
-        recipient=recipient,
-        subject=f"Your refund of {amount}",
-        template_name="notice",
-        variables={"body": f"{summary} {REFUND_EXPLANATIONS[payment.method]}"},
-    )
+    body = f"{summary} {REFUND_EXPLANATIONS[payment.method]}"
+    enqueue_notice(db, recipient, f"Your refund of {amount}", body)
 
 
 async def create_refunds(db: AsyncSession, amounts_by_payment: Mapping[Payment, int]) -> None:

@@ -47,6 +47,12 @@ def enqueue_mail(
     )
 
 
+def enqueue_notice(db: AsyncSession, recipient: str, subject: str, body: str) -> None:
+    enqueue_mail(
+        db, recipient=recipient, subject=subject, template_name="notice", variables={"body": body}
+    )
+
+
 async def enqueue_bulk_mail(
     db: AsyncSession,
     recipients: SelectBase,

@@ -11,7 +11,7 @@ from lapel.accounts.models import User
 from lapel.accounts.service import get_email
 from lapel.connections.visibility import can_see_user
 from lapel.errors import InvalidInputError, NotFoundError
-from lapel.mail.service import enqueue_mail
+from lapel.mail.service import enqueue_notice
 from lapel.messaging.access import shares_conversation
 from lapel.messaging.history import get_message
 from lapel.moderation.models import IS_OPEN_REPORT, Report
@@ -59,24 +59,16 @@ async def require_reportable(db: AsyncSession, reporter: User, request: ReportRe
         raise NotFoundError("message")
 
 
-def enqueue_notice(db: AsyncSession, user: User, subject: str, body: str) -> None:
-    enqueue_mail(
-        db,
-        recipient=get_email(user),
-        subject=subject,
-        template_name="notice",
-        variables={"body": body},
-    )
-
-
 async def announce_missing_reviewer(
     db: AsyncSession, reporter: User, reported_user_id: UUID
 ) -> None:
     reported_user = await db.get_one(User, reported_user_id)
     if reported_user.is_staff:
-        enqueue_notice(db, reported_user, "A report needs a second staff member", STAFF_MAIL_BODY)
+        subject = "A report needs a second staff member"
+        enqueue_notice(db, get_email(reported_user), subject, STAFF_MAIL_BODY)
     if reporter.is_email_verified:
-        enqueue_notice(db, reporter, "Your report is waiting for a reviewer", REPORTER_MAIL_BODY)
+        subject = "Your report is waiting for a reviewer"
+        enqueue_notice(db, get_email(reporter), subject, REPORTER_MAIL_BODY)
 
 
 async def create_report(db: AsyncSession, reporter: User, request: ReportRequest) -> ReportReceipt:
@@ -96,7 +88,8 @@ async def create_report(db: AsyncSession, reporter: User, request: ReportRequest
     if not await db.scalar(select(Report.id).filter_by(**values).where(IS_OPEN_REPORT)):
         db.add(Report(**values))
         for reviewer in reviewers:
-            enqueue_notice(db, reviewer, "A new report needs your review", STAFF_MAIL_BODY)
+            subject = "A new report needs your review"
+            enqueue_notice(db, get_email(reviewer), subject, STAFF_MAIL_BODY)
         if not reviewers:
             await announce_missing_reviewer(db, reporter, request.user_id)
     return ReportReceipt(has_reviewer=bool(reviewers))
