@@ -2,6 +2,7 @@ import {fireEvent, fireEventAsync, screen, waitFor} from '@testing-library/react
 import {Formik} from 'formik';
 import {TextInput} from 'react-native';
 
+import FormSwitch from '../../src/components/form/FormSwitch';
 import FormTextField from '../../src/components/form/FormTextField';
 import {renderComponent} from './renderComponent';
 
@@ -12,6 +13,22 @@ async function renderForm(formikProps) {
         <FormTextField name="email" label="Email" nextName="password" />
         <FormTextField name="password" label="Password" submitsForm />
       </>
+    </Formik>,
+  );
+}
+
+async function renderInvalidFormWithOptionalEmail({hasEmail}) {
+  await renderComponent(
+    <Formik
+      initialValues={{hasEmail, email: '', password: ''}}
+      validate={() => ({email: 'Enter your email.', password: 'Enter a password.'})}>
+      {({values}) => (
+        <>
+          <FormSwitch name="hasEmail" title="Use email" />
+          {values.hasEmail && <FormTextField name="email" label="Email" />}
+          <FormTextField name="password" label="Password" submitsForm />
+        </>
+      )}
     </Formik>,
   );
 }
@@ -59,6 +76,35 @@ test('a failed submission focuses the first invalid field', async () => {
   fireEvent(screen.getByLabelText('Password'), 'submitEditing');
 
   await waitFor(() => expect(getFocusedLabels()).toEqual(['Email']));
+});
+
+test('a failed submission skips an invalid field that was unmounted', async () => {
+  await renderInvalidFormWithOptionalEmail({hasEmail: true});
+  await fireEventAsync.press(screen.getByText('Use email'));
+
+  await fireEventAsync(screen.getByLabelText('Password'), 'submitEditing');
+
+  expect(getFocusedLabels()).toEqual(['Password']);
+});
+
+test('a failed submission focuses the topmost invalid field, even if it mounted last', async () => {
+  await renderInvalidFormWithOptionalEmail({hasEmail: false});
+  await fireEventAsync.press(screen.getByText('Use email'));
+
+  await fireEventAsync(screen.getByLabelText('Password'), 'submitEditing');
+
+  expect(getFocusedLabels()).toEqual(['Email']);
+});
+
+test('an invalid field that mounts after a failed submission takes no focus', async () => {
+  await renderInvalidFormWithOptionalEmail({hasEmail: true});
+  await fireEventAsync(screen.getByLabelText('Password'), 'submitEditing');
+  await fireEventAsync.press(screen.getByText('Use email'));
+  TextInput.prototype.focus.mockClear();
+
+  await fireEventAsync.press(screen.getByText('Use email'));
+
+  expect(getFocusedLabels()).toEqual([]);
 });
 
 test("keeps the server's error when another field loses focus", async () => {

@@ -1,5 +1,5 @@
 import {getIn, useFormikContext} from 'formik';
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect, useEffectEvent, useRef} from 'react';
 
 import TextField from '../inputs/TextField';
 import {useFormField} from './useFormField';
@@ -29,9 +29,15 @@ export default function FormTextField({
   const formik = useFormikContext();
   const {value, error, onChange, onBlur} = useFormField(name);
   const inputs = getFormInputs(formik);
+  const handledSubmitCountRef = useRef(formik.submitCount);
 
+  // Each render of the form detaches and attaches every ref, which keeps `inputs` in tree order.
   function registerInput(input) {
-    inputs.set(name, input);
+    if (input) {
+      inputs.set(name, input);
+    } else {
+      inputs.delete(name);
+    }
   }
 
   const focusIfFirstInvalid = useEffectEvent(() => {
@@ -42,8 +48,10 @@ export default function FormTextField({
   });
 
   // Focus scrolls a field into view, so the error of a failed submission is never off the screen.
+  // A field that mounts after the submission, as in a reopened sheet, must not open the keyboard.
   useEffect(() => {
-    if (formik.submitCount > 0 && !formik.isSubmitting) {
+    if (formik.submitCount !== handledSubmitCountRef.current && !formik.isSubmitting) {
+      handledSubmitCountRef.current = formik.submitCount;
       focusIfFirstInvalid();
     }
   }, [formik.isSubmitting, formik.submitCount]);
