@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEventAsync, screen} from '@testing-library/react-native';
 
 import {createEvent, createPeriod, createSession, serveEvent} from '../../support/eventFactories';
 import {pressControl} from '../../support/formActions';
@@ -82,8 +82,18 @@ test('an unpaid hold opens the payment sheet in one tap', async () => {
   await openHomeWithTickets({unpaidRegistrations: [createRegistration()]});
 
   await pressControl('Resume payment');
+  await fireEventAsync(await screen.findByText('Summary'), 'appear');
 
   expect(await screen.findByLabelText('Card number')).toBeOnTheScreen();
+});
+
+test('the payment sheet stays closed during the push transition', async () => {
+  await openHomeWithTickets({unpaidRegistrations: [createRegistration()]});
+
+  await pressControl('Resume payment');
+
+  await screen.findByText('Summary');
+  expect(screen.queryByLabelText('Card number')).toBeNull();
 });
 
 test('an open invoice leads to its payment instructions', async () => {

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {FormikProvider} from 'formik';
-import {useEffect, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 
 import {useServices} from '../../../services/ServicesContext';
 import OrderPaymentSheet from './OrderPaymentSheet';
@@ -26,7 +26,7 @@ export default function RegistrationFlow({
   const navigation = useNavigation();
   const {notifications} = useServices();
   const [order, setOrder] = useOrder(unpaidOrder);
-  const [isPaymentOpen, setIsPaymentOpen] = useState(opensPayment && !order?.isPaymentPending);
+  const [isPaymentOpen, setIsPaymentOpen] = useState(false);
   const {formik, ...formProps} = useRegistrationForm({
     ticketTypes: options.ticketTypes,
     initialTicketTypeId,
@@ -36,6 +36,15 @@ export default function RegistrationFlow({
       setIsPaymentOpen(isUnpaid(registration));
     },
   });
+
+  // The order can arrive after a stale copy of My tickets.
+  const resumesPayment = opensPayment && isUnpaid(order);
+  const openPaymentSheet = useEffectEvent(() => setIsPaymentOpen(!order.isPaymentPending));
+  useEffect(() => {
+    if (resumesPayment) {
+      openPaymentSheet();
+    }
+  }, [resumesPayment]);
 
   // iOS cannot remove a screen while it presents a modal, so this waits for the sheet's dismissal.
   const canShowTicket = isConfirmed(order) && !isPaymentOpen;

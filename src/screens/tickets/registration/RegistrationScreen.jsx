@@ -5,9 +5,11 @@ import {useRefetchOnFocus} from '../../../hooks/useRefetchOnFocus';
 import {useGetMyTicketsQuery, useGetRegistrationOptionsQuery} from '../../../services/api';
 import {hasBlockingError} from '../../../utils/errors';
 import RegistrationFlow from './RegistrationFlow';
+import {useCanPresentModal} from './useCanPresentModal';
 
 export default function RegistrationScreen({route}) {
   const {eventId, ticketTypeId, opensPayment = false} = route.params;
+  const canPresentModal = useCanPresentModal();
   const optionsQuery = useGetRegistrationOptionsQuery({eventId});
   // My tickets stays current while this screen is closed, which its own cached response does not.
   const ticketsQuery = useGetMyTicketsQuery();
@@ -33,7 +35,7 @@ export default function RegistrationScreen({route}) {
       unpaidOrder={unpaidRegistrations.find(isForEvent)}
       hasTicket={tickets.some(ticket => ticket.isHolder)}
       initialTicketTypeId={ticketTypeId}
-      opensPayment={opensPayment}
+      opensPayment={opensPayment && canPresentModal}
       onRefresh={() => Promise.all(queries.map(query => query.refetch()))}
     />
   );
