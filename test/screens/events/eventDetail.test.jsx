@@ -34,6 +34,13 @@ async function openEvent(overrides) {
   await screen.findByText(keynote.title);
 }
 
+async function findListedEventCard(event) {
+  environment.server.setResponse('GET /events', createPage([event]));
+  await renderApp(environment);
+  fireEvent.press(await screen.findByRole('tab', {name: 'Events'}));
+  return screen.findByText(event.title);
+}
+
 test('the venue row opens the map app', async () => {
   await openEvent();
 
@@ -66,11 +73,19 @@ test('Register is disabled offline', async () => {
 
 test('a listed event that was never opened shows offline', async () => {
   const event = createEvent();
-  environment.server.setResponse('GET /events', createPage([event]));
-  await renderApp(environment);
-  fireEvent.press(await screen.findByRole('tab', {name: 'Events'}));
-  const card = await screen.findByText(event.title);
+  const card = await findListedEventCard(event);
   environment.server.stopServer();
+
+  fireEvent.press(card);
+
+  expect(await screen.findByText(event.description)).toBeOnTheScreen();
+});
+
+test('offline, a listed event shows while its request hangs', async () => {
+  const event = createEvent();
+  const card = await findListedEventCard(event);
+  environment.server.setHandler('GET /events/event-1', () => new Promise(() => {}));
+  act(() => environment.services.network.setIsOnline(false));
 
   fireEvent.press(card);
 

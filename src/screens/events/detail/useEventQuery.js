@@ -1,3 +1,4 @@
+import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useGetEventQuery, useListEventsInfiniteQuery} from '../../../services/api';
 import {OFFLINE_ERROR} from '../../../utils/errors';
 
@@ -6,7 +7,9 @@ const UNFILTERED_LIST = {period: 'upcoming', tag: null};
 /** Offline, an event that was never opened is its cached list item, which lacks `ticketTypes`. */
 export function useEventQuery(eventId) {
   const eventQuery = useGetEventQuery({eventId});
-  const needsListItem = !eventQuery.currentData && eventQuery.error?.code === OFFLINE_ERROR.code;
+  // The error outlasts a reconnection until the refetch ends.
+  const isOffline = !useIsOnline() || eventQuery.error?.code === OFFLINE_ERROR.code;
+  const needsListItem = isOffline && !eventQuery.currentData;
   const listQuery = useListEventsInfiniteQuery(UNFILTERED_LIST, {skip: !needsListItem});
   const listItems = listQuery.currentData?.pages.flatMap(page => page.items);
 
