@@ -69,6 +69,10 @@ export function isCurrentYear(instant, timeZone, now = Date.now()) {
   return formatYear(instant, timeZone) === formatYear(now, timeZone);
 }
 
+export function isToday(instant, timeZone) {
+  return getDayKey(instant, timeZone) === getDayKey(Date.now(), timeZone);
+}
+
 /** Returns false for a null `instant`. */
 export function isFuture(instant, now = Date.now()) {
   return Date.parse(instant) > now;

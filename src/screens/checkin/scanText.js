@@ -1,4 +1,4 @@
-import {formatRelativeTime, getDayKey} from '../../utils/dates';
+import {formatRelativeTime, isToday} from '../../utils/dates';
 import {formatEventInstant, formatZonedTime} from '../../utils/events';
 import {joinWithDot} from '../../utils/text';
 
@@ -6,7 +6,7 @@ const NO_BREAK_SPACE = '\u00A0';
 
 /** "8:52 AM" today, and "Mar 18, 8:52 AM" on another day. */
 export function formatScanTime(instant, timeZone) {
-  return getDayKey(instant, timeZone) === getDayKey(Date.now(), timeZone)
+  return isToday(instant, timeZone)
     ? formatZonedTime(instant, timeZone)
     : formatEventInstant(instant, {timezone: timeZone});
 }

@@ -1,14 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 
-import Card from '../../components/layout/Card';
+import AvatarCard from '../../components/layout/AvatarCard';
 import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
 import Section from '../../components/layout/Section';
 import RowGroup from '../../components/lists/RowGroup';
 import ProfileSkeleton from '../../components/skeletons/ProfileSkeleton';
 import Text from '../../components/text/Text';
-import {radii, spacing} from '../../theme';
-import {useTheme} from '../../ThemeContext';
 import {joinWithDot} from '../../utils/text';
 import AgendaItemBoundary from './agenda/AgendaItemBoundary';
 import SessionRow from './agenda/SessionRow';
@@ -17,32 +15,27 @@ import {useAgendaQuery} from './agenda/useAgendaQuery';
 import SpeakerAvatar from './files/SpeakerAvatar';
 
 const AVATAR_SIZE = 104;
-const AVATAR_OVERLAP = AVATAR_SIZE / 2 + spacing.xs;
 const HEADER_OVERLAP = 128;
 
 function SpeakerCard({eventId, speaker}) {
-  const {colors} = useTheme();
   const position = joinWithDot(speaker.title, speaker.company);
 
   return (
-    <View>
-      <View style={[styles.avatar, {backgroundColor: colors.surface}]}>
-        <SpeakerAvatar eventId={eventId} speaker={speaker} size={AVATAR_SIZE} />
-      </View>
-      <Card style={styles.card}>
-        <View>
-          <Text role="heading" variant="title" style={styles.centered}>
-            {speaker.name}
+    <AvatarCard
+      avatar={<SpeakerAvatar eventId={eventId} speaker={speaker} size={AVATAR_SIZE} />}
+      avatarSize={AVATAR_SIZE}>
+      <View>
+        <Text role="heading" variant="title" style={styles.centered}>
+          {speaker.name}
+        </Text>
+        {Boolean(position) && (
+          <Text variant="caption" color="textSecondary" style={styles.centered}>
+            {position}
           </Text>
-          {Boolean(position) && (
-            <Text variant="caption" color="textSecondary" style={styles.centered}>
-              {position}
-            </Text>
-          )}
-        </View>
-        {Boolean(speaker.bio) && <Text selectable>{speaker.bio}</Text>}
-      </Card>
-    </View>
+        )}
+      </View>
+      {Boolean(speaker.bio) && <Text selectable>{speaker.bio}</Text>}
+    </AvatarCard>
   );
 }
 
@@ -84,13 +77,5 @@ export default function SpeakerDetailScreen({route}) {
 }
 
 const styles = StyleSheet.create({
-  avatar: {
-    zIndex: 1,
-    alignSelf: 'center',
-    marginBottom: -AVATAR_OVERLAP,
-    padding: spacing.xs,
-    borderRadius: radii.pill,
-  },
-  card: {paddingTop: AVATAR_OVERLAP + spacing.md},
   centered: {textAlign: 'center'},
 });

@@ -2,18 +2,16 @@ import {StyleSheet, View} from 'react-native';
 
 import Avatar from '../../../components/graphics/Avatar';
 import QrCode from '../../../components/graphics/QrCode';
-import Card from '../../../components/layout/Card';
+import AvatarCard from '../../../components/layout/AvatarCard';
 import Text from '../../../components/text/Text';
 import {useIsTextLarge} from '../../../hooks/useIsTextLarge';
 import {useIsWindowTall} from '../../../hooks/useIsWindowTall';
-import {radii, spacing} from '../../../theme';
+import {spacing} from '../../../theme';
 import {useTheme} from '../../../ThemeContext';
 import {formatEmail, joinWithDot} from '../../../utils/text';
 import TagChips from '../TagChips';
 
 const AVATAR_SIZE = 88;
-const AVATAR_BORDER_WIDTH = 4;
-const AVATAR_OVERLAP = AVATAR_SIZE / 2 + AVATAR_BORDER_WIDTH;
 const MAX_INTEREST_COUNT = 3;
 
 /** @param {{user: import('../../../services/api/generated/schema').Account, url: string}} props */
@@ -32,47 +30,38 @@ export default function BusinessCard({user, url}) {
   );
 
   return (
-    <View>
-      <View style={[styles.avatar, {backgroundColor: colors.surface}]}>
-        <Avatar person={user} size={AVATAR_SIZE} />
-      </View>
-      <Card style={styles.card}>
-        {isQrCodeFirst && qrCode}
-        <View>
-          <Text role="heading" variant="title" style={styles.name}>
-            {user.name}
+    <AvatarCard
+      avatar={<Avatar person={user} size={AVATAR_SIZE} />}
+      avatarSize={AVATAR_SIZE}
+      style={styles.card}>
+      {isQrCodeFirst && qrCode}
+      <View>
+        <Text role="heading" variant="title" style={styles.name}>
+          {user.name}
+        </Text>
+        {Boolean(position) && (
+          <Text color="textSecondary" style={styles.centered}>
+            {position}
           </Text>
-          {Boolean(position) && (
-            <Text color="textSecondary" style={styles.centered}>
-              {position}
-            </Text>
-          )}
-        </View>
-        {user.interests.length > 0 && (
-          <TagChips isCentered tags={user.interests.slice(0, MAX_INTEREST_COUNT)} />
         )}
-        {!isQrCodeFirst && qrCode}
-        <View style={styles.details}>
-          {[formatEmail(user.email), user.phone].filter(Boolean).map(detail => (
-            <Text key={detail} variant="caption" color="textSecondary" style={styles.detail}>
-              {detail}
-            </Text>
-          ))}
-        </View>
-      </Card>
-    </View>
+      </View>
+      {user.interests.length > 0 && (
+        <TagChips isCentered tags={user.interests.slice(0, MAX_INTEREST_COUNT)} />
+      )}
+      {!isQrCodeFirst && qrCode}
+      <View style={styles.details}>
+        {[formatEmail(user.email), user.phone].filter(Boolean).map(detail => (
+          <Text key={detail} variant="caption" color="textSecondary" style={styles.detail}>
+            {detail}
+          </Text>
+        ))}
+      </View>
+    </AvatarCard>
   );
 }
 
 const styles = StyleSheet.create({
-  avatar: {
-    zIndex: 1,
-    alignSelf: 'center',
-    marginBottom: -AVATAR_OVERLAP,
-    padding: AVATAR_BORDER_WIDTH,
-    borderRadius: radii.pill,
-  },
-  card: {paddingTop: AVATAR_OVERLAP + spacing.md, paddingBottom: spacing.xl},
+  card: {paddingBottom: spacing.xl},
   name: {marginBottom: 2, fontSize: 24, lineHeight: 30, textAlign: 'center'},
   centered: {textAlign: 'center'},
   details: {

@@ -6,7 +6,8 @@ import Chip from '../../../components/chips/Chip';
 import ChipRow from '../../../components/chips/ChipRow';
 import {POST_KINDS} from '../../../components/news/postKinds';
 import PostRow from '../../../components/news/PostRow';
-import {formatDateTime, formatRelativeTime, formatTimeZoneSuffix} from '../../../utils/dates';
+import {formatRelativeTime} from '../../../utils/dates';
+import {formatEventInstant} from '../../../utils/events';
 import {formatNumber, joinWithDot} from '../../../utils/text';
 
 const STATUS_CHIPS = {
@@ -17,7 +18,7 @@ const STATUS_CHIPS = {
 
 function formatPublicationTime({status, publishedAt}, timeZone) {
   return status === 'scheduled'
-    ? formatDateTime(publishedAt, timeZone) + formatTimeZoneSuffix(publishedAt, timeZone)
+    ? formatEventInstant(publishedAt, {timezone: timeZone})
     : formatRelativeTime(publishedAt);
 }
 

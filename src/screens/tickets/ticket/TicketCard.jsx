@@ -8,7 +8,7 @@ import Card from '../../../components/layout/Card';
 import FontScaleLimit from '../../../components/text/FontScaleLimit';
 import Text from '../../../components/text/Text';
 import {spacing} from '../../../theme';
-import {formatShortDate, getDayKey} from '../../../utils/dates';
+import {formatShortDate, isToday} from '../../../utils/dates';
 import {formatEventInstant, formatZonedTime} from '../../../utils/events';
 import {formatTicketCode} from '../../../utils/ticketCodes';
 import Perforation from './Perforation';
@@ -48,7 +48,7 @@ function describeStatus(checkedInAt, timeZone) {
   if (!checkedInAt) {
     return 'Confirmed';
   }
-  return getDayKey(checkedInAt, timeZone) === getDayKey(Date.now(), timeZone)
+  return isToday(checkedInAt, timeZone)
     ? `Checked in at ${formatZonedTime(checkedInAt, timeZone)}`
     : `Checked in ${formatShortDate(checkedInAt, timeZone)}`;
 }
