@@ -4,6 +4,7 @@ import {TextInput} from 'react-native';
 
 import FormSwitch from '../../src/components/form/FormSwitch';
 import FormTextField from '../../src/components/form/FormTextField';
+import {getFocusedLabels} from '../support/formActions';
 import {renderComponent} from './renderComponent';
 
 async function renderForm(formikProps) {
@@ -31,10 +32,6 @@ async function renderInvalidFormWithOptionalEmail({hasEmail}) {
       )}
     </Formik>,
   );
-}
-
-function getFocusedLabels() {
-  return TextInput.prototype.focus.mock.contexts.map(input => input.props['aria-label']);
 }
 
 beforeEach(() => TextInput.prototype.focus.mockClear());

@@ -1,5 +1,5 @@
 import {getIn, useFormikContext} from 'formik';
-import {useEffect, useEffectEvent, useRef} from 'react';
+import {useEffect, useEffectEvent, useImperativeHandle, useRef} from 'react';
 
 import TextField from '../inputs/TextField';
 import {useFormField} from './useFormField';
@@ -20,6 +20,7 @@ function getFormInputs({registerField}) {
  * `formatText` transforms typed text before it is stored, as for a card number.
  */
 export default function FormTextField({
+  ref,
   name,
   nextName,
   submitsForm = false,
@@ -30,6 +31,7 @@ export default function FormTextField({
   const {value, error, onChange, onBlur} = useFormField(name);
   const inputs = getFormInputs(formik);
   const handledSubmitCountRef = useRef(formik.submitCount);
+  useImperativeHandle(ref, () => inputs.get(name));
 
   // Each render of the form detaches and attaches every ref, which keeps `inputs` in tree order.
   function registerInput(input) {

@@ -1,7 +1,8 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {TextInput} from 'react-native';
 
 import {createOrganization, createPage, createPost} from '../../support/factories';
-import {fillField, pressControl} from '../../support/formActions';
+import {fillField, getFocusedLabels, pressControl} from '../../support/formActions';
 import {renderApp} from '../../support/renderApp';
 import {setUpTestEnvironment} from '../../support/setUpTestEnvironment';
 import {waitForRequestBody} from '../../support/waitForRequestBody';
@@ -39,6 +40,16 @@ test('a post without a title cannot be published', async () => {
 
   await screen.findByText('Enter a title.');
   expect(screen.queryByText('Publish post')).toBeNull();
+});
+
+test.each(['Title', 'Text'])('publishing focuses the empty field %s', async label => {
+  await renderPost();
+  await fillField(label, '');
+  TextInput.prototype.focus.mockClear();
+
+  await pressControl('Publish');
+
+  expect(getFocusedLabels()).toEqual([label]);
 });
 
 test('publishing an invalid post from Preview shows the error', async () => {
@@ -103,7 +114,7 @@ test('the list shows a scheduled time in the organization’s time zone', async 
 
   await renderApp(environment, {path: '/staff/posts'});
 
-  expect(await screen.findByText(/Mar 1, 9:00\sAM/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Mar 1, 2099, 9:00\sAM/)).toBeOnTheScreen();
 });
 
 test('a retried creation repeats its client id', async () => {

@@ -92,8 +92,9 @@ function PostEditor({title, post, initialKind}) {
     if (postSchema.isValidSync(formik.values)) {
       action();
     } else {
-      formik.setTouched({title: true, body: true});
       setMode('write');
+      // The submission fails validation, which shows the first error and scrolls to it.
+      formik.submitForm();
     }
   }
 
