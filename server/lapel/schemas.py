@@ -81,12 +81,21 @@ def normalize_tags(tags: list[str]) -> list[str]:
     return list(dict.fromkeys(tag.lower() for tag in tags))
 
 
+def deduplicate_tags(tags: list[str]) -> list[str]:
+    """Keep the first spelling of each tag, so that an acronym keeps its capitals."""
+    spellings: dict[str, str] = {}
+    for tag in tags:
+        spellings.setdefault(tag.lower(), tag)
+    return list(spellings.values())
+
+
 Name = Annotated[str, Field(min_length=1, max_length=100)]
 Title = Annotated[str, Field(min_length=1, max_length=200)]
 ShortText = Annotated[str, Field(max_length=200)]
 EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
 Tag = Annotated[str, Field(min_length=1, max_length=40)]
 TagList = Annotated[list[Tag], Field(max_length=50), AfterValidator(normalize_tags)]
+SpelledTagList = Annotated[list[Tag], Field(max_length=50), AfterValidator(deduplicate_tags)]
 AmountCents = Annotated[int, Field(ge=0, le=MAX_AMOUNT_CENTS, strict=True)]
 Currency = Annotated[str, AfterValidator(validate_currency)]
 TimeZoneName = Annotated[str, AfterValidator(validate_time_zone)]

@@ -2,22 +2,11 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import Field
 
 from lapel.accounts.schemas import PersonSummary
 from lapel.events.schemas import EventSummary
-from lapel.schemas import Instant, RequestSchema, ResponseSchema, Tag
-
-
-def deduplicate_tags(tags: list[str]) -> list[str]:
-    """Keep the first spelling of each tag, so that an acronym keeps its capitals."""
-    spellings: dict[str, str] = {}
-    for tag in tags:
-        spellings.setdefault(tag.lower(), tag)
-    return list(spellings.values())
-
-
-ContactTags = Annotated[list[Tag], Field(max_length=50), AfterValidator(deduplicate_tags)]
+from lapel.schemas import Instant, RequestSchema, ResponseSchema, SpelledTagList
 
 
 class BusinessCard(ResponseSchema):
@@ -76,7 +65,7 @@ class ConnectionUpdate(RequestSchema):
     """An omitted field keeps its value."""
 
     notes: Annotated[str, Field(max_length=2000)] = ""
-    tags: ContactTags = Field(default_factory=list)
+    tags: SpelledTagList = Field(default_factory=list)
     met_at_event_id: UUID | None = None
     follow_up_at: Instant | None = None
 

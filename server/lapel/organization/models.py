@@ -31,3 +31,8 @@ class Organization(Base):
     @property
     def logo_url(self) -> str | None:
         return build_thumbnail_url(self.logo_image_id)
+
+    def format_tag(self, tag: str) -> str:
+        """Return the lowercase `tag` as `interest_tags` spells it, with a capital first letter."""
+        spelling = next((item for item in self.interest_tags if item.lower() == tag), tag)
+        return spelling[0].upper() + spelling[1:]

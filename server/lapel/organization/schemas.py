@@ -10,7 +10,7 @@ from lapel.schemas import (
     Name,
     RequestSchema,
     ResponseSchema,
-    TagList,
+    SpelledTagList,
     TimeZoneName,
 )
 
@@ -62,7 +62,7 @@ class OrganizationPatch(RequestSchema):
     terms_url: WebUrl | None = None
     privacy_url: WebUrl | None = None
     payment_instructions: Annotated[str, Field(max_length=2000)] | None = None
-    interest_tags: TagList = Field(default_factory=list)
+    interest_tags: SpelledTagList = Field(default_factory=list)
 
     @field_validator(
         "support_email", "terms_url", "privacy_url", "payment_instructions", mode="before"

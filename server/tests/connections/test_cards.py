@@ -4,7 +4,7 @@ import io
 import pytest
 
 from lapel.clock import get_current_time
-from tests.support.factories import create_connection, create_user
+from tests.support.factories import create_connection, create_user, update_organization
 
 
 async def test_card_url_is_public_page(member, member_client, anonymous_client):
@@ -19,6 +19,15 @@ async def test_card_page_is_not_indexed(member, anonymous_client):
     response = await anonymous_client.get(f"/cards/{member.card_token}")
 
     assert '<meta name="robots" content="noindex">' in response.text
+
+
+async def test_card_page_spells_an_interest_as_the_organization_does(db, anonymous_client):
+    await update_organization(db, interest_tags=["ESG"])
+    user = await create_user(db, interests=["esg"])
+
+    response = await anonymous_client.get(f"/cards/{user.card_token}")
+
+    assert ">ESG<" in response.text
 
 
 async def test_card_page_escapes_profile_text(db, anonymous_client):

@@ -13,6 +13,14 @@ async def test_saved_name_is_public(staff_client, anonymous_client):
     assert response.json()["name"] == "Guild of Actuaries"
 
 
+async def test_interest_tags_keep_their_first_spelling(staff_client):
+    body = {"interestTags": ["ESG", "Risk", "esg"]}
+
+    response = await staff_client.patch("/staff/organization", json=body)
+
+    assert response.json()["interestTags"] == ["ESG", "Risk"]
+
+
 async def test_omitted_field_keeps_its_value(db, staff_client):
     await update_organization(db, timezone="Europe/Oslo")
 

@@ -7,6 +7,7 @@ import EventCover from '../../components/graphics/EventCover';
 import Card from '../../components/layout/Card';
 import Section from '../../components/layout/Section';
 import Text from '../../components/text/Text';
+import {useTagSpellings} from '../../hooks/useTagSpellings';
 import {spacing} from '../../theme';
 import {formatShortDate} from '../../utils/dates';
 import {formatOffers} from '../../utils/events';
@@ -15,6 +16,7 @@ import {joinWithDot} from '../../utils/text';
 /** @param {{event: import('../../services/api/generated/schema').EventListItem}} props */
 function RecommendedEventCard({event}) {
   const navigation = useNavigation();
+  const matchingTags = useTagSpellings(event.matchingTags);
 
   return (
     <Card
@@ -22,11 +24,7 @@ function RecommendedEventCard({event}) {
       onPress={() => navigation.navigate('EventDetail', {eventId: event.id})}
       style={styles.card}>
       <EventCover event={event} isThumbnail style={styles.cover}>
-        <Chip
-          icon={SparklesIcon}
-          label={`Matches ${event.matchingTags.join(', ')}`}
-          tone="accent"
-        />
+        <Chip icon={SparklesIcon} label={`Matches ${matchingTags.join(', ')}`} tone="accent" />
       </EventCover>
       <View style={styles.body}>
         <Text variant="label" numberOfLines={2}>

@@ -13,12 +13,14 @@ import Divider from '../../components/layout/Divider';
 import ExpandableText from '../../components/text/ExpandableText';
 import Text from '../../components/text/Text';
 import {useIsTextLarge} from '../../hooks/useIsTextLarge';
+import {useTagSpellings} from '../../hooks/useTagSpellings';
 import {spacing} from '../../theme';
 import {formatEmail, formatTag, joinWithDot} from '../../utils/text';
 
 /** @param {{user: import('../../services/api/generated/schema').Account}} props */
 export default function ProfileSummary({user}) {
   const isTextLarge = useIsTextLarge();
+  const interests = useTagSpellings(user.interests);
   const position = joinWithDot(user.title, user.company);
 
   return (
@@ -37,9 +39,9 @@ export default function ProfileSummary({user}) {
         </View>
       </View>
       {Boolean(user.bio) && <ExpandableText numberOfLines={2}>{user.bio}</ExpandableText>}
-      {user.interests.length > 0 && (
+      {interests.length > 0 && (
         <ChipRow>
-          {user.interests.map(interest => (
+          {interests.map(interest => (
             <Chip key={interest} label={formatTag(interest)} />
           ))}
         </ChipRow>

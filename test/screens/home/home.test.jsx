@@ -1,6 +1,7 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
 
 import {createEvent, createPeriod, createSession, serveEvent} from '../../support/eventFactories';
+import {createOrganization} from '../../support/factories';
 import {pressControl} from '../../support/formActions';
 import {renderApp} from '../../support/renderApp';
 import {setUpTestEnvironment} from '../../support/setUpTestEnvironment';
@@ -46,6 +47,14 @@ test('a recommendation names the matching interests', async () => {
   await openHome({recommendedEvents: [createEvent({matchingTags: ['risk', 'finance']})]});
 
   expect(await screen.findByText('Matches risk, finance')).toBeOnTheScreen();
+});
+
+test('an interest has the organization’s spelling', async () => {
+  environment.server.setResponse('GET /organization', createOrganization({interestTags: ['ESG']}));
+
+  await openHome({recommendedEvents: [createEvent({matchingTags: ['esg']})]});
+
+  expect(await screen.findByText('Matches ESG')).toBeOnTheScreen();
 });
 
 test('a future event has no event-day actions', async () => {

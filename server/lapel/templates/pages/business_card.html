@@ -27,7 +27,7 @@
   </div>
   {% if person.interests %}
   <p class="interests">
-    {% for interest in person.interests %}<span class="chip">{{ interest | capitalize }}</span>{% endfor %}
+    {% for interest in person.interests %}<span class="chip">{{ organization.format_tag(interest) }}</span>{% endfor %}
   </p>
   {% endif %}
   {% if person.bio %}<p class="multiline">{{ person.bio }}</p>{% endif %}

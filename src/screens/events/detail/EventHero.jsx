@@ -6,6 +6,7 @@ import ChipRow from '../../../components/chips/ChipRow';
 import EventCover from '../../../components/graphics/EventCover';
 import FontScaleLimit from '../../../components/text/FontScaleLimit';
 import Text from '../../../components/text/Text';
+import {useTagSpellings} from '../../../hooks/useTagSpellings';
 import {radii, spacing} from '../../../theme';
 import {formatTag} from '../../../utils/text';
 import {useToolbarHeight} from './EventToolbar';
@@ -14,6 +15,7 @@ const MAX_CHIP_COUNT = 3;
 
 export default function EventHero({event}) {
   const paddingTop = useToolbarHeight() + spacing.sm;
+  const tags = useTagSpellings(event.tags);
   const tagCount = event.isRecommended ? MAX_CHIP_COUNT - 1 : MAX_CHIP_COUNT;
 
   return (
@@ -22,7 +24,7 @@ export default function EventHero({event}) {
         <ChipRow>
           {event.cancelledAt && <Chip label="Cancelled" tone="danger" />}
           {event.isRecommended && <Chip icon={SparklesIcon} label="Recommended" tone="accent" />}
-          {event.tags.slice(0, tagCount).map(tag => (
+          {tags.slice(0, tagCount).map(tag => (
             <Chip key={tag} label={formatTag(tag)} tone="cover" />
           ))}
         </ChipRow>

@@ -9,6 +9,7 @@ import PagedList from '../../../components/lists/PagedList';
 import CardSkeleton from '../../../components/skeletons/CardSkeleton';
 import {useRefetchOnFocus} from '../../../hooks/useRefetchOnFocus';
 import {useSearchText} from '../../../hooks/useSearchText';
+import {useTagSpellings} from '../../../hooks/useTagSpellings';
 import {useGetEventTagsQuery, useListEventsInfiniteQuery} from '../../../services/api';
 import {formatTag} from '../../../utils/text';
 import EventCard from './EventCard';
@@ -26,7 +27,11 @@ export default function EventBrowser({period, searchPlaceholder, emptyState, ...
   useRefetchOnFocus(tagsQuery);
   const tags = tagsQuery.data?.tags ?? [];
   const tag = tags.includes(selectedTag) ? selectedTag : null;
-  const tagOptions = [ALL_TAGS_OPTION, ...tags.map(value => ({value, label: formatTag(value)}))];
+  const spellings = useTagSpellings(tags);
+  const tagOptions = [
+    ALL_TAGS_OPTION,
+    ...spellings.map(value => ({value, label: formatTag(value)})),
+  ];
   const eventsQuery = useListEventsInfiniteQuery({period, query, tag});
 
   function clearFilters() {

@@ -4,12 +4,14 @@ import IconButton from '../../../components/buttons/IconButton';
 import Chip from '../../../components/chips/Chip';
 import PersonRow from '../../../components/lists/PersonRow';
 import Text from '../../../components/text/Text';
+import {useTagSpellings} from '../../../hooks/useTagSpellings';
 import {formatTag} from '../../../utils/text';
 import {useConnectAction} from '../useConnectAction';
 
 /** @param {{attendee: import('../../../services/api/generated/schema').ListedAttendee}} props */
 export default function AttendeeRow({attendee}) {
-  const {id: userId, connectionId, sharedInterests} = attendee;
+  const {id: userId, connectionId} = attendee;
+  const sharedInterests = useTagSpellings(attendee.sharedInterests);
   const navigation = useNavigation();
   const connectAction = useConnectAction(attendee);
 

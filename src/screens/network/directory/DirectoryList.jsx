@@ -11,6 +11,7 @@ import PagedList from '../../../components/lists/PagedList';
 import PersonRow from '../../../components/lists/PersonRow';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useRefetchOnFocus} from '../../../hooks/useRefetchOnFocus';
+import {useTagSpellings} from '../../../hooks/useTagSpellings';
 import {
   useGetAccountQuery,
   useGetOrganizationQuery,
@@ -24,6 +25,7 @@ export default function DirectoryList({query, onClearSearch}) {
   const user = useCurrentUser();
   const [interest, setInterest] = useState(null);
   const interestTags = useGetOrganizationQuery().data?.interestTags ?? [];
+  const ownInterests = useTagSpellings(user.interests);
   const canBrowse = user.role !== 'attendee';
   const directoryQuery = useSearchDirectoryInfiniteQuery({query, interest}, {skip: !canBrowse});
 
@@ -31,7 +33,7 @@ export default function DirectoryList({query, onClearSearch}) {
     return <JoinInvitation />;
   }
 
-  const interests = [...new Set([...user.interests, ...interestTags])];
+  const interests = [...new Set([...ownInterests, ...interestTags])];
   const options = [
     {value: null, label: 'All'},
     ...interests.map(value => ({value, label: formatTag(value)})),
