@@ -138,6 +138,10 @@ async def confirm_term(db: AsyncSession, term_id: UUID) -> None:
         membership.start_date = membership.start_date or today
         membership.expiry_date = term.expiry_date
         membership.is_pending = False
+    # The upgrade will replace the expiry date, so it needs the paid year too.
+    upgrade = await db.get(DeferredUpgrade, membership.id)
+    if upgrade and upgrade.expiry_date:
+        upgrade.expiry_date = compute_next_expiry_date(upgrade.expiry_date, today)
     await db.flush()
 
 

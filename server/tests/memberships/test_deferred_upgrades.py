@@ -96,6 +96,22 @@ async def test_buyer_is_not_charged_for_a_year_that_the_upgrade_covers(
     assert (response.status_code, response.json().get("code")) == (403, "verification_required")
 
 
+async def test_recorded_payment_extends_the_upgrade(buyer_client, inbox, membership, staff_client):
+    await import_members(staff_client, UPGRADE)
+    body = {
+        "tierId": str(membership.tier_id),
+        "amountCents": 18000,
+        "expectedExpiryDate": PURCHASE["expiryDate"],
+    }
+    await read_json(staff_client.post(f"/staff/members/{membership.user_id}/payments", json=body))
+    # Delivers the receipt, so that the verification mail is the latest one.
+    await inbox.fetch_messages(EMAIL)
+
+    await verify_address(buyer_client, inbox)
+
+    assert (await read_json(buyer_client.get("/me/membership")))["expiryDate"] == "2043-04-30"
+
+
 async def test_tier_that_staff_set_later_replaces_the_imported_tier(
     buyer_client, db, inbox, membership, staff_client
 ):
