@@ -54,3 +54,11 @@ test('disables unselected tags at maxCount', async () => {
 
   expect(screen.getByRole('checkbox', {name: 'Finance'})).toBeDisabled();
 });
+
+test('counts a typed tag towards maxCount', async () => {
+  await renderPicker({maxCount: 2});
+
+  fireEvent.changeText(screen.getByLabelText('Add a tag'), 'Hiring');
+
+  expect(screen.getByRole('checkbox', {name: 'Finance'})).toBeDisabled();
+});

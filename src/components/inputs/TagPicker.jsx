@@ -38,6 +38,7 @@ export default function TagPicker({
   const [draft, setDraft] = useState('');
   const customTags = value.filter(tag => !findTag(suggestions, tag));
   const isFull = value.length >= maxCount;
+  const isFullWithDraft = value.length + (getNewTag(draft) ? 1 : 0) >= maxCount;
 
   function toggleTag(tag) {
     onChange(
@@ -79,7 +80,7 @@ export default function TagPicker({
               key={tag}
               label={formatTag(tag)}
               isSelected={isSelected}
-              disabled={isFull && !isSelected}
+              disabled={isFullWithDraft && !isSelected}
               onPress={() => toggleTag(tag)}
             />
           );
