@@ -1,4 +1,3 @@
-import {StyleSheet, View} from 'react-native';
 import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
 import MapPinIcon from 'react-native-heroicons/outline/MapPinIcon';
 
@@ -7,7 +6,6 @@ import RowGroup from '../../../components/lists/RowGroup';
 import Text from '../../../components/text/Text';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useServices} from '../../../services/ServicesContext';
-import {spacing} from '../../../theme';
 import {DAY_MS, formatDateRange} from '../../../utils/dates';
 import {formatZonedTime, formatZonedTimeRange, getPhase} from '../../../utils/events';
 import {useCalendarExport} from '../files/useCalendarExport';
@@ -19,19 +17,11 @@ function formatEventTimes(event) {
     : `Starts at ${formatZonedTime(startsAt, timezone)}`;
 }
 
-/** `actionLabel` follows `text` on its line if it fits. */
-function Subtitle({text, actionLabel}) {
+function ActionLabel({label}) {
   return (
-    <View style={styles.subtitle}>
-      <Text variant="caption" color="textSecondary" style={styles.text}>
-        {text}
-      </Text>
-      {actionLabel && (
-        <Text variant="captionStrong" color="primary">
-          {actionLabel}
-        </Text>
-      )}
-    </View>
+    <Text variant="captionStrong" color="primary">
+      {label}
+    </Text>
   );
 }
 
@@ -50,23 +40,21 @@ export default function DateAndVenue({event}) {
       <ListRow
         icon={CalendarDaysIcon}
         chevron={false}
-        hasIconCircle
         title={formatDateRange(event.startsAt, event.endsAt, event.timezone)}
+        subtitle={formatEventTimes(event)}
         disabled={isExporting}
         onPress={canAddToCalendar ? exportCalendar : undefined}>
-        <Subtitle
-          text={formatEventTimes(event)}
-          actionLabel={canAddToCalendar && 'Add to calendar'}
-        />
+        {canAddToCalendar && <ActionLabel label="Add to calendar" />}
       </ListRow>
-      <ListRow icon={MapPinIcon} chevron={false} hasIconCircle title={venueName} onPress={openMap}>
-        <Subtitle text={venueAddress} actionLabel="Open in Maps" />
+      <ListRow
+        icon={MapPinIcon}
+        chevron={false}
+        hasIconCircle
+        title={venueName}
+        subtitle={venueAddress}
+        onPress={openMap}>
+        <ActionLabel label="Open in Maps" />
       </ListRow>
     </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  subtitle: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: -spacing.xs},
-  text: {flexShrink: 1},
-});
