@@ -5,7 +5,7 @@ import pytest
 from sqlalchemy import text
 
 from lapel.clock import get_current_time
-from lapel.imports.members.storage import lock_users
+from lapel.imports.members.storage import lock_existing_users
 from lapel.messaging.schemas import MessageRequest
 from lapel.messaging.sending import send_message
 from lapel.messaging.sockets import frame_handler
@@ -150,7 +150,7 @@ async def test_room_of_more_than_50_members_sends_no_typing(
 async def test_member_import_does_not_delay_a_message(context, db, sender, recipient):
     conversation_id = await create_direct_conversation(db, sender, recipient)
     request = MessageRequest(conversation_id=conversation_id, client_message_id="1", body="Hello")
-    await lock_users(db, [sender.email])
+    await lock_existing_users(db, [sender.email])
 
     async with context.session_factory.begin() as sender_db:
         await sender_db.execute(text("SET LOCAL lock_timeout = '1s'"))
