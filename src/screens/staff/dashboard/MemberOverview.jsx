@@ -18,7 +18,7 @@ export default function MemberOverview({members}) {
     label: 'Active members',
     value: formatNumber(activeCount),
     chip: {
-      label: newCount > 0 ? `+${formatNumber(newCount)} this month` : '0 new this month',
+      label: `+${formatNumber(newCount)} this month`,
       tone: newCount > 0 ? 'success' : 'neutral',
     },
     onPress: () => openMembers('active'),
